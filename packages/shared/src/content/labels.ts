@@ -1,0 +1,28 @@
+export const VALUE_LABELS: readonly string[] = [
+  'Family',
+  'Friendship',
+  'Kindness',
+  'Health',
+  'Home',
+  'Courage',
+  'Growth',
+  'Honesty',
+  'Faith',
+  'Nature',
+  'Humour',
+  'Creativity',
+  'Community',
+  'Independence',
+];
+
+export const EMOTION_LABELS: readonly string[] = [
+  'Sadness',
+  'Longing',
+  'Loneliness',
+  'Fear',
+  'Anger',
+  'Guilt',
+  'Relief',
+  'Numb',
+  'Not sure',
+];
