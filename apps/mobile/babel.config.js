@@ -1,0 +1,12 @@
+const path = require('node:path');
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
+    // Required by zod.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must be last.
+    'react-native-worklets/plugin',
+  ],
+};

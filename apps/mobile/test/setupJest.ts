@@ -1,0 +1,9 @@
+import '@shopify/flash-list/jestSetup';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+
+setUpTests();
