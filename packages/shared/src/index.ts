@@ -1,0 +1,3 @@
+export type * from './content/types';
+export * from './records';
+export * from './rules/localDate';
