@@ -1,0 +1,5 @@
+export type HapticCue = 'inhale' | 'exhale' | 'finish';
+
+export interface Haptics {
+  playCue(cue: HapticCue): void;
+}
