@@ -1,0 +1,26 @@
+import { getNextReminderDate, type ReminderSetting } from '@linden/shared';
+
+import type { NotificationService } from './NotificationService';
+
+// Visible on the lock screen, so it must not reveal what the app is for.
+const REMINDER_CONTENT = { title: 'A moment for yourself', body: 'Whenever you are ready.' };
+
+/** Replaces all pending notifications with one weekly reminder per day, and returns their ids. */
+export async function scheduleReminders(
+  notifications: NotificationService,
+  { enabled, time, days }: Pick<ReminderSetting, 'enabled' | 'time' | 'days'>
+): Promise<string[]> {
+  await notifications.cancelPending();
+  if (!enabled) {
+    return [];
+  }
+
+  const scheduledIds: string[] = [];
+  for (const weekday of days) {
+    const id = `reminder-${weekday}`;
+    const firstDeliveryMs = getNextReminderDate(weekday, time, new Date()).getTime();
+    await notifications.scheduleWeekly({ id, firstDeliveryMs, ...REMINDER_CONTENT });
+    scheduledIds.push(id);
+  }
+  return scheduledIds;
+}
