@@ -1,0 +1,3 @@
+export type { IllustrationId } from './catalog';
+export { Scene } from './Scene';
+export { LeafMark } from '../icons/LeafMark';

@@ -1,0 +1,75 @@
+import { useSceneTheme } from '../SceneContext';
+import {
+  Fill,
+  Glow,
+  Gradient,
+  Group,
+  Oval,
+  Stroke,
+  type ColoredPlacement,
+  type Placement,
+} from './primitives';
+
+export function Sky() {
+  const { isDark } = useSceneTheme();
+  return (
+    <>
+      <Fill color="horizon" d="M0 120h320v60H0z" />
+      <Gradient color="zenith" to="horizon" d="M0 0h320v124H0z" />
+      {isDark && (
+        <Stroke
+          color="light"
+          opacity={0.6}
+          width={1.1}
+          d="M22 20h.1M51 44h.1M78 14h.1M104 33h.1M139 11h.1M183 22h.1M214 9h.1M243 30h.1M274 15h.1M301 42h.1"
+        />
+      )}
+    </>
+  );
+}
+
+/** The sun in a light scene, a crescent moon in a dark one. */
+export function SunOrMoon(placement: Placement) {
+  const { isDark } = useSceneTheme();
+  return isDark ? (
+    <Moon {...placement} />
+  ) : (
+    <Group {...placement}>
+      <Glow x={0} y={0} rx={70} opacity={1} />
+      <Oval x={0} y={0} rx={15} color="light" />
+    </Group>
+  );
+}
+
+export function Moon(placement: Placement) {
+  return (
+    <Group {...placement}>
+      <Glow x={-2} y={2} rx={44} opacity={0.3} />
+      <Fill color="light" d="M0-11A11 11 0 1 0 10.500 3.500 9.200 9.200 0 0 1 0-11z" />
+    </Group>
+  );
+}
+
+export function Cloud({ color = 'cloud', ...placement }: ColoredPlacement) {
+  const { isDark } = useSceneTheme();
+  return (
+    <Group {...placement}>
+      <Fill
+        color={color}
+        opacity={isDark ? 0.3 : 0.65}
+        d="M-40 0q2-6 13-6 3-9 14-7 6-11 18-7 8 3 9 10 9-2 13 5 11-1 15 5z"
+      />
+    </Group>
+  );
+}
+
+export function Flock(placement: Placement) {
+  return (
+    <Group {...placement}>
+      <Fill
+        color="near"
+        d="M-7-2q5-1 7 2 3-4 8-3-5 1-8 5-3-3-7-4zM11-10q4-1 5 1 2-3 6-2-4 1-6 4-2-3-5-3z"
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,210 @@
+import type { TintName } from './palettes';
+
+/** `haze` to `deep` run from the most distant layer of a scene to the nearest. */
+type Ramp = Record<
+  'zenith' | 'horizon' | 'wall' | 'haze' | 'far' | 'mid' | 'near' | 'deep' | 'accent',
+  string
+>;
+
+const dayRamps: Record<TintName, Ramp> = {
+  teal: {
+    zenith: '#B5E0DE',
+    horizon: '#FDF3DC',
+    wall: '#DDF0E8',
+    haze: '#C0E0D5',
+    far: '#93CBBF',
+    mid: '#5AA99F',
+    near: '#2E807C',
+    deep: '#17545A',
+    accent: '#E58B6D',
+  },
+  sky: {
+    zenith: '#B5D5F0',
+    horizon: '#FBF0E4',
+    wall: '#E0ECF6',
+    haze: '#C5DAED',
+    far: '#9DBFDF',
+    mid: '#6C9AC6',
+    near: '#426F9F',
+    deep: '#27456E',
+    accent: '#E8926F',
+  },
+  amber: {
+    zenith: '#F7D99E',
+    horizon: '#FFF7E3',
+    wall: '#FCEFCF',
+    haze: '#F2DBA8',
+    far: '#E6BF7C',
+    mid: '#CD9954',
+    near: '#9E6B3D',
+    deep: '#5C4233',
+    accent: '#3F8F88',
+  },
+  rose: {
+    zenith: '#F2C2CB',
+    horizon: '#FFF2E3',
+    wall: '#FBE5E1',
+    haze: '#F2CCCA',
+    far: '#E4A8AE',
+    mid: '#CA8091',
+    near: '#9D5872',
+    deep: '#623954',
+    accent: '#4E948C',
+  },
+  violet: {
+    zenith: '#C4C0EE',
+    horizon: '#FEEBE0',
+    wall: '#E9E4F7',
+    haze: '#D5CDED',
+    far: '#B2A8DE',
+    mid: '#8A80C6',
+    near: '#615AA0',
+    deep: '#3A376E',
+    accent: '#E9967A',
+  },
+  peach: {
+    zenith: '#F8CDB0',
+    horizon: '#FFF5E4',
+    wall: '#FDE9D6',
+    haze: '#F6D2B5',
+    far: '#ECB28F',
+    mid: '#D78C6B',
+    near: '#AA6250',
+    deep: '#653D3C',
+    accent: '#44898A',
+  },
+};
+
+const duskRamps: Record<TintName, Ramp> = {
+  teal: {
+    zenith: '#0F2738',
+    horizon: '#4A8580',
+    wall: '#25505A',
+    haze: '#356A6D',
+    far: '#2A5B61',
+    mid: '#1F4952',
+    near: '#163843',
+    deep: '#0C222D',
+    accent: '#C97D66',
+  },
+  sky: {
+    zenith: '#111E3D',
+    horizon: '#54739F',
+    wall: '#293F63',
+    haze: '#3D5884',
+    far: '#314A75',
+    mid: '#263B62',
+    near: '#1B2C4D',
+    deep: '#101B33',
+    accent: '#CC8468',
+  },
+  amber: {
+    zenith: '#23243A',
+    horizon: '#A87B4E',
+    wall: '#51443C',
+    haze: '#7A5F45',
+    far: '#634D3C',
+    mid: '#4C3C35',
+    near: '#372C2C',
+    deep: '#201B20',
+    accent: '#45867F',
+  },
+  rose: {
+    zenith: '#261C39',
+    horizon: '#9C6074',
+    wall: '#52364F',
+    haze: '#754A64',
+    far: '#603D58',
+    mid: '#4B304A',
+    near: '#37243B',
+    deep: '#211729',
+    accent: '#4A8882',
+  },
+  violet: {
+    zenith: '#181840',
+    horizon: '#74619F',
+    wall: '#383565',
+    haze: '#524A85',
+    far: '#433E75',
+    mid: '#343162',
+    near: '#26254C',
+    deep: '#171733',
+    accent: '#CC866F',
+  },
+  peach: {
+    zenith: '#281F37',
+    horizon: '#B06F58',
+    wall: '#563E42',
+    haze: '#7F544D',
+    far: '#684543',
+    mid: '#52373B',
+    near: '#3C2A31',
+    deep: '#241A22',
+    accent: '#468184',
+  },
+};
+
+/** Colors that do not vary with the tint. */
+const dayMaterials = {
+  light: '#FFFBEA',
+  glow: '#FFEBB8',
+  gold: '#EFB957',
+  cloud: '#FFFFFF',
+  paper: '#FFFCF5',
+  paperShade: '#EADFCE',
+  wood: '#D6A377',
+  woodShade: '#A87552',
+  leafLight: '#A9CF94',
+  leaf: '#5FA382',
+  leafShade: '#2F7466',
+};
+
+type Materials = typeof dayMaterials;
+
+const duskMaterials: Materials = {
+  light: '#FCEBC0',
+  glow: '#D9A55E',
+  gold: '#E5B05C',
+  cloud: '#8A94B5',
+  paper: '#E2D8C8',
+  paperShade: '#B0A59E',
+  wood: '#97705A',
+  woodShade: '#674B44',
+  leafLight: '#6FA588',
+  leaf: '#3D7C6E',
+  leafShade: '#1F5152',
+};
+
+export type SceneColors = Ramp & Materials;
+
+export type SceneColorName = keyof SceneColors;
+
+/** Low-luminance colors for scenes shown on the night palette's page. */
+export const nightSceneColors: SceneColors = {
+  zenith: '#060914',
+  horizon: '#242D48',
+  wall: '#111624',
+  haze: '#1B2338',
+  far: '#161D30',
+  mid: '#111727',
+  near: '#0C111D',
+  deep: '#070A12',
+  accent: '#4A3833',
+  light: '#C9B489',
+  glow: '#6B4F28',
+  gold: '#A5814A',
+  cloud: '#2B344D',
+  paper: '#4B4E5C',
+  paperShade: '#333746',
+  wood: '#352B28',
+  woodShade: '#211B1C',
+  leafLight: '#223A3D',
+  leaf: '#172B31',
+  leafShade: '#0E1C23',
+};
+
+export function getSceneColors(tintName: TintName, isDark: boolean): SceneColors {
+  return isDark
+    ? { ...duskRamps[tintName], ...duskMaterials }
+    : { ...dayRamps[tintName], ...dayMaterials };
+}
