@@ -22,7 +22,7 @@ You may have real regrets as well. Two people can't share a life without some. Y
 
 And you may feel relief. Perhaps the illness was long, and you had not slept through a night in years. Perhaps life with {partner} was hard. Relief is common, though few widows say it out loud. It can sit right next to love, or anger, or both.
 
-You don't have to prove the voice wrong, or forgive anyone. This lesson just adds a second voice. It is the one you would have for a friend, if she came to your door feeling like this.`,
+You don't have to prove the voice wrong, or forgive anyone. This lesson just adds a second voice. It is the one you would have for a friend who came to your door feeling like this.`,
     },
     {
       id: 'L4S2',

@@ -18,13 +18,13 @@ export const MAKING_ROOM_LESSON: Lesson = {
 
 That makes sense. Many widows fear that if they once start to cry, they will never stop. And some days, keeping busy is just what you need.
 
-But leaning on a door all day is tiring. Making room means opening it a crack, at a time you choose. You let one feeling be there for a minute or two. You don't have to like it, or work out what it means.
+But holding a door shut all day is tiring. Making room means opening it a crack, at a time you choose. You let one feeling be there for a short while. You don't have to like it, or work out what it means.
 
 We will never ask you to go back over how {partner} died. This is only about what you feel now. If you feel numb, you can start there.
 
 If it gets to be too much, stop. Press your feet down, and name one thing you can see or hear. Knowing when to stop is part of the skill.
 
-Some things must never be sat with. Call your emergency number for chest pain, fainting or a real struggle to breathe. Do the same for a drooping face, sudden weakness or slurred speech.`,
+Some signs in your body must not wait. Call your emergency number for chest pain, fainting or a real struggle to breathe. Do the same for a drooping face, sudden weakness or slurred speech.`,
     },
     {
       id: 'L5S2',
@@ -75,7 +75,7 @@ Some things must never be sat with. Call your emergency number for chest pain, f
 
 Some things need more than an app can give. Please see a doctor if you can't eat, can't sleep, or can't care for those who rely on you. Go if you are leaning on drink or pills. Go if the death keeps coming back as though it were happening now, or if you feel hopeless. It is never too soon.
 
-For some people, the longing still takes over most days after six months to a year. It stops daily life, well past the time of mourning their people keep. A doctor can check for what is called prolonged grief. There is a kind of talking help made just for this.
+After six months to a year, longing may still stop you on most days. If that goes beyond what is usual in your faith or culture, ask a doctor about prolonged grief. There is a kind of talking therapy made just for this.
 
 You don't need the right words. You could say, "My partner died, and I am not coping." Then tell them what yesterday was like.
 

@@ -1,0 +1,88 @@
+import type { JournalPromptTheme } from './types';
+
+export const JOURNAL_PROMPT_THEMES: readonly JournalPromptTheme[] = [
+  {
+    title: 'Memories',
+    prompts: [
+      'What did you first notice about {partner}?',
+      'Describe a plain weekday morning, back when there were two of you.',
+      'What sounds told you that {partner} was home?',
+      'Which word or joke would make no sense to anyone else?',
+      "What do you remember about {partner}'s hands?",
+      'Which habit drove you up the wall? How do you feel about it now?',
+      'Write about a meal you shared. Where were you, and who cooked?',
+      'Pick one thing in your home and tell its story.',
+      'What do people leave out when they talk about {partner}?',
+    ],
+  },
+  {
+    title: 'Letters',
+    prompts: [
+      "Tell {partner} this week's news, even the dull bits.",
+      'Thank {partner} for one thing you never spoke of at the time.',
+      'What do you wish you could ask {partner}?',
+      'Tell {partner} about a job you have had to learn to do.',
+      'Is there a choice you have to make? Talk it over with {partner} here.',
+      'Tell {partner} about a day when there was one chair too many.',
+      'Write to someone who has not been in touch. You do not have to send it.',
+      'Write to a woman whose partner died today. What would you want her to know?',
+      'Write a few lines for yourself to find a year from now.',
+    ],
+  },
+  {
+    title: 'Guilt',
+    prompts: [
+      'Which "if only" comes most often? What is it like to carry it?',
+      'What do you know now that you did not know then?',
+      'List some things you did for {partner} that no one else saw.',
+      'Think of a time you were short with {partner}. What else was on your plate that day?',
+      'If someone fair had seen all your time together, what would they say?',
+      'Is there something you are sorry for? You can say it here, just as it is.',
+      'Have you enjoyed something and then felt bad? Write about the good part first.',
+      'What rules have you set for how to grieve? Would you ask a friend to keep them?',
+      'If guilt took one evening off, how would you spend it?',
+    ],
+  },
+  {
+    title: 'Anger',
+    prompts: [
+      'Start with "It is not fair that" and keep going.',
+      'What is the worst thing someone has said to cheer you up? What did you want to say back?',
+      'What have you been left to deal with on your own?',
+      'Are you angry with {partner}? You do not have to be polite here.',
+      'Which plans were taken from you?',
+      'Who let you down, and what did you need from them?',
+      'What goes through you when you see a couple bicker in a shop?',
+      'Is there a quarrel the two of you never got to finish? Have your say.',
+      'If your anger is standing guard over something, what is it?',
+    ],
+  },
+  {
+    title: 'Relief',
+    prompts: [
+      'What do you no longer have to dread?',
+      'What is easier now, that you find hard to say out loud?',
+      'If you looked after {partner}, what did that time cost you?',
+      'Did some of your grief start before the death? What did you miss first?',
+      'What do you miss, and what do you not miss? Make both lists.',
+      'Does your body still listen out at night? What would you like to tell it?',
+      'What do people get wrong about your life with {partner}?',
+      'Is there an hour of the day that is yours again? What would you like to do with it?',
+      'Write about a moment when you felt all right, even a short one.',
+    ],
+  },
+  {
+    title: 'Who I am now',
+    prompts: [
+      'How does the word "widow" sit with you? Is there a word you like better?',
+      'When do you still say "we"?',
+      'What do you eat, watch or play when the choice is all yours?',
+      'What have you done lately that you did not know you could do?',
+      'Which side of you did only {partner} get to see?',
+      'What did you love doing before you met? Does any of it still call to you?',
+      "Which of {partner}'s ways have become yours?",
+      'Who do you feel most like yourself with these days?',
+      'What is one small thing you would like to see or try by this time next year?',
+    ],
+  },
+];

@@ -1,0 +1,124 @@
+import type { Reading } from '../types';
+
+export const PRACTICAL_READINGS: readonly Reading[] = [
+  {
+    id: 'firstWeeks',
+    category: 'practical',
+    title: 'The first weeks',
+    summary: 'What needs doing, and what can wait.',
+    audioAsset: 'reading_first_weeks',
+    body: `There may be flowers in every jug, and {partner}'s shoes still by the door. People keep asking you to decide things. None of it seems real.
+
+Shock makes it hard to hold a thought. Keep one notebook for who called and what they said. Let someone else pass on the news.
+
+A few things can't wait long, like the funeral and the first forms. Ask what has to be done this week, and take someone with you.
+
+The clothes can wait. So can the ring, and the pillow you don't want to wash. If there are voice messages you want to keep, get help to save them before a phone is cut off.
+
+Give the small jobs to people who offer. They can fetch milk, walk the dog, or take leftover medicines back to a pharmacy.
+
+Grief is a strain on the body, most of all now. Call your emergency number for chest pain, fainting or a real struggle to breathe. Do the same for a drooping face, sudden weakness or slurred speech.
+
+Beyond that, eat a little and rest when you can. Getting to the evening is a full day's work.`,
+  },
+  {
+    id: 'sleepAndEating',
+    category: 'practical',
+    title: 'Sleep and eating',
+    summary: 'For when the bed is too wide and the table too quiet.',
+    audioAsset: 'reading_sleep_and_eating',
+    body: `The bed and the table may be where you miss {partner} most. No wonder it is hard to sleep and eat.
+
+You can change things. Some widows lay a pillow down the empty side of the bed. Some swap sides, or sleep in another room for a while. A low voice on the radio can take the edge off the quiet.
+
+If you have been awake a long time, try a chair and a dim lamp until you feel sleepy. Get up at about the same time each day, and find some daylight. Alcohol may make you drowsy, but it tends to wake you in the small hours.
+
+Food may taste of nothing. It can help to eat by the clock, a little at a time. Buy easy things, like eggs, soup and bananas. If you still cook for two, the second plate can be lunch.
+
+You don't have to sit at the table. A tray is fine. So is eating with a friend on the phone.
+
+If your clothes are getting loose, or the bad nights go on, please tell a doctor. Ask before you take anything for sleep.`,
+  },
+  {
+    id: 'paperworkAndScams',
+    category: 'practical',
+    title: 'Paperwork and scams',
+    summary: 'One envelope at a time, and no one gets to rush you.',
+    audioAsset: 'reading_paperwork_and_scams',
+    body: `Letters keep coming for {partner}. You wait on hold, then have to tell one more stranger about the death. A box on a form asks if you are single.
+
+It is fine to do this in small doses. Keep all the papers in one place. Open them with a friend, and pick out any with a due date. One call may be enough for a day.
+
+Ask if the firm has a team that deals with deaths. Write down who you spoke to and what they said.
+
+Some thieves look through death notices. They may claim that {partner} owed money, or say they are from your bank. Some act like a new friend online, and then ask for a loan.
+
+Be wary of anyone who wants you to hurry or keep a secret. Never give a caller your passwords or codes. Hang up, then ring a number you already trust.
+
+If you have been tricked, tell your bank right away. It happens to sharp people too.
+
+Before you sign something or pay a debt, you can ask a trained adviser. Ask soon if your home is at risk. There may be free help near you.`,
+  },
+  {
+    id: 'talkingWithChildren',
+    category: 'practical',
+    title: 'Talking with children',
+    summary: 'Plain, true words for any child in your life.',
+    audioAsset: 'reading_talking_with_children',
+    body: `If there are children in your life, you may dread their questions. You don't need a speech. A few true words will do.
+
+Say "died", even though it is hard. A young child who hears "lost" may want to go and look. One who hears "asleep" may fear bedtime. You could say, "When someone dies, their body stops working. They can't come back."
+
+Children often have worries they don't say out loud. Did I cause it? Will you die too? Tell them that nothing they did or thought made it happen. Tell them who will look after them, and who will be at the school gate.
+
+They may sob, then ask for a snack. They may ask the same thing for weeks. It is fine to say, "I don't know."
+
+They can see you cry. You might say, "I am sad today. It is not your job to fix it."
+
+A teenager may talk best in the car, or to someone else. Grown children have their own grief, and it may not look like yours.
+
+Let the school know. If a child stays withdrawn, see a doctor. If they talk of wanting to die, get help that day.`,
+  },
+  {
+    id: 'loneliness',
+    category: 'practical',
+    title: 'The lonely hours',
+    summary: 'When there is no one to tell the small things to.',
+    audioAsset: 'reading_loneliness',
+    body: `It looks like rain. The people next door have a new car. You would never ring a friend to say these things. You would just have said them to {partner}.
+
+So you can be lonely in a full room. It may get worse after the cards stop coming, or when you are the odd one at a table of couples.
+
+No one friend can fill that gap. But different people can each take a small part of the day. One might be good for a walk. Another might swap a text with you each night.
+
+Think about which hour is the worst. If it is Sunday afternoon, try putting one thing there, the same each week. Then you don't have to find the nerve to ask each time.
+
+Light company counts too. It could be the library, or a shop where they know your face. In a group for widows, you may find there is less to explain.
+
+Some days you will want to say no. You can add, "Please ask me again."
+
+And when you do go out, you could leave a lamp on to come home to.`,
+  },
+  {
+    id: 'helpFromOthers',
+    category: 'practical',
+    title: 'How others can help',
+    summary: 'What to ask for, and words to show a friend.',
+    audioAsset: 'reading_help_from_others',
+    body: `People ask what you need, and your mind goes blank. The one thing you want may be the one thing no one can bring.
+
+It can help to keep a list by the kettle. Add jobs as you meet them, like the high light bulb or the form you can't face. When someone offers, let them pick one.
+
+You can turn help down, too. No one gets to clear out {partner}'s things unless you say so.
+
+If asking is too hard, you could show a friend these words.
+
+"Please don't stay away because you don't know what to say. I don't know either. You don't need to find a bright side.
+
+Ask if I want to talk about {partner}. You won't be reminding me. I have not forgotten. If I cry, you did nothing wrong.
+
+Offer one clear thing, on one clear day. Bring food in a dish you don't need back. If I don't reply, please try again.
+
+And put a note in your diary for six months from now, and for next year. I may need you even more by then."`,
+  },
+];

@@ -1,0 +1,42 @@
+import type { Reading } from '../types';
+
+export const SAFETY_READINGS: readonly Reading[] = [
+  {
+    id: 'suicidalThoughts',
+    category: 'safety',
+    title: 'If you have thoughts of suicide',
+    summary: 'How to tell someone, and what to do right now.',
+    audioAsset: 'reading_suicidal_thoughts',
+    contentWarning:
+      'This is about thoughts of suicide after a partner dies, and how to get help. You can skip it, or stop at any point.',
+    body: `After a partner dies, some people stop caring what happens to them. Some wish they were dead, or think about ending their life.
+
+If this is you, there is no shame in it. You are in great pain, and you need someone beside you. These thoughts tend to rise and fall, even when they feel fixed. Many widows have had them, found help, and are glad to be here.
+
+Please tell one person today. You could say, "I have been thinking about suicide, and I don't want to be alone with it." Saying it out loud does not make it more likely.
+
+For now, try to be near other people, and stay away from alcohol. Ask someone to take away anything you might hurt yourself with. If you have a safety plan, open it.
+
+If you have hurt yourself, or feel you might act on these thoughts, call your emergency number now.
+
+You can call a crisis line long before it gets that bad. Tap Help now to find one. It is all right if you cry, or can't speak at first. You could start with, "My partner died."`,
+  },
+  {
+    id: 'askingADoctor',
+    category: 'safety',
+    title: 'Asking a doctor for help',
+    summary: 'When to go, and what to say once you are there.',
+    audioAsset: 'reading_asking_a_doctor',
+    body: `You may think a doctor can do nothing, since no one can bring {partner} back. Or you may have had enough of waiting rooms. But you would not be wasting their time.
+
+Go if you can't eat, sleep, or care for those who need you. Go if you rely on drink or pills, have flashbacks, or feel hopeless. Go if many months have passed and grief still stops you on most days.
+
+When you book, say that your partner has died. Ask if you can have a longer visit. You could bring a friend.
+
+It is easy to sit down and hear yourself say, "Oh, not too bad." So write three lines first. Put down when the death was, what is hardest now, and how long it has been that way. If you can't speak, hand over the note.
+
+Ask what help there is, such as someone to talk to or a grief group. If you don't feel heard, you can ask for another doctor.
+
+If you have thoughts of ending your life, say that first, and ask to be seen today. You can call a crisis line while you wait.`,
+  },
+];
