@@ -1,0 +1,78 @@
+import {
+  CALM_PRACTICES,
+  EMERGENCY_SIGNS_TEXT,
+  HARD_MOMENTS,
+  JOURNAL_PROMPT_THEMES,
+  LESSONS,
+  NARRATION_SCRIPTS,
+  NIGHT_PRACTICES,
+  READINGS,
+  type HardMoment,
+  type NarrationScript,
+  type Step,
+} from '../../src/content';
+import { STEPS } from '../../src/content/lessons';
+
+interface ContentItem {
+  id: string;
+  /** Titles and choices. They are excluded from the reading grade, which they would lower. */
+  labels: readonly string[];
+  prose: readonly string[];
+}
+
+export function getTranscript(script: NarrationScript): string {
+  return script.segments.map((segment) => segment.text).join('\n');
+}
+
+function createStepItem(step: Step): ContentItem {
+  return {
+    id: step.id,
+    labels: [
+      step.title,
+      ...(step.type === 'unhook' ? step.exampleThoughts : []),
+      ...(step.type === 'values' ? step.exampleActions : []),
+    ],
+    prose: 'prompt' in step ? [step.body, step.prompt] : [step.body],
+  };
+}
+
+function createHardMomentItem(moment: HardMoment): ContentItem {
+  const { followUp } = moment;
+  return {
+    id: moment.id,
+    labels: [moment.title, followUp.label, followUp.type === 'action' ? followUp.actionText : ''],
+    prose: [
+      moment.summary,
+      moment.contentWarning ?? '',
+      moment.recognition,
+      followUp.type === 'journal' ? followUp.prompt : '',
+    ],
+  };
+}
+
+/** All programme text, grouped into the units that are graded separately. */
+export const CONTENT_ITEMS: readonly ContentItem[] = [
+  ...STEPS.map(createStepItem),
+  ...HARD_MOMENTS.map(createHardMomentItem),
+  ...[...LESSONS, ...NIGHT_PRACTICES, ...CALM_PRACTICES].map(({ id, title, summary }) => ({
+    id,
+    labels: [title],
+    prose: [summary],
+  })),
+  ...READINGS.map((reading) => ({
+    id: reading.id,
+    labels: [reading.title],
+    prose: [reading.summary, reading.contentWarning ?? '', reading.body],
+  })),
+  ...NARRATION_SCRIPTS.map((script) => ({
+    id: script.audioAsset,
+    labels: [],
+    prose: [getTranscript(script)],
+  })),
+  ...JOURNAL_PROMPT_THEMES.map((theme) => ({
+    id: `${theme.title} prompts`,
+    labels: [theme.title],
+    prose: theme.prompts,
+  })),
+  { id: 'EMERGENCY_SIGNS_TEXT', labels: [], prose: [EMERGENCY_SIGNS_TEXT] },
+];
