@@ -2,3 +2,4 @@ export type * from './content/types';
 export * from './records';
 export * from './rules/localDate';
 export * from './rules/reminders';
+export * from './rules/search';
