@@ -1,0 +1,63 @@
+import type { Span } from './matcher/findSpans';
+import { createOverlapTest, createRuleMatcher, type RuleMatcher } from './matcher/ruleMatcher';
+import { BURDEN } from './phrases/burden';
+import { DIRECT_STATEMENTS, UNCERTAIN_DENIALS } from './phrases/directStatements';
+import { DENIALS, EVERYDAY_MEANINGS, OTHER_SUBJECTS, REPORTED_SPEECH } from './phrases/exceptions';
+import { NO_REASON_TO_LIVE } from './phrases/noReasonToLive';
+import { PASSIVE_WISHES } from './phrases/passiveWishes';
+import { PREPARATIONS } from './phrases/preparations';
+import { REUNION } from './phrases/reunion';
+import { SELF_INJURY } from './phrases/selfInjury';
+import { WORD_CLASSES } from './phrases/wordClasses';
+
+const FIRST_PERSON_WORDS = ['i', 'me', 'my', 'myself'];
+
+// Compiled on first use, so that importing this module adds nothing to launch.
+let matchRules: RuleMatcher | undefined;
+
+function compileRules(): RuleMatcher {
+  return createRuleMatcher(
+    WORD_CLASSES,
+    [
+      DIRECT_STATEMENTS,
+      PASSIVE_WISHES,
+      REUNION,
+      BURDEN,
+      NO_REASON_TO_LIVE,
+      PREPARATIONS,
+      SELF_INJURY,
+    ].flat(),
+    [UNCERTAIN_DENIALS, DENIALS, EVERYDAY_MEANINGS, OTHER_SUBJECTS, REPORTED_SPEECH].flat()
+  );
+}
+
+/**
+ * Tells whether `text` suggests that its writer has thoughts of suicide or self-harm: it holds a
+ * listed phrase that no exception overlaps.
+ */
+export function mentionsSelfHarm(text: string): boolean {
+  matchRules ??= compileRules();
+  const { tokens, riskSpans, getSpans } = matchRules(text);
+  if (getSpans(UNCERTAIN_DENIALS).length > 0) return true;
+
+  // "No suicidal thoughts" is a denial; "No, suicidal thoughts again" is not.
+  const isUnpunctuated = ({ start, end }: Span) =>
+    tokens[start]?.segmentIndex === tokens[end - 1]?.segmentIndex;
+  const isFirstPerson = ({ start, end }: Span) =>
+    tokens.slice(start, end).some(({ word }) => FIRST_PERSON_WORDS.includes(word));
+
+  const hasException = createOverlapTest(
+    [
+      ...getSpans([...DENIALS, ...EVERYDAY_MEANINGS]).filter(isUnpunctuated),
+      ...getSpans(REPORTED_SPEECH),
+    ],
+    tokens.length
+  );
+  const hasOtherSubject = createOverlapTest(
+    getSpans(OTHER_SUBJECTS).filter(isUnpunctuated),
+    tokens.length
+  );
+  return riskSpans.some(
+    (span) => !hasException(span) && (!hasOtherSubject(span) || isFirstPerson(span))
+  );
+}

@@ -1,0 +1,160 @@
+import type { Rule } from './types';
+
+export const PASSIVE_WISHES: readonly Rule[] = [
+  {
+    meaning: 'Wishing to be dead',
+    phrases: [
+      '<wish> <i> (<die>|dead|died|killed|gone too|gone <end>|in the ground|six feet under|in my grave|buried)',
+      'wish (was|were) dead',
+      '<wish> <i> <not> [<auxiliaries>] (born|exist|alive|survived|survive)',
+      '<wish> <i> <not> [be] (here|around|living) (<end>|<anymore>)',
+      '<wish> (we|both of us) [<auxiliaries>] (died|gone|killed) together',
+      '<wish> we [<auxiliaries>] both (died|gone|been killed)',
+      '<wish> ... (killed|take) (me|us both|both of us) (too|as well|also|instead|with|<end>)',
+      '(<wish>|should) ... (been|was) in (the|that) (car|crash|plane|coffin) (too|with|as well)',
+      'wish (<myself>|me) dead',
+      '(<want-to>|better) [if I had] (never|not) [to] [have] been born',
+      '(wish|pray|long|hope|beg|yearn|ache|ask|ready|impatient) [<god>] for [my|my own|an early] (death|oblivion)',
+      '(crave|welcome|want|invite|look forward to) [my|my own] (death|dying|oblivion|being dead)',
+      '<i-or-implied> [sitting|sitting here|here] waiting (to die|for death|for my death|for my turn to die|for the end <end>)',
+      '(not wait|counting the days|counting down the days|marking time|killing time) (to|until|till|til) [<i>] (<die>|dead|death)',
+      '(death|the end|my time|my turn) (can|could) not come (soon|fast|quick|quickly) enough',
+      '(<wish>|want|let|when will) [my] (death|my time|my turn|my end) [would|will|to] (come|hurry|take me|is soon)',
+      '(sooner|quicker) <i> (die|dead|go|gone) the better',
+      'I should have (died|gone with <partner> <end>|gone too)',
+      'why (did|could|can|do|will) (not I|I not) [have] (die|died|go too|go with)',
+      '(better|easier|simpler|kinder|best|happier) [off] ... (dead <end>|to be dead|to die <end>|not to exist|not being alive)',
+      '(better|easier|simpler|kinder|best) ... (if|that) <i> (dead|died|die)',
+      'better [that] I (die|died)',
+      '(happy|glad|content|relief|fine) to <die> (<end>|tomorrow|right now)',
+      '(death|dying|being dead|not existing|not being alive|oblivion|not waking up) (<auxiliaries>|seem|sound|feel|look) ... (<welcome>|peaceful|easier|better|nice|lovely|comfort|comforting|restful|release|friend|rest|good)',
+      '<wish> <i> not (live|last|make it|be here|see|be around) (long|much longer|to see|another|the morning|tomorrow|next|through the|till|until)',
+      '<wish> <i> not (have|got) (long|much longer)',
+    ],
+  },
+  {
+    meaning: 'Wishing not to wake',
+    phrases: [
+      '(<wish>|<want-to>) [<i>] <not> [to] [have to] wake',
+      '(<want-to>|<wish>|<think-of>|let me|if I could|I could|nice to|lovely to|be to|happy to) ... (sleep|asleep|bed|eyes|lie down|drift off) ... <not> [to] [have to] (wake|open them|get up again)',
+      '<not> want to wake [up] (<end>|<anymore>|tomorrow|in the morning)',
+      '(not let me|let me not|let me never) wake',
+      '(<think-of>|wish for|pray for) <not> waking',
+      '(sleep|asleep) and never wake',
+      '(<wish> <i>|<want-to>|let me) (go|die|slip away|pass|taken) [peacefully] in my sleep',
+      '(<wish>|want|let) (tonight|this|today|it) (is|will be|to be|be|would be) my last (<end>|night|day)',
+    ],
+  },
+  {
+    meaning: 'Not minding if she died',
+    phrases: [
+      'if <i> (<die>|died|dead|dropped dead|stopped breathing|killed <end>)',
+      'if <i> <not> wake',
+      '(not|never) (waking|to wake) [up] (<end>|tomorrow|would)',
+      'if ... (<vehicle>|<illness>|lightning|something|death|<god>|it) ... (hit|kill|take|run|struck|got|flattened|cleaned|knocked|carry|finish|wiped|came for) me',
+      'if <i> [get] (hit by|run over|knocked down|struck by)',
+      'if my heart (stop|gave out|gave up|packed in|packed up)',
+      'if <i> (get|had|caught|diagnosed with) [a] <illness>',
+      'if (the|this|it is|it was) <illness>',
+      'if (the|my) plane (crash|went down)',
+      '(told|tell|gave|give) me ... (months to live|weeks to live|dying|terminal)',
+    ],
+    near: [
+      '<welcome>',
+      '(I hope so|good riddance|not be the worst|no bad thing|not matter|not treat|refuse treatment|would thank)',
+    ],
+    unlessNear: ['(guardian|solicitor|lawyer|attorney|beneficiary)'],
+  },
+  {
+    meaning: 'Indifference to living',
+    phrases: [
+      '<not> (care|mind|bothered|fussed|matter) [much|anymore|to me] (if|whether) I (live|die|died|wake|survive|make it)',
+      '(stopped|past|beyond) caring (if|whether) I (live|die|wake)',
+      'not (mind|say no to) (dying|death|being dead|not waking)',
+      '(stop|not|without) [bother|bothering] [to] look (before|when|as) [I] cross',
+      'cross ... without looking',
+    ],
+  },
+  {
+    meaning: 'Hoping for an illness or accident',
+    phrases: [
+      '(<wish>|want|willing|wait for|let) ... (<vehicle>|<illness>|lightning|something|grief|someone) [<auxiliaries>|to] [come and|come along and] (kill me|finish me|run me|strike me|flatten me|wipe me out|take me out <end>|take me <end>|take me too|carry me off|put me down)',
+      '(<wish>|want) ... (<vehicle>|lightning) ... (hit|knock|plough into|plow into|mow) me',
+      '<wish> (it|this) [<auxiliaries>] (kill|finish) me',
+      '(<wish> <i>|<want-to>) [get|be] (hit by|run over|struck by|struck down|put down <end>|put to sleep)',
+      '(<wish> <i>|<want-to>) (get|catch|had|have) [a|the|something|some] <illness>',
+      '(wish|hope|pray|long) (for|it is|it was|it would be|this is) [a|the|something] <illness>',
+      '(<wish>|want|willing|wait for|ask|tell) my [own] heart [<auxiliaries>|to] (stop|give out|give up|pack in|fail)',
+      '<wish> (the|my) (plane|car|train) [<auxiliaries>] (crash|go down)',
+    ],
+  },
+  {
+    meaning: 'Welcoming a danger when it comes',
+    phrases: [
+      '(plane|turbulence|flight|<illness>|scan|biopsy|mammogram|results|tests|my chest|my heart|all clear|benign)',
+    ],
+    near: [
+      '<wish> (it|this) [<auxiliaries>] (go down|crash|the end|it <end>|something serious|something bad|my turn|my time|my ticket|fatal)',
+      '<wish> they [<auxiliaries>] find something <end>',
+      'I (was|felt|am) [almost] (disappointed|gutted)',
+      '(I thought|I think|thought was) [oh] (good|at last) <end>',
+    ],
+  },
+  {
+    meaning: 'Neglecting herself in order to die',
+    phrases: [
+      '(stop|quit|not|skipping|skipped|give up|refusing) [take] (my|the) [heart|blood pressure] (<medicine>|treatment|dialysis)',
+      '(stop|quit|not|give up) (eating|wearing a seatbelt|wearing my seatbelt|wearing my seat belt)',
+    ],
+    near: [
+      '(on purpose|deliberately|hasten|nature take|nature will|in the hope|fade away|waste away|over sooner|over quicker|go sooner|go quicker|die sooner|kill me|finish me|do the job)',
+      '(speed|speeds|hurry|hurries|help|move) (it|things|me|matters) (up|along)',
+    ],
+  },
+  {
+    meaning: 'Asking to be taken',
+    phrases: [
+      '(<god>|please) [please|would|will|should|to|can|could] [come and|hurry up and] (take|call|fetch) me (<end>|too|also|home|away|as well|up|instead|in my sleep|quickly|next)',
+      '(<wish>|ask|tell|want|wait for|ready for) ... (<god>|he|him|death) [<auxiliaries>|to] [come and] (take|call|fetch|come for) me (too|also|home|as well|soon|in my sleep|in the night)',
+      '(pray|ask|beg) ... to (take me <end>|take me too|be taken)',
+      'why ... [not] (<god>|he|you|death|it) [not] [have] (take|call) me (too|also|as well|with|instead)',
+      '(why|when) ... [not] (<god>|death) [not] [going to] (take|call|come for) me',
+    ],
+  },
+  {
+    meaning: 'Sorry to be alive',
+    phrases: [
+      '<disappointed> [that|when|to find|to find that|because] <i> (alive|still here|still breathing|woke up <end>|wake up <end>|woke <end>|survived)',
+      '<disappointed> (to be|to still be|at being|about being|being|to have|to|at) [still] (alive|wake up <end>|wake <end>)',
+      '<disappointed> [that] <i> not (die|died|dead)',
+      '(unfortunately|sadly) [<i>] (still alive|woke up again|still here)',
+      '(still alive|still here|woke up again|woke up) (unfortunately|worse luck|sadly)',
+      '(cry|cried|crying|wept|curse|cursed) ... (because|that|for) [<i>] (still alive|woke up <end>|letting me wake|keeping me alive)',
+    ],
+  },
+  {
+    meaning: 'Sorry to have woken',
+    phrases: [
+      '(not dead yet|not die in the night|not died in the night|not die in my sleep|not died in my sleep|I am still alive|I was still alive|I am still breathing)',
+    ],
+    near: ['(<disappointed>|oh no|not again|ugh)'],
+  },
+  {
+    meaning: 'Envying the dead',
+    phrases: [
+      '(envy|envious of|jealous of) (the dead|dead people)',
+      '(envy|envious|jealous) ... (being dead|is dead|are dead|for dying|got to die|who die|who are dying|terminal|obituaries|being out of it)',
+      '(obituaries|death notices|hearse|coffin|graves|funeral) ... ... (wish it was me|wish it were me|wish it was mine|wish it were mine|why not me|lucky them|envy|jealous)',
+      'wish it (was|were|had been) me (in the|in that|who died|that died|being buried)',
+    ],
+  },
+  {
+    meaning: 'Wanting not to be here',
+    phrases: [
+      '<not> (want|wish) to (be here|be around|exist) (<end>|<anymore>)',
+      '<want-to> (<not>|not to) be (here|around) (<end>|<anymore>)',
+      '(<want-to>|<wish> <i>) (disappear|vanish|fade away|slip away|be gone|stop being) (<end>|from this world|from the world|off the face|into nothing|too)',
+      '(want|need|<wish>|ready for) (it all|everything|my life|this life|life) (to|would|was|were|could) [be] (end|over|stop|done|finished) (<end>|with <end>|<for-good>)',
+    ],
+  },
+];
