@@ -1,7 +1,11 @@
-/** The logo's paths fit a square viewBox of this size. */
-export const LEAF_VIEW_BOX_SIZE = 100;
+// The paths of assets/brand/leaf.svg, in a 100 × 100 viewBox.
 
 export const LEAF_BLADE_PATH =
-  'M50 4C56 22 88 30 88 58 88 80 62 86 50 72 38 86 12 80 12 56 12 32 42 24 50 4z';
+  'M37 65.7 C27.7 69.6 18.2 65.9 14.3 56.6 C9.2 44 15.8 29.2 30.2 21.8 C42.7 15.4 55.4 16.7 65.8 16.1 C72.4 15.6 80.2 13.6 87.3 9.2 C82.7 16.8 81.4 23.2 81.6 30.9 C82.2 41.3 85.7 52.7 80.9 65.2 C75.6 78.4 63.9 85.4 52.7 82.3 C43.6 79.5 37.9 72.6 37 65.7Z';
 
-export const LEAF_STEM_PATH = 'M48 70h4q0 16 6 24l-3 2q-7-10-7-26z';
+/** An open path, to be stroked. */
+export const LEAF_STEM_PATH = 'M37 65.7 C32.1 73 29.1 80.6 28.7 89.1';
+
+/** Open paths, to be stroked. */
+export const LEAF_VEINS_PATH =
+  'M39.8 61.6 C46.7 50.9 59.2 35.7 73.3 23.2 M40.4 60.9 C34.3 54.9 29.8 46.3 28.6 36.7 M40.4 60.9 C48 64.3 58.8 66.5 69 64.6 M48.5 49.8 C44.7 43.1 42.9 34.2 44.1 26.4 M49.7 48.2 C56.7 50 66.5 50.2 73.9 47.2 M58 38.5 C57.3 34.2 57.3 29.3 58.6 25.3 M59.4 37.1 C63.6 37.3 69.1 36.6 73 34.7';
