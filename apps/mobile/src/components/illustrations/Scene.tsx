@@ -18,7 +18,7 @@ interface SceneProps {
 /** A decorative illustration, cropped around its center to fill the frame. */
 export const Scene = memo(function Scene({ sceneId, tintName, style }: SceneProps) {
   const { isDark } = useAppTheme();
-  const [Artwork, defaultTint] = ILLUSTRATIONS[sceneId] ?? ILLUSTRATIONS.welcome;
+  const [Artwork, defaultTint] = ILLUSTRATIONS[sceneId];
   const sceneTheme = useMemo(
     () =>
       defaultTint === 'night'

@@ -19,7 +19,7 @@ export interface ColoredPlacement extends Placement {
   color?: SceneColorName;
 }
 
-export function formatTransform({ x, y, scale = 1, angle = 0, mirrored = false }: Placement) {
+function formatTransform({ x, y, scale = 1, angle = 0, mirrored = false }: Placement) {
   return `translate(${x} ${y}) rotate(${angle}) scale(${mirrored ? -scale : scale} ${scale})`;
 }
 

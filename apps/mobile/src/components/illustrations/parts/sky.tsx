@@ -45,7 +45,7 @@ export function Moon(placement: Placement) {
   return (
     <Group {...placement}>
       <Glow x={-2} y={2} rx={44} opacity={0.3} />
-      <Fill color="light" d="M0-11A11 11 0 1 0 10.500 3.500 9.200 9.200 0 0 1 0-11z" />
+      <Fill color="light" d="M0-11A11 11 0 1 0 10.5 3.5 9.2 9.2 0 0 1 0-11z" />
     </Group>
   );
 }
@@ -69,6 +69,20 @@ export function Flock(placement: Placement) {
       <Fill
         color="near"
         d="M-7-2q5-1 7 2 3-4 8-3-5 1-8 5-3-3-7-4zM11-10q4-1 5 1 2-3 6-2-4 1-6 4-2-3-5-3z"
+      />
+    </Group>
+  );
+}
+
+/** A patch of rain, about 80 units wide and 70 tall, below its origin. */
+export function Rain({ color = 'cloud', ...placement }: ColoredPlacement) {
+  return (
+    <Group {...placement}>
+      <Stroke
+        color={color}
+        opacity={0.7}
+        width={0.9}
+        d="M-30 4l-2 8M-12 1l-2 8M6 8l-2 8M24 2l-2 8M38 12l-2 8M-38 26l-2 8M-21 21l-2 8M-4 30l-2 8M16 24l-2 8M31 35l-2 8M-31 46l-2 8M-15 52l-2 8M7 49l-2 8M22 59l-2 8M-43 60l-2 8"
       />
     </Group>
   );

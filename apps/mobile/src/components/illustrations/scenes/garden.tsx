@@ -1,0 +1,218 @@
+import {
+  Bird,
+  Blossom,
+  Bough,
+  Cloud,
+  Fill,
+  Flock,
+  Floor,
+  Glow,
+  Gradient,
+  Grass,
+  Group,
+  Grove,
+  Hills,
+  Leaves,
+  Oval,
+  Pot,
+  Rain,
+  Ripples,
+  Shadow,
+  Sky,
+  Sprig,
+  Stroke,
+  SunOrMoon,
+  Table,
+  Vase,
+  Wall,
+  Wildflowers,
+  WindowLight,
+} from '../parts';
+
+export function WateredSeedlings() {
+  return (
+    <>
+      <Sky />
+      <SunOrMoon x={206} y={50} />
+      <Cloud x={70} y={44} />
+      <Hills y={108} />
+      <Grove x={280} y={116} />
+      <Fill color="mid" d="M0 122q160-14 320-4v62H0z" />
+      <Gradient color="near" to="deep" d="M0 142q160-14 320-2v50H0z" />
+      <Shadow x={120} y={149} rx={36} />
+      <Stroke color="accent" width={3.6} d="M98 108c-26-6-24 32-2 30M102 102c0-24 30-24 30 0" />
+      <Fill
+        color="accent"
+        d="M98 102q19-5 38 0l2 24 24-28-1-6 5-4 10 13-5 4-5-3-27 38v7q-22 5-44 0z"
+      />
+      <Fill color="deep" opacity={0.2} d="M98 102q19-5 38 0l3 45-14 2 1-44q-16 1-28-3z" />
+      <Stroke color="paper" opacity={0.45} d="M98 114q19 4 38 0M97 138q20 4 41 0" />
+      <Sprig x={192} y={148} scale={1.15} />
+      <Sprig x={230} y={150} scale={0.7} mirrored />
+      <Wildflowers x={34} y={170} />
+    </>
+  );
+}
+
+export function RoseAmongThorns() {
+  return (
+    <>
+      <Sky />
+      <Hills y={150} />
+      <Glow x={160} y={82} rx={84} opacity={1} />
+      <Stroke color="far" width={1.6} d="M20 180C10 110 60 60 96 84M300 180c14-60-24-130-70-120" />
+      <Stroke
+        color="near"
+        width={2.4}
+        d="M70 180C40 110 70 40 132 32M246 180c34-50 20-104-26-116-20-4-22 18-6 20M0 130c40-24 90-10 108 26"
+      />
+      <Fill
+        color="near"
+        d="M60 140l-9-3 8-4zM60 108l9-4-8-4zM69 76l-6-8 10 1zM92 49l8 5-1-10zM112 37l2-9 6 7zM260 152l9-1-6-7zM265 120l-9-3 8-5zM254 88l6-8-11 1zM30 118l2-9 6 8zM80 125l9-3-3 9z"
+      />
+      <Gradient color="mid" to="near" d="M0 166q160-22 320 0v14H0z" />
+      <Stroke color="leafShade" width={2.2} d="M156 166q-6-40 4-76M154 136l14-10M155 124l-10-6" />
+      <Fill color="leaf" d="M166 128q4-20 28-18-4 22-28 18zM147 120q-22 4-28-16 22-4 28 16z" />
+      <Blossom x={160} y={76} scale={2.7} color="mid" angle={36} />
+      <Blossom x={160} y={76} scale={2.1} />
+      <Grass x={206} y={182} />
+      <Grass x={104} y={184} scale={0.8} />
+    </>
+  );
+}
+
+export function UmbrellaOverFlower() {
+  return (
+    <>
+      <Sky />
+      <Hills y={128} mirrored />
+      <Rain x={50} y={20} scale={1.5} color="mid" />
+      <Rain x={272} y={14} scale={1.5} color="mid" />
+      <Gradient color="mid" to="near" d="M0 140q160-10 320 0v40H0z" />
+      <Glow x={172} y={116} rx={60} />
+      <Group x={150} y={82} angle={16}>
+        <Stroke color="deep" width={2} d="M0-50V66c0 10-13 10-13 1" />
+        <Fill
+          color="accent"
+          d="M-66 0C-60-58 60-58 66 0Q50-11 33 0 16-11 0 0q-16-11-33 0-17-11-33 0z"
+        />
+        <Fill color="paper" opacity={0.3} d="M0-44Q-30-36-33 0-16-11 0 0z" />
+        <Fill color="deep" opacity={0.15} d="M0-44Q60-40 66 0 50-11 33 0 30-36 0-44z" />
+      </Group>
+      <Stroke color="leafShade" width={1.5} d="M174 134q-2-12 1-22" />
+      <Fill color="leaf" d="M174 130q2-10 13-9-2 10-13 9z" />
+      <Blossom x={175} y={110} />
+      <Pot x={174} y={154} scale={0.85} color="wood" />
+      <Ripples x={62} y={158} scale={0.8} />
+      <Ripples x={258} y={154} scale={0.7} />
+    </>
+  );
+}
+
+export function BirdsOnBranch() {
+  return (
+    <>
+      <Sky />
+      <SunOrMoon x={190} y={52} />
+      <Cloud x={264} y={84} />
+      <Hills y={166} />
+      <Grove x={262} y={178} scale={1.2} />
+      <Fill color="woodShade" d="M0 108c70-6 130 18 246 4v1.5C140 130 70 104 0 117z" />
+      <Bird x={30} y={108} color="far" mirrored />
+      <Bird x={62} y={109} color="far" mirrored />
+      <Bird x={142} y={116} scale={1.7} />
+      <Bird x={204} y={116} scale={1.45} color="paper" mirrored />
+      <Leaves
+        placements={[
+          [248, 112, 75, 1.3],
+          [100, 121, 160, 1.3],
+          [20, 119, 170, 1.4],
+          [222, 120, 150, 1.1],
+        ]}
+      />
+      <Leaves
+        color="leafShade"
+        placements={[
+          [78, 118, 200, 1.1],
+          [176, 123, 165, 1],
+        ]}
+      />
+      <Bough x={-6} y={14} />
+    </>
+  );
+}
+
+export function FirstBlossom() {
+  return (
+    <>
+      <Sky />
+      <Glow x={170} y={84} rx={100} opacity={0.7} />
+      <Hills y={168} mirrored />
+      <Cloud x={262} y={128} />
+      <Flock x={262} y={56} />
+      <Fill
+        color="deep"
+        d="M0 150c50-8 72-34 112-46q20-24 22-58h2q2 28-14 54c40-8 70-24 104-52l1 2q-24 22-50 36 20 14 48 16v2q-32 0-54-15l-54 21C78 126 56 156 0 164z"
+      />
+      <Leaves
+        color="leafLight"
+        placements={[
+          [198, 66, -10, 1.1],
+          [142, 106, 160, 1.2],
+          [88, 112, -30, 1],
+        ]}
+      />
+      <Stroke color="mid" width={7} d="M135 44v-2M228 47l1-1M227 103h2M60 130v-2" />
+      <Blossom x={166} y={88} scale={2.3} color="mid" angle={30} />
+      <Blossom x={166} y={88} scale={1.8} />
+      <Blossom x={126} y={72} scale={1.35} color="mid" angle={20} />
+      <Blossom x={206} y={102} scale={1.15} color="mid" />
+      <Blossom x={126} y={72} scale={0.9} angle={56} />
+    </>
+  );
+}
+
+export function BasketAtDoor() {
+  return (
+    <>
+      <Wall />
+      <Stroke color="far" opacity={0.5} d="M0 30h320M0 54h320M0 78h320M0 102h320M0 126h320" />
+      <Floor y={146} />
+      <Fill color="paper" d="M104 0h104v140H104z" />
+      <Fill color="accent" d="M111 0h90v138h-90z" />
+      <Gradient color="glow" to="gold" d="M124 10h29v48h-29zM159 10h29v48h-29z" />
+      <Fill color="deep" opacity={0.16} d="M124 76h29v48h-29zM159 76h29v48h-29z" />
+      <Oval color="gold" x={194} y={70} rx={3} />
+      <Fill color="paperShade" d="M96 138h120l10 16v8H86v-8z" />
+      <Shadow x={164} y={152} rx={36} />
+      <Stroke color="gold" width={12} d="M168 124l14-22" />
+      <Sprig x={146} y={126} scale={0.75} angle={-20} />
+      <Stroke color="woodShade" width={3} d="M136 124c0-44 48-44 48 0" />
+      <Gradient color="wood" to="woodShade" d="M128 122h64l-6 25q-1 5-7 5h-38q-6 0-7-5z" />
+      <Stroke color="woodShade" d="M131 131h58M133 138h54M135 145h50" />
+      <Fill color="paper" d="M128 121q20-5 40 0l-18 19z" />
+      <Vase x={250} y={154} scale={1.3} color="near" />
+      <Bough x={-4} y={14} />
+    </>
+  );
+}
+
+export function SeedlingOnSill() {
+  return (
+    <>
+      <Wall />
+      <WindowLight x={150} y={8} scale={1.1} />
+      <Table y={138} />
+      <Glow x={160} y={80} rx={60} opacity={0.5} />
+      <Sprig x={160} y={112} scale={1.5} />
+      <Pot x={160} y={150} scale={1.55} />
+      <Pot x={104} y={146} scale={0.9} color="paper" />
+      <Group x={216} y={148} angle={7}>
+        <Fill color="paper" d="M-14-38h28V0h-28z" />
+        <Fill color="far" d="M-11-31h22v22h-22z" />
+        <Blossom x={0} y={-20} scale={0.7} />
+      </Group>
+      <Stroke color="deep" width={2} d="M204 157l2-.5M214 160l2 1M224 156h2" />
+    </>
+  );
+}
