@@ -1,8 +1,11 @@
 import type { TintName } from './palettes';
 
-/** `haze` to `deep` run from the most distant layer of a scene to the nearest. */
+/**
+ * `haze` to `deep` run from the most distant layer of a scene to the nearest. Objects use `decor`,
+ * which has the tint's hue, or `accent`, which contrasts with it.
+ */
 type Ramp = Record<
-  'zenith' | 'horizon' | 'wall' | 'haze' | 'far' | 'mid' | 'near' | 'deep' | 'accent',
+  'zenith' | 'horizon' | 'wall' | 'haze' | 'far' | 'mid' | 'near' | 'deep' | 'accent' | 'decor',
   string
 >;
 
@@ -17,6 +20,7 @@ const dayRamps: Record<TintName, Ramp> = {
     near: '#2E807C',
     deep: '#17545A',
     accent: '#E58B6D',
+    decor: '#4F9F97',
   },
   sky: {
     zenith: '#B5D5F0',
@@ -28,17 +32,19 @@ const dayRamps: Record<TintName, Ramp> = {
     near: '#426F9F',
     deep: '#27456E',
     accent: '#E8926F',
+    decor: '#6491C0',
   },
   amber: {
-    zenith: '#F7D99E',
+    zenith: '#F5D497',
     horizon: '#FFF7E3',
-    wall: '#FCEFCF',
-    haze: '#F2DBA8',
-    far: '#E6BF7C',
-    mid: '#CD9954',
-    near: '#9E6B3D',
-    deep: '#5C4233',
+    wall: '#FBEBC6',
+    haze: '#F0D8A2',
+    far: '#DFC382',
+    mid: '#B3AE6A',
+    near: '#788953',
+    deep: '#3D5040',
     accent: '#3F8F88',
+    decor: '#C8824A',
   },
   rose: {
     zenith: '#F2C2CB',
@@ -50,6 +56,7 @@ const dayRamps: Record<TintName, Ramp> = {
     near: '#9D5872',
     deep: '#623954',
     accent: '#4E948C',
+    decor: '#B86F85',
   },
   violet: {
     zenith: '#C4C0EE',
@@ -61,6 +68,7 @@ const dayRamps: Record<TintName, Ramp> = {
     near: '#615AA0',
     deep: '#3A376E',
     accent: '#E9967A',
+    decor: '#8479C2',
   },
   peach: {
     zenith: '#F8CDB0',
@@ -72,6 +80,7 @@ const dayRamps: Record<TintName, Ramp> = {
     near: '#AA6250',
     deep: '#653D3C',
     accent: '#44898A',
+    decor: '#CC7D5E',
   },
 };
 
@@ -86,6 +95,7 @@ const duskRamps: Record<TintName, Ramp> = {
     near: '#163843',
     deep: '#0C222D',
     accent: '#C97D66',
+    decor: '#458783',
   },
   sky: {
     zenith: '#111E3D',
@@ -97,17 +107,19 @@ const duskRamps: Record<TintName, Ramp> = {
     near: '#1B2C4D',
     deep: '#101B33',
     accent: '#CC8468',
+    decor: '#587FB2',
   },
   amber: {
-    zenith: '#23243A',
-    horizon: '#A87B4E',
-    wall: '#51443C',
-    haze: '#7A5F45',
-    far: '#634D3C',
-    mid: '#4C3C35',
-    near: '#372C2C',
-    deep: '#201B20',
-    accent: '#45867F',
+    zenith: '#1A2340',
+    horizon: '#B98757',
+    wall: '#3F4348',
+    haze: '#6A6058',
+    far: '#53524F',
+    mid: '#3D4745',
+    near: '#2A3637',
+    deep: '#162124',
+    accent: '#4C9088',
+    decor: '#B57A4C',
   },
   rose: {
     zenith: '#261C39',
@@ -119,6 +131,7 @@ const duskRamps: Record<TintName, Ramp> = {
     near: '#37243B',
     deep: '#211729',
     accent: '#4A8882',
+    decor: '#A4667F',
   },
   violet: {
     zenith: '#181840',
@@ -130,6 +143,7 @@ const duskRamps: Record<TintName, Ramp> = {
     near: '#26254C',
     deep: '#171733',
     accent: '#CC866F',
+    decor: '#756DB0',
   },
   peach: {
     zenith: '#281F37',
@@ -141,6 +155,7 @@ const duskRamps: Record<TintName, Ramp> = {
     near: '#3C2A31',
     deep: '#241A22',
     accent: '#468184',
+    decor: '#B0705A',
   },
 };
 
@@ -157,6 +172,8 @@ const dayMaterials = {
   leafLight: '#A9CF94',
   leaf: '#5FA382',
   leafShade: '#2F7466',
+  petal: '#FFF1EE',
+  petalShade: '#F0A5A8',
 };
 
 type Materials = typeof dayMaterials;
@@ -173,6 +190,8 @@ const duskMaterials: Materials = {
   leafLight: '#6FA588',
   leaf: '#3D7C6E',
   leafShade: '#1F5152',
+  petal: '#EFD5D2',
+  petalShade: '#C98590',
 };
 
 export type SceneColors = Ramp & Materials;
@@ -190,6 +209,7 @@ export const nightSceneColors: SceneColors = {
   near: '#0C111D',
   deep: '#070A12',
   accent: '#4A3833',
+  decor: '#2B344D',
   light: '#C9B489',
   glow: '#6B4F28',
   gold: '#A5814A',
@@ -201,6 +221,8 @@ export const nightSceneColors: SceneColors = {
   leafLight: '#223A3D',
   leaf: '#172B31',
   leafShade: '#0E1C23',
+  petal: '#4B4E5C',
+  petalShade: '#4A3833',
 };
 
 export function getSceneColors(tintName: TintName, isDark: boolean): SceneColors {

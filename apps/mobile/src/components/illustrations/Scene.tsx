@@ -17,8 +17,9 @@ interface SceneProps {
 
 /** A decorative illustration, cropped around its center to fill the frame. */
 export const Scene = memo(function Scene({ sceneId, tintName, style }: SceneProps) {
-  const { isDark } = useAppTheme();
-  const [Artwork, defaultTint] = ILLUSTRATIONS[sceneId];
+  const theme = useAppTheme();
+  const [Artwork, defaultTint, lighting] = ILLUSTRATIONS[sceneId];
+  const isDark = theme.isDark || lighting === 'alwaysDusk';
   const sceneTheme = useMemo(
     () =>
       defaultTint === 'night'
@@ -26,9 +27,11 @@ export const Scene = memo(function Scene({ sceneId, tintName, style }: SceneProp
         : { colors: getSceneColors(tintName ?? defaultTint, isDark), isDark },
     [defaultTint, tintName, isDark]
   );
+  // Yoga, unlike CSS, lets aspectRatio override an explicit width or height.
+  const hasHeight = StyleSheet.flatten([style]).height !== undefined;
 
   return (
-    <View aria-hidden style={[styles.frame, style]}>
+    <View aria-hidden style={[styles.frame, !hasHeight && styles.defaultRatio, style]}>
       <Svg
         width="100%"
         height="100%"
@@ -45,9 +48,9 @@ export const Scene = memo(function Scene({ sceneId, tintName, style }: SceneProp
 });
 
 const styles = StyleSheet.create({
+  defaultRatio: { aspectRatio: 16 / 9 },
   frame: {
     width: '100%',
-    aspectRatio: 16 / 9,
     borderRadius: radii.card,
     overflow: 'hidden',
     pointerEvents: 'none',

@@ -39,6 +39,7 @@ import {
   CoatAndRing,
   CurtainsDrawnBack,
   FacingChairs,
+  FeetUp,
   MarkedCalendar,
   MoonlitBed,
   WindowAjar,
@@ -47,16 +48,15 @@ import {
   AutumnReflection,
   ClearingRain,
   Eddy,
+  HeronInMist,
   LakesideLinden,
   LeavesOnStream,
   LighthouseInSwell,
-  PebblesInShallows,
   StillPond,
   WideSky,
 } from './scenes/water';
 import {
   LamplitLane,
-  LanternInMist,
   OpenGate,
   QuietStreet,
   RainAndSun,
@@ -79,7 +79,11 @@ export type IllustrationId =
   | 'error'
   | 'backup';
 
-type Illustration = readonly [artwork: ComponentType, defaultTint: TintName | 'night'];
+type Illustration = readonly [
+  artwork: ComponentType,
+  defaultTint: TintName | 'night',
+  lighting?: 'alwaysDusk',
+];
 
 export const ILLUSTRATIONS: Record<IllustrationId, Illustration> = {
   L1: [RootedLinden, 'teal'],
@@ -105,11 +109,11 @@ export const ILLUSTRATIONS: Record<IllustrationId, Illustration> = {
   loneliness: [TwoCottages, 'violet'],
   helpFromOthers: [BasketAtDoor, 'peach'],
 
-  awakeAtNight: [BedsideLamp, 'teal'],
+  awakeAtNight: [BedsideLamp, 'teal', 'alwaysDusk'],
   waveInPublic: [QuietStreet, 'teal'],
   imagesOfDeath: [CurtainsDrawnBack, 'teal'],
   emptyHouse: [RadioOnShelf, 'teal'],
-  askingWhy: [LanternInMist, 'sky'],
+  askingWhy: [HeronInMist, 'sky'],
   paperwork: [OneOpenEnvelope, 'sky'],
   hurtfulRemarks: [UmbrellaOverFlower, 'sky'],
   anniversaries: [MarkedCalendar, 'amber'],
@@ -126,7 +130,7 @@ export const ILLUSTRATIONS: Record<IllustrationId, Illustration> = {
   eveningWalk: [LamplitLane, 'night'],
   companyUntilMorning: [CatAtWindow, 'night'],
   fiveSenses: [PearAndTea, 'teal'],
-  shortBodyScan: [PebblesInShallows, 'teal'],
+  shortBodyScan: [FeetUp, 'teal'],
 
   welcome: [LakesideLinden, 'teal'],
   emptyJournal: [OpenJournal, 'teal'],

@@ -1,3 +1,4 @@
+export * from './flowers';
 export * from './objects';
 export * from './outdoors';
 export * from './plants';

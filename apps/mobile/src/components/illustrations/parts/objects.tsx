@@ -34,7 +34,7 @@ export function Steam(placement: Placement) {
 }
 
 /** A book lying flat, 10 units thick. */
-export function Book({ color = 'near', ...placement }: ColoredPlacement) {
+export function Book({ color = 'decor', ...placement }: ColoredPlacement) {
   return (
     <Group {...placement}>
       <Fill color={color} d="M-26-10h55V0h-55c-5 0-5-10 0-10z" />
@@ -111,11 +111,40 @@ export function Boots({ color = 'leafShade', ...placement }: ColoredPlacement) {
       <Shadow x={8} y={0} rx={36} />
       <Fill
         color={color}
-        d="M-24-58h24l-2 34q1 7 14 10 8 2 8 12h-42q-2-10 0-20zM2-60h22l-2 34q1 7 12 10 8 2 8 12H0z"
+        d="M-24-58q12 3 24 0 0 18-2 32 0 9 14 12 9 2 9 12h-43q-2-10 0-20-3-18-2-36zM2-60q11 3 22 0 0 18-2 32 0 9 12 12 9 2 9 12H0z"
       />
       <Fill color="deep" opacity={0.32} d="M2-60h4L3-26q1 6 12 9 9 3 9 13h-4q-1-8-8-10L1-19z" />
       <Fill color="deep" d="M-23-4h44v4H-4l-2-2-2 2h-15zM21-6h22v4H21z" />
       <Stroke color="paper" opacity={0.45} width={1.5} d="M-23-52h22M4-54h19M-18-45l1 20" />
+    </Group>
+  );
+}
+
+export function Teapot({ color = 'decor', ...placement }: ColoredPlacement) {
+  return (
+    <Group {...placement}>
+      <Shadow x={4} y={0} rx={24} />
+      <Stroke color={color} width={3} d="M17-25c18-6 18 18 1 17" />
+      <Fill
+        color={color}
+        d="M-12 0q-6-3-8-9c-10-2-7-15-15-19l5-2c6 3 5 10 10 10q3-9 11-12 2-4 7-4c-3-7 7-7 4 0q5 0 7 4C24-26 25-7 12 0z"
+      />
+      <Fill color="deep" opacity={0.15} d="M9-32C24-26 25-7 12 0H-2C14-4 18-20 6-30h-18l3-2z" />
+      <Stroke color="paper" opacity={0.45} width={1.5} d="M-14-16q1-7 6-10" />
+    </Group>
+  );
+}
+
+/** A raised left foot in a wool sock, as its owner sees it. */
+export function Sock(placement: Placement) {
+  return (
+    <Group {...placement}>
+      <Fill color="accent" d="M-12 4c2-18-4-28-4-42C-16-54-4-66 5-64c12 2 10 18 8 30S11-12 13 4z" />
+      <Fill
+        color="paper"
+        d="M-13-49C-9-59-2-65 5-64q9 2 9 13-14-3-27 2zM-12-10q12-4 24 0l1 14h-25z"
+      />
+      <Stroke color="paper" opacity={0.7} d="M-13-24l4-4 4 3 4-4 4 4 4-3 4 4M-12-18q12-4 23 0" />
     </Group>
   );
 }

@@ -69,20 +69,6 @@ export function Bench(placement: Placement) {
   );
 }
 
-export function Lantern(placement: Placement) {
-  return (
-    <Group {...placement}>
-      <Glow x={0} y={-14} rx={52} opacity={1} />
-      <Fill color="gold" d="M-8-25H8L9-2H-9z" />
-      <Stroke color="light" width={8} d="M0-16v5" />
-      <Fill
-        color="deep"
-        d="M-11 0v-3h1.5l1-21H-11l8-7h6l8 7H8.5l1 21H11v3zM-8-3H8L7-24H-7zM-5-29c-3-12 13-12 10 0H4c2-10-10-10-8 0z"
-      />
-    </Group>
-  );
-}
-
 export function StreetLamp(placement: Placement) {
   return (
     <Group {...placement}>

@@ -1,4 +1,10 @@
+import { G } from 'react-native-svg';
+
+import type { SceneColorName } from '@/theme/sceneColors';
+
 import { LEAF_BLADE_PATH, LEAF_STEM_PATH, LEAF_VEINS_PATH } from '../../icons/leafPaths';
+import { useSceneTheme } from '../SceneContext';
+import { Ripples } from './outdoors';
 import {
   Fill,
   Group,
@@ -8,8 +14,7 @@ import {
   type ColoredPlacement,
   type Placement,
 } from './primitives';
-import { transformPath } from './transformPath';
-import type { SceneColorName } from '@/theme/sceneColors';
+import { repeatPath, transformPath, type CopyPlacement } from './transformPath';
 
 /** Moves a logo path so that the blade's base is the origin and its tip is 15 units above. */
 function normalizeLeafPath(path: string) {
@@ -25,22 +30,32 @@ const BLADE_PATH = normalizeLeafPath(LEAF_BLADE_PATH);
 const STEM_PATH = normalizeLeafPath(LEAF_STEM_PATH);
 const VEINS_PATH = normalizeLeafPath(LEAF_VEINS_PATH);
 
-type LeafPlacement = readonly [x: number, y: number, angle: number, scale: number];
+const LEAF_SHADOW_PATH =
+  'M0 0Q50 16 84 62 48 19 0 3zM24 10q10 30 4 62 3-32-6-62z' +
+  repeatPath(BLADE_PATH, [
+    [84, 62, 145, 1.5],
+    [68, 40, 85, 1.4],
+    [56, 38, 190, 1.3],
+    [44, 18, 65, 1.5],
+    [28, 72, 180, 1.5],
+    [26, 42, 240, 1.4],
+    [34, 56, 130, 1],
+    [12, 10, 205, 1.4],
+    [18, 3, 50, 1.2],
+  ]);
 
 interface LeavesProps {
-  placements: readonly LeafPlacement[];
+  placements: readonly CopyPlacement[];
   color?: SceneColorName;
 }
 
 /** Any number of linden leaves, merged into three paths. */
 export function Leaves({ placements, color = 'leaf' }: LeavesProps) {
-  const repeatPath = (path: string) =>
-    placements.map(([x, y, angle, scale]) => transformPath(path, { x, y, angle, scale })).join('');
   return (
     <>
-      <Stroke color={color} width={0.9} d={repeatPath(STEM_PATH)} />
-      <Fill color={color} d={repeatPath(BLADE_PATH)} />
-      <Stroke color="light" width={0.45} opacity={0.4} d={repeatPath(VEINS_PATH)} />
+      <Stroke color={color} width={0.9} d={repeatPath(STEM_PATH, placements)} />
+      <Fill color={color} d={repeatPath(BLADE_PATH, placements)} />
+      <Stroke color="light" width={0.45} opacity={0.4} d={repeatPath(VEINS_PATH, placements)} />
     </>
   );
 }
@@ -105,32 +120,25 @@ export function Grass({ color = 'deep', ...placement }: ColoredPlacement) {
   );
 }
 
-export function Wildflowers({ color = 'light', ...placement }: ColoredPlacement) {
+/** A leaf on water, foreshortened, with its ripples. */
+export function FloatingLeaf(placement: Placement) {
   return (
     <Group {...placement}>
-      <Stroke
-        color="deep"
-        width={0.8}
-        d="M0 0q1-16-2-30M-5 0q-2-12-8-20M5 0q1-13 7-23M15 0q1-6 5-11M0-9l4-6M-7-8l-6-2"
-      />
-      <Stroke
-        color={color}
-        width={2.8}
-        d="M-2-32h.1M-5-30h.1M1-30.5h.1M-14-22h.1M-16-19h.1M-11-22h.1M13-25h.1M10-25h.1M15-22h.1M21-12h.1"
-      />
+      <Ripples x={0} y={0} />
+      <Oval color="deep" opacity={0.18} x={0} y={2.5} rx={12} ry={4} />
+      <G transform="scale(1 0.55)">
+        <Leaves color="gold" placements={[[-7, 0, 72, 1.6]]} />
+      </G>
     </Group>
   );
 }
 
-/** A five-petalled flower head centered on its origin. */
-export function Blossom({ color = 'paper', ...placement }: ColoredPlacement) {
+/** The shadow of a branch, hanging down and to the right from its origin. */
+export function LeafShadow(placement: Placement) {
+  const { isDark } = useSceneTheme();
   return (
     <Group {...placement}>
-      <Fill
-        color={color}
-        d="M-2-3C-9-13 8-14 2.5-3 11-12 16 3 4 1.5 15 7 2 16 0 4-2 16-15 6-4 1-16 3-11-12-2-3z"
-      />
-      <Oval color="gold" x={0} y={0} rx={2.4} />
+      <Fill color={isDark ? 'deep' : 'decor'} opacity={isDark ? 0.26 : 0.17} d={LEAF_SHADOW_PATH} />
     </Group>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useSceneTheme } from '../SceneContext';
+import { LeafShadow } from './plants';
 import {
   Fill,
   Glow,
@@ -14,20 +15,25 @@ import {
 
 export function Wall() {
   const { isDark } = useSceneTheme();
-  return <Gradient color={isDark ? 'near' : 'wall'} to="haze" d="M0 0h320v180H0z" />;
+  return (
+    <>
+      <Gradient color={isDark ? 'near' : 'haze'} to={isDark ? 'wall' : 'far'} d="M0 0h320v220H0z" />
+      <Glow x={160} y={80} rx={190} ry={150} opacity={isDark ? 0.2 : 0.5} />
+    </>
+  );
 }
 
-/** The four panes of light that a window casts on a wall, below its origin. */
+/** The light that a window casts on a wall below its origin, with the shadow of a branch. */
 export function WindowLight(placement: Placement) {
   const { isDark } = useSceneTheme();
   return (
     <Group {...placement}>
       <Gradient
         color="light"
-        to="glow"
-        opacity={isDark ? 0.13 : 0.62}
-        d="M-52 0l46 12v46l-46-14zM-1 13l46 12v48L-1 59zM-52 49l46 14v48l-46-16zM-1 64l46 14v50l-46-16z"
+        opacity={isDark ? 0.2 : 0.85}
+        d="M-132-14h56L0 200h-66zM-69-14h56L74 200H8zM-6-14h24l92 214H82z"
       />
+      <LeafShadow x={-140} y={-12} scale={1.25} />
     </Group>
   );
 }
@@ -66,13 +72,28 @@ export function Shelf(placement: Placement) {
   );
 }
 
-/** Its top is 40 units above its origin. */
+/** A two-drawer cabinet whose top is 40 units above its origin. */
 export function SideTable(placement: Placement) {
   return (
     <Group {...placement}>
       <Shadow x={2} y={0} rx={24} />
-      <Stroke color="woodShade" width={2.6} d="M-11-36l-5 36M11-36l5 36M-13-16h26" />
-      <Stroke color="wood" width={4} d="M-21-38h42" />
+      <Fill color="woodShade" d="M-19-38h38v31h-2l-1 7h-2l-1-7h-26l-1 7h-2l-1-7h-2z" />
+      <Fill color="wood" d="M-21-40h42v3h-42zM-16-34h32v11h-32zM-16-21h32v11h-32z" />
+      <Stroke color="deep" width={2.2} d="M0-28.5h.1M0-15.5h.1" />
+    </Group>
+  );
+}
+
+/** A framed botanical print, 34 by 44 units, centered on its origin. */
+export function Picture(placement: Placement) {
+  return (
+    <Group {...placement}>
+      <Fill color="paper" opacity={0.8} d="M-17-22h34v44h-34z" />
+      <Fill
+        color="leaf"
+        d="M-3 15Q-2 0 1-8q-3-5 3-9 3 6-2 9Q-1 0-2 15zM-2 9q-8 0-9-7 8 0 9 7zM-2 10q2-8 11-6-3 7-11 6zM-1 1q-7-1-7-9 7 2 7 9zM0 1q2-8 10-7Q8 1 0 1z"
+      />
+      <Stroke color="woodShade" width={1.6} d="M-17-22h34v44h-34z" />
     </Group>
   );
 }
@@ -84,15 +105,16 @@ export function Window({ children, ...placement }: Placement & { children?: Reac
       <Gradient color="zenith" to="horizon" d="M-50-100H50v84H-50z" />
       {children}
       <Fill color="far" d="M-50-28q24-12 52-1t48-3V0H-50z" />
-      <Fill color="mid" d="M-50-12q40-2 72-8v-3c-10-1-6-19 .5-19S33-24 23-23v3q14-2 27-1V0H-50z" />
-      <Stroke color="paper" width={2.6} d="M-50 0v-100H50V0M0 0v-100M-50-62H50" />
+      <Fill color="mid" d="M-50-8q26 0 54-10t46-4V0H-50z" />
+      <Stroke color="paper" width={2.4} d="M-50 0v-100H50V0M-28 0v-100M28 0v-100" />
+      <Stroke color="paper" width={1} d="M-50-67h22M28-67h22M-50-34h22M28-34h22" />
       <Stroke color="paper" width={5} d="M-56 0H56" />
     </Group>
   );
 }
 
 /** A left-hand curtain, drawn back, that hangs 140 units from its origin. */
-export function Curtain({ color = 'mid', ...placement }: ColoredPlacement) {
+export function Curtain({ color = 'decor', ...placement }: ColoredPlacement) {
   return (
     <Group {...placement}>
       <Fill

@@ -50,14 +50,34 @@ export function Moon(placement: Placement) {
   );
 }
 
-export function Cloud({ color = 'cloud', ...placement }: ColoredPlacement) {
+export function Cloud(placement: Placement) {
   const { isDark } = useSceneTheme();
   return (
     <Group {...placement}>
+      <Gradient
+        color="cloud"
+        opacity={isDark ? 0.4 : 0.9}
+        d="M-58 4q8-8 24-8 5-8 16-7 7-10 18-7 7 1 10 8 10-2 16 4Q46-6 60 4z"
+      />
+    </Group>
+  );
+}
+
+/** A cloud with rain falling 72 units below its origin. */
+export function Shower(placement: Placement) {
+  return (
+    <Group {...placement}>
+      <Gradient color="near" opacity={0.28} d="M-42-4h86L28 74h-90z" />
+      <Rain x={-2} y={2} scale={0.9} />
       <Fill
-        color={color}
-        opacity={isDark ? 0.3 : 0.65}
-        d="M-40 0q2-6 13-6 3-9 14-7 6-11 18-7 8 3 9 10 9-2 13 5 11-1 15 5z"
+        color="cloud"
+        opacity={0.35}
+        d="M-84-6q6-12 22-11 4-14 20-13l50-8q16-4 22 10 16-2 20 12 18-1 26 10z"
+      />
+      <Gradient
+        color="cloud"
+        to="far"
+        d="M-66 0q2-11 16-10 1-14 17-13 4-15 20-15 14 0 19 13 14-3 19 10 20-2 27 14Q0 5-66 0z"
       />
     </Group>
   );

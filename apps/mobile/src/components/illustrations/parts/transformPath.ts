@@ -3,7 +3,7 @@ import type { Placement } from './primitives';
 const COORDINATE_PAIR_PATTERN = /(-?[\d.]+) (-?[\d.]+)/g;
 
 /**
- * Scales, rotates and then translates `path`, so that several copies can share one native node.
+ * Scales, rotates and then translates `path`.
  * `path` must use only absolute commands whose arguments are "x y" pairs.
  */
 export function transformPath(
@@ -18,4 +18,13 @@ export function transformPath(
     const targetY = y + Number(sourceX) * scaledSine + Number(sourceY) * scaledCosine;
     return `${targetX.toFixed(2)} ${targetY.toFixed(2)}`;
   });
+}
+
+export type CopyPlacement = readonly [x: number, y: number, angle: number, scale: number];
+
+/** Joins one copy of `path` per placement, so that the copies share one native node. */
+export function repeatPath(path: string, placements: readonly CopyPlacement[]) {
+  return placements
+    .map(([x, y, angle, scale]) => transformPath(path, { x, y, angle, scale }))
+    .join('');
 }

@@ -8,10 +8,12 @@ import {
   Gradient,
   Group,
   Journal,
+  Lamp,
   Leaves,
   Oval,
   OverheadCup,
   Pen,
+  Picture,
   Shadow,
   Shelf,
   Stroke,
@@ -25,7 +27,7 @@ export function OneOpenEnvelope() {
   return (
     <>
       <Wall />
-      <WindowLight x={170} y={-20} scale={1.7} angle={14} />
+      <WindowLight x={170} y={0} scale={1.15} mirrored />
       <Envelope x={52} y={112} angle={-14} scale={1.2} color="wood" />
       <Envelope x={54} y={92} angle={6} scale={1.2} color="paperShade" />
       <Envelope x={48} y={72} angle={-6} scale={1.1} />
@@ -47,10 +49,10 @@ export function FilesAndGlasses() {
   return (
     <>
       <Wall />
-      <WindowLight x={196} y={2} />
+      <WindowLight x={140} y={0} />
       <Table y={136} />
       <Shadow x={140} y={146} rx={56} />
-      <Fill color="mid" d="M90 58h23v88H90z" />
+      <Fill color="decor" d="M90 58h23v88H90z" />
       <Fill color="accent" d="M115 58h23v88h-23z" />
       <Fill color="leaf" d="M140 66h21v80h-21z" />
       <Fill color="paper" d="M95 68h13v32H95zM120 68h13v32h-13zM145 75h11v28h-11z" />
@@ -59,7 +61,7 @@ export function FilesAndGlasses() {
       <Book x={200} y={150} scale={1.15} />
       <Book x={198} y={139} color="gold" />
       <Glasses x={196} y={120} />
-      <Vase x={274} y={144} />
+      <Lamp x={272} y={144} scale={1.2} />
     </>
   );
 }
@@ -68,12 +70,12 @@ export function ToolboxAndManual() {
   return (
     <>
       <Wall />
-      <WindowLight x={112} y={0} />
+      <WindowLight x={180} y={0} mirrored />
       <Table y={130} />
       <Shadow x={146} y={146} rx={60} />
-      <Stroke color="deep" width={3} d="M100 106V72h84v34" />
-      <Stroke color="wood" width={6} d="M128 110l-7-48M128 72h30" />
-      <Fill color="near" d="M104 58l24-4q12 0 16 10-8-5-15-1l-23 5z" />
+      <Fill color="leafShade" d="M92 104l6-30h88l6 30zM128 74v-8h28v8h-3v-5h-22v5z" />
+      <Stroke color="wood" width={6} d="M128 110l-7-48" />
+      <Fill color="decor" d="M104 58l24-4q12 0 16 10-8-5-15-1l-23 5z" />
       <Stroke color="paperShade" width={2.5} d="M146 110V96" />
       <Stroke color="gold" width={7} d="M146 96V86" />
       <Fill color="paper" d="M160 110l4-16c-6-6-2-14 3-15l-1 8 6 2 3-8c5 5 2 13-5 15l-4 14z" />
@@ -96,7 +98,7 @@ export function OpenJournal() {
   return (
     <>
       <Wall />
-      <WindowLight x={150} y={-24} scale={1.8} angle={12} />
+      <WindowLight x={170} y={0} scale={1.15} />
       <Group x={158} y={90} angle={-5}>
         <Fill color="deep" opacity={0.16} d="M-69-43H76v98H-69z" />
         <Fill color="near" d="M-69-48H69q4 0 4 4v90q0 4-4 4H-69q-4 0-4-4v-90q0-4 4-4z" />
@@ -117,7 +119,7 @@ export function ClaspedJournal() {
   return (
     <>
       <Wall />
-      <WindowLight x={170} y={-24} scale={1.8} angle={12} />
+      <WindowLight x={170} y={0} scale={1.15} mirrored />
       <Bough x={-8} y={30} angle={10} />
       <Group x={152} y={88} angle={-6} scale={1.35}>
         <Journal x={0} y={0} color="leafShade" />
@@ -139,8 +141,8 @@ export function RibbonedBooks() {
       <Shelf x={160} y={132} scale={1.15} />
       <Book x={134} y={132} scale={1.5} />
       <Book x={138} y={117} scale={1.35} color="accent" />
-      <Book x={132} y={103.5} scale={1.2} color="mid" />
-      <Fill color="gold" d="M144 97h9v32l-4.5-5-4.5 5z" />
+      <Book x={132} y={103.5} scale={1.2} color="woodShade" />
+      <Fill color="gold" d="M144 97h6v26l-3-4-3 4z" />
       <Vase x={210} y={132} scale={1.2} />
     </>
   );
@@ -153,7 +155,7 @@ export function LooseYarn() {
       <WindowLight x={160} y={2} />
       <Table y={128} />
       <Shadow x={140} y={144} rx={38} />
-      <Stroke color="woodShade" width={2.4} d="M128 100 108 50M140 100l24-52" />
+      <Stroke color="paper" width={2.4} d="M128 100 108 50M140 100l24-52" />
       <Stroke color="gold" width={6} d="M108 50h.1M164 48h.1" />
       <Oval color="accent" x={134} y={112} rx={32} />
       <Fill color="deep" opacity={0.15} d="M154 87a32 32 0 1 1-42 48c28 6 50-18 42-48z" />
@@ -162,11 +164,9 @@ export function LooseYarn() {
         opacity={0.45}
         d="M112 90q30 8 44 44M120 84q28 10 41 41M131 81q24 10 34 33M104 104q12-4 24-6M103 114q16-6 33-9M107 126q16-9 36-13M114 135q14-9 34-14M126 142q12-8 26-13"
       />
-      <Stroke
-        color="accent"
-        width={2}
-        d="M150 139c20 14 60 12 56-6s-30-2-16 12 44-2 30-8-18 22 10 20 30-12 56-6"
-      />
+      <Book x={250} y={138} />
+      <Cup x={250} y={128} scale={0.9} />
+      <Stroke color="accent" width={1.8} d="M150 139c20 10 56-4 54 6s-34 8-24 14 50-8 96-2" />
     </>
   );
 }
@@ -180,18 +180,12 @@ export function KeepsakeBox() {
       <Shadow x={168} y={152} rx={66} />
       <Fill color="leafShade" d="M106 102l10-10h88l10 10z" />
       <Journal x={140} y={84} scale={0.8} angle={-8} color="accent" />
-      <Journal x={180} y={88} scale={0.8} angle={7} color="accent" />
-      <Leaves
-        color="glow"
-        placements={[
-          [137, 80, 15, 0.9],
-          [181, 85, 30, 0.9],
-        ]}
-      />
+      <Journal x={180} y={88} scale={0.8} angle={7} color="decor" />
+      <Fill color="paper" d="M128 69l22-3 1.4 10-22 3zM172 70l22 2.7-1.2 10-22-2.7z" />
       <Gradient color="leaf" to="leafShade" d="M106 102h108v46q0 4-4 4H110q-4 0-4-4z" />
       <Fill color="paper" d="M144 117h32v17h-32z" />
       <Stroke color="gold" width={1.6} d="M144 117h32v17h-32zM152 125.5h16" />
-      <Vase x={56} y={142} />
+      <Picture x={264} y={60} />
     </>
   );
 }

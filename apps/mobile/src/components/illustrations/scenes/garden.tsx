@@ -2,6 +2,7 @@ import {
   Bird,
   Blossom,
   Bough,
+  Bramble,
   Cloud,
   Fill,
   Flock,
@@ -23,7 +24,6 @@ import {
   Stroke,
   SunOrMoon,
   Table,
-  Vase,
   Wall,
   Wildflowers,
   WindowLight,
@@ -33,12 +33,13 @@ export function WateredSeedlings() {
   return (
     <>
       <Sky />
-      <SunOrMoon x={206} y={50} />
-      <Cloud x={70} y={44} />
+      <SunOrMoon x={216} y={46} />
+
       <Hills y={108} />
-      <Grove x={280} y={116} />
+
       <Fill color="mid" d="M0 122q160-14 320-4v62H0z" />
       <Gradient color="near" to="deep" d="M0 142q160-14 320-2v50H0z" />
+      <Glow x={200} y={120} rx={60} ry={40} opacity={0.7} />
       <Shadow x={120} y={149} rx={36} />
       <Stroke color="accent" width={3.6} d="M98 108c-26-6-24 32-2 30M102 102c0-24 30-24 30 0" />
       <Fill
@@ -47,9 +48,11 @@ export function WateredSeedlings() {
       />
       <Fill color="deep" opacity={0.2} d="M98 102q19-5 38 0l3 45-14 2 1-44q-16 1-28-3z" />
       <Stroke color="paper" opacity={0.45} d="M98 114q19 4 38 0M97 138q20 4 41 0" />
-      <Sprig x={192} y={148} scale={1.15} />
-      <Sprig x={230} y={150} scale={0.7} mirrored />
-      <Wildflowers x={34} y={170} />
+      <Sprig x={198} y={150} scale={1.45} />
+      <Sprig x={246} y={150} scale={0.95} mirrored />
+      <Wildflowers x={44} y={160} />
+      <Wildflowers x={282} y={172} color="gold" scale={1.2} />
+      <Bough x={-6} y={10} scale={0.9} />
     </>
   );
 }
@@ -58,25 +61,27 @@ export function RoseAmongThorns() {
   return (
     <>
       <Sky />
-      <Hills y={150} />
-      <Glow x={160} y={82} rx={84} opacity={1} />
-      <Stroke color="far" width={1.6} d="M20 180C10 110 60 60 96 84M300 180c14-60-24-130-70-120" />
+      <Hills y={164} />
+      <Glow x={164} y={84} rx={96} opacity={0.9} />
+      <Bramble x={20} y={190} scale={1.2} angle={-10} color="far" />
+      <Bramble x={310} y={180} scale={1.15} color="far" mirrored />
+      <Bramble x={50} y={196} scale={1.1} angle={-6} />
+      <Bramble x={-10} y={160} angle={46} scale={0.9} />
+      <Bramble x={286} y={200} mirrored />
+      <Bramble x={336} y={170} angle={-48} scale={0.9} mirrored />
       <Stroke
-        color="near"
-        width={2.4}
-        d="M70 180C40 110 70 40 132 32M246 180c34-50 20-104-26-116-20-4-22 18-6 20M0 130c40-24 90-10 108 26"
+        color="leafShade"
+        width={2}
+        d="M140 182q0-56 22-94M143 146q22-6 42-26M147 126l-16-8"
       />
+      <Fill color="leafShade" d="M160 138q18-4 28 10-20 6-28-10zM150 96q-24 6-34-12 20-8 34 12z" />
       <Fill
-        color="near"
-        d="M60 140l-9-3 8-4zM60 108l9-4-8-4zM69 76l-6-8 10 1zM92 49l8 5-1-10zM112 37l2-9 6 7zM260 152l9-1-6-7zM265 120l-9-3 8-5zM254 88l6-8-11 1zM30 118l2-9 6 8zM80 125l9-3-3 9z"
+        color="leaf"
+        d="M135 120q-20 6-28-10 20-6 28 10zM178 78q6-22 28-20-4 22-28 20zM141 156q-20 0-24-16 20-2 24 16z"
       />
-      <Gradient color="mid" to="near" d="M0 166q160-22 320 0v14H0z" />
-      <Stroke color="leafShade" width={2.2} d="M156 166q-6-40 4-76M154 136l14-10M155 124l-10-6" />
-      <Fill color="leaf" d="M166 128q4-20 28-18-4 22-28 18zM147 120q-22 4-28-16 22-4 28 16z" />
-      <Blossom x={160} y={76} scale={2.7} color="mid" angle={36} />
-      <Blossom x={160} y={76} scale={2.1} />
-      <Grass x={206} y={182} />
-      <Grass x={104} y={184} scale={0.8} />
+      <Fill color="petalShade" d="M183 122q-2-14 15-16 2 16-15 16z" />
+      <Fill color="leaf" d="M181 124l2-11 3 7 8 1z" />
+      <Blossom x={162} y={82} scale={2.3} angle={14} />
     </>
   );
 }
@@ -86,12 +91,14 @@ export function UmbrellaOverFlower() {
     <>
       <Sky />
       <Hills y={128} mirrored />
+      <Rain x={160} y={-24} scale={1.1} color="mid" />
+      <Grove x={262} y={136} scale={1.2} />
       <Rain x={50} y={20} scale={1.5} color="mid" />
       <Rain x={272} y={14} scale={1.5} color="mid" />
       <Gradient color="mid" to="near" d="M0 140q160-10 320 0v40H0z" />
-      <Glow x={172} y={116} rx={60} />
-      <Group x={150} y={82} angle={16}>
-        <Stroke color="deep" width={2} d="M0-50V66c0 10-13 10-13 1" />
+      <Glow x={150} y={124} rx={60} />
+      <Group x={154} y={98} angle={-36}>
+        <Stroke color="deep" width={2} d="M0-50V62c0 9 12 9 12 1" />
         <Fill
           color="accent"
           d="M-66 0C-60-58 60-58 66 0Q50-11 33 0 16-11 0 0q-16-11-33 0-17-11-33 0z"
@@ -99,10 +106,10 @@ export function UmbrellaOverFlower() {
         <Fill color="paper" opacity={0.3} d="M0-44Q-30-36-33 0-16-11 0 0z" />
         <Fill color="deep" opacity={0.15} d="M0-44Q60-40 66 0 50-11 33 0 30-36 0-44z" />
       </Group>
-      <Stroke color="leafShade" width={1.5} d="M174 134q-2-12 1-22" />
-      <Fill color="leaf" d="M174 130q2-10 13-9-2 10-13 9z" />
-      <Blossom x={175} y={110} />
-      <Pot x={174} y={154} scale={0.85} color="wood" />
+      <Stroke color="leafShade" width={1.5} d="M146 142q-2-8 0-16" />
+      <Fill color="leaf" d="M146 140q2-8 11-7-2 8-11 7z" />
+      <Blossom x={143} y={123} scale={0.85} />
+      <Pot x={146} y={158} scale={0.75} color="wood" />
       <Ripples x={62} y={158} scale={0.8} />
       <Ripples x={258} y={154} scale={0.7} />
     </>
@@ -162,12 +169,16 @@ export function FirstBlossom() {
           [88, 112, -30, 1],
         ]}
       />
-      <Stroke color="mid" width={7} d="M135 44v-2M228 47l1-1M227 103h2M60 130v-2" />
-      <Blossom x={166} y={88} scale={2.3} color="mid" angle={30} />
-      <Blossom x={166} y={88} scale={1.8} />
-      <Blossom x={126} y={72} scale={1.35} color="mid" angle={20} />
-      <Blossom x={206} y={102} scale={1.15} color="mid" />
-      <Blossom x={126} y={72} scale={0.9} angle={56} />
+      <Stroke
+        color="petalShade"
+        width={6}
+        d="M135 44v-2M228 47l1-1M227 103h2M60 130v-2M212 56v-2M140 58l1-1"
+      />
+      <Blossom x={162} y={90} scale={1.65} />
+      <Blossom x={126} y={74} scale={1.15} angle={30} />
+      <Blossom x={204} y={102} angle={50} />
+      <Blossom x={190} y={70} scale={0.85} />
+      <Blossom x={100} y={116} scale={0.9} angle={20} />
     </>
   );
 }
@@ -191,7 +202,8 @@ export function BasketAtDoor() {
       <Gradient color="wood" to="woodShade" d="M128 122h64l-6 25q-1 5-7 5h-38q-6 0-7-5z" />
       <Stroke color="woodShade" d="M131 131h58M133 138h54M135 145h50" />
       <Fill color="paper" d="M128 121q20-5 40 0l-18 19z" />
-      <Vase x={250} y={154} scale={1.3} color="near" />
+      <Grass x={248} y={130} color="leafShade" scale={1.3} />
+      <Pot x={248} y={156} color="decor" scale={1.1} />
       <Bough x={-4} y={14} />
     </>
   );
@@ -206,13 +218,13 @@ export function SeedlingOnSill() {
       <Glow x={160} y={80} rx={60} opacity={0.5} />
       <Sprig x={160} y={112} scale={1.5} />
       <Pot x={160} y={150} scale={1.55} />
+      <Sprig x={104} y={126} scale={0.55} mirrored />
       <Pot x={104} y={146} scale={0.9} color="paper" />
       <Group x={216} y={148} angle={7}>
         <Fill color="paper" d="M-14-38h28V0h-28z" />
-        <Fill color="far" d="M-11-31h22v22h-22z" />
+        <Stroke color="leaf" d="M-8-32H8M0-14v9" />
         <Blossom x={0} y={-20} scale={0.7} />
       </Group>
-      <Stroke color="deep" width={2} d="M204 157l2-.5M214 160l2 1M224 156h2" />
     </>
   );
 }

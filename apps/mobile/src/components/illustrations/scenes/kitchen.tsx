@@ -1,19 +1,26 @@
 import {
   Blossom,
+  Bouquet,
   Cup,
   Curtain,
   Fill,
+  Floor,
   Glow,
   Gradient,
+  Grass,
   Lamp,
-  Leaves,
+  LeafShadow,
   Oval,
+  Picture,
+  Pot,
   Shadow,
   Shelf,
+  SideTable,
   Steam,
   Stroke,
   SunOrMoon,
   Table,
+  Teapot,
   Vase,
   Wall,
   Window,
@@ -25,7 +32,7 @@ export function TwoCups() {
     <>
       <Wall />
       <Window x={160} y={108} scale={1.5}>
-        <SunOrMoon x={26} y={-46} scale={0.5} />
+        <SunOrMoon x={8} y={-50} scale={0.5} />
       </Window>
       <Curtain x={66} y={-20} />
       <Curtain x={254} y={-20} mirrored />
@@ -43,7 +50,7 @@ export function SoupUnderLamp() {
     <>
       <Wall />
       <Table y={124} />
-      <Lamp x={224} y={130} scale={1.4} color="near" />
+      <Lamp x={224} y={130} scale={1.4} color="decor" />
       <Fill color="paper" opacity={0.8} d="M88 132h124l14 30H72z" />
       <Shadow x={146} y={151} rx={38} />
       <Stroke color="paperShade" width={3} d="M156 118l28-18" />
@@ -56,9 +63,9 @@ export function SoupUnderLamp() {
       <Oval color="gold" x={142} y={119} rx={32} ry={5} />
       <Stroke color="leaf" width={1.5} d="M132 118l3 1M144 120l3-1M151 117h2" />
       <Steam x={142} y={110} scale={1.4} />
-      <Fill color="woodShade" d="M182 154c-6-24 40-26 38 0z" />
-      <Fill color="glow" d="M184 153c-4-19 30-21 29 0z" />
-      <Vase x={48} y={134} />
+      <Gradient color="gold" to="woodShade" d="M182 150c-4-22 42-22 38 0 0 8-38 8-38 0z" />
+      <Stroke color="light" width={1.8} d="M191 144l4-5M199 144l4-6M207 145l4-5" />
+      <Picture x={62} y={58} />
     </>
   );
 }
@@ -67,7 +74,7 @@ export function RadioOnShelf() {
   return (
     <>
       <Wall />
-      <WindowLight x={110} y={0} />
+      <WindowLight x={180} y={0} mirrored />
       <Glow x={150} y={96} rx={90} opacity={0.6} />
       <Shelf x={160} y={134} scale={1.25} />
       <Stroke color="deep" width={1.5} d="M104 78l40-36M102 132v2M166 132v2" />
@@ -88,7 +95,8 @@ export function RadioOnShelf() {
       <Stroke color="gold" width={1.6} d="M82 92q-5 10 0 20M74 86q-8 16 0 32" />
       <Cup x={208} y={134} scale={1.2} color="accent" />
       <Steam x={208} y={104} scale={1.1} />
-      <Vase x={262} y={134} scale={0.9} />
+      <Grass x={262} y={116} color="leaf" />
+      <Pot x={262} y={134} scale={0.8} color="paper" />
     </>
   );
 }
@@ -97,15 +105,18 @@ export function BreakfastTray() {
   return (
     <>
       <Wall />
-      <WindowLight x={262} y={-6} />
-      <Fill color="woodShade" d="M50 120V54q110-44 220 0v66z" />
+      <WindowLight x={190} y={0} mirrored />
+      <Floor y={150} />
+      <SideTable x={34} y={160} scale={1.2} />
+      <Lamp x={34} y={112} scale={0.8} />
+      <Fill color="woodShade" d="M78 120V52q82-44 164 0v68z" />
       <Gradient
         color="paper"
         to="paperShade"
-        d="M64 62q46-10 92 0 5 24 0 50H64q-6-26 0-50zM164 62q46-10 92 0 6 24 0 50h-92q-5-26 0-50z"
+        d="M100 58q60-10 120 0-4 8 0 26t0 28H100q-4-10 0-28t0-26z"
       />
-      <Gradient color="accent" to="leafShade" d="M44 106q116-16 232 0 26 24 36 74H8q10-50 36-74z" />
-      <Fill color="paper" d="M44 104q116-14 232 0l11 15q-127-14-254 0z" />
+      <Gradient color="accent" to="leafShade" d="M72 106q88-16 176 0 26 24 36 74H36q10-50 36-74z" />
+      <Fill color="paper" d="M72 104q88-14 176 0l11 15q-99-14-198 0z" />
       <Shadow x={162} y={155} rx={78} />
       <Fill color="wood" d="M102 124h116l14 26H88z" />
       <Stroke color="woodShade" width={4} d="M88 151h144" />
@@ -113,7 +124,7 @@ export function BreakfastTray() {
       <Fill color="woodShade" d="M119 139v-20c-8-14 38-14 30 0v20z" />
       <Fill color="glow" d="M122 137v-19c-6-9 30-9 24 0v19z" />
       <Fill color="gold" d="M129 121l9-1 1 8-9 1z" />
-      <Cup x={190} y={143} scale={1.1} color="near" />
+      <Cup x={190} y={143} scale={1.1} color="decor" />
       <Steam x={190} y={116} />
     </>
   );
@@ -123,29 +134,13 @@ export function FlowersAndCards() {
   return (
     <>
       <Wall />
-      <WindowLight x={160} y={6} />
+      <WindowLight x={150} y={0} />
       <Shelf x={160} y={142} scale={1.25} />
-      <Stroke color="leafShade" d="M158 104q-4-24-20-38M160 104q0-30 3-54M162 104q6-20 22-30" />
-      <Leaves
-        placements={[
-          [148, 88, -70, 1.1],
-          [172, 92, 75, 1],
-          [166, 72, 30, 0.9],
-        ]}
-      />
-      <Blossom x={137} y={64} scale={1.2} color="accent" />
-      <Blossom x={163} y={47} scale={1.3} color="mid" />
-      <Blossom x={186} y={71} scale={1.1} color="accent" angle={30} />
-      <Stroke color="paper" width={3.4} d="M172 106c18-2 16 22 4 24" />
-      <Gradient
-        color="paper"
-        to="paperShade"
-        d="M144 98h28c-4 14 12 26 2 44h-28c-10-18 6-30-2-44z"
-      />
+      <Bouquet x={158} y={142} scale={1.4} color="decor" />
       <Fill color="paperShade" d="M104 106l20 4v32h-20zM214 112l20 3v27h-20zM62 118l14 3v21H62z" />
       <Fill color="paper" d="M90 110l26-5v37H90zM202 115l24-4v31h-24zM50 120l20-3v25H50z" />
-      <Leaves color="mid" placements={[[102, 130, 10, 0.9]]} />
-      <Stroke color="mid" d="M208 124h12M208 130h9M55 130h10" />
+      <Grass x={103} y={134} scale={0.55} color="leaf" />
+      <Stroke color="decor" d="M208 124h12M208 130h9M55 130h10" />
     </>
   );
 }
@@ -158,9 +153,11 @@ export function PearAndTea() {
       <Table y={126} />
       <Fill color="paper" opacity={0.85} d="M98 126h120l22 54H78z" />
       <Stroke color="mid" opacity={0.5} d="M104 127l-17 53M212 127l19 53" />
-      <Vase x={160} y={138} scale={1.35} color="near" />
-      <Cup x={112} y={150} scale={1.15} color="accent" mirrored />
-      <Steam x={112} y={121} />
+      <Vase x={264} y={134} />
+      <Teapot x={168} y={140} scale={1.6} />
+      <Cup x={104} y={150} scale={1.15} color="accent" mirrored />
+      <Steam x={104} y={121} />
+      <Blossom x={160} y={153} scale={0.7} />
       <Shadow x={208} y={152} rx={19} />
       <Gradient
         color="leafLight"
@@ -176,7 +173,8 @@ export function TelephoneByLamp() {
   return (
     <>
       <Wall />
-      <Window x={36} y={104} scale={0.85} />
+      <LeafShadow x={-6} y={0} />
+      <Picture x={62} y={62} />
       <Table y={134} />
       <Lamp x={204} y={142} scale={1.7} color="leaf" />
       <Shadow x={134} y={150} rx={40} />

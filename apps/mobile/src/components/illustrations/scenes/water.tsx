@@ -3,6 +3,7 @@ import {
   Bough,
   Cloud,
   Fill,
+  FloatingLeaf,
   Flock,
   Glow,
   Gradient,
@@ -11,9 +12,9 @@ import {
   Hills,
   Leaves,
   Oval,
-  Rain,
   Ripples,
   Shadow,
+  Shower,
   Sky,
   Stroke,
   SunOrMoon,
@@ -68,16 +69,16 @@ export function LeavesOnStream() {
         color="near"
         d="M0 122q56-10 104 8-46 20-42 50H0zM320 124q-50-2-84 20 12 18 42 36h42z"
       />
-      <Ripples x={152} y={152} scale={1.3} />
-      <Ripples x={192} y={123} scale={0.7} />
-      <Leaves
-        color="gold"
-        placements={[
-          [140, 148, 72, 2],
-          [186, 121, 60, 1.1],
-          [184, 99, -60, 0.6],
-        ]}
+
+      <Stroke
+        color="light"
+        opacity={0.5}
+        width={0.8}
+        d="M166 88q6 4 20 8M206 108q10 8 2 20M110 150q-14 8-18 20M206 152q10 10 30 18"
       />
+      <FloatingLeaf x={154} y={147} scale={1.45} />
+      <FloatingLeaf x={192} y={121} scale={0.75} mirrored />
+      <FloatingLeaf x={186} y={101} scale={0.42} />
       <Grass x={50} y={182} scale={1.4} />
       <Wildflowers x={282} y={176} scale={1.1} />
     </>
@@ -88,21 +89,17 @@ export function WideSky() {
   return (
     <>
       <Sky />
-      <SunOrMoon x={206} y={62} scale={1.25} />
-      <Gradient color="mid" opacity={0.5} d="M76 64h88l-16 68H56z" />
-      <Rain x={116} y={66} scale={0.9} />
-      <Gradient
-        color="cloud"
-        to="far"
-        d="M64 68c-14 0-13-18 1-18 0-14 16-20 26-13 6-20 38-20 44 1 13-4 24 4 23 14 18-2 20 16 6 16z"
-      />
-      <Cloud x={246} y={84} />
-      <Flock x={236} y={40} />
-      <Hills y={136} mirrored />
-      <Water y={136} />
-      <Fill color="near" d="M120 146q40-13 84 0-40 4-84 0z" />
-      <Grove x={162} y={139} color="near" />
-      <Stroke color="near" opacity={0.3} width={2} d="M140 152h44M150 157h26M156 162h12" />
+      <SunOrMoon x={212} y={58} scale={1.15} />
+      <Cloud x={262} y={88} />
+      <Flock x={256} y={44} />
+      <Hills y={134} mirrored />
+      <Shower x={108} y={62} />
+      <Water y={134} />
+      <Fill color="near" d="M140 147q50-14 100-9t80-5v18q-110 2-180-4z" />
+      <Grove x={284} y={136} color="near" scale={0.8} />
+      <Tree x={196} y={141} scale={0.45} />
+      <Stroke color="near" opacity={0.3} width={2} d="M178 155h38M184 161h26M190 167h12" />
+      <Ripples x={92} y={152} scale={0.6} />
       <Grass x={22} y={184} />
       <Grass x={44} y={186} scale={0.7} mirrored />
     </>
@@ -124,11 +121,11 @@ export function LighthouseInSwell() {
       <Fill color="gold" d="M191 43h10v10h-10z" />
       <Gradient
         color="mid"
-        to="near"
+        to="far"
         d="M0 108c30-16 50 8 86 2s52-2 78 2 40-10 70-6 50 10 86-2v76H0z"
       />
       <Gradient
-        color="mid"
+        color="near"
         to="deep"
         d="M0 140c46 0 62-52 106-52 20 0 32 12 30 22-16-6-24 6-18 16 14 24 70 16 104 6s66 0 98 6v62H0z"
       />
@@ -141,7 +138,13 @@ export function LighthouseInSwell() {
         opacity={0.35}
         d="M62 126q20-22 40-20M78 130q10-14 24-15M138 144q34 8 74-3M246 118q16 2 30 0"
       />
-      <Gradient color="near" to="deep" d="M0 160c50-18 84 10 140 4s110-30 180-8v24H0z" />
+      <Stroke
+        color="paper"
+        opacity={0.8}
+        width={1.6}
+        d="M138 100h.1M142 108h.1M132 91h.1M139 117h.1M146 115h.1M123 86h.1"
+      />
+      <Gradient color="mid" to="deep" d="M0 160c50-18 84 10 140 4s110-30 180-8v24H0z" />
       <Stroke color="paper" opacity={0.6} d="M190 155q46-12 84-8" />
     </>
   );
@@ -197,17 +200,15 @@ export function AutumnReflection() {
       <Fill color="near" d="M116 126q44-14 94-9t110-5v16q-110 4-204-2z" />
       <Grove x={276} y={116} color="near" scale={0.9} />
       <Tree x={178} y={121} scale={0.92} season="autumn" />
-      <Stroke
+      <Gradient
         color="accent"
-        opacity={0.45}
-        width={3.4}
-        d="M166 136h26M146 143h66M158 150h62M166 157h38M172 164h24"
+        opacity={0.7}
+        d="M160 133q18-2 38 0-20 3-38 0zM140 139q38-4 78 0-40 4-78 0zM134 146q44-4 84 0-40 4-84 0zM148 153q36-4 72 0-36 4-72 0zM150 160q26-3 52 0-26 4-52 0zM164 168q16-3 32 0-16 9-32 0z"
       />
-      <Ripples x={116} y={150} />
+      <FloatingLeaf x={112} y={150} scale={0.8} />
       <Leaves
         color="gold"
         placements={[
-          [110, 148, 70, 1],
           [118, 88, 210, 0.55],
           [108, 112, 140, 0.6],
         ]}
@@ -225,39 +226,11 @@ export function StillPond() {
       <Hills y={96} />
       <Grove x={48} y={94} />
       <Water y={96} />
-      <Ripples x={160} y={136} scale={1.9} />
-      <Shadow x={162} y={140} rx={22} />
-      <Leaves color="gold" placements={[[148, 130, 76, 2.1]]} />
+
+      <FloatingLeaf x={160} y={134} scale={2} />
       <Bough x={326} y={10} scale={1.3} mirrored />
       <Grass x={30} y={184} scale={1.6} />
       <Grass x={58} y={184} color="near" mirrored />
-    </>
-  );
-}
-
-export function PebblesInShallows() {
-  return (
-    <>
-      <Sky />
-      <SunOrMoon x={206} y={42} scale={0.8} />
-      <Hills y={72} mirrored />
-      <Water y={72} />
-      <Ripples x={160} y={131} scale={2.9} />
-      <Oval color="near" opacity={0.3} x={156} y={138} rx={58} ry={10} />
-      <Gradient color="mid" to="deep" d="M112 126c-4-24 20-42 48-40s46 22 40 40c-18 8-70 8-88 0z" />
-      <Stroke color="paper" opacity={0.6} d="M148 87q20 16 18 44M155 87q17 14 17 30" />
-      <Gradient
-        color="paper"
-        to="paperShade"
-        d="M176 136c-2-14 12-22 26-21s24 11 22 21c-10 5-38 5-48 0z"
-      />
-      <Gradient
-        color="accent"
-        to="woodShade"
-        d="M98 138c0-10 10-16 20-15s18 7 17 15c-8 4-29 4-37 0z"
-      />
-      <Grass x={40} y={150} scale={1.7} color="near" />
-      <Grass x={292} y={184} scale={1.6} mirrored />
     </>
   );
 }
@@ -266,31 +239,55 @@ export function ClearingRain() {
   return (
     <>
       <Sky />
-      <SunOrMoon x={164} y={54} scale={1.15} />
-      <Gradient
-        color="light"
-        opacity={0.35}
-        d="M150 60h8l-26 76H96zM162 60h6l12 76h-30zM172 60h6l56 76h-34z"
-      />
-      <Rain x={40} y={62} />
-      <Gradient
-        color="mid"
-        to="far"
-        d="M0 14c20-14 48-6 54 10 18-10 42-2 46 16 16-6 30 2 32 12 22-2 26 14 10 14H0z"
-      />
-      <Cloud x={226} y={68} scale={1.3} />
-      <Hills y={122} />
-      <Gradient color="mid" to="near" d="M0 126q140-12 320 0v54H0z" />
-      <Grove x={228} y={122} color="near" />
+      <SunOrMoon x={196} y={62} scale={1.1} />
+      <Cloud x={262} y={50} />
+      <Hills y={116} mirrored />
+      <Shower x={30} y={44} />
+      <Gradient color="mid" to="near" d="M0 122q140-12 320 0v58H0z" />
+      <Grove x={262} y={118} color="near" />
       <Gradient
         color="horizon"
         to="far"
-        d="M132 134c30-4 76 0 66 6s30 6 20 14-100 10-112 2 24-10 14-14 0-7 12-8zM50 142c14-4 44-2 36 3s-50 2-36-3z"
+        d="M112 138c24-7 86-6 106 0 14 5-2 8 6 13 6 10-88 16-120 7-26-7-8-15 8-20zM34 142c14-4 44-2 36 3s-50 2-36-3z"
       />
-      <Ripples x={172} y={151} scale={0.7} />
-      <Bird x={146} y={148} scale={1.15} color="gold" />
-      <Wildflowers x={270} y={178} scale={1.2} />
+      <Ripples x={158} y={146} scale={1.2} />
+      <Bird x={158} y={146} scale={2.1} color="gold" />
+      <Stroke
+        color="light"
+        width={1.8}
+        d="M126 126h.1M132 118h.1M190 130h.1M196 122h.1M200 134h.1"
+      />
+      <Wildflowers x={274} y={178} scale={1.2} />
       <Grass x={24} y={184} />
+    </>
+  );
+}
+
+export function HeronInMist() {
+  return (
+    <>
+      <Sky />
+      <SunOrMoon x={96} y={50} scale={0.85} />
+      <Hills y={112} />
+      <Grove x={60} y={108} color="far" scale={1.5} />
+      <Grove x={270} y={110} color="far" scale={1.1} mirrored />
+      <Water y={112} />
+      <Gradient color="cloud" opacity={0.55} d="M0 92q50-8 110 2t210-4v26H0z" />
+      <Gradient color="cloud" opacity={0.45} d="M0 110q80 4 160-3t160 1v28H0z" />
+      <Ripples x={154} y={148} />
+      <Stroke color="deep" width={1.3} d="M150 108l-2 20 2 20M156 108l2 19-1 21" />
+      <Stroke color="deep" opacity={0.2} d="M150 153l-1 14M157 153v12" />
+      <Fill
+        color="paper"
+        d="M174 46c-5-6-17-4-17 5 0 10 12 16 8 25-14-2-26 14-30 32 24 8 42-12 40-30-1-12-12-20-10-25l10-2z"
+      />
+      <Gradient color="decor" to="near" d="M165 77c-20-6-34 20-44 40l9-3-2 5c24-6 44-24 37-42z" />
+      <Fill color="gold" d="M173 46l21 6-20-.5z" />
+      <Stroke color="deep" width={1.4} d="M171 45q-12-5-23 5" />
+      <Stroke color="paper" opacity={0.4} width={0.7} d="M158 88q-6 14-20 22M151 88q-6 10-15 16" />
+      <Grass x={52} y={184} scale={2} color="near" />
+      <Grass x={22} y={186} scale={1.7} mirrored />
+      <Grass x={286} y={184} scale={1.4} color="near" />
     </>
   );
 }

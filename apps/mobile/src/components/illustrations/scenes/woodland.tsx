@@ -1,6 +1,5 @@
 import {
   Bench,
-  Bough,
   Cloud,
   Cottage,
   Fill,
@@ -9,14 +8,14 @@ import {
   Grass,
   Grove,
   Hills,
-  Lantern,
   Leaves,
   Moon,
   Oval,
   Rain,
+  Ripples,
   Shadow,
+  Shower,
   Sky,
-  Sprig,
   StreetLamp,
   Stroke,
   SunOrMoon,
@@ -28,25 +27,26 @@ export function RootedLinden() {
   return (
     <>
       <Sky />
-      <SunOrMoon x={236} y={62} />
-      <Cloud x={62} y={48} />
-      <Hills y={110} />
-      <Grove x={48} y={118} />
-      <Grove x={280} y={120} scale={0.7} />
-      <Fill color="mid" d="M0 124q160-20 320 0v56H0z" />
-      <Fill color="near" d="M0 134q80-14 160-12t160 14v44H0z" />
-      <Gradient color="deep" to="deep" opacity={0.55} d="M0 156q80-16 170-6t150 0v30H0z" />
-      <Glow x={160} y={132} rx={80} ry={36} opacity={0.3} />
+      <SunOrMoon x={228} y={50} scale={0.85} />
+      <Cloud x={62} y={52} />
+      <Hills y={108} />
+      <Grove x={52} y={115} />
+      <Grove x={276} y={117} scale={0.7} />
+      <Fill color="near" d="M0 124q160-18 320 0v56H0z" />
+      <Gradient color="far" to="mid" d="M0 131q80-10 160-8t160 9v48H0z" />
+      <Fill color="near" opacity={0.3} d="M0 146q70-8 150 6t170-6v34H0z" />
+      <Fill color="near" opacity={0.45} d="M0 164q80 12 170 6t150-6v16H0z" />
+      <Glow x={160} y={140} rx={100} ry={36} opacity={0.6} />
       <Fill
-        color="wood"
-        d="M153 118c-12 14-40 12-66 26 28-10 50-7 66-18-4 14-20 20-28 36 12-15 27-20 33-34 3 14-3 26 2 42-1-16 5-28 3-42 8 14 24 18 34 34-7-18-23-23-29-36 18 11 40 7 66 19-24-16-54-12-67-27z"
+        color="deep"
+        d="M152 118c-12 14-40 12-66 26 28-11 50-8 67-19-4 14-21 21-29 37 12-15 27-21 34-35 3 14-4 27 1 43-2-16 5-28 3-43 8 14 24 19 34 35-7-18-23-23-29-37 18 11 40 8 66 20-24-16-54-12-65-27z"
       />
       <Stroke
-        color="wood"
-        width={0.7}
-        d="M124 134q-6 12-20 18M142 144q2 10-3 20M196 134q8 12 22 19M180 145q-3 10 1 20M108 137q-14-4-28-1M212 137q14-4 28-1"
+        color="deep"
+        width={0.6}
+        d="M124 133q-6 12-20 19M142 143q2 10-3 21M196 133q8 12 22 20M180 144q-3 10 1 21M108 136q-14-4-28 0M212 136q14-4 28 0M114 145q1 6-2 11M208 146q-1 6 2 11"
       />
-      <Tree x={160} y={119} scale={0.95} />
+      <Tree x={160} y={119} scale={0.9} />
     </>
   );
 }
@@ -55,20 +55,16 @@ export function RainAndSun() {
   return (
     <>
       <Sky />
-      <SunOrMoon x={232} y={56} />
-      <Gradient color="mid" opacity={0.35} d="M40 52h80l-14 76H22z" />
-      <Rain x={78} y={54} color="near" />
-      <Gradient
-        color="far"
-        to="mid"
-        d="M36 54c-12 0-10-15 1-15 1-12 14-16 23-10 7-15 32-14 36 3 11-2 18 3 19 10 14-1 15 12 4 12z"
-      />
+      <SunOrMoon x={232} y={50} />
       <Hills y={126} />
+      <Shower x={70} y={52} />
+      <Grove x={282} y={134} />
       <Gradient color="mid" to="near" d="M0 152q160-36 320 0v28H0z" />
       <Shadow x={152} y={145} rx={38} />
       <Tree x={160} y={144} scale={1.02} mirrored />
-      <Oval color="horizon" opacity={0.6} x={84} y={154} rx={24} ry={3} />
-      <Wildflowers x={226} y={164} />
+      <Oval color="horizon" opacity={0.6} x={84} y={154} rx={26} ry={4} />
+      <Ripples x={84} y={153} scale={0.5} />
+      <Wildflowers x={222} y={164} />
       <Wildflowers x={274} y={180} scale={1.2} mirrored />
       <Grass x={30} y={184} />
     </>
@@ -85,8 +81,8 @@ export function ShelteredSapling() {
       <Gradient color="mid" to="near" d="M0 156q150-26 320-2v26H0z" />
       <Glow x={188} y={134} rx={56} opacity={1} />
       <Shadow x={150} y={155} rx={56} />
-      <Tree x={142} y={154} scale={1.45} angle={5} />
-      <Sprig x={188} y={154} scale={0.72} />
+      <Tree x={146} y={152} scale={1.32} angle={6} />
+      <Tree x={188} y={154} scale={0.3} mirrored />
       <Grass x={40} y={184} />
       <Wildflowers x={276} y={182} />
     </>
@@ -103,10 +99,10 @@ export function StakedSapling() {
       <Grove x={56} y={134} />
       <Gradient color="mid" to="near" d="M0 134q150 0 320 12v34H0z" />
       <Fill color="deep" opacity={0.5} d="M126 156q32-14 66 0-32 6-66 0z" />
-      <Stroke color="wood" width={5} d="M146 153V82" />
+      <Stroke color="wood" width={5} d="M148 154l6-60" />
       <Stroke color="deep" width={2.6} d="M163 154q-5-44 2-102" />
       <Stroke color="deep" d="M162 92l22-16M163 78l-18-16M164 66l14-12" />
-      <Stroke color="accent" width={4} d="M144 106l18 1M144 130h18" />
+      <Stroke color="accent" width={3.4} d="M151 108l12 1" />
       <Leaves
         color="leafShade"
         placements={[
@@ -131,35 +127,6 @@ export function StakedSapling() {
       />
       <Wildflowers x={232} y={174} />
       <Grass x={84} y={184} />
-    </>
-  );
-}
-
-export function LanternInMist() {
-  return (
-    <>
-      <Sky />
-      <Fill
-        color="haze"
-        d="M52 0h7l2 140H50zM128 0h5l1 50 16-22 2 2-18 28 1 82h-9zM190 0h6l2 140h-10zM268 0h6l2 140h-10z"
-      />
-      <Gradient
-        color="mid"
-        to="haze"
-        d="M86 0h11l3 144H82l3-80-22-30 2-3 20 22zM222 0h11v40l20-24 3 3-22 34 3 91h-18z"
-      />
-      <Gradient color="haze" to="near" d="M0 130q160-14 320 0v50H0z" />
-      <Cloud x={90} y={124} scale={1.7} />
-      <Cloud x={250} y={110} scale={1.4} mirrored />
-      <Fill
-        color="near"
-        d="M14 0h22q-2 110 8 164H6Q16 100 14 0zM288 0h20q-2 110 8 166h-38q10-50 9-100l-24-30 2-3 22 20z"
-      />
-      <Fill color="deep" d="M0 158q60-2 110 22H0zM320 158q-60 0-100 22h100z" />
-      <Glow x={160} y={148} rx={64} ry={14} />
-      <Lantern x={160} y={148} scale={1.55} />
-      <Grass x={68} y={172} />
-      <Bough x={26} y={4} scale={0.9} />
     </>
   );
 }
@@ -222,11 +189,11 @@ export function LamplitLane() {
       <Hills y={112} />
       <Fill color="near" d="M0 118q160-12 320 0v62H0z" />
       <Gradient color="horizon" to="far" d="M184 112h8c-16 14 30 28 36 68H96c20-36 78-48 88-68z" />
-      <Tree x={248} y={128} scale={0.7} />
+      <Grove x={286} y={118} color="leaf" scale={1.3} />
+      <Cottage x={240} y={120} scale={0.85} />
       <Tree x={70} y={158} scale={1.3} />
       <Glow x={150} y={156} rx={56} ry={14} />
       <StreetLamp x={134} y={154} scale={1.25} />
-      <StreetLamp x={204} y={126} scale={0.55} />
     </>
   );
 }
