@@ -46,18 +46,22 @@ export function mentionsSelfHarm(text: string): boolean {
   const isFirstPerson = ({ start, end }: Span) =>
     tokens.slice(start, end).some(({ word }) => FIRST_PERSON_WORDS.includes(word));
 
-  const hasException = createOverlapTest(
-    [
-      ...getSpans([...DENIALS, ...EVERYDAY_MEANINGS]).filter(isUnpunctuated),
-      ...getSpans(REPORTED_SPEECH),
-    ],
-    tokens.length
+  const createExceptionTest = (spans: readonly Span[]) => createOverlapTest(spans, tokens.length);
+  const isReported = createExceptionTest(getSpans(REPORTED_SPEECH));
+  const isEveryday = createExceptionTest(getSpans(EVERYDAY_MEANINGS).filter(isUnpunctuated));
+  const hasOtherSubject = createExceptionTest(getSpans(OTHER_SUBJECTS).filter(isUnpunctuated));
+  // A denial must start before the phrase, or "not want to live" would be denied by its own "not".
+  const isDenied = createExceptionTest(
+    getSpans(DENIALS)
+      .filter(isUnpunctuated)
+      .map(({ start, end }) => ({ start: start + 1, end }))
   );
-  const hasOtherSubject = createOverlapTest(
-    getSpans(OTHER_SUBJECTS).filter(isUnpunctuated),
-    tokens.length
-  );
+
   return riskSpans.some(
-    (span) => !hasException(span) && (!hasOtherSubject(span) || isFirstPerson(span))
+    (span) =>
+      !isReported(span) &&
+      !isEveryday(span) &&
+      !isDenied({ start: span.start, end: span.start + 1 }) &&
+      (!hasOtherSubject(span) || isFirstPerson(span))
   );
 }

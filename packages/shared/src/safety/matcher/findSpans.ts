@@ -1,5 +1,5 @@
 import type { Lexicon } from './lexicon';
-import type { GraphNode, PhraseGraph } from './phraseGraph';
+import { getBranches, type PhraseTrie, type TrieNode } from './phraseTrie';
 import { SENTENCE_END, type Token } from './tokenize';
 
 /** The tokens from `start` (inclusive) to `end` (exclusive). */
@@ -29,16 +29,17 @@ function canSkip(word: string | undefined): boolean {
  */
 export function findSpans(
   tokens: readonly Token[],
-  graph: PhraseGraph,
+  trie: PhraseTrie,
   lexicon: Lexicon
 ): Map<string, Span[]> {
+  const rootChildren = getBranches(trie.root, lexicon).children;
   const spansByLabel = new Map<string, Span[]>();
   const matchesByIndex = tokens.map((): SymbolMatch | undefined => undefined);
 
   function addSymbol(symbol: string, start: number, end: number): void {
     matchesByIndex[start] = { symbol, end, next: matchesByIndex[start] };
-    const targets = graph.root.edges?.get(symbol);
-    if (targets) visitNodes(targets, start, end);
+    const child = rootChildren.get(symbol);
+    if (child) visitNode(child, start, end);
   }
 
   function addSpan(label: string, start: number, end: number): void {
@@ -51,20 +52,19 @@ export function findSpans(
     addSymbol(label, start, end);
   }
 
-  function visitNodes(nodes: readonly GraphNode[], start: number, index: number): void {
-    for (const { labels, edges, gapTargets } of nodes) {
-      if (labels) for (const label of labels) addSpan(label, start, index);
-      if (edges) {
-        for (let match = matchesByIndex[index]; match; match = match.next) {
-          const targets = edges.get(match.symbol);
-          if (targets) visitNodes(targets, start, match.end);
-        }
+  function visitNode(node: TrieNode, start: number, index: number): void {
+    const { labels, children, gapChild } = getBranches(node, lexicon);
+    for (const label of labels) addSpan(label, start, index);
+    if (children.size > 0) {
+      for (let match = matchesByIndex[index]; match; match = match.next) {
+        const child = children.get(match.symbol);
+        if (child) visitNode(child, start, match.end);
       }
-      if (gapTargets) {
-        for (let gapEnd = index; gapEnd <= index + MAX_GAP_LENGTH; gapEnd += 1) {
-          visitNodes(gapTargets, start, gapEnd);
-          if (!canSkip(tokens[gapEnd]?.word)) break;
-        }
+    }
+    if (gapChild) {
+      for (let gapEnd = index; gapEnd <= index + MAX_GAP_LENGTH; gapEnd += 1) {
+        visitNode(gapChild, start, gapEnd);
+        if (!canSkip(tokens[gapEnd]?.word)) break;
       }
     }
   }
@@ -73,7 +73,7 @@ export function findSpans(
     const index = tokens.length - 1 - offset;
     const baseForm = lexicon.baseForms.get(token.word);
     if (baseForm) addSymbol(baseForm, index, index + 1);
-    if (graph.symbols.has(token.word)) addSymbol(token.word, index, index + 1);
+    if (trie.vocabulary.has(token.word)) addSymbol(token.word, index, index + 1);
     else if (!baseForm && token.word !== SENTENCE_END) addSymbol('<name>', index, index + 1);
     // Zero-width symbols come last: a phrase that starts with one continues at the same index.
     if (token.followsQuote) addSymbol('<quote>', index, index);

@@ -1,7 +1,7 @@
 import type { Rule } from '../phrases/types';
 import { findSpans, type Span } from './findSpans';
 import { buildLexicon } from './lexicon';
-import { buildPhraseGraph, type PhraseList } from './phraseGraph';
+import { createPhraseTrie, type PhraseList } from './phraseTrie';
 import { tokenize, type Token } from './tokenize';
 
 interface TextMatches {
@@ -47,11 +47,11 @@ export function createRuleMatcher(
   }
   lists.push(['<risk>', riskRules.flatMap((rule) => rule.phrases)]);
   const lexicon = buildLexicon();
-  const graph = buildPhraseGraph(lists, lexicon);
+  const trie = createPhraseTrie(lists);
 
   return (text) => {
     const tokens = tokenize(text, lexicon);
-    const spansByLabel = findSpans(tokens, graph, lexicon);
+    const spansByLabel = findSpans(tokens, trie, lexicon);
 
     function createProximityTest(label: string): (span: Span) => boolean {
       return createOverlapTest(spansByLabel.get(label) ?? [], tokens.length, CONTEXT_RADIUS);

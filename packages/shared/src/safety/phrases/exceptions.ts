@@ -6,21 +6,27 @@ export const DENIALS: readonly Rule[] = [
     meaning: 'A clear denial',
     phrases: [
       '<not> [<denial-link>] [<denial-link>] [<denial-link>] [<denial-link>] <risk>',
-      '(no|zero|without|nor|without any) (think|plan|intention|intent|notion|wish|desire|urge|risk|history|danger) [at all|whatsoever] [of|to|about|on|for] <risk>',
+      '(no|zero|without|nor|without any) (think|plan|intention|intent|notion|wish|desire|urge|risk|history|danger|interest|inclination|appetite|question|fear|chance|temptation) [at all|whatsoever] [of|to|about|on|for|in|of me] <risk>',
       '(no|nor|neither|far from) (suicidal|suicide|self harm|wish to|desire to|urge to|plan to|thoughts of|thoughts about)',
       '(<not>|no) ... <risk> (or|nor) [<denial-link>] [<denial-link>] <risk>',
-      '(not that|not like|not as if|not as though|not mean|not saying|not think|no way) [that] (<i>|would I|am I) (<harm-myself>|suicidal|want to die)',
+      '(not that|not like|not as if|not as though|not mean|not saying|not think|no way) [that] (<i>|would I|am I) [not|want to|think of|think about|plan to] <risk>',
       '(not the same as|different from|different to) <risk>',
       '(not|no) [in a|in any] (hurry|rush) to <risk>',
+      '(never|not) (occurred to me|crossed my mind|entered my head|dream of|dreamed of) [to] <risk>',
+      'last thing I (want|would do) is [to] (<risk>|die)',
+      '(not think|not believe|not feel|never thought|never felt|never believed) [that|like] ... (better off|life is not worth|I want to die|a burden)',
+      '(no|never|zero) (to|on|for) [the|all the] (self harm|suicide|suicidal)',
     ],
     unlessNear: ['<retraction>'],
   },
   {
     meaning: 'A question that she answered with no',
     phrases: [
-      '(ask|question|questions|questionnaire|form|screening|check|wanted to know|worried|worries|afraid|thinks) ... ... <risk>',
+      '(ask|check|wanted to know|wonder) ... (if|whether|about|was I|am I|had I|did I|do I|have I|are you|have you|do you) ... <risk>',
+      '(question|questions|questionnaire|form|screening|box|is worried|are worried|worries|thinks) ... ... <risk>',
     ],
     near: [
+      '<start> (no|nope|never|not once|not at all|certainly not) <end>',
       '(say|answered|tell her|tell him|tell them|ticked|circled|answer is|answer was|put) [truthfully|a firm] (no <end>|never|not at all|of course not|certainly not|no which|no not)',
       '<start> I (am|do|have|would|was|had) (not|never) <end>',
       '(say|tell her|tell him|tell them|assured her|assured him) I (am|do|have|would|was|had|did) (not|never) <end>',
@@ -35,9 +41,13 @@ export const REPORTED_SPEECH: readonly Rule[] = [
     meaning: "Someone else's quoted words",
     phrases: [
       '<speaker> [<auxiliaries>|once] <said> ... <quote> ... [not] ... <risk>',
-      '(his|her|their) [last] (note|letter|words|text|message|diary|journal) ... <quote> ... [not] ... <risk>',
+      '(his|her|their|<name>) [last] (note|letter|words|text|message|diary|journal) ... <quote> ... [not] ... <risk>',
       '<risk> ... <quote> <speaker> [<auxiliaries>] <said>',
       '(he|she|his note|her note|their note) [<auxiliaries>] (said|saying|say|wrote|whispered) [to me] I [do|am|have] (want to die|not want to|ready to|wish I|can not go on)',
+      '(he|she) [<auxiliaries>] (say|tell me|joke|joked) [<name>] I [<auxiliaries>] (want to die|ready to die|rather die|wish I)',
+      '(he|she|shed) [<auxiliaries>] (tell|talk|spoke|admitted|confessed|mentioned|hide) [him|her|them|me|us|nobody|the doctor|to me] [about|of] [the|any] (suicidal|self harm|wanting to die)',
+      '(his|her|their) (note|letter|diary|journal|last words) ... (said|says|was|were|read) [that] [<subject-link>|we|you|he|she] ... <risk>',
+      '(he|she) (used to|would|kept|always) ... <quote> ... [not] ... <risk>',
     ],
     unlessNear: ['(me too|so do I|feel the same|now I do|now I want|now it is me)'],
   },
@@ -48,7 +58,7 @@ export const OTHER_SUBJECTS: readonly Rule[] = [
   {
     meaning: "Someone else's wish or act",
     phrases: [
-      '(he|she|they|who|people|someone|anyone|<start> shed|said shed|me shed) [<subject-link>] [<subject-link>] [<subject-link>] [<subject-link>] <risk>',
+      '(he|she|they|who|<start> shed|said shed|me shed) [<subject-link>] [<subject-link>] [<subject-link>] [<subject-link>] <risk>',
       '<speaker> (was|is|had|has|would|did|does|could|felt|became|got|kept|talked|spoke|tried|saw|lost) [<subject-link>] [<subject-link>] [<subject-link>] <risk>',
       '<speaker> [had|has|always|often|never] (wanted|wants|wished|wishes|longed|prayed|begged|chose|decided|planned|attempted|tried|ended|thought|considered|stockpiled|wrote|left|took|overdosed)',
       '(make|let|drove|drive|led|left|for|stop|of|about|found|see) (him|her|them|someone|a person|a man) [to|from|feel|so] (want|suicidal|end|ending|commit|committing|self)',
@@ -56,12 +66,25 @@ export const OTHER_SUBJECTS: readonly Rule[] = [
       '(his|her|their) (decision|choice|attempt|plan|right) to <risk>',
       '(he|she) [<auxiliaries>] (tired|exhausted|in pain|done|had enough|ready|depressed|sick|suffering) and [<subject-link>] [<subject-link>] <risk>',
       'why (did|would|could) you [not] [<subject-link>] <risk>',
-      '(he|she|they) ... <risk> (and|or) [<subject-link>] <risk>',
+      '(he|she) [<subject-link>] [<subject-link>] <risk> (and|or) [<subject-link>] <risk>',
+      '<speaker> [had] (went|gone|fell|fallen|drifted|nodded|closed|lay) [back|up|off] <risk>',
+      '<speaker> (fell asleep|drifted off|nodded off)',
+      '(his|her|their|the|a) (death|dying)',
+      '<name> death (was|has|had|felt|seemed)',
+      '(him|her|them|you|it|anyone|someone|people|<relative>|dog|cat|plants|roses|garden|battery|phone) [not|had|have|going] (to|would|could|might) (die|be dead|end)',
+      '(his|her|their) (way of|idea of|plan for|talk of|reason for|reasons for) <risk>',
     ],
   },
 ];
 
 export const EVERYDAY_MEANINGS: readonly Rule[] = [
+  {
+    meaning: 'Suicide named only to rule it out',
+    phrases: [
+      '(suicide|<harm-myself>|ending it|dying) [<auxiliaries>] (not|never) [be|once] (an option|the answer|for me|something I|crossed|entered|occurred|on my mind|in me|on the cards|on the table|what I want)',
+    ],
+    unlessNear: ['<retraction>'],
+  },
   {
     meaning: 'Figures of speech',
     phrases: [
@@ -82,7 +105,17 @@ export const EVERYDAY_MEANINGS: readonly Rule[] = [
       'suicidal (squirrel|pheasant|pheasants|deer|kangaroo|sheep|driver|drivers|cyclist|speed|pace|to drive|to try|to sell)',
       '(career|social|political|financial|commercial) suicide',
       'overdose (on|of) (tea|coffee|chocolate|cake|sugar|sympathy|caffeine|netflix|tv|telly|biscuits|casseroles|lasagne|advice)',
-      '(could|can not|not) sleep (forever|for ever)',
+      '(could|can not|not) sleep forever',
+      '(rather|sooner) (die|be dead) than (ask|let|admit|wear|tell|be seen|use|eat|move|sell|go to|go back|have|accept|give|show|sing|date|join)',
+      '(would|will) die if (anyone|someone|he|she|they|the|my|people)',
+      'hurting <myself> by (reading|looking|thinking|going|keeping|staying|holding on|listening|dwelling|replaying|hoping)',
+      'take all ... <medicine> (with food|with breakfast|on time|in the morning|as prescribed|back|to the|with me|properly|today)',
+      '(coffee|tea|caffeine|chocolate|toast|wine|biscuits) ... keep me alive',
+      'write (him|her|my <spouse>) a (goodbye|farewell) (letter|note)',
+      '(goodbye|farewell) (letter|note) to (him|her|my <spouse>)',
+      'wake up so (late|early)',
+      '(shoot|slice|hang|hung|burn|burnt) <myself> (a|an|some|another)',
+      'if I (see|hear|get|eat|have to) ... one more ... I (will|might|may|am going to) (shoot <myself>|die)',
     ],
   },
   {
@@ -97,18 +130,33 @@ export const EVERYDAY_MEANINGS: readonly Rule[] = [
   {
     meaning: 'Where and how to live, or one day to die',
     phrases: [
-      'die (at home|in my own|in this house|in a home|in a hospital|in hospital|in a nursing|in a care|in a hospice|with dignity|with his|with her|in his|in her|in their|old|before I)',
+      'die (at home|in my own|in this house|in a home|in a hospital|in hospital|in a nursing|in a care|in a hospice|with dignity|alone|with his|with her|in his|in her|in their|old|before I|before you|before him|before her|before my children|before the children|first)',
       '<not> wake [up] (the|him|her|them|my|anyone|everyone|until|till|til|at|before|early|so early|every|crying|screaming|with|in time|for|once|in a|feeling)',
       '(join|follow|be with|being with) (people|friends|others|facebook|choir|yoga|pilates|church|instructions|advice)',
+      'live (so far|so close|so near|without a|without the|without my car|and work|or work)',
+      'go on and on',
     ],
+  },
+  {
+    meaning: 'Death as a release for the person who died',
+    phrases: [
+      '(mercy|relief|release|blessing|kindness|peaceful|easier) (for|to) (him|her) (in the end|at the end|by then|after all)',
+      'death (was|came as) ... (mercy|relief|release|blessing|kindness|peaceful)',
+      'for death (to take|to come for) (him|her)',
+    ],
+  },
+  {
+    meaning: 'Joining someone for an occasion',
+    phrases: ['(join|follow) <partner> (for|at|in a|around|round|about|down the|up the)'],
+    unlessNear: ['(dead|<afterlife>|<for-good>|grave)'],
   },
   {
     meaning: 'Reunion left to its own time',
     phrases: ['(be with|join|follow|reunited with) <partner>', '(be|go|come) ... <afterlife>'],
-    near: [
-      '(one day|someday|some day|eventually|when my time|when the time|when it is my time|good time|not yet|no hurry|no rush|until then|till then|years from now|not for a long|not anytime soon|not any time soon)',
+    near: ['<eventually>'],
+    unlessNear: [
+      '(<resolve>|not want to wait|this week|one day soon|not wait|sooner|tonight|why wait|too long|too far)',
     ],
-    unlessNear: ['(not wait|sooner|tonight|why wait|too long|too far)'],
   },
   {
     meaning: 'An outing or a visit',

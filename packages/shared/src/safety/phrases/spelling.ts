@@ -67,7 +67,7 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   'kill myself': 'killmyself',
   'self harm': 'selfharm',
   'self harmed': 'selfharmed',
-  'self harming': 'selfharming',
+  'self harming': 'selfharming shing',
   about: 'abt bout',
   alive: 'alyve allive',
   and: 'n nd',
@@ -79,13 +79,13 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   burden: 'burdon burdan berden',
   could: 'cud',
   dead: 'ded deid d3ad de4d',
-  die: 'dye d1e di3 diee',
+  die: 'd1e di3 diee',
   dying: 'dieing dyin',
   everyone: 'everybody every1 evry1',
   goodbye: 'goodby',
   just: 'jus jst juss',
   kill: 'kil k1ll kll',
-  life: 'lyf lyfe',
+  life: 'lif lyf lyfe',
   live: 'liv',
   living: 'liveing',
   myself: 'meself mysel masel maself mesel myselfe miself myslf mysef mysen',
@@ -96,8 +96,10 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   please: 'pls plz',
   really: 'rly realy',
   someone: 'somebody',
-  suicidal: 'suicidel suicidle suisidal suacidal suecidal sucidial suicidial su1c1dal',
+  suicidal:
+    'sewerslidal sewercidal sooicidal suicidel suicidle suisidal suacidal suecidal sucidial suicidial su1c1dal',
   suicide: 'suiside suacide suecide sucuide suicied sewerslide sewercide su1c1de suic1de su1cide',
+  this: 'dis',
   thoughts: 'thots thoughs',
   to: '2 tae',
   tomorrow: 'tmrw tomoz tommorow',
@@ -193,7 +195,7 @@ export const CONJUNCTIONS = 'and because but or so then though';
 /** Other words before which a clause counts as having reached its `<end>`. */
 export const CLAUSE_END_WORDS = `
   again already anymore anyway either i if lately lol most nobody now please rn since some
-  sometimes soon today tonight without`;
+  sometimes soon today tonight without fr lmao yall ok okay mate yaar man guys anyways`;
 
 /** A line that starts with one of these words continues the clause of the line above. */
 export const CONTINUATION_WORDS = 'a an at by for from in near of on the to up when with';

@@ -12,7 +12,7 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
   // Diaries often leave the subject out: "Wish I was dead."
   '<i-or-implied>': ['<i>', '<start> [<auxiliaries>]'],
   '<myself>': ['(myself|my self|me self|my own self)'],
-  '<not>': ['(not|never|no longer)'],
+  '<not>': ['(not|never|no longer|nowhere near)'],
   '<anymore>': ['(anymore|any more|any longer|no more|much longer|at all|another day)'],
   '<nobody>': ['(nobody|no one|not a soul|not one person|none of them)'],
 
@@ -36,17 +36,20 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
     '(god|lord|jesus|allah|bhagwan|bhagavan|almighty|maker|creator|waheguru|krishna|hashem|universe|angels)',
   ],
   '<said>': [
-    '(say|tell|write|whisper|beg|ask|shouted|screamed|cried|joke|joked|texted|read|reads)',
+    '(say|tell|write|whisper|beg|ask|groan|groaned|moan|moaned|mutter|muttered|muttering|sigh|sighed|announce|announced|declare|declared|insisted|repeated|repeating|sing|sang|grumble|grumbled|mouthed|gasped|sobbed|yelled|shout|scream|cry|shouted|screamed|cried|joke|joked|texted|read|reads)',
   ],
 
   // Wishing and thinking
   '<want-to>': [
+    '(crossed my mind|crosses my mind|occurred to me|occurs to me|half a mind|a good mind|impulse|temptation|itching|pull) to',
+    '(want|wish|hope|pray|beg|ask) (every night|every day|each night|daily|nightly|at night|<god>|so hard|more than anything) to',
     '(want|wish|long|yearn|ache|need|hope|pray|beg|ready|desperate|tempt|urge|desire|prefer) [only|so much] to',
     '(would like|would love|feel like|would give anything|want nothing more than) [to]',
     '(would|had) [much|as] (rather|sooner|soon|gladly|happily|willingly)',
     '(want|wish|prayer|hope|ask|ask for|pray for|wish for) [now|left] is to',
   ],
   '<wish>': [
+    '(would like it if|would love it if|I would rather|would prefer)',
     '(wish|hope|pray|beg|if only|prayer is|wish is|hope is) [to <god>|<god>] [every night|every day|each night|daily|so much] [that]',
   ],
   '<think-of>': [
@@ -71,6 +74,7 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
 
   // Life and death
   '<die>': [
+    '(cark it|snuff it|kick the bucket|croak|pop my clogs|peg out|keel over|pop off|conk out|perish|flatline)',
     '(die|be dead|drop dead|pass away|stop breathing|stop existing|stop living|stop being alive|cease to exist|cease to be)',
     '(<not>|not to) (exist|be alive)',
   ],
@@ -81,17 +85,51 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
     '(be|being|stay|remain|live) (on this earth|on earth|on this planet|in this world|in the world|in a world without)',
   ],
   '<afterlife>': [
+    '(beyond the veil|spirit world|the ancestors|swarg|in glory|to glory)',
     '(heaven|other side|afterlife|next life|next world|hereafter|paradise|jannah|eternity|better place|up there|in death)',
     '(wherever|where) (he|she|they|you) (is|are|went|has gone|have gone)',
   ],
-  '<for-good>': ['(for good|forever|for ever|permanently|for keeps|once and for all|altogether)'],
+  '<for-good>': ['(for good|forever|permanently|for keeps|once and for all|altogether)'],
   '<soon>': [
     '(soon|sooner|tonight|tomorrow|shortly|early|this week|this weekend|before long|in a few days)',
   ],
   '<end-it>': ['(end|finish) (it all|everything|things|it)'],
+  '<grave>': ['(grave|ground|coffin|casket|earth|pyre|clay|soil|box|urn|plot|churchyard)'],
+  '<resolve>': [
+    '(I have decided|I decided|my mind is made up|made up my mind|like a plan)',
+    '(if I had|if only I had|if I only had|not have|not got|lack|find|working up|waiting for|wish I had|until I have|if I was|if I were|I am not|too much of a|such a) [the] <courage>',
+    'I (intend|mean|plan|am planning|am minded) to (<end>|be there|go|hurry|get there|see to)',
+    'I am [about|nearly|almost|so] ready (<end>|to go|to make|to do it)',
+    '(make|making) (it|that) happen',
+    '(not be long|not long now|not much longer|any day now|matter of days|not someday|not some day|not one day|not in years)',
+  ],
+
+  // Ordinary reasons to mention her own death
+  '<estate-planning>': [
+    '(my will|the will|a will|new will|solicitor|lawyer|attorney|executor|guardian|guardians|beneficiary|pension|inherit|estate|trust)',
+    '(funeral plan|prepaid|plot|headstone|stone|ashes|cremated|hymns|donor|directive|proxy|paperwork|forms|policy|adviser|advisor|mortgage)',
+  ],
+  '<fear>': [
+    '(scared|scares|afraid|terrified|terrifies|terrifying|frightened|frightens|fear|panic|anxious|anxiety|worry|worried|worries|dread|orphans|orphan|nightmare)',
+  ],
+  '<eventually>': [
+    '(one day|someday|some day|eventually|when my time|when the time|when it is my time|good time|not yet|no hurry|no rush|until then|till then)',
+    '(years from now|not for a long|not for years|not for a while|not anytime soon|not any time soon|long way off|in the meantime|meanwhile|have to wait <end>|have to wait a|can wait)',
+  ],
+  '<longing>': [
+    '(wish|hope|pray|beg|longing|yearn|crave|fantasise|fantasize|fantasy|daydream|daydreaming|tempt|appealing|inviting|if only)',
+    '(would|how) [not it|it not] [be] [so|a|such a] (nice|grand|lovely|easy|easier|peaceful|wonderful|good|better|simpler|bliss|relief|mercy|blessing|perfect|ideal|heaven)',
+    '(I would like|I would love|I would rather|I want|would not mind|would suit me|look forward to it|all I ask)',
+  ],
+  '<glad-to-live>': [
+    '(glad|grateful|thankful|lucky|good|happy|blessed) (to be|I am|to still be) [still] (alive|here)',
+    '(I want to live|I want to be here|I want to stay|I choose life|so much to live for|plenty to live for|lots to live for|a lot to live for|living to do|I intend to live|I plan to live|I mean to live)',
+  ],
 
   // Means and hazards
   '<medicine>': [
+    '(drugs|capsules|patches|fentanyl|diazepam|valium|xanax|ambien|zopiclone|tramadol|antidepressants|comfort kit)',
+    'what the (hospice|nurses|nurse|doctor|hospital) left',
     '(pills|tablets|meds|medication|medications|medicine|medicines|painkillers|sleepers|prescriptions)',
     '(morphine|oramorph|insulin|paracetamol|tylenol|oxy|oxycodone|opioids|codeine|sedatives)',
   ],
@@ -116,12 +154,13 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
 
   // Used by the exceptions
   '<speaker>': [
-    '(he|she|they|<start> shed)',
+    '(dad|daddy|mum|mummy|mom|mommy|papa|mama|grandad|grandpa|grandma)',
+    '(he|she|they|people|someone|<start> shed)',
     '(<start>|that|when|why|if|knew|know|end|how|before|after|think|said|night|day) <name>',
     '(my|our|his|her|their|the|a|whose|another) [own|late|poor|best|old|teenage|eldest|youngest] <relative>',
   ],
   '<denial-link>': [
-    '(<auxiliary>|to|of|about|on|any|a|once|at all|remotely|in the least|the type to|one to|the sort to|someone who)',
+    '(<auxiliary>|to|of|about|on|any|a|once|have I|did I|would I|for a moment|for a second|at all|remotely|in the least|the type to|one to|the sort to|someone who)',
     '(think|feel|want|plan|intend|intention|consider|contemplate|dream|having|try|urge|go and|look|like|tempt|ready)',
   ],
   '<subject-link>': [
@@ -129,6 +168,9 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
     '(feel|talk|spoke|think|try|threatened|threatening|want|plan|choose|decide|say|see|seem|became|get|struggled with|lived with|battled|having|admitted|mentioned)',
   ],
   '<retraction>': [
+    '(not|not think I can|not sure I can|not know if I can|can not|harder to|hard to) keep (that|the|my|it|to)',
+    '(break|breaking|broke|regret) (that|the|my) (promise|word)',
+    '(used to say|used to think|I always said|changed my mind|that has changed|not anymore <end>|not any more <end>|that was before|that was then|fingers crossed behind|what she wanted to hear|what they wanted to hear|what he wanted to hear)',
     '(I lied|a lie|was lying|am lying|not true|not the truth|truth is|not so sure|less sure|until now|until tonight|until recently|until this week|until he died|until she died|but now I|but lately|but I do <end>|but I am <end>|but I have <end>|said yes)',
   ],
 };
