@@ -1,3 +1,5 @@
+export const MAX_INCOMING_FILE_BYTES = 100 * 1024 * 1024;
+
 export interface OutgoingFile {
   name: string;
   mimeType: string;
@@ -5,6 +7,7 @@ export interface OutgoingFile {
 }
 
 export interface IncomingFile {
+  /** Exact up to MAX_INCOMING_FILE_BYTES. Above it, the result may be a lower bound. */
   getSizeBytes(): Promise<number>;
   readText(): Promise<string>;
   /** Deletes the system's temporary copy, never the original. */

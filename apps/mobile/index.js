@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { AppRegistry } from 'react-native';
+
+import { App } from '@/App';
+import { soundAudioService } from '@/services/audio/soundAudioService';
+import { nativeClipboard } from '@/services/clipboard/nativeClipboard';
+import { NativeDateTimePicker } from '@/services/dateTimePicker/NativeDateTimePicker';
+import { biometricsDeviceAuth } from '@/services/deviceAuth/biometricsDeviceAuth';
+import { linkingDialer } from '@/services/dialer/linkingDialer';
+import { createNativeFileService } from '@/services/files/createNativeFileService';
+import { nativeHaptics } from '@/services/haptics/nativeHaptics';
+import { nativeKeepAwake } from '@/services/keepAwake/nativeKeepAwake';
+import { notifeeNotificationService } from '@/services/notifications/notifeeNotificationService';
+import { registerReminderRenewal } from '@/services/notifications/registerReminderRenewal';
+import { createNitroSqliteDriver } from '@/services/repository/nitroSqliteDriver';
+import { createSqlRepository } from '@/services/repository/sqlRepository';
+import { asyncStorageSettingsCache } from '@/services/settingsCache/asyncStorageSettingsCache';
+
+import { name as appName } from './app.json';
+
+const services = {
+  audio: soundAudioService,
+  clipboard: nativeClipboard,
+  DateTimePicker: NativeDateTimePicker,
+  deviceAuth: biometricsDeviceAuth,
+  dialer: linkingDialer,
+  files: createNativeFileService(),
+  haptics: nativeHaptics,
+  keepAwake: nativeKeepAwake,
+  notifications: notifeeNotificationService,
+  repository: createSqlRepository(createNitroSqliteDriver()),
+  settingsCache: asyncStorageSettingsCache,
+};
+
+function Root() {
+  useEffect(() => {
+    services.files.handleLaunch();
+  }, []);
+
+  return <App services={services} />;
+}
+
+// Outside any component: Android delivers a reminder to a runtime that has no root view.
+registerReminderRenewal(services);
+AppRegistry.registerComponent(appName, () => Root);

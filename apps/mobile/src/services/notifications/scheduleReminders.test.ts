@@ -1,0 +1,35 @@
+import { createDevice } from '@test/doubles/device';
+
+import { scheduleReminders } from './scheduleReminders';
+
+const SETTING = { enabled: true, time: '09:00', days: [0, 3] };
+
+let pending;
+let notifications;
+
+beforeEach(() => {
+  pending = createDevice('android').notifee.state.pending;
+  notifications = jest.requireActual('./notifeeNotificationService').notifeeNotificationService;
+});
+
+test('returns the id of one reminder per day', async () => {
+  const ids = await scheduleReminders(notifications, SETTING);
+  expect(ids.map((id) => new Date(pending.get(id).trigger.timestamp).getDay())).toEqual([0, 3]);
+});
+
+test('uses neutral text', async () => {
+  const [id] = await scheduleReminders(notifications, SETTING);
+  expect(pending.get(id).notification.title).toBe('A moment for yourself');
+});
+
+test('replaces the previous schedule', async () => {
+  await scheduleReminders(notifications, SETTING);
+  const ids = await scheduleReminders(notifications, { ...SETTING, days: [5] });
+  expect([...pending.keys()]).toEqual(ids);
+});
+
+test('only cancels when disabled', async () => {
+  await scheduleReminders(notifications, SETTING);
+  expect(await scheduleReminders(notifications, { ...SETTING, enabled: false })).toEqual([]);
+  expect(pending.size).toBe(0);
+});
