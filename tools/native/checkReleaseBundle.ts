@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { findBundleViolations, MAX_BYTECODE_BYTES } from './bundleRules';
+import {
+  OUTPUT_DIRECTORY,
+  type Platform,
+  ROOT_DIRECTORY,
+  runReactNativeCli,
+} from './reactNativeCli';
+
+const HERMESC_PATH = path.join(
+  ROOT_DIRECTORY,
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc'
+);
+
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+}
+
+export function checkReleaseBundle(platform: Platform): void {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, platform, 'index.bundle');
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = `${bundlePath}.hbc`;
+
+  // The same options as the Gradle release build.
+  runReactNativeCli('bundle', {
+    platform,
+    dev: 'false',
+    minify: 'false',
+    'entry-file': 'index.js',
+    'bundle-output': bundlePath,
+    'sourcemap-output': sourceMapPath,
+    'sourcemap-sources-root': ROOT_DIRECTORY,
+  });
+  execFileSync(HERMESC_PATH, [
+    '-w',
+    '-O',
+    '-emit-binary',
+    '-output-source-map',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
+
+  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+  assert(sources.includes('apps/mobile/index.js'), `${sourceMapPath} does not list the entry file`);
+
+  const bytecodeBytes = statSync(bytecodePath).size;
+  console.log(
+    `${platform}: bytecode is ${formatMegabytes(bytecodeBytes)} of ${formatMegabytes(MAX_BYTECODE_BYTES)}`
+  );
+
+  const violations = findBundleViolations(sources, bytecodeBytes);
+  assert(violations.length === 0, violations.join('\n'));
+}
