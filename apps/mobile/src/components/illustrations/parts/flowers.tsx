@@ -1,5 +1,13 @@
 import { Leaves } from './plants';
-import { Fill, Group, Shadow, Stroke, type ColoredPlacement, type Placement } from './primitives';
+import {
+  Fill,
+  Group,
+  Oval,
+  Shadow,
+  Stroke,
+  type ColoredPlacement,
+  type Placement,
+} from './primitives';
 import { repeatPath } from './transformPath';
 
 function buildPetalsPath(scale: number) {
@@ -36,10 +44,11 @@ export function Blossom(placement: Placement) {
       <Stroke color="petalShade" width={0.9} d={OUTER_PETALS_PATH} />
       <Fill color="petal" d={OUTER_PETALS_PATH} />
       <Fill color="petalShade" opacity={0.7} d={INNER_PETALS_PATH} />
+      <Oval color="gold" x={0} y={0} rx={1.9} />
       <Stroke
         color="woodShade"
         width={0.8}
-        d="M0 0l.6.4-1 .3.2-1.2zM0-3.2h.1M2.3-2.2h.1M3.3.2h.1M2 2.6h.1M-.4 3.3h.1M-2.6 2h.1M-3.2-.4h.1M-2-2.4h.1"
+        d="M0-3.2h.1M2.3-2.2h.1M3.3.2h.1M2 2.6h.1M-.4 3.3h.1M-2.6 2h.1M-3.2-.4h.1M-2-2.4h.1"
       />
     </Group>
   );
@@ -49,7 +58,7 @@ export function Blossom(placement: Placement) {
 export function Bouquet({ color = 'paper', ...placement }: ColoredPlacement) {
   return (
     <Group {...placement}>
-      <Shadow x={6} y={0} rx={20} />
+      <Shadow x={4} y={1.5} rx={17} />
       <Stroke
         color="leafShade"
         width={0.9}
@@ -70,7 +79,7 @@ export function Bouquet({ color = 'paper', ...placement }: ColoredPlacement) {
           [-9, -65, -30, 0.7],
         ]}
       />
-      <Stroke color="petalShade" width={4.4} d="M-18-76l-1-2M25-70l1-1.5" />
+      <Fill color="petalShade" d="M-17 -74q-7-1-4-9 8 3 4 9zM24-69q-3-7 5-9 2 8-5 9z" />
       <Blossom x={-14} y={-55} scale={0.85} />
       <Blossom x={2} y={-69} scale={0.8} angle={20} />
       <Blossom x={15} y={-51} scale={0.9} angle={40} />

@@ -21,7 +21,7 @@ export function Sky() {
           color="light"
           opacity={0.6}
           width={1.1}
-          d="M22 20h.1M51 44h.1M78 14h.1M104 33h.1M139 11h.1M183 22h.1M214 9h.1M243 30h.1M274 15h.1M301 42h.1"
+          d="M14 30h.1M40 13h.1M72 8h.1M122 17h.1M143 7h.1M187 17h.1M214 9h.1M238 24h.1M278 12h.1M306 28h.1"
         />
       )}
     </>

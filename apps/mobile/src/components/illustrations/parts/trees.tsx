@@ -1,4 +1,4 @@
-import { Fill, Gradient, Group, Stroke, type ColoredPlacement, type Placement } from './primitives';
+import { Fill, Gradient, Group, type ColoredPlacement, type Placement } from './primitives';
 
 const CROWN_PATH =
   'M52-58q2 2 0 5q2 4-2 5q0 4-5 4q0 3-3 3q2 2-1 4q2 3-1 5q0 6-6 6q-4 4-8 0q-4 3-7-1q-4 5-9 1q-2 4-7 2q-2 4-6 1q-4 6-10 2q-4 2-6-2q-4 2-6-3q-6 0-6-6q-2 2-4-1q-5 2-7-3q-5 2-7-3q-3 0-3-3q-2-4 2-6q-2-2 1-4q0-4 5-4q-4-4 0-7q-4-2-2-7q-4-4 0-7q0-4 4-5q0-6 6-5q3-5 8-2q1-5 6-4q-2-4 3-6q1-3 4-2q0-6 5-6q4-2 7 2q4-1 5 3q4 0 5 4q3-4 7-1q4-4 7 0q4-2 6 2q4-2 5 2q6 3 3 9q4 2 2 7q4 2 2 6q4 0 4 3q5 0 5 5q6 2 4 7z';
@@ -44,14 +44,13 @@ export function Tree({
 export function Grove({ color = 'mid', ...placement }: ColoredPlacement) {
   return (
     <Group {...placement}>
-      <Fill
+      <Gradient
         color={color}
-        opacity={0.7}
-        d="M-34 2q0-6 6-6-2-9 5-10 2-8 8-4 6 0 5 8h18q-1-8 5-9 6-2 8 5 6 2 4 9 7 0 8 7z"
+        d="M-44 8q2-11 16-12-2-9 5-10 2-8 8-4 6 0 5 8h18q-1-6 5-7 6-2 8 5 6 1 4 7 14 1 20 13z"
       />
       <Fill
         color={color}
-        d="M-1 2v-7q-9 1-10-5-3-5 1-9 0-6 5-7 4-5 8-1 6 1 6 7 5 4 2 9 0 7-10 6v7zM10 2q0-6 5-5 4-3 6 2 3 0 3 3zM-24 2q1-5 5-4 5-2 6 4z"
+        d="M-1 2v-7q-9 1-10-5-3-5 1-9 0-6 5-7 4-5 8-1 6 1 6 7 5 4 2 9 0 7-10 6v7zM17.5 2v-4c-8 0-5-16 .5-16s8 16 .5 16v4z"
       />
     </Group>
   );

@@ -169,10 +169,9 @@ export function FirstBlossom() {
           [88, 112, -30, 1],
         ]}
       />
-      <Stroke
+      <Fill
         color="petalShade"
-        width={6}
-        d="M135 44v-2M228 47l1-1M227 103h2M60 130v-2M212 56v-2M140 58l1-1"
+        d="M135 48q-8-5 0-13 8 8 0 13zM225 50q-1-10 10-10 1 11-10 10zM224 103q6-8 13 0-7 8-13 0zM60 132q-8-4-2-12 9 6 2 12z"
       />
       <Blossom x={162} y={90} scale={1.65} />
       <Blossom x={126} y={74} scale={1.15} angle={30} />

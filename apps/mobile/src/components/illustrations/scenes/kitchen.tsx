@@ -1,5 +1,4 @@
 import {
-  Blossom,
   Bouquet,
   Cup,
   Curtain,
@@ -154,10 +153,10 @@ export function PearAndTea() {
       <Fill color="paper" opacity={0.85} d="M98 126h120l22 54H78z" />
       <Stroke color="mid" opacity={0.5} d="M104 127l-17 53M212 127l19 53" />
       <Vase x={264} y={134} />
-      <Teapot x={168} y={140} scale={1.6} />
+      <Teapot x={160} y={136} scale={1.6} />
       <Cup x={104} y={150} scale={1.15} color="accent" mirrored />
       <Steam x={104} y={121} />
-      <Blossom x={160} y={153} scale={0.7} />
+
       <Shadow x={208} y={152} rx={19} />
       <Gradient
         color="leafLight"

@@ -160,9 +160,13 @@ export function CoatAndRing() {
       <WindowLight x={170} y={0} mirrored />
       <Stroke color="wood" width={7} d="M36 32h112" />
       <Stroke color="woodShade" width={5} d="M58 32h.1M116 32h.1" />
-      <Oval color="decor" x={58} y={54} rx={21} />
-      <Oval color="leafShade" x={57} y={55} rx={13} />
-      <Oval color="wood" x={55.5} y={56} rx={11} />
+      <Fill color="decor" d="M54 31q4-3 8 0 6 30 7 66H58v16H45q1-50 9-82z" />
+      <Fill color="deep" opacity={0.2} d="M58 34v79h-3q-1-44 3-79z" />
+      <Stroke
+        color="paper"
+        width={1}
+        d="M46 104h11M46 108h11M59 88h9M59 92h9M47 114v4M51 114v4M55 114v4M61 98v4M66 98v4"
+      />
       <Fill color="deep" opacity={0.12} d="M120 38q28 18 30 46l4 80h-52z" />
       <Gradient
         color="accent"
@@ -183,8 +187,8 @@ export function CoatAndRing() {
       <Oval color="paper" x={206} y={118} rx={26} ry={7} />
       <Oval color="leafShade" x={206} y={118} rx={22} ry={5} />
       <Glow x={206} y={110} rx={34} opacity={0.6} />
-      <Stroke color="decor" width={2.8} d="M202 119a6 9 30 1 1 9-15 6 9 30 1 1-9 15z" />
-      <Stroke color="gold" width={1.8} d="M201.5 118.5a6 9 30 1 1 9-15 6 9 30 1 1-9 15z" />
+      <Stroke color="decor" width={2.8} d="M199 113a7 7 0 0 0 14 0 7 7 0 0 0-14 0z" />
+      <Stroke color="gold" width={1.8} d="M198.7 112.6a7 7 0 0 0 14 0 7 7 0 0 0-14 0z" />
     </>
   );
 }

@@ -29,7 +29,7 @@ export function LakesideLinden() {
       <Sky />
       <SunOrMoon x={208} y={68} />
       <Cloud x={50} y={50} />
-      <Cloud x={270} y={62} scale={0.7} mirrored />
+
       <Flock x={236} y={42} />
       <Hills y={112} />
       <Water y={112} />
@@ -54,8 +54,8 @@ export function LeavesOnStream() {
   return (
     <>
       <Sky />
-      <SunOrMoon x={206} y={40} scale={0.8} />
-      <Cloud x={96} y={36} scale={0.8} />
+      <SunOrMoon x={150} y={36} scale={0.7} />
+      <Cloud x={250} y={42} scale={0.8} />
       <Hills y={76} />
       <Gradient color="far" to="near" d="M0 76q90-8 170 0t150-4v108H0z" />
       <Gradient
@@ -64,20 +64,11 @@ export function LeavesOnStream() {
         d="M170 76h14c-34 10 44 14 44 36 0 20-12 30 50 68H60c-6-44 108-52 112-70 3-14-56-22-2-34z"
       />
       <Grove x={82} y={90} color="near" scale={1.2} />
-      <Grove x={252} y={84} scale={0.8} />
-      <Fill
-        color="near"
-        d="M0 122q56-10 104 8-46 20-42 50H0zM320 124q-50-2-84 20 12 18 42 36h42z"
-      />
 
-      <Stroke
-        color="light"
-        opacity={0.5}
-        width={0.8}
-        d="M166 88q6 4 20 8M206 108q10 8 2 20M110 150q-14 8-18 20M206 152q10 10 30 18"
-      />
-      <FloatingLeaf x={154} y={147} scale={1.45} />
-      <FloatingLeaf x={192} y={121} scale={0.75} mirrored />
+      <Fill color="near" d="M0 126c40-4 74 18 88 54H0zM320 128c-36 0-62 20-72 52h72z" />
+
+      <FloatingLeaf x={154} y={142} scale={1.5} />
+      <FloatingLeaf x={197} y={119} scale={0.75} mirrored />
       <FloatingLeaf x={186} y={101} scale={0.42} />
       <Grass x={50} y={182} scale={1.4} />
       <Wildflowers x={282} y={176} scale={1.1} />
@@ -96,7 +87,7 @@ export function WideSky() {
       <Shower x={108} y={62} />
       <Water y={134} />
       <Fill color="near" d="M140 147q50-14 100-9t80-5v18q-110 2-180-4z" />
-      <Grove x={284} y={136} color="near" scale={0.8} />
+
       <Tree x={196} y={141} scale={0.45} />
       <Stroke color="near" opacity={0.3} width={2} d="M178 155h38M184 161h26M190 167h12" />
       <Ripples x={92} y={152} scale={0.6} />

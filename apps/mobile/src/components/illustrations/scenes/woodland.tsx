@@ -136,7 +136,7 @@ export function TwoCottages() {
     <>
       <Sky />
       <SunOrMoon x={150} y={46} scale={0.85} />
-      <Cloud x={256} y={42} />
+
       <Hills y={102} />
       <Gradient color="mid" to="far" d="M70 130c60-10 90-36 146-36q56 0 104 20v66H70z" />
       <Grove x={246} y={98} color="near" scale={0.8} />
@@ -149,7 +149,6 @@ export function TwoCottages() {
       <Gradient color="near" to="deep" d="M0 128c70-8 140 4 190 26q40 16 130 18v8H0z" />
       <Tree x={58} y={134} scale={0.7} />
       <Cottage x={116} y={137} scale={1.25} />
-      <Wildflowers x={268} y={180} />
     </>
   );
 }
@@ -173,7 +172,7 @@ export function OpenGate() {
         width={2.2}
         d="M122 122l30-8v28l-30 10 30-38M122 137l30-9M0 126l120-2M0 144h120M202 124l118 2M202 144h118"
       />
-      <Stroke color="paper" width={4.5} d="M120 158v-42M202 158v-42M60 158v-38M262 158v-38" />
+      <Stroke color="paper" width={4.5} d="M120 158v-36M202 158v-36M60 158v-33M262 158v-33" />
       <Wildflowers x={90} y={176} color="gold" />
       <Grass x={226} y={182} />
       <Grass x={24} y={184} />
