@@ -1,12 +1,35 @@
+// Imports are relative because scripts also load this file without Jest's path aliases.
+import type { Database } from '@sqlite.org/sqlite-wasm';
+
 import { executeStatement, executeTransaction } from '../../dev/database/wasmStatements';
 import { memoizeUntilRejected } from '../../src/services/repository/memoizeUntilRejected';
 import type { SqlDriver } from '../../src/services/repository/SqlDriver';
-import { loadSqlite } from './loadSqlite';
+import { FILE_VFS_NAME, installFileVfs } from './fileVfs';
 
-export function createNodeSqliteDriver(): SqlDriver {
-  const getDatabase = memoizeUntilRejected(async () => new (await loadSqlite()).oo1.DB());
+const loadSqlite = memoizeUntilRejected(async () => {
+  // Under Jest, sqliteEnvironment.js sets jestSqlite.
+  const sqlite =
+    globalThis.jestSqlite ?? (await (await import('@sqlite.org/sqlite-wasm')).default());
+  installFileVfs(sqlite);
+  return sqlite;
+});
+
+/** SQLite for Node, on the file at filePath or in memory. */
+export function createNodeSqliteDriver(filePath = ':memory:'): SqlDriver & { close(): void } {
+  let database: Database | undefined;
+
+  const getDatabase = memoizeUntilRejected(async () => {
+    const sqlite = await loadSqlite();
+    database?.close();
+    database = new sqlite.oo1.DB({ filename: filePath, flags: 'c', vfs: FILE_VFS_NAME });
+    // The phone's defaults. Those of sqlite-wasm are larger.
+    database.exec('PRAGMA page_size = 4096; PRAGMA cache_size = -2000');
+    return database;
+  });
+
   return {
     query: async (statement) => executeStatement(await getDatabase(), statement),
     batch: async (statements) => executeTransaction(await getDatabase(), statements),
+    close: () => database?.close(),
   };
 }

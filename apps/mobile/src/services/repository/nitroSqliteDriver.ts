@@ -1,12 +1,21 @@
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
-import { open } from 'react-native-nitro-sqlite';
+import { NitroSQLite, open } from 'react-native-nitro-sqlite';
 
 import { memoizeUntilRejected } from './memoizeUntilRejected';
 import type { SqlDriver, SqlRow } from './SqlDriver';
 
 const DATABASE_NAME = 'linden.sqlite';
 const DATABASE_LOCATION = 'database';
+
+/** A native connection outlives a JavaScript reload, and open() throws while it exists. */
+function closeStaleConnection(): void {
+  try {
+    NitroSQLite.native.close(DATABASE_NAME);
+  } catch {
+    // No connection exists at a normal launch.
+  }
+}
 
 async function openConnection() {
   if (Platform.OS === 'ios') {
@@ -16,6 +25,7 @@ async function openConnection() {
       NSURLIsExcludedFromBackupKey: true,
     });
   }
+  closeStaleConnection();
   return open({ name: DATABASE_NAME, location: DATABASE_LOCATION });
 }
 

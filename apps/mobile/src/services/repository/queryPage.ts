@@ -2,15 +2,15 @@ import type { Page, PageRequest } from './Repository';
 import type { SqlDriver, SqlStatement, SqlValue } from './SqlDriver';
 import { buildSelectSql, decodeRow, type Table } from './tables';
 
-type SqlCondition = Required<SqlStatement>;
+export type SqlCondition = Required<SqlStatement>;
 
 function buildPageQuery<Item>(
   table: Table<Item>,
   { cursor, limit }: PageRequest,
-  filter: SqlCondition | undefined
+  filters: SqlCondition[]
 ): SqlStatement {
   const { sortColumn, keyColumn } = table;
-  const conditions = filter ? [filter] : [];
+  const conditions = [...filters];
   if (cursor !== null) {
     conditions.push({
       sql: `(${sortColumn}, ${keyColumn}) < (?, ?)`,
@@ -31,14 +31,14 @@ export async function queryPage<Item>(
   driver: SqlDriver,
   table: Table<Item>,
   request: PageRequest,
-  filter?: SqlCondition
+  filters: SqlCondition[] = []
 ): Promise<Page<Item>> {
   const { limit } = request;
   let { cursor } = request;
   const items: Item[] = [];
   let hasMoreRows = true;
   while (hasMoreRows) {
-    const rows = await driver.query(buildPageQuery(table, { cursor, limit }, filter));
+    const rows = await driver.query(buildPageQuery(table, { cursor, limit }, filters));
     for (const row of rows) {
       const item = decodeRow(table.schema, row);
       if (item !== null) {

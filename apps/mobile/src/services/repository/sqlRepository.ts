@@ -1,9 +1,7 @@
 import {
-  foldForSearch,
-  parseRecord,
   RECORD_TYPES,
-  type RecordChange,
   type RecordMap,
+  type RecordSave,
   recordSchemas,
   type RecordType,
 } from '@linden/shared';
@@ -12,16 +10,16 @@ import { memoizeUntilRejected } from './memoizeUntilRejected';
 import { migrateDatabase } from './migrations';
 import { queryPage } from './queryPage';
 import type { RecordCollection, RecordCollections, Repository } from './Repository';
-import type { SqlDriver, SqlStatement } from './SqlDriver';
-import { summarizeJournalEntry } from './summarizeJournalEntry';
+import { buildSearchConditions } from './searchIndex';
+import type { SqlDriver } from './SqlDriver';
 import {
   buildSelectSql,
-  buildUpsert,
   decodeRow,
   decodeValidRows,
   JOURNAL_SUMMARY_TABLE,
   RECORD_TABLES,
 } from './tables';
+import { applyChanges, eraseRecords } from './writes';
 
 /** Per-connection settings. None of them writes to the file. */
 const CONNECTION_PRAGMAS = [
@@ -34,34 +32,6 @@ const CONNECTION_PRAGMAS = [
 ];
 
 const moodSchema = recordSchemas.checkIn.pick({ localDate: true, mood: true });
-
-function buildSaveStatements<Type extends RecordType>(
-  type: Type,
-  record: RecordMap[Type]
-): SqlStatement[] {
-  if (type !== 'journalEntry') return [buildUpsert(RECORD_TABLES[type], parseRecord(type, record))];
-  const entry = parseRecord('journalEntry', record);
-  const summaryRow = { ...summarizeJournalEntry(entry), foldedText: foldForSearch(entry.text) };
-  return [
-    buildUpsert(RECORD_TABLES.journalEntry, entry),
-    buildUpsert(JOURNAL_SUMMARY_TABLE, summaryRow),
-  ];
-}
-
-function buildDeleteStatement(type: RecordType, id: string): SqlStatement {
-  const { name, keyColumn } = RECORD_TABLES[type];
-  return { sql: `DELETE FROM ${name} WHERE ${keyColumn} = ?`, params: [id] };
-}
-
-function buildEraseStatement(type: RecordType): SqlStatement {
-  return { sql: `DELETE FROM ${RECORD_TABLES[type].name}` };
-}
-
-function buildChangeStatements(change: RecordChange): SqlStatement[] {
-  return change.operation === 'save'
-    ? buildSaveStatements(change.type, change.record)
-    : [buildDeleteStatement(change.type, change.id)];
-}
 
 function createCollection<Type extends RecordType>(
   database: SqlDriver,
@@ -79,11 +49,9 @@ function createCollection<Type extends RecordType>(
       const [row] = await database.query({ sql, params: [id] });
       return row ? decodeRow(table.schema, row) : null;
     },
-    async save(record) {
-      await database.batch(buildSaveStatements(type, record));
-    },
-    delete: (id) => database.batch([buildDeleteStatement(type, id)]),
-    eraseAll: () => database.batch([buildEraseStatement(type)]),
+    save: (record) => applyChanges(database, [{ operation: 'save', type, record } as RecordSave]),
+    delete: (id) => applyChanges(database, [{ operation: 'delete', type, id }]),
+    eraseAll: () => eraseRecords(database, [type]),
   };
 }
 
@@ -106,18 +74,11 @@ export function createSqlRepository(driver: SqlDriver): Repository {
   return {
     ...collections,
     open,
+    applyChanges: (changes) => applyChanges(database, changes),
+    eraseAll: () => eraseRecords(database, RECORD_TYPES),
 
-    async applyChanges(changes) {
-      await database.batch(changes.flatMap(buildChangeStatements));
-    },
-
-    eraseAll: () => database.batch(RECORD_TYPES.map(buildEraseStatement)),
-
-    listJournalPage(request, searchText) {
-      const foldedText = foldForSearch(searchText);
-      const filter = foldedText ? { sql: 'instr(foldedText, ?)', params: [foldedText] } : undefined;
-      return queryPage(database, JOURNAL_SUMMARY_TABLE, request, filter);
-    },
+    listJournalPage: (request, searchText) =>
+      queryPage(database, JOURNAL_SUMMARY_TABLE, request, buildSearchConditions(searchText)),
     listThoughtNotePage: (request) => queryPage(database, RECORD_TABLES.thoughtNote, request),
     listCheckInPage: (request) => queryPage(database, RECORD_TABLES.checkIn, request),
     listExerciseSessionPage: (request) =>

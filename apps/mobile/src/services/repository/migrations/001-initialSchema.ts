@@ -65,9 +65,10 @@ export const INITIAL_SCHEMA = [
     localDate TEXT NOT NULL,
     prompt TEXT,
     firstLine TEXT NOT NULL,
+    signature TEXT NOT NULL,
     foldedText TEXT NOT NULL
   ) STRICT`,
-  'CREATE INDEX journalSummaryByTime ON journalSummary (createdAt, id)',
+  'CREATE INDEX journalSummaryByTime ON journalSummary (createdAt, id, signature)',
 
   `CREATE TABLE thoughtNote (
     id TEXT PRIMARY KEY,
