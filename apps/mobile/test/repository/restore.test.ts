@@ -1,0 +1,172 @@
+/** @jest-environment ./test/repository/sqliteEnvironment.js */
+import { getValueLabelKey, mergeBackup, RECORD_TYPES } from '@linden/shared';
+import {
+  buildRecord,
+  buildRecordLists,
+  buildSaveChanges,
+  FIXTURE_RECORD_LISTS,
+  FIXTURE_RECORDS,
+} from '@test/fixtures/records';
+import fc from 'fast-check';
+
+import { listAllRecords } from '@/services/repository/listAllRecords';
+import { createSqlRepository } from '@/services/repository/sqlRepository';
+
+import { createNodeSqliteDriver } from './nodeSqliteDriver';
+
+const OLDER = '2026-06-01T12:00:00.000Z';
+const NEWER = '2026-06-02T12:00:00.000Z';
+
+/** Returns the contents of a database that held stored, after restoring incoming into it. */
+async function restoreRecords(stored, incoming) {
+  const driver = createNodeSqliteDriver();
+  const repository = createSqlRepository(driver);
+  await repository.applyChanges(buildSaveChanges(stored));
+  await repository.applyChanges(
+    mergeBackup(await listAllRecords(repository), buildRecordLists(incoming))
+  );
+  return listAllRecords(repository).finally(driver.close);
+}
+
+test('restores every record unchanged into an empty database', async () => {
+  expect(await restoreRecords({}, FIXTURE_RECORD_LISTS)).toEqual(FIXTURE_RECORD_LISTS);
+});
+
+test('holds each entry once after the same backup is restored twice', async () => {
+  const [a, b, c] = ['a', 'b', 'c'].map((id) => buildRecord('journalEntry', { id }));
+  const firstResult = await restoreRecords({ journalEntry: [c] }, { journalEntry: [a, b] });
+  const secondResult = await restoreRecords(firstResult, { journalEntry: [a, b] });
+  expect(secondResult.journalEntry).toEqual([a, b, c]);
+});
+
+const editableTypes = RECORD_TYPES.filter(
+  (type) => 'updatedAt' in FIXTURE_RECORDS[type] && type !== 'profile' && type !== 'stepProgress'
+);
+
+describe.each(editableTypes)('%s', (type) => {
+  const buildLists = (updatedAt) => ({
+    ...FIXTURE_RECORD_LISTS,
+    [type]: [buildRecord(type, { updatedAt })],
+  });
+
+  test('keeps a stored record that is newer', async () => {
+    expect(await restoreRecords(buildLists(NEWER), buildLists(OLDER))).toEqual(buildLists(NEWER));
+  });
+
+  test('replaces a stored record that is older', async () => {
+    expect(await restoreRecords(buildLists(OLDER), buildLists(NEWER))).toEqual(buildLists(NEWER));
+  });
+});
+
+test('keeps the stored record when timestamps are equal', async () => {
+  const [stored, incoming] = ['Stored', 'Incoming'].map((text) =>
+    buildRecord('journalEntry', { text })
+  );
+  const result = await restoreRecords({ journalEntry: [stored] }, { journalEntry: [incoming] });
+  expect(result.journalEntry).toEqual([stored]);
+});
+
+test('keeps the stored profile even when it is older', async () => {
+  const stored = buildRecord('profile', { lockEnabled: true, updatedAt: OLDER });
+  const incoming = buildRecord('profile', { lockEnabled: false, updatedAt: NEWER });
+  const result = await restoreRecords({ profile: [stored] }, { profile: [incoming] });
+  expect(result.profile).toEqual([stored]);
+});
+
+describe('step progress', () => {
+  const complete = buildRecord('stepProgress', {
+    status: 'complete',
+    completedAt: OLDER,
+    updatedAt: OLDER,
+  });
+  const repeated = { ...complete, completedAt: NEWER };
+  const started = { ...complete, status: 'inProgress', completedAt: null, updatedAt: NEWER };
+
+  test.each([
+    ['a stored completion over a newer start', complete, started, complete],
+    ['an incoming completion over a newer start', started, complete, complete],
+    ['a later stored completion', repeated, complete, repeated],
+    ['a later incoming completion', complete, repeated, repeated],
+  ])('prefers %s', async (_description, stored, incoming, expected) => {
+    const result = await restoreRecords({ stepProgress: [stored] }, { stepProgress: [incoming] });
+    expect(result.stepProgress).toEqual([expected]);
+  });
+});
+
+describe('values with the same label', () => {
+  const stored = { value: [buildRecord('value', { id: 'stored', label: 'Family' })] };
+  const incoming = {
+    value: [buildRecord('value', { id: 'incoming', label: 'FAMILY', updatedAt: NEWER })],
+    action: [buildRecord('action', { valueId: 'incoming' })],
+    stepDraft: [buildRecord('stepDraft', { recordId: 'incoming' })],
+  };
+
+  test('merge into the stored value', async () => {
+    expect((await restoreRecords(stored, incoming)).value).toEqual(stored.value);
+  });
+
+  test('redirect references to the stored value', async () => {
+    expect(await restoreRecords(stored, incoming)).toMatchObject({
+      action: [{ valueId: 'stored' }],
+      stepDraft: [{ recordId: 'stored' }],
+    });
+  });
+
+  test('keep the stored actions of a value that the backup renames to a duplicate', async () => {
+    const valueToRename = buildRecord('value', { id: 'incoming', label: 'Kin', updatedAt: OLDER });
+    const result = await restoreRecords(
+      { value: [...stored.value, valueToRename], action: incoming.action },
+      { value: incoming.value }
+    );
+    expect(result).toMatchObject({ value: stored.value, action: [{ valueId: 'stored' }] });
+  });
+});
+
+describe('any two sets of values and actions', () => {
+  const anyId = fc.constantFrom('a', 'b', 'c', 'd');
+  const updatedAt = fc.constantFrom(OLDER, NEWER);
+  const anyLists = fc
+    .record({
+      labels: fc.shuffledSubarray(['Family', 'Faith', 'Nature', 'Rest'], { minLength: 4 }),
+      values: fc.uniqueArray(fc.record({ id: anyId, updatedAt }), {
+        selector: ({ id }) => id,
+        minLength: 1,
+      }),
+      actions: fc.uniqueArray(fc.record({ id: anyId, updatedAt }), { selector: ({ id }) => id }),
+    })
+    .map(({ labels, values, actions }) =>
+      buildRecordLists({
+        value: values.map((value, index) =>
+          buildRecord('value', { ...value, label: labels[index] })
+        ),
+        action: actions.map((action, index) =>
+          buildRecord('action', { ...action, valueId: values[index % values.length].id })
+        ),
+      })
+    );
+
+  const assertForAnyRestore = (assertResult) =>
+    fc.assert(
+      fc.asyncProperty(anyLists, anyLists, async (stored, incoming) => {
+        assertResult({ stored, incoming, result: await restoreRecords(stored, incoming) });
+      }),
+      { seed: 1 }
+    );
+
+  test('merge idempotently', () =>
+    assertForAnyRestore(({ incoming, result }) => {
+      expect(mergeBackup(result, incoming)).toEqual([]);
+    }));
+
+  test('merge without losing an action', () =>
+    assertForAnyRestore(({ stored, incoming, result }) => {
+      const getIdSet = (actions) => new Set(actions.map(({ id }) => id));
+      expect(getIdSet(result.action)).toEqual(getIdSet([...stored.action, ...incoming.action]));
+    }));
+
+  test('merge without duplicating a label', () =>
+    assertForAnyRestore(({ result }) => {
+      const labelKeys = new Set(result.value.map(({ label }) => getValueLabelKey(label)));
+      expect(labelKeys.size).toBe(result.value.length);
+    }));
+});
