@@ -7,7 +7,7 @@ import {
   OUTPUT_DIRECTORY,
   type Platform,
   ROOT_DIRECTORY,
-  runReactNativeCli,
+  runReactNativeScript,
 } from './reactNativeCli';
 
 interface PackageJson {
@@ -26,6 +26,7 @@ function readPackageJson(directory: string) {
 
 function listNativePackages(): PackageJson[] {
   return Object.keys(readPackageJson(APP_DIRECTORY).dependencies ?? {})
+    .filter((name) => name !== 'react-native')
     .map((name) => path.join(ROOT_DIRECTORY, 'node_modules', name))
     .filter((directory) => readdirSync(directory).some((fileName) => fileName.endsWith('.podspec')))
     .map(readPackageJson);
@@ -33,7 +34,7 @@ function listNativePackages(): PackageJson[] {
 
 export function checkAutolinking(platform: Platform): void {
   const { dependencies } = JSON.parse(
-    runReactNativeCli('config', { platform })
+    runReactNativeScript(['cli.js', 'config'], { platform })
   ) as AutolinkingConfig;
   const packages = listNativePackages();
   for (const { name } of packages) {
@@ -44,7 +45,13 @@ export function checkAutolinking(platform: Platform): void {
 
 export function checkCodegen(platform: Platform): void {
   const outputPath = path.join(OUTPUT_DIRECTORY, platform, 'codegen');
-  runReactNativeCli('codegen', { platform, outputPath });
+  // Without forceOutputPath, which the CLI lacks, the core specs are written into node_modules.
+  runReactNativeScript(['scripts/generate-codegen-artifacts.js'], {
+    path: APP_DIRECTORY,
+    targetPlatform: platform,
+    outputPath,
+    forceOutputPath: 'true',
+  });
 
   const generatedPaths = readdirSync(outputPath, { recursive: true, encoding: 'utf8' });
   const specNames = listNativePackages().flatMap(({ codegenConfig }) => codegenConfig?.name ?? []);

@@ -8,7 +8,7 @@ import {
   OUTPUT_DIRECTORY,
   type Platform,
   ROOT_DIRECTORY,
-  runReactNativeCli,
+  runReactNativeScript,
 } from './reactNativeCli';
 
 const HERMESC_PATH = path.join(
@@ -28,14 +28,14 @@ export function checkReleaseBundle(platform: Platform): void {
   const bytecodePath = `${bundlePath}.hbc`;
 
   // The same options as the Gradle release build.
-  runReactNativeCli('bundle', {
+  runReactNativeScript(['cli.js', 'bundle'], {
     platform,
     dev: 'false',
     minify: 'false',
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': sourceMapPath,
-    'sourcemap-sources-root': ROOT_DIRECTORY,
+    'assets-dest': path.join(OUTPUT_DIRECTORY, platform, 'assets'),
   });
   execFileSync(HERMESC_PATH, [
     '-w',
@@ -48,13 +48,17 @@ export function checkReleaseBundle(platform: Platform): void {
   ]);
 
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
-  assert(sources.includes('apps/mobile/index.js'), `${sourceMapPath} does not list the entry file`);
+  const sourcePaths = sources.map((source) => path.relative(ROOT_DIRECTORY, source));
+  assert(
+    sourcePaths.includes('apps/mobile/index.js'),
+    `${sourceMapPath} does not list the entry file`
+  );
 
   const bytecodeBytes = statSync(bytecodePath).size;
   console.log(
     `${platform}: bytecode is ${formatMegabytes(bytecodeBytes)} of ${formatMegabytes(MAX_BYTECODE_BYTES)}`
   );
 
-  const violations = findBundleViolations(sources, bytecodeBytes);
+  const violations = findBundleViolations(sourcePaths, bytecodeBytes);
   assert(violations.length === 0, violations.join('\n'));
 }

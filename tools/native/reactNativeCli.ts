@@ -8,11 +8,14 @@ export const PLATFORMS = ['android', 'ios'] as const;
 
 export type Platform = (typeof PLATFORMS)[number];
 
-/** Returns stdout, and throws on a non-zero exit code. */
-export function runReactNativeCli(command: string, options: Record<string, string> = {}): string {
-  const args = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
-  const cliPath = path.join(ROOT_DIRECTORY, 'node_modules/react-native/cli.js');
-  return execFileSync(process.execPath, [cliPath, command, ...args], {
+/** Runs a script of the react-native package. Returns stdout, and throws on a non-zero exit code. */
+export function runReactNativeScript(
+  [script, ...args]: [string, ...string[]],
+  options: Record<string, string>
+): string {
+  const scriptPath = path.join(ROOT_DIRECTORY, 'node_modules/react-native', script);
+  const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
+  return execFileSync(process.execPath, [scriptPath, ...args, ...flags], {
     cwd: APP_DIRECTORY,
     encoding: 'utf8',
   });
