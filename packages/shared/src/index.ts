@@ -1,6 +1,12 @@
-export type * from './content/types';
+export * from './content';
+export * from './recordings';
 export * from './records';
 export * from './rules/localDate';
 export * from './rules/reminders';
 export * from './rules/search';
 export * from './backup';
+export * from './rules/exerciseSession';
+export * from './rules/greeting';
+export * from './rules/progress';
+export * from './rules/time';
+export * from './safety';
