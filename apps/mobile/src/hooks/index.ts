@@ -1,0 +1,17 @@
+export { presentSaveFailure, presentToast, type ToastAction } from './toast';
+export { AccessModeContext, useAccessMode } from './useAccessMode';
+export { useAnnouncement } from './useAnnouncement';
+export { useAppStateListener } from './useAppStateListener';
+export { useAsyncAction } from './useAsyncAction';
+export { useCommit } from './useCommit';
+export { useCurrentHour } from './useCurrentHour';
+export { useDebouncedValue } from './useDebouncedValue';
+export { useIsScreenVisible } from './useIsScreenVisible';
+export { useKeepAwake } from './useKeepAwake';
+export { usePagedQuery, type PageLoader } from './usePagedQuery';
+export { usePreferences } from './usePreferences';
+export { useProfile } from './useProfile';
+export { useRecords } from './useRecords';
+export { useRepositoryQuery } from './useRepositoryQuery';
+export { useSelfHarmCheck } from './useSelfHarmCheck';
+export { useTemplateRenderer } from './useTemplateRenderer';

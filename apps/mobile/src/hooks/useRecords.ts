@@ -1,0 +1,6 @@
+import { useRecordStore, type CachedRecordType, type RecordCache } from '@/store';
+
+/** Returns every record of a cached type, oldest first. */
+export function useRecords<Type extends CachedRecordType>(type: Type): RecordCache[Type] {
+  return useRecordStore((state) => state.cache[type]);
+}
