@@ -1,0 +1,66 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Glyph, type GlyphName } from '@/components/icons/Glyph';
+import { radii, sizes, spacing, useAppTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { BUTTON_COLORS, type ButtonVariant } from './buttonColors';
+import { Touchable } from './Touchable';
+
+interface AppButtonProps {
+  label: string;
+  /** Defaults to label. When set, it must contain label, for voice control. */
+  accessibilityLabel?: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: GlyphName;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function AppButton({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled = false,
+  style,
+}: AppButtonProps) {
+  const { colors } = useAppTheme();
+  const { background, foreground } = BUTTON_COLORS[variant];
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.button, background && { backgroundColor: colors[background] }, style]}
+    >
+      {icon && <Glyph name={icon} color={colors[foreground]} />}
+      <AppText
+        variant="subheading"
+        color={foreground}
+        isCentered
+        maxScale={1.8}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.controlHeight,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing[8],
+    paddingHorizontal: spacing[16],
+    paddingVertical: spacing[8],
+    borderRadius: radii.control,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+
+import { Glyph, type GlyphName } from '@/components/icons/Glyph';
+import { radii, sizes, useAppTheme } from '@/theme';
+
+import { BUTTON_COLORS, type ButtonVariant } from './buttonColors';
+import { Touchable } from './Touchable';
+
+interface GlyphButtonProps {
+  icon: GlyphName;
+  accessibilityLabel: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  size?: number;
+  disabled?: boolean;
+}
+
+/** A round button with an icon and no visible text. */
+export function GlyphButton({
+  icon,
+  variant = 'plain',
+  size = sizes.touchTarget,
+  ...touchableProps
+}: GlyphButtonProps) {
+  const { colors } = useAppTheme();
+  const { background, foreground } = BUTTON_COLORS[variant];
+  return (
+    <Touchable
+      {...touchableProps}
+      style={[
+        styles.button,
+        { width: size, height: size },
+        background && { backgroundColor: colors[background] },
+      ]}
+    >
+      <Glyph name={icon} color={colors[foreground]} size={Math.round(size * 0.54)} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+});

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Glyph } from '@/components/icons/Glyph';
+import { createStyleHook, radii, spacing, useAppTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+/** Keeps both header controls on one line at a width of 320 points. */
+export const HEADER_MAX_SCALE = 1.3;
+
+export function HelpNowButton() {
+  const styles = useStyles();
+  const { tints } = useAppTheme();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      accessibilityLabel="Help now"
+      onPress={() => navigation.navigate('HelpNow')}
+      style={styles.button}
+    >
+      <Glyph name="lifebuoy" color={tints.peach.foreground} size={22} />
+      <AppText variant="bodyStrong" maxScale={HEADER_MAX_SCALE} style={styles.label}>
+        Help now
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ tints }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[8],
+    paddingHorizontal: spacing[12],
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: tints.peach.muted,
+    backgroundColor: tints.peach.background,
+  },
+  label: { color: tints.peach.foreground },
+}));

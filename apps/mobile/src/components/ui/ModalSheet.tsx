@@ -1,0 +1,102 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useIsScreenVisible } from '@/hooks';
+import { createStyleHook, radii, sizes, spacing, useAppTheme } from '@/theme';
+
+import { GlyphButton } from './GlyphButton';
+import { HelpNowButton } from './HelpNowButton';
+import { ModalTitle } from './ModalTitle';
+import { Row } from './Stack';
+import { ToastHost } from './ToastHost';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function OpenSheet({ title, onClose, footer, children }: SheetProps) {
+  const styles = useStyles();
+  const { colors, reduceMotion } = useAppTheme();
+  const sheetRef = useRef<ActionSheetRef>(null);
+
+  useEffect(() => sheetRef.current?.show(), []);
+
+  // The library's own Modal accepts no accessible name.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.root}>
+        <ActionSheet
+          ref={sheetRef}
+          isModal={false}
+          animated={!reduceMotion}
+          disableElevation
+          overlayColor={colors.backdrop}
+          defaultOverlayOpacity={1}
+          backdropProps={{ role: 'button', 'aria-label': 'Dismiss', tabIndex: -1 }}
+          containerStyle={styles.sheet}
+          onClose={onClose}
+        >
+          <View style={styles.body} onAccessibilityEscape={onClose}>
+            <Row gap={4} style={styles.header}>
+              <GlyphButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+              <HelpNowButton />
+            </Row>
+            <ScrollView
+              contentContainerStyle={styles.content}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+            >
+              <ModalTitle title={title} />
+              {children}
+            </ScrollView>
+            {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </ActionSheet>
+      </GestureHandlerRootView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+export function ModalSheet({ isOpen, ...sheetProps }: SheetProps & { isOpen: boolean }) {
+  // A native modal would otherwise stay above Help now and the lock screen.
+  const isScreenVisible = useIsScreenVisible();
+  return isOpen && isScreenVisible ? <OpenSheet {...sheetProps} /> : null;
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  root: { flex: 1, overflow: 'hidden' },
+  sheet: {
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.card,
+  },
+  body: { flexShrink: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  header: {
+    justifyContent: 'space-between',
+    paddingLeft: spacing[8],
+    paddingRight: sizes.gutter,
+    paddingTop: spacing[12],
+    paddingBottom: spacing[4],
+  },
+  content: { gap: spacing[16], paddingHorizontal: sizes.gutter, paddingBottom: spacing[20] },
+  footer: {
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: spacing[12],
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -1,0 +1,123 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsScreenVisible } from '@/hooks';
+import { useTransientStore } from '@/store';
+import { createStyleHook, sizes, spacing, useAppTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { PageHeader } from './PageHeader';
+import { SafetyBanner } from './SafetyBanner';
+import { Column } from './Stack';
+
+export function PageTitle({ title, subtitle }: { title: string; subtitle?: string | undefined }) {
+  return (
+    <Column gap={4}>
+      <AppText variant="display" role="heading">
+        {title}
+      </AppText>
+      {subtitle !== undefined && <AppText color="textMuted">{subtitle}</AppText>}
+    </Column>
+  );
+}
+
+/** Shown on the tabs after a form that mentioned self-harm has closed. */
+function SavedTextSafetyBanner() {
+  const styles = useStyles();
+  const isVisible = useTransientStore((state) => state.isSafetyBannerVisible);
+  const updateTransientState = useTransientStore((state) => state.update);
+  if (!isVisible) return null;
+
+  return (
+    <View style={[styles.column, styles.banner]}>
+      <SafetyBanner onDismiss={() => updateTransientState({ isSafetyBannerVisible: false })} />
+    </View>
+  );
+}
+
+interface PageProps {
+  title?: string;
+  subtitle?: string;
+  backLabel?: string;
+  /** Forms use 'card', which is white. */
+  background?: 'page' | 'card';
+  /** Set to false when the child scrolls itself. The child then sets its own padding and title. */
+  isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: insets, the header with Help now, and keyboard avoidance. */
+export function Page({
+  title,
+  subtitle,
+  backLabel = 'Back',
+  background = 'page',
+  isScrollable = true,
+  scrollRef,
+  footer,
+  children,
+}: PageProps) {
+  const styles = useStyles();
+  const { colors, isDark } = useAppTheme();
+  const isScreenVisible = useIsScreenVisible();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const insetStyle = {
+    paddingTop: insets.top,
+    paddingBottom: bottomInset,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
+      {isScreenVisible && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
+      <View style={[styles.fill, insetStyle]}>
+        <PageHeader backLabel={backLabel} />
+        {isTab && <SavedTextSafetyBanner />}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content]}
+          >
+            {title !== undefined && <PageTitle title={title} subtitle={subtitle} />}
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        {Boolean(footer) && (
+          <View style={styles.footerDivider}>
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  banner: { paddingHorizontal: sizes.gutter, paddingBottom: spacing[8] },
+  content: {
+    flexGrow: 1,
+    gap: spacing[20],
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing[4],
+    paddingBottom: spacing[24],
+  },
+  footerDivider: { borderTopWidth: 1, borderTopColor: colors.divider },
+  footer: { gap: spacing[8], paddingHorizontal: sizes.gutter, paddingVertical: spacing[12] },
+}));

@@ -1,0 +1,59 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Glyph } from '@/components/icons/Glyph';
+import { LeafMark } from '@/components/icons/LeafMark';
+import { sizes, spacing, useAppTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { HEADER_MAX_SCALE, HelpNowButton } from './HelpNowButton';
+import { Row } from './Stack';
+import { Touchable } from './Touchable';
+
+export function PageHeader({ backLabel }: { backLabel: string }) {
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const hasBackButton = useNavigationState(
+    (state) => state.type === 'stack' && state.routes[0]?.key !== route.key
+  );
+
+  return (
+    <Row style={styles.header}>
+      {hasBackButton ? (
+        <Touchable
+          accessibilityLabel={backLabel}
+          onPress={() => navigation.goBack()}
+          style={styles.back}
+        >
+          <Glyph name="chevron-left" color={colors.primaryText} size={32} />
+          <AppText variant="subheading" color="primaryText" maxScale={HEADER_MAX_SCALE}>
+            {backLabel}
+          </AppText>
+        </Touchable>
+      ) : (
+        <Row gap={4}>
+          <LeafMark size={32} />
+          <AppText variant="heading" color="primaryText" maxScale={1.1}>
+            Linden
+          </AppText>
+        </Row>
+      )}
+      {route.name !== 'HelpNow' && <HelpNowButton />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    height: sizes.headerHeight,
+    justifyContent: 'space-between',
+    paddingHorizontal: sizes.gutter,
+  },
+  back: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -spacing[8],
+    paddingRight: spacing[8],
+  },
+});

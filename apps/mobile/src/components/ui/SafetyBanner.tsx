@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useAnnouncement } from '@/hooks';
+import { createStyleHook, radii, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { GlyphButton } from './GlyphButton';
+import { Row } from './Stack';
+import { Touchable } from './Touchable';
+
+const MESSAGE = 'That sounds very heavy to carry alone.';
+const LINK_TEXT = 'Find someone to talk to';
+
+export function SafetyBanner({ onDismiss }: { onDismiss?: () => void }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  useAnnouncement(`${MESSAGE} Help now has people you can talk to.`);
+
+  return (
+    <Row gap={4} style={styles.banner}>
+      <Touchable
+        accessibilityLabel={`${MESSAGE} ${LINK_TEXT}`}
+        onPress={() => navigation.navigate('HelpNow')}
+        style={styles.link}
+      >
+        <AppText maxScale={1.6}>{MESSAGE}</AppText>
+        <AppText variant="bodyStrong" maxScale={1.6} style={styles.linkText}>
+          {LINK_TEXT}
+        </AppText>
+      </Touchable>
+      {onDismiss && (
+        <GlyphButton icon="close" accessibilityLabel="Hide this message" onPress={onDismiss} />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ tints }) => ({
+  banner: {
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: tints.peach.muted,
+    backgroundColor: tints.peach.background,
+  },
+  link: { flex: 1, paddingHorizontal: spacing[16], paddingVertical: spacing[12] },
+  linkText: { color: tints.peach.foreground, textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,93 @@
+import { formatCount } from '@linden/shared';
+import { useState } from 'react';
+import type { TextInputProps } from 'react-native';
+
+import { useSelfHarmCheck } from '@/hooks';
+import { createStyleHook, sizes } from '@/theme';
+
+import { AppText } from './AppText';
+import { BaseTextInput } from './BaseTextInput';
+import { FieldError } from './FieldError';
+import { SafetyBanner } from './SafetyBanner';
+import { Column } from './Stack';
+
+const COUNTER_THRESHOLD = 0.8;
+
+interface TextFieldProps extends Omit<TextInputProps, 'accessibilityLabel'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** A change that would exceed it is refused whole, because the native prop truncates pastes. */
+  maxLength: number;
+  onLimitExceeded?: (refusedText: string) => void;
+  hint?: string;
+  error?: string | null;
+  /** Set to false for text that is not prose, or when the screen places the banner itself. */
+  showsSafetyBanner?: boolean;
+  /** Grows to the height that the parent leaves. */
+  fillsParent?: boolean;
+}
+
+export function TextField({
+  label,
+  value,
+  onChangeText,
+  maxLength,
+  onLimitExceeded,
+  hint,
+  error = null,
+  showsSafetyBanner = true,
+  fillsParent = false,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const [valueAtRefusal, setValueAtRefusal] = useState<string | null>(null);
+  const hasSelfHarmMention = useSelfHarmCheck(showsSafetyBanner ? value : '');
+  const limitText = formatCount(maxLength);
+  const message =
+    valueAtRefusal === value
+      ? `That would not fit, so it was not added. There is room for ${limitText} characters.`
+      : error;
+
+  function handleChangeText(text: string) {
+    if (text.length > maxLength) {
+      setValueAtRefusal(value);
+      onLimitExceeded?.(text);
+    } else {
+      setValueAtRefusal(null);
+      onChangeText(text);
+    }
+  }
+
+  return (
+    <Column gap={8} style={fillsParent && styles.fill}>
+      <AppText variant="bodyStrong">{label}</AppText>
+      {hint !== undefined && (
+        <AppText variant="footnote" color="textMuted">
+          {hint}
+        </AppText>
+      )}
+      <BaseTextInput
+        accessibilityLabel={label}
+        value={value}
+        onChangeText={handleChangeText}
+        style={[fillsParent && styles.fill, message !== null && styles.invalid, style]}
+        {...inputProps}
+      />
+      {value.length >= maxLength * COUNTER_THRESHOLD && (
+        <AppText variant="footnote" color="textMuted" style={styles.counter}>
+          {`${formatCount(value.length)} of ${limitText} characters`}
+        </AppText>
+      )}
+      <FieldError message={message} />
+      {hasSelfHarmMention && <SafetyBanner />}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  fill: { flex: 1, minHeight: sizes.controlHeight },
+  invalid: { borderColor: colors.errorText },
+  counter: { textAlign: 'right' },
+}));

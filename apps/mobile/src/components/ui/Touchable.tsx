@@ -1,0 +1,61 @@
+import { useRef, type ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+
+import { createStyleHook, sizes } from '@/theme';
+
+import { setLastPressedControl } from './focusHistory';
+
+interface TouchableProps extends Pick<
+  PressableProps,
+  'role' | 'aria-checked' | 'aria-selected' | 'aria-expanded' | 'disabled'
+> {
+  accessibilityLabel: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: a required label, a 48-point target and press feedback. */
+export function Touchable({
+  accessibilityLabel,
+  role = 'button',
+  onPress,
+  style,
+  ...pressableProps
+}: TouchableProps) {
+  const styles = useStyles();
+  const controlRef = useRef<View>(null);
+
+  function handlePress() {
+    setLastPressedControl(controlRef);
+    onPress();
+  }
+
+  return (
+    <Pressable
+      ref={controlRef}
+      role={role}
+      aria-label={accessibilityLabel}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ reduceMotion }) => ({
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  pressed: { opacity: 0.8, transform: [{ scale: reduceMotion ? 1 : 0.98 }] },
+  disabled: { opacity: 0.45 },
+}));
