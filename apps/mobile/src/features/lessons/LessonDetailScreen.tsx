@@ -1,0 +1,52 @@
+import { getLesson, getLessonProgress, getStepStatus, type Step } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Glyph } from '@/components/icons/Glyph';
+import { Scene } from '@/components/illustrations';
+import { LinkRow, Page, PageTitle, RowGroup } from '@/components/ui';
+import { useRecords } from '@/hooks';
+import { LESSON_TINTS, useAppTheme } from '@/theme';
+import type { ScreenProps } from '@/types/routes';
+
+import { LessonProgressSummary, STATUS_LABELS } from './LessonProgressSummary';
+import { describeStep, STEP_TYPES } from './stepTypes';
+
+function StepRow({ step }: { step: Step }) {
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const status = getStepStatus(step.id, useRecords('stepProgress'));
+  return (
+    <LinkRow
+      label={step.title}
+      description={status === 'notStarted' ? describeStep(step) : STATUS_LABELS[status]}
+      icon={STEP_TYPES[step.type].icon}
+      tintName={LESSON_TINTS[step.lessonId]}
+      trailing={
+        status === 'complete' ? (
+          <Glyph name="check-circle" color={colors.primary} size={28} />
+        ) : undefined
+      }
+      onPress={() => navigation.navigate('StepPlayer', { stepId: step.id })}
+    />
+  );
+}
+
+export function LessonDetailScreen({ route }: ScreenProps<'LessonDetail'>) {
+  const lesson = getLesson(route.params.lessonId);
+  const progress = getLessonProgress(lesson, useRecords('stepProgress'));
+  return (
+    <Page>
+      <Scene sceneId={lesson.id} style={styles.cover} />
+      <PageTitle title={lesson.title} subtitle={lesson.summary} />
+      <LessonProgressSummary lesson={lesson} progress={progress} />
+      <RowGroup>
+        {lesson.steps.map((step) => (
+          <StepRow key={step.id} step={step} />
+        ))}
+      </RowGroup>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { aspectRatio: 2.2 } });

@@ -1,0 +1,57 @@
+import { getLesson, type Step } from '@linden/shared';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
+
+import { AppButton, AppText, Column, Page } from '@/components/ui';
+import { LESSON_TINTS, spacing, useAppTheme } from '@/theme';
+
+import { useStepExit, type StepExitOptions } from './useStepExit';
+
+interface StepPageProps extends StepExitOptions {
+  step: Step;
+  /** Set while the step shows a primary button of its own, so that Mark complete is secondary. */
+  hasPrimaryAction?: boolean;
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The frame of every step type: its title, then the content, then Mark complete and Leave. */
+export function StepPage({
+  step,
+  hasPrimaryAction = false,
+  footer,
+  scrollRef = null,
+  children,
+  ...exitOptions
+}: StepPageProps) {
+  const lesson = getLesson(step.lessonId);
+  const tint = useAppTheme().tints[LESSON_TINTS[lesson.id]];
+  const { exitStep, discardDialog } = useStepExit(step.id, exitOptions);
+
+  return (
+    <Page footer={footer} scrollRef={scrollRef}>
+      <Column gap={4}>
+        <AppText variant="footnoteStrong" style={{ color: tint.foreground }}>
+          {`${lesson.title}, step ${step.order} of ${lesson.steps.length}`}
+        </AppText>
+        <AppText variant="title" role="heading">
+          {step.title}
+        </AppText>
+      </Column>
+      {children}
+      <Column gap={8} style={styles.exitButtons}>
+        <AppButton
+          label="Mark complete"
+          icon="check"
+          variant={hasPrimaryAction ? 'secondary' : 'primary'}
+          onPress={() => exitStep('complete')}
+        />
+        <AppButton label="Leave" variant="plain" onPress={() => exitStep('leave')} />
+      </Column>
+      {discardDialog}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ exitButtons: { marginTop: 'auto', paddingTop: spacing[8] } });
