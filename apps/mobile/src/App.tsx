@@ -1,0 +1,74 @@
+import { useCallback, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { LeafMark } from '@/components/icons/LeafMark';
+import { ToastHost } from '@/components/ui';
+import { ProfileTheme } from '@/features/appearance';
+import { useReminderRenewal } from '@/features/reminders';
+import { LockGate } from '@/navigation/LockGate';
+import { MainStack } from '@/navigation/MainStack';
+import { RestrictedStack } from '@/navigation/RestrictedStack';
+import type { Services } from '@/services/Services';
+import { StoreProvider, useRecordStore, useServices } from '@/store';
+import { createStyleHook } from '@/theme';
+
+function LoadedApp() {
+  useReminderRenewal();
+  return (
+    <LockGate>
+      <MainStack />
+    </LockGate>
+  );
+}
+
+function AppShell({ onErased }: { onErased: () => void }) {
+  const styles = useStyles();
+  const { files } = useServices();
+  const status = useRecordStore((state) => state.status);
+  const load = useRecordStore((state) => state.load);
+
+  useEffect(() => {
+    // A failed load is reported through status. A failed cleanup is repeated at the next launch.
+    void Promise.allSettled([load(), files.deleteSharedFiles()]);
+  }, [files, load]);
+
+  useEffect(() => {
+    if (status === 'erased') onErased();
+  }, [status, onErased]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      {status === 'loading' && (
+        <View style={styles.splash}>
+          <LeafMark size={96} />
+        </View>
+      )}
+      {status === 'failed' && <RestrictedStack reason="startupError" />}
+      {status === 'ready' && <LoadedApp />}
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+}
+
+export function App({ services }: { services: Services }) {
+  // Remounting after Erase drops every store and every screen's state.
+  const [eraseCount, setEraseCount] = useState(0);
+  const handleErased = useCallback(() => setEraseCount((count) => count + 1), []);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StoreProvider key={eraseCount} services={services}>
+        <ProfileTheme>
+          <AppShell onErased={handleErased} />
+        </ProfileTheme>
+      </StoreProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  root: { flex: 1, backgroundColor: colors.page },
+  splash: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,2 @@
+export { DisplaySettings } from './DisplaySettings';
+export { ProfileTheme } from './ProfileTheme';

@@ -1,0 +1,31 @@
+import { SwitchRow } from '@/components/ui';
+import { presentToast, useAsyncAction, useProfile } from '@/hooks';
+import { useServices, useTransientStore } from '@/store';
+
+export function LockSwitchRow() {
+  const { deviceAuth } = useServices();
+  const { profile, updateProfile } = useProfile();
+  const updateTransientState = useTransientStore((state) => state.update);
+
+  const setLockEnabled = useAsyncAction(async (lockEnabled: boolean) => {
+    if (lockEnabled) {
+      if (!(await deviceAuth.isDeviceSecure())) {
+        presentToast("First set a passcode in your phone's Settings. Linden uses the same one.");
+        return;
+      }
+      if (!(await deviceAuth.authenticate())) return;
+      updateTransientState({ isAuthenticated: true });
+    }
+    await updateProfile({ lockEnabled });
+  });
+
+  return (
+    <SwitchRow
+      label="Lock Linden"
+      description="With your face, fingerprint or passcode"
+      icon="lock-outline"
+      isOn={profile?.lockEnabled ?? false}
+      onChange={setLockEnabled}
+    />
+  );
+}

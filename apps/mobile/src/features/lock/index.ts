@@ -1,0 +1,3 @@
+export { LockScreen } from './LockScreen';
+export { LockSwitchRow } from './LockSwitchRow';
+export { useIsLocked } from './useIsLocked';

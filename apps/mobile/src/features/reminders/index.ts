@@ -1,0 +1,2 @@
+export { ReminderControls } from './ReminderControls';
+export { useReminderRenewal } from './useReminderRenewal';

@@ -1,0 +1,46 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+
+import { BreathingScreen } from '@/features/breathing';
+import { PracticeScreen, ReadingScreen } from '@/features/guides';
+import { HelpNowScreen } from '@/features/help';
+import { CrashBoundary } from '@/features/recovery';
+import { useAppTheme } from '@/theme';
+import type { StackRoutes } from '@/types/routes';
+
+export const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function ThemedNavigationContainer({ children }: { children: ReactNode }) {
+  const { colors, isDark } = useAppTheme();
+  const theme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+  }, [colors, isDark]);
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      {children}
+    </NavigationContainer>
+  );
+}
+
+/** A stack of the given screens plus those of Calm now and Help now, which are always reachable. */
+export function BaseStack({ children }: { children: ReactNode }) {
+  const { reduceMotion } = useAppTheme();
+  return (
+    <Stack.Navigator
+      screenLayout={({ children: screen }) => <CrashBoundary>{screen}</CrashBoundary>}
+      screenOptions={{
+        headerShown: false,
+        headerBackButtonMenuEnabled: false,
+        animation: reduceMotion ? 'none' : 'default',
+      }}
+    >
+      {children}
+      <Stack.Screen name="HelpNow" component={HelpNowScreen} />
+      <Stack.Screen name="Breathing" component={BreathingScreen} />
+      <Stack.Screen name="Practice" component={PracticeScreen} />
+      <Stack.Screen name="Reading" component={ReadingScreen} />
+    </Stack.Navigator>
+  );
+}

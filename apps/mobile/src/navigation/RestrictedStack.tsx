@@ -1,0 +1,22 @@
+import { LockScreen } from '@/features/lock';
+import { StartupErrorScreen } from '@/features/recovery';
+import { AccessModeContext } from '@/hooks';
+
+import { BaseStack, Stack, ThemedNavigationContainer } from './BaseStack';
+
+/** Has no route to any private screen. */
+export function RestrictedStack({ reason }: { reason: 'locked' | 'startupError' }) {
+  return (
+    <AccessModeContext value="restricted">
+      <ThemedNavigationContainer>
+        <BaseStack>
+          {reason === 'locked' ? (
+            <Stack.Screen name="Lock" component={LockScreen} />
+          ) : (
+            <Stack.Screen name="StartupError" component={StartupErrorScreen} />
+          )}
+        </BaseStack>
+      </ThemedNavigationContainer>
+    </AccessModeContext>
+  );
+}

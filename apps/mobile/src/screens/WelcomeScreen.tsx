@@ -1,0 +1,98 @@
+import { isBlank, MAX_LENGTH, SINGLETON_ID, type Profile } from '@linden/shared';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Scene } from '@/components/illustrations';
+import {
+  AppButton,
+  AppText,
+  Column,
+  LinkRow,
+  Page,
+  RowGroup,
+  StaticRow,
+  TextField,
+} from '@/components/ui';
+import { ReminderControls } from '@/features/reminders';
+import { useAsyncAction, useCommit } from '@/hooks';
+import { useAppTheme } from '@/theme';
+import type { ScreenProps } from '@/types/routes';
+
+function createProfile(nickname: string, reduceMotion: boolean): Profile {
+  const timestamp = new Date().toISOString();
+  return {
+    id: SINGLETON_ID,
+    nickname: isBlank(nickname) ? null : nickname,
+    onboardingDone: true,
+    textScale: 1,
+    reduceMotion,
+    appearance: 'system',
+    lockEnabled: false,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  };
+}
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const [nickname, setNickname] = useState('');
+  // Until a profile exists, the theme follows the system's reduce-motion setting.
+  const { reduceMotion } = useAppTheme();
+  const commit = useCommit();
+  const saveProfile = useAsyncAction(() =>
+    commit([{ operation: 'save', type: 'profile', record: createProfile(nickname, reduceMotion) }])
+  );
+
+  return (
+    <Page footer={<AppButton label="Begin" onPress={saveProfile} />}>
+      <Scene sceneId="welcome" style={styles.scene} />
+      <Column gap={4}>
+        <AppText variant="display" role="heading" isCentered>
+          Welcome to Linden
+        </AppText>
+        <AppText color="textMuted" isCentered>
+          Quiet help after your partner has died.
+        </AppText>
+      </Column>
+      <RowGroup>
+        <StaticRow
+          icon="sprout-outline"
+          label="At your own pace"
+          description="Five short lessons and help for hard moments, days or years on."
+        />
+        <StaticRow
+          icon="hand-heart-outline"
+          tintName="peach"
+          label="Alongside other care"
+          description="Linden does not replace a doctor or other professional care."
+        />
+        <StaticRow
+          icon="shield-lock-outline"
+          tintName="sky"
+          label="Private to you"
+          description="Your writing exists only on this phone. All your data stays here."
+        />
+      </RowGroup>
+      <TextField
+        label="First name or nickname (optional)"
+        value={nickname}
+        onChangeText={setNickname}
+        maxLength={MAX_LENGTH.nickname}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <ReminderControls />
+      <RowGroup>
+        <LinkRow
+          icon="cellphone-arrow-down"
+          tintName="violet"
+          label="Used Linden before?"
+          description="Bring your writing from another phone"
+          onPress={() => navigation.navigate('Backup')}
+        />
+      </RowGroup>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ scene: { aspectRatio: 2.4 } });
