@@ -1,0 +1,48 @@
+import type { RecordSave } from '@linden/shared';
+import { useStore } from 'zustand';
+
+import { deviceState } from './deviceState';
+import { createSampleData, createSampleHistory } from './sampleData';
+import { browserServices } from './standIns/browserServices';
+
+const TOGGLES = [
+  { key: 'denyNotifications', label: 'Deny notifications' },
+  { key: 'removeDialer', label: 'Remove the dialer' },
+  { key: 'removePasscode', label: 'Remove the passcode' },
+  { key: 'failWrites', label: 'Fail writes' },
+  { key: 'failReads', label: 'Fail reads' },
+] as const;
+
+async function loadRecords(changes: RecordSave[]) {
+  await browserServices.repository.applyChanges(changes);
+  location.reload();
+}
+
+export function DeveloperPanel() {
+  const state = useStore(deviceState);
+  return (
+    <>
+      <h2>Simulated device</h2>
+      {TOGGLES.map(({ key, label }) => (
+        <label key={key}>
+          <input
+            type="checkbox"
+            checked={state[key]}
+            onChange={({ target }) => deviceState.setState({ [key]: target.checked })}
+          />{' '}
+          {label}
+        </label>
+      ))}
+      <button onClick={() => void loadRecords(createSampleData())}>Load sample data</button>
+      <button onClick={() => void loadRecords(createSampleHistory(18_000))}>Load ten years</button>
+      <p>Pending notifications: {state.pendingNotifications.length}</p>
+      <ul>
+        {state.pendingNotifications.map(({ id, firstDeliveryMs }) => (
+          <li key={id}>{new Date(firstDeliveryMs).toString().slice(0, 21)}</li>
+        ))}
+      </ul>
+      <p>Last URL opened: {state.lastOpenedUrl || 'none'}</p>
+      <p>Drop a file on the page to open it with the app.</p>
+    </>
+  );
+}

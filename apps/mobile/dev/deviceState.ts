@@ -1,0 +1,14 @@
+import { createStore } from 'zustand';
+
+import type { WeeklyNotification } from '@/services/notifications/NotificationService';
+
+/** The simulated device, which the stand-ins read and the developer panel edits. */
+export const deviceState = createStore(() => ({
+  denyNotifications: false,
+  removeDialer: false,
+  removePasscode: false,
+  failWrites: false,
+  failReads: new URLSearchParams(location.search).has('failReads'),
+  pendingNotifications: [] as WeeklyNotification[],
+  lastOpenedUrl: '',
+}));

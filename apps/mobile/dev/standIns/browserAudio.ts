@@ -1,0 +1,33 @@
+import type { AudioService } from '@/services/audio/AudioService';
+
+const audioUrls = import.meta.glob<string>('../../assets/audio/*.m4a', {
+  eager: true,
+  query: '?url',
+  import: 'default',
+});
+
+export const browserAudio: AudioService = {
+  async loadTrack(audioAsset) {
+    const url = audioUrls[`../../assets/audio/${audioAsset}.m4a`];
+    if (url === undefined) throw new Error(`No recording for audioAsset "${audioAsset}".`);
+
+    const element = new Audio(url);
+    await new Promise((resolve, reject) => {
+      element.onloadedmetadata = resolve;
+      element.onerror = reject;
+    });
+
+    return {
+      play(startSec) {
+        element.currentTime = startSec;
+        // A refused or interrupted start shows in getStatus, as it does on a phone.
+        element.play().catch(() => element.pause());
+      },
+      seek(positionSec) {
+        element.currentTime = positionSec;
+      },
+      getStatus: async () => ({ positionSec: element.currentTime, isPlaying: !element.paused }),
+      release: () => element.pause(),
+    };
+  },
+};

@@ -1,0 +1,67 @@
+import type { SqlDriver } from '@/services/repository/SqlDriver';
+import { createSqlRepository } from '@/services/repository/sqlRepository';
+import type { Services } from '@/services/Services';
+import type { CachedSettings } from '@/services/settingsCache/SettingsCache';
+
+import { createWorkerSqliteDriver } from '../database/workerSqliteDriver';
+import { deviceState } from '../deviceState';
+import { browserAudio } from './browserAudio';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFiles } from './browserFiles';
+
+const SETTINGS_KEY = 'linden.settings';
+const { getState, setState } = deviceState;
+
+function injectFaults(driver: SqlDriver): SqlDriver {
+  const rejectCall = () => Promise.reject(new Error('Simulated storage failure.'));
+  return {
+    query: (statement) => (getState().failReads ? rejectCall() : driver.query(statement)),
+    batch: (statements) => (getState().failWrites ? rejectCall() : driver.batch(statements)),
+  };
+}
+
+async function openPhoneUrl(url: string) {
+  if (getState().removeDialer) throw new Error('Simulated device has no dialer.');
+  setState({ lastOpenedUrl: url });
+}
+
+let wakeLock: Promise<WakeLockSentinel | null> | null = null;
+
+export const browserServices: Services = {
+  repository: createSqlRepository(injectFaults(createWorkerSqliteDriver())),
+  audio: browserAudio,
+  files: browserFiles,
+  DateTimePicker: BrowserDateTimePicker,
+  clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
+  haptics: { playCue: () => navigator.vibrate(40) },
+  keepAwake: {
+    setEnabled(isEnabled) {
+      void wakeLock?.then((sentinel) => sentinel?.release());
+      wakeLock = isEnabled ? navigator.wakeLock.request().catch(() => null) : null;
+    },
+  },
+  dialer: {
+    canCall: async () => !getState().removeDialer,
+    openDialer: (phone) => openPhoneUrl(`tel:${phone}`),
+    openTextMessage: (phone) => openPhoneUrl(`sms:${phone}`),
+  },
+  deviceAuth: {
+    isDeviceSecure: async () => !getState().removePasscode,
+    authenticate: async () => window.confirm('Simulate a successful passcode check?'),
+  },
+  notifications: {
+    requestPermission: async () => !getState().denyNotifications,
+    hasPermission: async () => !getState().denyNotifications,
+    openSystemSettings: async () => location.assign('#panel'),
+    scheduleWeekly: async (notification) =>
+      setState({ pendingNotifications: [...getState().pendingNotifications, notification] }),
+    cancelPending: async () => setState({ pendingNotifications: [] }),
+    dismissDisplayed: async () => {},
+  },
+  settingsCache: {
+    read: async () =>
+      JSON.parse(localStorage.getItem(SETTINGS_KEY) ?? 'null') as CachedSettings | null,
+    write: async (settings) => localStorage.setItem(SETTINGS_KEY, JSON.stringify(settings)),
+    clear: async () => localStorage.removeItem(SETTINGS_KEY),
+  },
+};
