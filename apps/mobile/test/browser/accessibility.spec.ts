@@ -1,0 +1,67 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { test } from './previewDriver';
+import { openScenario, SCENARIOS, VARIANTS } from './scenarios';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+async function findAxeViolations(axeBuilder) {
+  const { violations } = await axeBuilder.setLegacyMode().analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+function findSmallTargets() {
+  const selector =
+    'button, a, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab], [role=slider]';
+  return [...document.querySelectorAll(selector)]
+    .filter(
+      (element) =>
+        element.checkVisibility() && Math.min(element.offsetWidth, element.offsetHeight) < 48
+    )
+    .map((element) => element.ariaLabel ?? element.outerHTML);
+}
+
+function findHorizontalOverflow() {
+  const visibleElements = [...document.querySelectorAll('html, body *')].filter((element) =>
+    element.checkVisibility()
+  );
+  return visibleElements
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      const isClipped =
+        element.matches('[dir=auto], [aria-label]') && (left < -1 || right > innerWidth + 1);
+      const isScrollView =
+        element.matches('html') || getComputedStyle(element).overflowY === 'auto';
+      return isClipped || (isScrollView && element.scrollWidth > element.clientWidth + 1);
+    })
+    .map((element) => element.textContent.slice(0, 80));
+}
+
+async function findLayoutProblems(page) {
+  return [
+    ...(await page.evaluate(findSmallTargets)),
+    ...(await page.evaluate(findHorizontalOverflow)),
+  ];
+}
+
+// Polling lets a sheet or toast finish its opening animation.
+for (const scenario of SCENARIOS) {
+  test(`${scenario.name} is accessible`, async ({ page }) => {
+    await openScenario(page, scenario, VARIANTS.light);
+
+    await expect.poll(() => findLayoutProblems(page)).toEqual([]);
+    await expect
+      .poll(() => findAxeViolations(new AxeBuilder({ page }).withTags(WCAG_TAGS)))
+      .toEqual([]);
+  });
+
+  test(`${scenario.name} is legible on a small dark screen with large text`, async ({ page }) => {
+    await openScenario(page, scenario, VARIANTS.smallDark);
+
+    await expect.poll(() => findLayoutProblems(page)).toEqual([]);
+    await expect
+      .poll(() => findAxeViolations(new AxeBuilder({ page }).withRules('color-contrast')))
+      .toEqual([]);
+  });
+}

@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './findChromium';
+
+const port = process.env.TEST_PORT ?? '5183';
+
+export default defineConfig({
+  outputDir: '../../../../output/test-results',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '100%',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'dot',
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'captureScreenshots.ts' },
+  ],
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: 'npm run preview --workspace @linden/mobile',
+    cwd: '../../../..',
+    env: { PORT: port },
+    url: `http://localhost:${port}`,
+    timeout: 180_000,
+  },
+});

@@ -1,0 +1,79 @@
+import { getLesson, getStep } from '@linden/shared';
+import { test as baseTest, expect } from '@playwright/test';
+
+import { DEFAULT_PROFILE } from '../fixtures/defaultProfile';
+import { buildSaveChanges } from '../fixtures/records';
+
+/** Fails a test that throws or logs an error in the page, or that requests anything outside the preview. */
+export const test = baseTest.extend({
+  page: async ({ page, baseURL }, runTest) => {
+    const problems = [];
+    page.on('pageerror', (error) => problems.push(error.stack));
+    page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+    page.on('request', (request) => {
+      if (request.url().startsWith('http') && !request.url().startsWith(baseURL))
+        problems.push(request.url());
+    });
+    await runTest(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+/** Locates the visible control whose accessible name equals the string or matches the pattern. */
+export function getControl(page, name) {
+  return page
+    .getByLabel(name, { exact: true })
+    .and(page.locator(':not([aria-modal])'))
+    .filter({ visible: true });
+}
+
+export function getText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export async function pressControls(page, ...names) {
+  for (const name of names) await getControl(page, name).click();
+}
+
+export async function launchApp(page, url = '/') {
+  await page.goto(url);
+  await getControl(page, 'Help now').waitFor();
+}
+
+/** Opens the app with a profile and the given record changes already stored. */
+export async function launchWithRecords(page, changes = [], profileOverrides = {}) {
+  const profileChanges = buildSaveChanges({
+    profile: [{ ...DEFAULT_PROFILE, ...profileOverrides }],
+  });
+  // The preview waits for this lock, so holding it lets the records be stored in one page load.
+  await page.addInitScript(() => {
+    if (location.hash !== '#seed') return;
+    navigator.locks.request(
+      'linden-database',
+      () => new Promise((resolve) => window.addEventListener('hashchange', resolve))
+    );
+  });
+  await page.goto('/#seed');
+  await page.evaluate(
+    async (json) => {
+      await window.preview.services.repository.applyChanges(JSON.parse(json));
+      location.hash = '';
+    },
+    JSON.stringify([...profileChanges, ...changes])
+  );
+  await getControl(page, 'Help now').waitFor();
+}
+
+export function listRecords(page, recordType) {
+  return page.evaluate((type) => window.preview.services.repository[type].list(), recordType);
+}
+
+export function setDeviceState(page, changes) {
+  return page.evaluate((state) => window.preview.deviceState.setState(state), changes);
+}
+
+export async function openStep(page, stepId) {
+  const step = getStep(stepId);
+  await pressControls(page, 'Lessons', new RegExp(`^Lesson ${getLesson(step.lessonId).order},`));
+  await getText(page, step.title).click();
+}
