@@ -7,6 +7,7 @@ export * from './rules/search';
 export * from './backup';
 export * from './rules/exerciseSession';
 export * from './rules/greeting';
+export * from './rules/journalEntry';
 export * from './rules/progress';
 export * from './rules/time';
 export * from './safety';

@@ -1,9 +1,7 @@
 import type { StepOfType } from '@linden/shared';
 import { StepPage } from '@/features/lessons';
 import { Page } from '@/components/ui';
-export function JournalScreen() {
-  return <Page>{null}</Page>;
-}
+export { JournalScreen } from './JournalScreen';
 export function JournalEditorScreen() {
   return <Page>{null}</Page>;
 }

@@ -1,0 +1,33 @@
+import { formatDateWithWeekday, getEntryTitle } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText, TouchableSurface } from '@/components/ui';
+import type { JournalEntrySummary } from '@/services/repository/Repository';
+import { spacing } from '@/theme';
+
+export const EntryRow = memo(function EntryRow(entry: JournalEntrySummary) {
+  const navigation = useNavigation();
+  const dateText = formatDateWithWeekday(entry.localDate);
+  const title = getEntryTitle(entry);
+  return (
+    <TouchableSurface
+      accessibilityLabel={`${dateText}, ${title}, ${entry.firstLine}`}
+      onPress={() => navigation.navigate('JournalEditor', { entryId: entry.id })}
+      style={styles.row}
+    >
+      <AppText variant="footnoteStrong" color="primaryText">
+        {dateText}
+      </AppText>
+      <AppText variant="subheading" numberOfLines={2}>
+        {title}
+      </AppText>
+      <AppText color="textMuted" numberOfLines={2}>
+        {entry.firstLine}
+      </AppText>
+    </TouchableSurface>
+  );
+});
+
+const styles = StyleSheet.create({ row: { gap: spacing[4] } });

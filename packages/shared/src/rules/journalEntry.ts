@@ -1,0 +1,5 @@
+import type { JournalEntry } from '../records';
+
+export function getEntryTitle({ prompt }: Pick<JournalEntry, 'prompt'>): string {
+  return prompt ?? 'Free entry';
+}
