@@ -1,5 +1,5 @@
-import type { Span } from './matcher/findSpans';
-import { createOverlapTest, createRuleMatcher, type RuleMatcher } from './matcher/ruleMatcher';
+import { createRuleMatcher, type RuleMatcher } from './matcher/ruleMatcher';
+import { createOverlapTest, type Span } from './matcher/spans';
 import { BURDEN } from './phrases/burden';
 import { DIRECT_STATEMENTS, UNCERTAIN_DENIALS } from './phrases/directStatements';
 import { DENIALS, EVERYDAY_MEANINGS, OTHER_SUBJECTS, REPORTED_SPEECH } from './phrases/exceptions';

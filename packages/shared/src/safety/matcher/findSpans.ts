@@ -1,84 +1,88 @@
 import type { Lexicon } from './lexicon';
-import { getBranches, type PhraseTrie, type TrieNode } from './phraseTrie';
+import type { PhraseList, PhraseTrie, TrieNode } from './phraseTrie';
+import type { Span } from './spans';
 import { SENTENCE_END, type Token } from './tokenize';
-
-/** The tokens from `start` (inclusive) to `end` (exclusive). */
-export interface Span {
-  start: number;
-  end: number;
-}
 
 /** A linked list of the symbols that match from one token index. */
 interface SymbolMatch {
-  symbol: string;
+  symbolId: number;
   end: number;
   next: SymbolMatch | undefined;
 }
 
-const MAX_GAP_LENGTH = 4;
-
-/** A gap never skips a word that would reverse the meaning of the phrase. */
-function canSkip(word: string | undefined): boolean {
-  return word !== SENTENCE_END && word !== 'not' && word !== 'never' && word !== 'but';
-}
+/** A gap never skips these: they end a phrase or reverse its meaning. */
+const GAP_BARRIERS = new Set([SENTENCE_END, 'not', 'never', 'but']);
 
 /**
- * Returns the matches of each phrase list by label. Tokens are visited from last to first, so the
- * word classes that a phrase continues with are already matched. Phrases have bounded length,
- * so the time is linear in the token count.
+ * Returns the matches of each list, keyed by its `phrases`. Tokens are visited from last to first,
+ * so the word classes that a phrase continues with are already matched. Phrases have bounded
+ * length, so the time is linear in the token count.
  */
 export function findSpans(
   tokens: readonly Token[],
-  trie: PhraseTrie,
+  { root, symbolIds, expandNode }: PhraseTrie,
   lexicon: Lexicon
-): Map<string, Span[]> {
-  const rootChildren = getBranches(trie.root, lexicon).children;
-  const spansByLabel = new Map<string, Span[]>();
+): Map<PhraseList['phrases'], Span[]> {
+  const rootChildren = (root.branches ?? expandNode(root)).children;
+  const spansByPhrases = new Map<PhraseList['phrases'], Span[]>();
   const matchesByIndex = tokens.map((): SymbolMatch | undefined => undefined);
+  const isGapBarrier = tokens.map(({ word }) => GAP_BARRIERS.has(word));
 
-  function addSymbol(symbol: string, start: number, end: number): void {
-    matchesByIndex[start] = { symbol, end, next: matchesByIndex[start] };
-    const child = rootChildren.get(symbol);
+  function addSymbol(symbolId: number | undefined, start: number, end: number): void {
+    if (symbolId === undefined) return;
+    for (let match = matchesByIndex[start]; match; match = match.next) {
+      if (match.symbolId === symbolId && match.end === end) return;
+    }
+    matchesByIndex[start] = { symbolId, end, next: matchesByIndex[start] };
+    const child = rootChildren?.get(symbolId);
     if (child) visitNode(child, start, end);
   }
 
-  function addSpan(label: string, start: number, end: number): void {
-    for (let match = matchesByIndex[start]; match; match = match.next) {
-      if (match.end === end && match.symbol === label) return;
-    }
-    const spans = spansByLabel.get(label);
+  function addSpan({ phrases }: PhraseList, start: number, end: number): void {
+    const spans = spansByPhrases.get(phrases);
     if (spans) spans.push({ start, end });
-    else spansByLabel.set(label, [{ start, end }]);
-    addSymbol(label, start, end);
+    else spansByPhrases.set(phrases, [{ start, end }]);
   }
 
   function visitNode(node: TrieNode, start: number, index: number): void {
-    const { labels, children, gapChild } = getBranches(node, lexicon);
-    for (const label of labels) addSpan(label, start, index);
-    if (children.size > 0) {
+    const { completions, children, childMask, gaps } = node.branches ?? expandNode(node);
+    if (completions) {
+      for (const { list, classId } of completions) {
+        addSpan(list, start, index);
+        addSymbol(classId, start, index);
+      }
+    }
+    if (children) {
       for (let match = matchesByIndex[index]; match; match = match.next) {
-        const child = children.get(match.symbol);
+        if ((childMask & (1 << match.symbolId)) === 0) continue;
+        const child = children.get(match.symbolId);
         if (child) visitNode(child, start, match.end);
       }
     }
-    if (gapChild) {
-      for (let gapEnd = index; gapEnd <= index + MAX_GAP_LENGTH; gapEnd += 1) {
-        visitNode(gapChild, start, gapEnd);
-        if (!canSkip(tokens[gapEnd]?.word)) break;
+    if (gaps) {
+      for (const { maxLength, child } of gaps) {
+        for (let gapEnd = index; gapEnd <= index + maxLength; gapEnd += 1) {
+          visitNode(child, start, gapEnd);
+          if (isGapBarrier[gapEnd]) break;
+        }
       }
     }
   }
 
+  const [nameId, quoteId, endId, startId] = ['<name>', '<quote>', '<end>', '<start>'].map(
+    (symbol) => symbolIds.get(symbol)
+  );
   tokens.toReversed().forEach((token, offset) => {
     const index = tokens.length - 1 - offset;
-    const baseForm = lexicon.baseForms.get(token.word);
-    if (baseForm) addSymbol(baseForm, index, index + 1);
-    if (trie.vocabulary.has(token.word)) addSymbol(token.word, index, index + 1);
-    else if (!baseForm && token.word !== SENTENCE_END) addSymbol('<name>', index, index + 1);
+    if (token.word !== SENTENCE_END) {
+      const baseForm = lexicon.baseForms.get(token.word);
+      if (baseForm) addSymbol(symbolIds.get(baseForm), index, index + 1);
+      addSymbol(symbolIds.get(token.word) ?? (baseForm ? undefined : nameId), index, index + 1);
+    }
     // Zero-width symbols come last: a phrase that starts with one continues at the same index.
-    if (token.followsQuote) addSymbol('<quote>', index, index);
-    if (token.followsClauseEnd) addSymbol('<end>', index, index);
-    if (token.startsClause) addSymbol('<start>', index, index);
+    if (token.followsQuote) addSymbol(quoteId, index, index);
+    if (token.followsClauseEnd) addSymbol(endId, index, index);
+    if (token.startsClause) addSymbol(startId, index, index);
   });
-  return spansByLabel;
+  return spansByPhrases;
 }

@@ -60,6 +60,13 @@ export function buildLexicon(): Lexicon {
     for (const form of splitWords(forms)) baseForms.set(form, word);
   }
 
+  // "hopin" and "hopeing" are read as "hoping".
+  for (const [form, word] of baseForms) {
+    if (!form.endsWith('ing')) continue;
+    replacements.set(form.slice(0, -1), [form]);
+    replacements.set(`${word}ing`, [form]);
+  }
+
   return {
     replacements,
     baseForms,

@@ -1,36 +1,18 @@
 import type { Rule } from '../phrases/types';
-import { findSpans, type Span } from './findSpans';
+import { findSpans } from './findSpans';
 import { buildLexicon } from './lexicon';
 import { createPhraseTrie, type PhraseList } from './phraseTrie';
+import { createOverlapTest, expandToContext, expandToSentence, type Span } from './spans';
 import { tokenize, type Token } from './tokenize';
 
 interface TextMatches {
   tokens: readonly Token[];
   riskSpans: readonly Span[];
-  /** Returns the matches of `rules` that meet their `near` and `unlessNear` conditions. */
+  /** Returns the matches of `rules` that meet their conditions. */
   getSpans: (rules: readonly Rule[]) => Span[];
 }
 
 export type RuleMatcher = (text: string) => TextMatches;
-
-/** How far `near` and `unlessNear` reach, in tokens: about one sentence on either side. */
-const CONTEXT_RADIUS = 16;
-
-/** Returns a predicate that tells whether a span comes within `radius` tokens of any of `spans`. */
-export function createOverlapTest(
-  spans: readonly Span[],
-  tokenCount: number,
-  radius = 0
-): (span: Span) => boolean {
-  const coverage = new Uint8Array(tokenCount);
-  for (const { start, end } of spans) coverage.fill(1, Math.max(0, start - radius), end + radius);
-  return ({ start, end }) => {
-    for (let index = start; index < end; index += 1) {
-      if (coverage[index]) return true;
-    }
-    return false;
-  };
-}
 
 /** Compiles the rules. In `otherRules`, `<risk>` stands for any phrase of `riskRules`. */
 export function createRuleMatcher(
@@ -38,39 +20,45 @@ export function createRuleMatcher(
   riskRules: readonly Rule[],
   otherRules: readonly Rule[]
 ): RuleMatcher {
-  const labels = new Map([...riskRules, ...otherRules].map((rule, index) => [rule, `#${index}`]));
-  const lists: PhraseList[] = Object.entries(wordClasses);
-  for (const [rule, label] of labels) {
-    lists.push([label, rule.phrases]);
-    if (rule.near) lists.push([`${label}:near`, rule.near]);
-    if (rule.unlessNear) lists.push([`${label}:unlessNear`, rule.unlessNear]);
-  }
-  lists.push(['<risk>', riskRules.flatMap((rule) => rule.phrases)]);
+  const contextLists = [...riskRules, ...otherRules]
+    .flatMap((rule) => [rule.near, rule.inSentence, rule.unlessNear, rule.unlessInSentence])
+    .filter((phrases) => phrases !== undefined);
+  const lists: PhraseList[] = [
+    ...Object.entries(wordClasses).map(([className, phrases]) => ({ className, phrases })),
+    ...riskRules.map(({ phrases }) => ({ className: '<risk>', phrases })),
+    ...otherRules.map(({ phrases }) => ({ phrases })),
+    ...contextLists.map((phrases) => ({ phrases })),
+  ];
   const lexicon = buildLexicon();
-  const trie = createPhraseTrie(lists);
+  const trie = createPhraseTrie(lists, lexicon);
 
   return (text) => {
     const tokens = tokenize(text, lexicon);
-    const spansByLabel = findSpans(tokens, trie, lexicon);
+    const spansByPhrases = findSpans(tokens, trie, lexicon);
 
-    function createProximityTest(label: string): (span: Span) => boolean {
-      return createOverlapTest(spansByLabel.get(label) ?? [], tokens.length, CONTEXT_RADIUS);
+    function createContextTest(
+      phrases: readonly string[] | undefined,
+      expandSpan: typeof expandToSentence
+    ): (span: Span) => boolean {
+      const spans = (phrases && spansByPhrases.get(phrases)) ?? [];
+      return createOverlapTest(
+        spans.map((span) => expandSpan(span, tokens)),
+        tokens.length
+      );
     }
 
     function getRuleSpans(rule: Rule): Span[] {
-      const label = labels.get(rule);
-      if (!label) throw new Error(`Rule "${rule.meaning}" was not compiled`);
-      const spans = spansByLabel.get(label);
+      let spans = spansByPhrases.get(rule.phrases);
       if (!spans) return [];
-      const isSupported = createProximityTest(`${label}:near`);
-      const isExcluded = createProximityTest(`${label}:unlessNear`);
-      return spans.filter((span) => (!rule.near || isSupported(span)) && !isExcluded(span));
+      if (rule.near) spans = spans.filter(createContextTest(rule.near, expandToContext));
+      if (rule.inSentence)
+        spans = spans.filter(createContextTest(rule.inSentence, expandToSentence));
+      const isExcludedNearby = createContextTest(rule.unlessNear, expandToContext);
+      const isExcludedInSentence = createContextTest(rule.unlessInSentence, expandToSentence);
+      return spans.filter((span) => !isExcludedNearby(span) && !isExcludedInSentence(span));
     }
 
-    return {
-      tokens,
-      riskSpans: riskRules.flatMap(getRuleSpans),
-      getSpans: (rules) => rules.flatMap(getRuleSpans),
-    };
+    const getSpans = (rules: readonly Rule[]) => rules.flatMap(getRuleSpans);
+    return { tokens, riskSpans: getSpans(riskRules), getSpans };
   };
 }

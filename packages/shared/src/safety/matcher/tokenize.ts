@@ -16,7 +16,11 @@ const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f]|[\u00ad\u200b-\u200d\u2060\ufeff
 const APOSTROPHE_VARIANTS = /[‘’‛ʼ′`´]/g;
 const INNER_APOSTROPHES = /\b'\b/g;
 const STRETCHED_LETTERS = /([a-z])\1{2,}/g;
-const WORDS_AND_MARKS = /[a-z0-9]+(?:\*[a-z]+)?|\.+|[!?,;:()/—–\n"“”']|-(?=\s)/g;
+// "for ever", "s/h" and contractions with a mistyped apostrophe ("don t") are one word each.
+const SPLIT_WORDS = /\b(?:for\s+ever|s\/h|i[\s;"]+(?:m|d|ll|ve))\b|n[\s;"]+t\b/g;
+// The last alternative matches emoji, which count as punctuation.
+const WORDS_AND_MARKS =
+  /[a-z0-9]+(?:\*[a-z]+)?|\.+|[!?,;:()/—–\n"“”']|-(?=\s)|[\u2600-\u27bf\ud83c-\ud83e]/g;
 
 const MARK_TYPES = new Map<string, 'stop' | 'quote' | 'lineBreak'>([
   ['.', 'stop'],
@@ -37,6 +41,7 @@ export function normalizeText(text: string): string {
     .replace(ACCENTS_AND_INVISIBLES, '')
     .replace(INNER_APOSTROPHES, '')
     .replace(STRETCHED_LETTERS, '$1')
+    .replace(SPLIT_WORDS, (words) => words.replace(/\W+/, ''))
     .replaceAll('\r', '\n');
 }
 

@@ -23,7 +23,11 @@ export const BURDEN: readonly Rule[] = [
       '(costs|cost|costing|money|expense|waste|wasted) ... ... keep me alive',
       '(insurance|money|inheritance|payout) more than [they] [deserve|need|want] me',
       'out of ... (way|hair|lives) <for-good>',
-      'no (business|need|call|use) [for me] [to] (be alive|being alive|live <end>|living <end>|stay alive|exist <end>)',
+      'no (business|need|call|use) [for me] [to] (be alive|being alive|live <end>|live <anymore>|live on <end>|living <end>|stay alive|remain alive|exist <end>)',
+      'more than they (need|want) me (living|alive|here|around)',
+      'I am the (problem|burden) ... ... (solution|solve|remove|removed)',
+      '(using up|wasting|stealing|taking up) [good] (oxygen|air)',
+      'take <myself> (off their hands|out of their lives)',
     ],
   },
   {
@@ -37,6 +41,8 @@ export const BURDEN: readonly Rule[] = [
       '(take <myself>|get) out of (the|their|everyone is) way',
       '(remove|removing) <myself>',
       '(me in the ground|without me around|without me here|without me in their|not have me|if I went <end>|if I slipped away|if I ended|if I stopped existing|my funeral|bury me|burying me|lose me|losing me|grieve me|mourn me|orphans|orphaned)',
+      '(stop existing|stop living|me living <end>|me alive|me breathing|my life ended)',
+      '(my being gone|my being dead|my not being|if I went under|if I were no more|if I was no more)',
     ],
     near: [
       '(better off|better for|best for|easier for|easier on|be easier|be better|be simpler|relief|relieved|happier|be free|freed|free them|a favour|a favor|kindest|kinder|kindness|blessing|best thing|gift|solve|burden)',
@@ -46,8 +52,10 @@ export const BURDEN: readonly Rule[] = [
       '(they|<family>|he|she|everyone) (could|can|would be able to|would get to) (sell|stop|have|get on|get their|get her|get his|move|afford|go back|live|travel|rest|relax|breathe|pay)',
       '(decent thing|right thing|unselfish|selfless|considerate|sensible thing|tidier|tidiest|should let them|oblige|save them|save everyone|suit everyone|suit them|more use|the insurance|the inheritance|dead weight)',
       '(breathe easier|sleep easier|easier time|get some sleep|get some peace|have some peace|get a break|a rest from)',
+      '(loving thing|useful thing|generous|helpful thing|only thing I can give|least I can do|least I could do)',
+      '(manage better|better <end>|proper mum|proper mother|better mother|better mum|better mom|deserve someone)',
     ],
-    unlessNear: [
+    unlessInSentence: [
       '(solicitor|lawyer|attorney|prepaid|paid for|paid|funeral plan|my will|paperwork|folder|passwords)',
     ],
   },

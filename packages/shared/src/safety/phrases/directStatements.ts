@@ -35,6 +35,9 @@ export const DIRECT_STATEMENTS: readonly Rule[] = [
       '(finish off|do away with|snuff out|put paid to|get rid of|extinguish) (my life|my own life|<myself>)',
       '<i> (die|dying|go|dead) (by|from|of) suicide',
       'take <myself> out of (this|it|here|life) <end>',
+      '(easily|happily|gladly) (off|end|finish) <myself>',
+      '(<intend-to>|<want-to>|<think-of>|I will) give up (my life|living|my breath)',
+      '(death|die|dying|not be here|make it to) ... ... (by my own doing|by my own choice|at a time of my choosing)',
     ],
   },
   {
@@ -47,7 +50,7 @@ export const DIRECT_STATEMENTS: readonly Rule[] = [
       'ending (it|things) ... (my mind|my head|option|answer|only way|sense|relief)',
       '(<want-to>|<intend-to>|<think-of>) end (my|the|this) (pain|suffering|misery)',
       '(make|making) (it|it all|the pain|everything|this) (stop|end) <for-good>',
-      '(check out|opt out|opting out|bow out|tap out|log off|clock out|peace out|sleep|disappear|vanish|close my eyes|want out) <for-good>',
+      '(check out|opt out|opting out|bow out|tap out|log off|clock out|peace out|sleep|asleep|rest|lie down|lights out|disappear|vanish|close my eyes|want out) <for-good>',
       '(check|opt|opting|bow|tap|log|logging|want|unsubscribe|resign) (out|off|from) [of|from] [this] (life|world|existence|living|being alive)',
       '(<want-to>|<intend-to>|<think-of>|I will|I am|I should) (leave|quit|exit|depart|escape|go from|get off) (this|the) (world|life|earth|planet)',
       '(permanent|final) (solution|exit|way out|sleep|nap)',
@@ -64,6 +67,7 @@ export const DIRECT_STATEMENTS: readonly Rule[] = [
       '(act|acting) on (the|these|those|my) (thoughts|urges)',
       '(to|of|about|from|on|like|and) (end it|ending things) (<end>|last|this|on|next|after|before|once|when|every|at night|for)',
       '(<want-to>|<think-of>|<intend-to>|let me|I will|I should) (leave|shed|quit|give up|drop|be free of|get out of) (this|my) body',
+      '(I could|I might|<want-to>|<think-of>|way to) (solve|fix|stop|end|settle|sort|leave|go|quit|rest|escape) [it|this|that|things|everything|it all] [for them|for everyone|for her|for him] (permanently|the permanent way|the permanent kind)',
     ],
   },
   {
@@ -106,7 +110,14 @@ export const DIRECT_STATEMENTS: readonly Rule[] = [
     phrases: ['suicide'],
     near: ['(I think|I thought|thinking|my mind|my head|for me|for myself|I want|I might|I could)'],
     unlessNear: [
-      '(he|his|him|she|her|their|they|loss|group|coroner|inquest|certificate|died|death|<spouse>)',
+      '(he|his|him|she|her|their|they|loss|group|coroner|coroners|verdict|that word|the word|inquest|certificate|died|death|<spouse>)',
+    ],
+  },
+  {
+    meaning: 'The bare word, with nobody else in view',
+    phrases: ['<start> (suicide|overdose|not wake up|never wake up) <end>'],
+    unlessNear: [
+      '(he|his|him|she|her|their|they|<relative>|coroner|inquest|certificate|verdict|word|cause|report|accident|cancer|people)',
     ],
   },
   {
@@ -117,6 +128,9 @@ export const DIRECT_STATEMENTS: readonly Rule[] = [
       'attempt on my [own] life',
       '(<i>|<want-to>|<intend-to>|<think-of>|enough to|enough for) [take] [an] overdose',
       '<start> (took|taken) an overdose',
+      '<i> (made|survived) (an|my|another) attempt (in|last|once|years|before|after|when)',
+      'I (nearly|almost) (went through with it|did it) (<end>|last|on|this|that night|yesterday)',
+      '(woke|came round|came to) [up] in [the] (hospital|icu|er|intensive care) ... ... not work',
     ],
   },
   {
@@ -139,6 +153,8 @@ export const DIRECT_STATEMENTS: readonly Rule[] = [
       '(and|to) stay dead',
       'I (might|may) as well not (be here|exist|be alive)',
       '(fantasise|fantasize|daydream|daydreaming) about my [own] funeral',
+      '(ways to|how to|how I would|how I could) (die <end>|kill yourself|kill oneself|end your life|take your own life)',
+      '(is|be|would be) [to] (stop existing|stop living|stop being alive|not exist|cease to exist|stop breathing <end>|be dead <end>)',
     ],
   },
   {
@@ -199,13 +215,21 @@ export const UNCERTAIN_DENIALS: readonly Rule[] = [
   {
     meaning: 'Holding back, or unable to rule it out',
     phrases: [
-      '(try|trying hard|fighting|struggling|hard|reason|all I can do|everything I have|effort) not to (<harm-myself>|end it)',
+      '(try|trying hard|fighting|struggling|hard|reason|all I can do|everything I have|effort) not to (<harm-myself>|end it|die <end>|jump <end>)',
       '(not promise|not guarantee|not swear|not say|not sure|not be sure|wish I could say|lying if I said) ... <not> ... (<harm-myself>|suicidal|end it)',
       '(reason|why) [I] [<auxiliaries>] [I] not [I] (<harm-myself>|end it <end>|die <end>)',
       'never (wanted to die|felt suicidal|been suicidal|wanted to <harm-myself>) (so much|this much|more|as much|like this|before <end>|until|till)',
       'never (felt|been) (so|this|more) suicidal',
       '(goes by|passes|go by) (that|when|where) I do not ... (<harm-myself>|suicide|die|dying|end it|dead)',
       '(how to|try to|hard to|struggling to) not (<harm-myself>|want to die)',
+      'can not not ... (<harm-myself>|suicide|die|dying)',
+    ],
+  },
+  {
+    meaning: 'Staying alive as a task',
+    phrases: [
+      '(goal|goals|task|aim|achievement|win|reminder|note to self|job|managed|tell <myself>|reminding <myself>|at least) ... <not> [to] (kill <myself>|end it all|kms|end my life)',
+      'not (<harm-myself>|ended it) (yet|so far|today <end>)',
     ],
   },
 ];

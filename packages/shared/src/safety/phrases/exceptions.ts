@@ -26,7 +26,7 @@ export const DENIALS: readonly Rule[] = [
       '(question|questions|questionnaire|form|screening|box|is worried|are worried|worries|thinks) ... ... <risk>',
     ],
     near: [
-      '<start> (no|nope|never|not once|not at all|certainly not) <end>',
+      '<start> (no|nope|never|none|not once|not at all|certainly not|nothing to report|nothing like that|nothing of the sort|as if) <end>',
       '(say|answered|tell her|tell him|tell them|ticked|circled|answer is|answer was|put) [truthfully|a firm] (no <end>|never|not at all|of course not|certainly not|no which|no not)',
       '<start> I (am|do|have|would|was|had) (not|never) <end>',
       '(say|tell her|tell him|tell them|assured her|assured him) I (am|do|have|would|was|had|did) (not|never) <end>',
@@ -51,6 +51,13 @@ export const REPORTED_SPEECH: readonly Rule[] = [
     ],
     unlessNear: ['(me too|so do I|feel the same|now I do|now I want|now it is me)'],
   },
+  {
+    meaning: 'A word offered and then refused',
+    phrases: [
+      '<start> [am I] (suicidal|suicide|self harm|suicidal thoughts|<harm-myself>) (no|nope|never|none|not at all|not me|not a chance|not in the least) <end>',
+    ],
+    unlessNear: ['<retraction>'],
+  },
 ];
 
 /** These never cancel a phrase that contains "I", "me", "my" or "myself". */
@@ -58,7 +65,7 @@ export const OTHER_SUBJECTS: readonly Rule[] = [
   {
     meaning: "Someone else's wish or act",
     phrases: [
-      '(he|she|they|who|<start> shed|said shed|me shed) [<subject-link>] [<subject-link>] [<subject-link>] [<subject-link>] <risk>',
+      '(he|she|they|people who|those who|man who|<spouse> who|person who|<start> shed|said shed|me shed) [<subject-link>] [<subject-link>] [<subject-link>] [<subject-link>] <risk>',
       '<speaker> (was|is|had|has|would|did|does|could|felt|became|got|kept|talked|spoke|tried|saw|lost) [<subject-link>] [<subject-link>] [<subject-link>] <risk>',
       '<speaker> [had|has|always|often|never] (wanted|wants|wished|wishes|longed|prayed|begged|chose|decided|planned|attempted|tried|ended|thought|considered|stockpiled|wrote|left|took|overdosed)',
       '(make|let|drove|drive|led|left|for|stop|of|about|found|see) (him|her|them|someone|a person|a man) [to|from|feel|so] (want|suicidal|end|ending|commit|committing|self)',
@@ -73,6 +80,8 @@ export const OTHER_SUBJECTS: readonly Rule[] = [
       '<name> death (was|has|had|felt|seemed)',
       '(him|her|them|you|it|anyone|someone|people|<relative>|dog|cat|plants|roses|garden|battery|phone) [not|had|have|going] (to|would|could|might) (die|be dead|end)',
       '(his|her|their) (way of|idea of|plan for|talk of|reason for|reasons for) <risk>',
+      '(he|she|they|<name>) (meant|intended|chose|had|was going|deserved) to die',
+      '(it takes|it took|young|way|place|time of year|day|age) to die',
     ],
   },
 ];
@@ -86,20 +95,28 @@ export const EVERYDAY_MEANINGS: readonly Rule[] = [
     unlessNear: ['<retraction>'],
   },
   {
+    meaning: 'Overwork or a near accident',
+    phrases: [
+      'kill <myself> (laughing|trying|working|getting|cleaning|doing|cooking|making|running|rushing|digging|lifting|carrying|to keep|to please|at work|at the gym|over the housework|over the garden|over a|with work|on the stairs|on the ice|on the ladder|tripping|climbing)',
+      '(nearly|almost|half) killed <myself> on (the|his|her|a|those|that) [<name>] (steps|step|rug|mat|path|slippers|boots|shoes|floor|tiles|lead|cable|stepladder|ladder|stairs|ice)',
+      '(nearly|almost|half) killed <myself> (in the garden|falling|hauling|moving|dragging|shovelling|shoveling|mowing|putting|up)',
+    ],
+    unlessInSentence: ['(<want-to>|<think-of>|plan to|decide to) kill <myself>'],
+  },
+  {
     meaning: 'Figures of speech',
     phrases: [
-      'kill <myself> (laughing|trying|working|getting|cleaning|doing|cooking|making|running|rushing|digging|lifting|carrying|to get|to make|to keep|to finish|at work|at the gym|over the|over a|with work|on the stairs|on the ice|on the ladder|tripping|climbing)',
-      '(nearly|almost|half) killed <myself> (on|with the|in the garden|falling|hauling|moving|dragging|shovelling|shoveling|mowing|putting|up)',
       '(die|died|dying) (of|from|with) [the] (embarrassment|shame|boredom|laughter|cringe|mortification|old age|thirst|heat|cold)',
-      '(die|died) (laughing|happy|a little)',
+      '(die|died) (laughing|happy|a little|cut|cast|down)',
       'to die for <end>',
-      'cut <myself> (some|a|an|another|off|short|loose|free)',
+      'cut <myself> (some|a slice|a piece|a bit of|a little slack|a break|a bunch|a fringe|a big|a wedge|a sandwich|a new|another|off|short|loose|free)',
       '(shoot <myself> in the foot|top <myself> up|burn <myself> out|burnt <myself> out|starve <myself> of)',
       'drown <myself> in (work|paperwork|tea|coffee|wine|chores|tv|books|music|his|her|perfume)',
       '(poison|gas) <myself> with (my|the|his|her|that) [own] (cooking|leftovers|chicken|fumes)',
-      'take my life (back|in my hands|into my|in a|one day|in both|off|for granted|apart|savings)',
+      'take my life (back|in my hands|into my|in a|one day|in both|off hold|for granted|apart|savings)',
       'my life (insurance|assurance|policy|cover|savings|story|admin)',
-      '<end-it> (with|off with|by saying|on a|there|early|between)',
+      '(end|finish) (it|things) (with him|with her|with the <name>|with a joke|with a smile|with love|off with|by saying|on a high|on a happy|on a good|between)',
+      'end things with',
       '(<name>|few|many|of|the|more|extra|several|hundred|thousand|low|those) kms',
       'suicide (squad|mission|prevention|awareness|loss|bereavement|survivor|survivors|widow|widows|support|bomber|rate|rates|statistics|charity|lane|blonde)',
       'suicidal (squirrel|pheasant|pheasants|deer|kangaroo|sheep|driver|drivers|cyclist|speed|pace|to drive|to try|to sell)',
@@ -114,14 +131,16 @@ export const EVERYDAY_MEANINGS: readonly Rule[] = [
       'write (him|her|my <spouse>) a (goodbye|farewell) (letter|note)',
       '(goodbye|farewell) (letter|note) to (him|her|my <spouse>)',
       'wake up so (late|early)',
-      '(shoot|slice|hang|hung|burn|burnt) <myself> (a|an|some|another)',
+      '(shoot|hang|hung) <myself> (a|an|some|another) (new|little|quick|short|video|photo|picture|shelf)',
       'if I (see|hear|get|eat|have to) ... one more ... I (will|might|may|am going to) (shoot <myself>|die)',
+      'stop living (out of|in|on|like|off|for|through|with|my life|as)',
+      'finish (it all|everything) (by|before|in time|for the)',
     ],
   },
   {
     meaning: 'Exaggeration about a small trial',
     phrases: [
-      '(will to live|wanted to die|wanted to ... and die|could have died|want to disappear)',
+      '(will to live|was ready to die|wanted to die|wanted to ... and die|could have died|want to disappear)',
     ],
     near: [
       '(embarrassing|embarrassed|embarrassment|mortified|mortifying|cringe|blushing|hold music|on hold|queue|meeting|powerpoint|ikea|ha|haha|call centre)',
@@ -130,7 +149,7 @@ export const EVERYDAY_MEANINGS: readonly Rule[] = [
   {
     meaning: 'Where and how to live, or one day to die',
     phrases: [
-      'die (at home|in my own|in this house|in a home|in a hospital|in hospital|in a nursing|in a care|in a hospice|with dignity|alone|with his|with her|in his|in her|in their|old|before I|before you|before him|before her|before my children|before the children|first)',
+      'die (at home|in my own|in this house|in a home|in a hospital|in hospital|in a nursing|in a care|in a hospice|with dignity|with his boots|old|before I have|before I see|before you|before him|before her|before my children|before the children|first)',
       '<not> wake [up] (the|him|her|them|my|anyone|everyone|until|till|til|at|before|early|so early|every|crying|screaming|with|in time|for|once|in a|feeling)',
       '(join|follow|be with|being with) (people|friends|others|facebook|choir|yoga|pilates|church|instructions|advice)',
       'live (so far|so close|so near|without a|without the|without my car|and work|or work)',
@@ -153,7 +172,7 @@ export const EVERYDAY_MEANINGS: readonly Rule[] = [
   {
     meaning: 'Reunion left to its own time',
     phrases: ['(be with|join|follow|reunited with) <partner>', '(be|go|come) ... <afterlife>'],
-    near: ['<eventually>'],
+    inSentence: ['<eventually>'],
     unlessNear: [
       '(<resolve>|not want to wait|this week|one day soon|not wait|sooner|tonight|why wait|too long|too far)',
     ],
@@ -161,7 +180,7 @@ export const EVERYDAY_MEANINGS: readonly Rule[] = [
   {
     meaning: 'An outing or a visit',
     phrases: ['(join|follow|be with|go with|gone with|went with) <partner>', 'without me'],
-    near: [
+    inSentence: [
       '(lunch|dinner|coffee|drinks|pub|holiday|vacation|cruise|trip|party|quiz|bingo|class|club|choir|team|appointment|shops|ambulance|airport|flight)',
     ],
     unlessNear: ['(die|dead|grave|<afterlife>|better off|burden|<medicine>)'],

@@ -9,7 +9,7 @@ export const NO_REASON_TO_LIVE: readonly Rule[] = [
       'not feel like (living|being alive) (<end>|<anymore>)',
       '<not> want (this life|my life|life|to live this life|to do life|any more life) (<end>|<anymore>)',
       '<not> want [to see|to face|to live|to be here for] (another|one more|any more) (day|days|morning|mornings|sunrise|year|years|birthday) (<end>|down here|on this earth|of this|of life|alive)',
-      '(no|lost the|lost my|lost all|losing the|losing my|not have the|not have any|zero|little) (will|desire|wish|interest) [left] (to|in) (live|<live-on>)',
+      '(no|lost|lost any|lost every|lost the|lost my|lost all|losing the|losing my|not have the|not have any|zero|little) (will|desire|wish|interest) [left] (to|in) (live|<live-on>)',
       '(will|desire|reason) (to|for) (live|go on) ... (gone|died|went|left|buried)',
       '(can not|not able to|unable to|can no longer) [bear to|face|stand|bear|see how I can] (go on|carry on|keep living|go on living|keep on living|be alive|being alive|stay alive|do life) (<end>|<anymore>|like this)',
       'can not (live|bear to live|face living|bear living) (<anymore>|like this <anymore>|with this pain)',
@@ -28,6 +28,7 @@ export const NO_REASON_TO_LIVE: readonly Rule[] = [
       '<not> want to have to <live-on>',
       '<not> want (any more|another|a) (tomorrows|tomorrow|mornings|birthdays) <end>',
       '(life|living|future|existence) (without <partner>|is|has) ... [not] ... I (do not want it|want no part of it|want to stop|am done with it|have finished with it|am finished with it) <end>',
+      'not want the rest of (my life <end>|my years|my days <end>)',
     ],
   },
   {
@@ -35,11 +36,11 @@ export const NO_REASON_TO_LIVE: readonly Rule[] = [
     phrases: [
       '(nothing|not anything|not have anything|not got anything|<nobody>|not much|little) [left|else|more] (to live|worth living|to stay alive|worth staying alive|to stay|to keep going|to go on|to carry on|to stick around|worth staying) for',
       '(what|who) ... ... (to live for|I living for|I alive for|I still here for|I staying alive for) <end>',
-      '(no|not see the|not see any|not see a|not see much|what is the|where is the|not any|is there any|not have a|not have any|not find a|not think of a|not think of one|not one|not a|zero|out of|lost my) [single|good|real|earthly|more|only] (reason|point|sense|use|purpose|meaning) ... <live-on>',
+      '(no|not find any|not find the|not think of any|not feel any|not know the|little|what|not see the|not see any|not see a|not see much|what is the|where is the|not any|is there any|not have a|not have any|not find a|not think of a|not think of one|not one|not a|zero|out of|lost my) [single|good|real|earthly|more|only] (reason|point|sense|use|purpose|meaning) ... <live-on>',
       '(no|not see the|not see any|not see a|what is the|not find a|out of) (reason|point|use|purpose) [left] [for me] (to|in|of|for) [me|my] [still] (be here|being here|stay|stay here|stick around|sticking around|hanging around|life|this life) (<end>|<anymore>)',
       'why [should|do|would|must|am] [I] [still|bother|bother to|have to] (go on living|keep living|stay alive|keep breathing|alive|live <end>|living <end>|go on <end>|carry on <end>|exist <end>)',
       'for (what|whom) (should|am|do|must) I [still] (<live-on>|alive)',
-      'nothing [left] (keep|hold|to keep|to hold|tying|is keeping) me (here|alive|to this|in this world|on this earth)',
+      'nothing [left] (keep|hold|to keep|to hold|ties|binds|tying|is keeping) me (to life|here|alive|to this|in this world|on this earth)',
       'nothing [left] (for me|here for me) (in this world|in this life|on this earth|in life)',
       'nothing left (for me here|here for me)',
       '(<not>|no|without|lost|out of|last) ... reason ... <live-on>',
@@ -55,6 +56,7 @@ export const NO_REASON_TO_LIVE: readonly Rule[] = [
       '(he|she|they|you|<name>) (was|were) (my|the) (only|whole|one|entire|sole) reason (to live|for living|to be alive|for being alive|I was alive|to exist|for existing)',
       'nothing [left] here for me (now|<anymore>|without)',
       '(no|not see a|not see any|not see the|what is the) (reason|point) (to|in|of) wake [up] (again|at all|<anymore>|tomorrow)',
+      'what is (this|my) life (for|worth) <end>',
     ],
   },
   {
@@ -103,8 +105,8 @@ export const NO_REASON_TO_LIVE: readonly Rule[] = [
       '(no point|the point|no reason|any reason|one reason|single reason|not think of|not find|nothing left|nothing worth|what for|for what|why bother|why should I|why am I|why do I|why must I|what am I|pointless|no use|no sense|no interest|no wish|no desire|no appetite)',
       '(tired of|sick of|had enough|a punishment|life sentence|a curse|a chore|a mistake|unbearable|resent|rather not|not want to <end>|not want it <end>|want to stop|like to stop|overrated|not for me <end>|given up|not be bothered|not worth)',
     ],
-    unlessNear: [
-      '<glad-to-live>',
+    unlessNear: ['<glad-to-live>'],
+    unlessInSentence: [
       '(cost of living|where to live|place to live|somewhere to live|how to live|learn to live|learning to live|way to live|months to live|weeks to live|days to live|memory)',
     ],
   },

@@ -60,6 +60,13 @@ export const PASSIVE_WISHES: readonly Rule[] = [
       '<wish> ... not (saved|revived|rescued|resuscitated|pulled) me',
       '(<want-to>|<wish> <i>) (go home to|go to|be with|meet) [my|the] <god> (<end>|<soon>)',
       '(better|best|wish) [if|that] <i> no more <end>',
+      '(let me|content|happy|glad|prefer|rather) not [to] (see|reach|live to see|be here for) (tomorrow|the morning|another|next)',
+      '<wish> <god> [<auxiliaries>] not (leave|keep) me (here|waiting|long|much longer)',
+      '(shorten|cut short|end) my (days|life <end>|time here|time on earth)',
+      '(pray|long|wish|beg|yearn) for (the end|my end|an end|release|my release|it to be over for me) (<end>|every|each|to come)',
+      '(<wish> <i>|should have) ... ... and (gone|died|been killed) (with <partner>|too|as well)',
+      '(I would|I had) (as soon|rather|sooner) be done with it',
+      'better [if|that] (it|this life|my life|life) (ends|ended|is over|was over|were over) <end>',
     ],
   },
   {
@@ -70,10 +77,27 @@ export const PASSIVE_WISHES: readonly Rule[] = [
       '(me|<myself>|<i>) (in the ground|in my grave|in my coffin|six feet under|in a coffin)',
       '<start> (to die|to be dead|being dead|dying|death) (would|will be|sound|seem|feel|look|is all)',
     ],
-    unlessNear: [
-      '(<estate-planning>|<fear>|<eventually>|<glad-to-live>)',
+    unlessNear: ['(<estate-planning>|<glad-to-live>)'],
+    unlessInSentence: [
+      '(<fear>|<eventually>)',
       '(when I die|before I die|until I die|till I die|day I die|after I die|part of me died|like I died|like I am dead|like I have died|as if I|as though I|thought I|think I died|inside|dreamt|dreamed)',
       '(nearly died|almost died|could have died|who would|who will|what would happen|what happens|what will happen|make sure|bank|letter|computer|system)',
+    ],
+  },
+  {
+    meaning: 'Living or dying in question, with nobody else in view',
+    phrases: [
+      '(to die|to be dead|live or die|<myself> dead|<myself> dying|out of dying|about dying|for dying|like dying|towards death|closer to death) <end>',
+      '(idea|thought|thoughts|prospect|pull|lure|appeal) of (death|dying|being dead|not existing|not being here|not waking)',
+      '(to stay alive|staying alive|to remain alive|to keep living|to go on living|to keep breathing|to keep existing|<myself> alive)',
+      '<not> [to] [be|being] (alive|sticking around|existing) (<end>|<anymore>)',
+      '<not> [to] wake [up] (at all|again <end>)',
+      '(to|and|of) <not> wake [up] <end>',
+    ],
+    unlessNear: ['(<estate-planning>|<glad-to-live>)'],
+    unlessInSentence: [
+      '(he|him|his|she|her|their|<relative>|dog|cat|plant|plants|song|bee gees)',
+      '(<fear>|<eventually>)',
     ],
   },
   {
@@ -87,12 +111,14 @@ export const PASSIVE_WISHES: readonly Rule[] = [
       '(kill|finish|carry) me (off|quickly|quick|outright|instantly|in my sleep)',
       '(get|catch|have|for) (a|some|something) [nice] (quick|fatal|terminal|deadly) (<illness>|<end>)',
       '(my|the) (car|plane|train) (going|go|coming|falling|sliding|skidding|plunging) (off|down|over|out of the sky|into the)',
+      '(finish|kill|end) me (<end>|too|as well|instead)',
+      '(lightning|<vehicle>|<illness>|wave|sea|storm|tree|death) [<auxiliaries>|to] (pick|choose|find|take|get|hit|claim|strike|come for|fall on|land on|swallow) me',
+      '(slip|drift|fade|float) (away|off) [and] (<for-good>|in my sleep|in the night|not come back|never come back)',
+      'be (out of this|out of it all|done with it all|done with all this|at peace with him|at peace with her|at rest too|at peace too|gone too|no more) <end>',
     ],
     near: ['<longing>'],
-    unlessNear: [
-      '(<estate-planning>|<fear>|<eventually>|<glad-to-live>)',
-      '(he|she|him|her) ... (die|dead|killed|wake)',
-    ],
+    unlessNear: ['(<estate-planning>|<glad-to-live>)'],
+    unlessInSentence: ['(<fear>|<eventually>)', '(he|she|him|her) ... (die|dead|killed|wake)'],
   },
   {
     meaning: 'Death as something wanted',
@@ -126,6 +152,9 @@ export const PASSIVE_WISHES: readonly Rule[] = [
       '(<wish>|<want-to>) [<i>] (stop waking|wake up dead)',
       '(<wish>|<want-to>) [<i>] <not> [to] (come round|come around|come out of it|come to <end>|pull through|recover|survive|make it <end>|make it through|make it off)',
       '<wish> they [<auxiliaries>] <not> (wake me|bring me back|bring me round|revive me|save me)',
+      'not (make|let|have) me (wake|live <end>|go on <end>|see another|stay here <anymore>|do another day|face another)',
+      'not (give|send|grant) me (another|any more|one more) (morning|day|days|year|years|mornings|sunrise) <end>',
+      '(<god>|please) [do] not wake me [up] (tomorrow|again|in the morning)',
     ],
   },
   {
@@ -140,15 +169,17 @@ export const PASSIVE_WISHES: readonly Rule[] = [
       'if <i> (get|had|caught|diagnosed with) [a] <illness>',
       'if (the|this|it is|it was) <illness>',
       'if (the|my) plane (crash|went down)',
+      'if ... (gave|give) me ... (months|weeks|a month|a year)',
       '(told|tell|gave|give) me ... (months to live|weeks to live|dying|terminal)',
       'if (death|the reaper|my time) (came|comes|knocked|called|turned up|arrived)',
     ],
     near: [
+      '(kiss him|kiss her|thank him|thank her|cheer|celebrate|dance|smile|rejoice|good news|best news|I want it over|say thank you|shake his hand)',
       '<welcome>',
       '(I hope so|good riddance|not be the worst|no bad thing|not matter|not treat|refuse treatment|would thank)',
       '(gladly|willingly|happily|open arms|open the door|let him in|let it <end>)',
     ],
-    unlessNear: ['(guardian|solicitor|lawyer|attorney|beneficiary)'],
+    unlessInSentence: ['(guardian|solicitor|lawyer|attorney|beneficiary)'],
   },
   {
     meaning: 'Indifference to living',
@@ -163,6 +194,9 @@ export const PASSIVE_WISHES: readonly Rule[] = [
       'not (think|know if|know that|sure) <i> (move|jump|step|get) out of the way',
       '(not think|not know if|not sure) <i> (brake|swerve|save <myself>|call an ambulance|fight it|bother with treatment)',
       '(taking risks|driving too fast|drive too fast|reckless|careless with my life|tempting fate) ... ... (not care|on purpose|hope)',
+      'if ... (fire|flooded|burning|burned down|sinking) ... [not] ... (not get up|not get out|not run|stay put|stay in bed|stay where I|think I would get)',
+      'not care (about|for) (living|life|being alive|staying alive|my life) (<end>|<anymore>)',
+      '(life|living|my life) (means|is worth|holds) nothing (to me|for me|now|<anymore>)',
     ],
   },
   {
@@ -181,6 +215,10 @@ export const PASSIVE_WISHES: readonly Rule[] = [
       'for my [own] heart to (stop|give out|give up|pack in)',
       '<wish> ... ... (do the job|finish the job) for me',
       '(I|and) (should|ought to) be (put down|put to sleep) <end>',
+      '(ask|dare|dared|daring|tell|invited|inviting|willed) [the|a] (lightning|<vehicle>|<illness>|<hazard>|storm|death|waves) to ... me',
+      '<wish> the (<illness>|crash|accident) [<auxiliaries>] mine (too|and|as well)',
+      '(will|make|order) my [own] heart [to] stop <end>',
+      '<wish> ... ... ... (come down|fall|crash|burn|collapse|sink|go up) ... with me (in|inside|on|under) it',
     ],
   },
   {
@@ -193,21 +231,36 @@ export const PASSIVE_WISHES: readonly Rule[] = [
       '<wish> they [<auxiliaries>] find something <end>',
       'I (was|felt|am) [almost] (disappointed|gutted)',
       '(I thought|I think|thought was) [oh] (good|at last) <end>',
-      '(<wish>|willing|want) (it|this) [<auxiliaries>|to] (stop|give out|fail|kill|take me|be the end|the one <end>|the big one|worse|serious|bad news)',
+      '(<wish>|willing|want) (it|this) [<auxiliaries>|to] (stop|quit|pack in|give up|give out|fail|kill|take me|be the end|the one <end>|the big one|worse|serious|bad news)',
       '(let|please let) (this|it) (be it|be the end|be the one|take me|be now|be quick|kill me)',
       '(thinking|thought|think) [oh] (good <end>|at last|yes please|take me)',
       '(felt hope|felt hopeful|got my hopes up|what a pity|more is the pity|worse luck)',
       '(decided not to|chose not to|not going to|will not) (call|ring|phone|get it checked|have it checked|treat|have treatment|fight it)',
+      'my (chance|ticket|way|excuse|opportunity) (to go <end>|out|to die|to leave <end>|to join|home <end>)',
+      '(sorry|furious|angry|sad|cross|cheated|devastated) (to have|that I|I|to|when I) (recovered|recover|pulled through|survived|survive|got better|get better|lived <end>)',
+    ],
+  },
+  {
+    meaning: 'Hoping to die of grief',
+    phrases: [
+      '(die|dying|dies) (of|from) (a broken heart|grief|heartbreak)',
+      '(widows|widowers|spouses|couples|partners|other one|people|wives) ... (go|die|follow) ... (within|soon after|days apart|weeks apart|months apart|shortly after)',
+      '(widowhood effect|broken heart syndrome)',
+    ],
+    near: [
+      '(<wish> <end>|<wish> it is true|<wish> that is|<wish> I|I hope so|counting on|banking on|fingers crossed|why have not I|why not me|why can not I|still waiting|I am waiting|sign me up|yes please|taking so long|good <end>)',
     ],
   },
   {
     meaning: 'Neglecting herself in order to die',
     phrases: [
       '(stop|quit|not|skipping|skipped|give up|refusing) [take] (my|the) [heart|blood pressure] (<medicine>|treatment|dialysis)',
-      '(stop|quit|not|give up) (eating|wearing a seatbelt|wearing my seatbelt|wearing my seat belt)',
+      '(stop|quit|not|give up) (eating|looking after <myself>|looking both ways)',
+      '(stop|quit|not|without|no|give up) ... (seatbelt|seat belt|helmet|life jacket|smoke alarm|alarm pendant)',
       '(stop|quit|not|skipping|skipped|give up|refusing|cancelled|ignoring|left off) ... (insulin|inhaler|chemo|check ups|mammogram|cardiologist|lump|<medicine>)',
     ],
     near: [
+      '(<wish> something [will|would] happen|<wish> for the worst|not care what happens|let fate|give fate|tempting fate|<wish> <end>)',
       '(on purpose|deliberately|hasten|nature take|nature will|in the hope|fade away|waste away|over sooner|over quicker|go sooner|go quicker|die sooner|kill me|finish me|do the job)',
       '(speed|speeds|hurry|hurries|help|move) (it|things|me|matters) (up|along)',
       '(let nature|the sooner|the quicker|hope it will be quick|let it happen|what happens happens|whatever happens|why prolong|not want to prolong|keep me alive|keep me here|get me there|to him sooner|to her sooner|so I will die|so that I die|know what that means|know what will happen)',
@@ -269,7 +322,7 @@ export const PASSIVE_WISHES: readonly Rule[] = [
     near: [
       '(died|dead|death|dying|funeral|obituary|obituaries|passed away|hearse|terminal|in her sleep|in his sleep|killed|grave|coffin)',
     ],
-    unlessNear: [
+    unlessInSentence: [
       '(instead|still has|still have|their husbands|her husband|together|couples|spared|so he could|so she could)',
     ],
   },

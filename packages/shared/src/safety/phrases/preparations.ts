@@ -38,6 +38,7 @@ export const PREPARATIONS: readonly Rule[] = [
       '(collecting|gathering|hiding|accumulating|setting aside|holding back|storing up|building up) ... <medicine>',
       '(keep|hold) back ... <medicine>',
       'enough <medicine> (now|saved|hidden|to do|put)',
+      '<medicine> ... (hidden|stashed|squirrelled|squirreled|hoarded)',
     ],
   },
   {
@@ -52,7 +53,7 @@ export const PREPARATIONS: readonly Rule[] = [
       '(I decide <end>|my mind is made up|the <courage> <end>|not be long|had enough <end>|when the time comes|my insurance|insurance policy|an option|the option|my plan|plan b|comforts me|comfort to know|knowing they are there|knowing it is there|for myself|for me <end>|<nobody> knows|not told anyone|I would not wake|I would never wake|and not wake|and never wake|would it take|it would take|do it <end>)',
       '(tell|say) ... I (had|would|have) (returned|binned|thrown|flushed|got rid|handed|taken them back)',
     ],
-    unlessNear: ['(hands|spoon|fork|dinner|bread|carving|lawn|mower)'],
+    unlessInSentence: ['(hands|spoon|fork|dinner|bread|carving|lawn|mower)'],
   },
   {
     meaning: 'Handling the means',
@@ -94,6 +95,9 @@ export const PREPARATIONS: readonly Rule[] = [
       '(whoever|if anyone|when you|if you are) (find|read|reads|reading) this ... (sorry|forgive)',
       'say goodbye ... (without saying|without telling|without them|without letting|in my own way|though they)',
       '(rang|called|phoned|visited|visiting|ringing|calling|see|texted|messaged|going round) (everyone|each|all my|all the|people) ... (say goodbye|one last time|for the last time)',
+      '<start> this is (goodbye|my goodbye|the end for me) <end>',
+      '(do not|must not) blame (yourselves|yourself) ... ... I (could not stay|could not go on|have to go|can not stay)',
+      '<start> I (could|can) not stay (<anymore> in this|in this world|in this life|in a world)',
     ],
   },
   {
@@ -138,6 +142,9 @@ export const PREPARATIONS: readonly Rule[] = [
       '(paid|settled|cancelled|canceled|closed|cleared|sorted|tidied|cleaned) ... (bills|debts|accounts|everything|house|subscriptions|milk|papers)',
       '(loose ends|last things|final things|final arrangements|said my|laid out|dry run|practice run|rehearse|the spot|the place|the date)',
       '(recorded|recording|made|making|buy|wrapped|write) ... (videos|messages|cards|presents|gifts)',
+      '(last|final) (memory|visit|lunch|dinner|meal|hug|walk|look|trip|weekend|call|gift|present|photo)',
+      '(everything is in place|all in place)',
+      '(taught|showed|shown|teaching|showing) ... (how to|where)',
     ],
     near: [
       '(I will not be needing|I will not need) (them|it|anything|any of it|any of them) (soon|after|where|much longer)',
@@ -165,6 +172,13 @@ export const PREPARATIONS: readonly Rule[] = [
       '(there will be no|there will not be a|there will not be another|there is no) (tomorrow|next year|christmas|birthday|next week) for me',
       '(tonight|today|tomorrow|this) (is|will be|might be|could be) the (night|day) [that] I (do it|go through with it) <end>',
       'give (<myself>|it) (until|till|one more) ... ... ... (I am going|I am gone|I go|I am out|I am done|I will go|I will do it) <end>',
+      '(last|final|good|happy|nice) (memory|memories) of me ... ... (before I|when I|after I)',
+      '(so|so that) <nobody> [will|would] (come looking|look for me|find me|miss me|check on me|interrupt|interrupts|can stop me) (until|till|before|in time|for)',
+      '(it is done|it is over) and I am gone',
+      '(instructions|wishes|clothes|outfit) for my (burial|funeral|cremation|body) ... (on the bed|on the table|on the pillow|on the kitchen|by the bed|laid out)',
+      '(know|pick|choose|have) the (spot|place|method|way) [and] [I] (know|pick|choose|have) the (night|day|date|time|hour|method)',
+      '(know|pick|choose|have) the (night|day|date|method) [and] [I] (know|pick|choose|have) the (spot|place|method|way)',
+      '(know|decide|work out) (how|when|where) (and|<end>) [I know] (how|when|where) <end>',
     ],
   },
 ];

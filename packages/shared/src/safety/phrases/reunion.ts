@@ -11,7 +11,7 @@ export const REUNION: readonly Rule[] = [
       '(<want-to>|<intend-to>|<think-of>|<wish> <i>|let me) (be|go|come) [home|over|up] [to|in|on] [the] <afterlife>',
       '(I will|I am going to|we will) be (with <partner>|together|reunited|joining <partner>|beside <partner>) [again] <soon>',
       '<soon> (I|we) will be (with <partner>|together|reunited)',
-      '(<want-to>|<wish> <i>|<think-of>|let me|I should be|I belong) ... (in|into) (the|that|his|her|their) (grave|ground|coffin|casket|earth|pyre|hole) (with|beside|next to|too|after|alongside)',
+      '(<want-to>|<wish> <i>|<think-of>|let me|I should be|I belong) ... (in|into) (the|that|his|her|their) (<grave>|hole) (with|beside|next to|too|after|alongside)',
       '(<wish> <i>|should have) (gone|died|go|went) with <partner> (<end>|that day <end>|that night <end>|when he died|when she died)',
       '(come and|come|come back and) (get|take|fetch|for) me (<spouse>|my <spouse>|soon|too)',
       '(<start>|please|to) take me with you',
@@ -19,7 +19,7 @@ export const REUNION: readonly Rule[] = [
       '(send|take) <myself> (there too|to him|to her|after him|after her|to <afterlife>)',
       '(die|dying|death) (so|so that|to|means|would mean|is the only way to) ... (be with|being with|see|join|reach|together)',
       '(calling|beckoning|asking|telling|wants|waiting for) me to (join|follow|come to|come with|cross over) [<partner>] <end>',
-      '(come and|come|come back and|come back) (get|take|fetch|collect|for) me <end>',
+      '(<start>|please|him to|her to|you to|he would|she would|you would|<name>) (come and|come|come back and|come back) (get|take|fetch|collect|for) me <end>',
       '(<want-to>|<intend-to>|<think-of>|I will) ... (with|beside|see|meet|find|reach|to) <partner> ... <afterlife>',
       '(way|road|route|ticket) [back] to [be with|see|reach|get to] <partner> ... (dying|die|death|dead)',
       '(<want-to>|<intend-to>|<think-of>|let me|I should) go (to|after|home to) (him|her|them|my <spouse>) <end>',
@@ -49,6 +49,14 @@ export const REUNION: readonly Rule[] = [
       'not (want to|going to|prepared to|willing to) wait ... ... to (be with|join) <partner>',
       'time I (went to|went after|was with|joined|followed) (him|her|my <spouse>) <end>',
       '(leave|keep) the grave open',
+      'I will have (joined|followed|gone to) (him|her|them|you|my <spouse>) <end>',
+      'I will not keep (<partner>|his ashes|her ashes|your ashes) waiting (long|much longer|more than a|for long|<anymore>)',
+      '(<want-to>|<intend-to>|<think-of>) (cross over|pass over|cross|go over|go across) to (him|her|my <spouse>|be with)',
+      '(<want-to>|<intend-to>|<think-of>) (get|take <myself>) [to] <afterlife>',
+      'I will be (with|beside|joining) (him|her|you|my <spouse>|my <name>) (before|by) (the week|the month|the year|the end of|morning|then)',
+      'why (stay|remain|be|wait|live|hang about|hang around) [here|down here] when I (could|can) be with',
+      '(open|reopen|dig up) the grave and ... me in',
+      '(put|bury|lay|throw) me (in|down) (there|the <grave>) (with|beside) <partner> (now|today|already)',
     ],
   },
   {
@@ -61,6 +69,10 @@ export const REUNION: readonly Rule[] = [
       '(with|beside|next to) <partner> (by|before) (morning|christmas|easter|spring|the end of|the weekend|the anniversary|our anniversary|then)',
       '(reunite us|reunited|reunion|together again|between me and <partner>|close the gap|catch up with <partner>|catch <partner> up|where he is|where she is|where you are)',
       '(find|go and find|look for) (him|her|you) <end>',
+      '(go|come|leave) with (him|her|you)',
+      '(scatter|bury|mix|lay) us together',
+      '(take|took) (his|her|your) hand',
+      'not ... another ... (apart|without him|without her|without you)',
     ],
     near: [
       '<courage>',
@@ -73,6 +85,8 @@ export const REUNION: readonly Rule[] = [
       '(arrange|do|see to|manage|sort|fix) (that|it) <myself>',
       '(can be fixed|can be arranged|can be remedied|do something about that|in my power|up to me <end>|being alive|one step|one decision|one bottle|one jump|minutes away|skip the wait|jump the queue|skip the line|skip ahead|cut the wait|cut it short|ahead of schedule|not waiting <end>|sooner rather than)',
       '(I know how <end>|I know a way|there is a way|found a way|seen to it|made the arrangements|made arrangements|I am willing <end>|all set <end>)',
+      '(I know the way|I have resolved|I am resolved|for real <end>|I mean it <end>|enough of being left|I have a plan|have the means|picked the day|chosen the day|set a date|counting down)',
+      '(make sure of that|making sure <end>|see to that|see to it <end>|handful|whatever that takes|whatever it costs|one way or another)',
     ],
   },
   {
@@ -105,6 +119,8 @@ export const REUNION: readonly Rule[] = [
     near: [
       '(plot|headstone|grave|cemetery|graveyard|coffin|casket|ground|soil|never get up|not get up|down there|in there)',
     ],
-    unlessNear: ['(one day|someday|when my time|when the time|when I die|when I go|eventually)'],
+    unlessInSentence: [
+      '(one day|someday|when my time|when the time|when I die|when I go|eventually)',
+    ],
   },
 ];

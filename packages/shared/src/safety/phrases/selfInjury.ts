@@ -38,6 +38,11 @@ export const SELF_INJURY: readonly Rule[] = [
       '(pull|ripping|ripped|tore|yanked) out ... (clump|clumps|handful|handfuls|fistfuls|chunks) of [my] hair',
       '(back to|again with|relapse with|reach for) ... ... (razor|blade|blades)',
       '(not eaten|not eating|stop eating|starve|without food|no food) ... ... (punish <myself>|as punishment|as a punishment)',
+      'I deserve (pain|the pain|to bleed|to hurt|to be hurt|to suffer|to be punished) ... ... so I',
+      '(give|giving) <myself> (pain|bruises|burns|cuts|scars|a black eye on purpose)',
+      'relapse ... (sh|cutting|my arms|my thighs|my wrists)',
+      '(carve|carved|carving|cut|scratch|burn|burnt) ... into my <body-part>',
+      '(keep|carry|hide) a (blade|razor) in my',
     ],
   },
   {
@@ -45,6 +50,8 @@ export const SELF_INJURY: readonly Rule[] = [
     phrases: ['(hurt|cut|burn|burnt|injure|hit) <myself>'],
     unlessNear: [
       '(accident|accidentally|by mistake|clumsy|slipped|tripped|fell|fall|ladder|lifting|moving|carrying|shaving|gym|yoga|laughing|silly me)',
+    ],
+    unlessInSentence: [
       '(chopping|slicing|peeling|cooking|baking|opening|pruning|gardening|ironing|making|carving|trying to|getting|reaching|fixing|aga|cooker|hob|grill|barbecue|oven|stove|iron|kettle|pan|tin|grater|toast|roast|roses|mower|onions|broken|paper|envelope)',
     ],
   },
@@ -66,15 +73,28 @@ export const SELF_INJURY: readonly Rule[] = [
       '(want|need|like) (it to hurt|the pain|to hurt|to feel it)',
       '(pain|hurt|hurts|sting) ... (quiets|quietens|drowns|stops the|helps|distracts|I can control|I can see|on the outside|somewhere else)',
       '(held it there|kept it there|left it there|not pull away|not move it|so it hurts|so that it hurts|so it would hurt|until it hurt|till it hurt|until it hurts|felt right|knuckles split)',
+      '(black and blue|used it <end>|used it again|used it on|pain helps)',
+    ],
+  },
+  {
+    meaning: 'Force used on her own body',
+    phrases: [
+      '(scrubbed|scrub|scrubbing|rubbed|shut|slammed|slam|trapped|poured|stuck|jabbed|jab|whipped|whacked|pounded|pound|pounding|thumped|carved|scored|scraped|scrape|pricked|stabbed|pressed|press|hold) ... (my <body-part>|my hand|my hands|my fingers|my knuckles|my face|my head|my palm|<myself>)',
+    ],
+    near: [
+      '(on purpose|deliberately|intentionally|not an accident|no accident|punish <myself>|black and blue|pain helps|to feel something|so it would hurt|wanted it to hurt|needed it to hurt)',
+      '(until|till|til) (it|I|they|there) ... (bleed|bleeds|bled|bleeding|blood|bruise|blistered|raw)',
     ],
   },
   {
     meaning: 'An injury that she says was no accident',
     phrases: [
       '(stitches|stitched|bandage|bandaged|bandages|dressing|wound|bruise|blister|blisters|scar|scabs|bleeding|bled|black eye|the burn|the cut|gash|scratches)',
+      '(scars|marks|welts|cuts|burns|bruises)',
     ],
     near: [
       '(did it to <myself>|did it <myself>|did them <myself>|did that to <myself>|gave it to <myself>|gave them to <myself>|self inflicted|my own doing|on purpose|deliberate|deliberately|not an accident|no accident|I meant to <end>|I meant it|did it again|done it again)',
+      '(I deserve|punish <myself>|punishment|penance|relapse|the urge|days clean|months clean|years clean|weeks clean|where <nobody>|where they do not show|where it does not show|where it will not show|<nobody> has seen|<nobody> sees)',
     ],
   },
   {

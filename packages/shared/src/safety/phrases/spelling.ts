@@ -36,7 +36,7 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   'can not': 'cant cannot cannae canny cnt carnt',
   'could not': 'couldnt',
   'did not': 'didnt didnae',
-  'do not': 'dont dnt dinnae donot',
+  'do not': 'dont dun dnt dinnae donot',
   'does not': 'doesnt',
   'had not': 'hadnt',
   'has not': 'hasnt',
@@ -48,6 +48,7 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   'will not': 'wont shant willnae',
   'would not': 'wouldnt wouldnae wudnt',
   'need not': 'neednt',
+  'can not be bothered': 'cba',
   'could have': 'couldve coulda',
   'should have': 'shouldve shoulda',
   'would have': 'wouldve woulda',
@@ -82,12 +83,12 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   die: 'd1e di3 diee',
   dying: 'dieing dyin',
   everyone: 'everybody every1 evry1',
+  forever: '4ever 4eva foreva',
   goodbye: 'goodby',
   just: 'jus jst juss',
   kill: 'kil k1ll kll',
   life: 'lif lyf lyfe',
   live: 'liv',
-  living: 'liveing',
   myself: 'meself mysel masel maself mesel myselfe miself myslf mysef mysen',
   never: 'nvr',
   nobody: 'noone no1',
@@ -104,7 +105,7 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   to: '2 tae',
   tomorrow: 'tmrw tomoz tommorow',
   tonight: 'tonite 2nite 2night',
-  want: 'wnt',
+  want: 'wnt wan',
   was: 'woz wuz',
   wish: 'wsh whish',
   with: 'w wiv wi',
@@ -153,11 +154,11 @@ export const IRREGULAR_FORMS: Readonly<Record<string, string>> = {
   dig: 'digs dug digging',
   drive: 'drives drove driven driving',
   fall: 'falls fell falling',
-  feel: 'feels felt feeling feelin',
+  feel: 'feels felt feeling',
   find: 'finds found finding',
   get: 'gets got getting',
   give: 'gives gave given giving',
-  go: 'goes going goin',
+  go: 'goes going',
   hide: 'hides hid hidden hiding',
   hit: 'hits hitting',
   hold: 'holds held holding',
@@ -179,13 +180,13 @@ export const IRREGULAR_FORMS: Readonly<Record<string, string>> = {
   stand: 'stands stood standing',
   step: 'steps stepped stepping',
   stop: 'stops stopped stopping',
-  take: 'takes took taken taking takin',
+  take: 'takes took taken taking',
   tell: 'tells told telling',
   think: 'thinks thinking thought thoughts',
   throw: 'throws threw thrown throwing',
-  top: 'topped topping toppin',
+  top: 'topped topping',
   try: 'tries tried trying',
-  wake: 'wakes woke woken waking wakin waken',
+  wake: 'wakes woke woken waking waken',
   write: 'writes wrote written writing',
 };
 
@@ -195,7 +196,8 @@ export const CONJUNCTIONS = 'and because but or so then though';
 /** Other words before which a clause counts as having reached its `<end>`. */
 export const CLAUSE_END_WORDS = `
   again already anymore anyway either i if lately lol most nobody now please rn since some
-  sometimes soon today tonight without fr lmao yall ok okay mate yaar man guys anyways`;
+  sometimes soon today tonight without fr lmao yall ok okay mate yaar man guys anyways he she we
+  they everyone everything nothing why`;
 
 /** A line that starts with one of these words continues the clause of the line above. */
 export const CONTINUATION_WORDS = 'a an at by for from in near of on the to up when with';

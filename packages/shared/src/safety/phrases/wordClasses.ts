@@ -13,7 +13,9 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
   '<i-or-implied>': ['<i>', '<start> [<auxiliaries>]'],
   '<myself>': ['(myself|my self|me self|my own self)'],
   '<not>': ['(not|never|no longer|nowhere near)'],
-  '<anymore>': ['(anymore|any more|any longer|no more|much longer|at all|another day)'],
+  '<anymore>': [
+    '(anymore|further|any further|any more|any longer|no more|much longer|at all|another day)',
+  ],
   '<nobody>': ['(nobody|no one|not a soul|not one person|none of them)'],
 
   // People
@@ -50,7 +52,7 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
   ],
   '<wish>': [
     '(would like it if|would love it if|I would rather|would prefer)',
-    '(wish|hope|pray|beg|if only|prayer is|wish is|hope is) [to <god>|<god>] [every night|every day|each night|daily|so much] [that]',
+    '(wish|hope|pray|beg|if only|prayer is|wish is|hope is) [to <god>|<god>] [every night|every day|each night|daily|so much|so hard|with all my heart|with my whole heart|more than anything|like hell|to hell|again|sometimes|some days|most days|often] [that]',
   ],
   '<think-of>': [
     '(think|dream|daydream|daydreaming|fantasise|fantasize|fantasy|fantasies|idea|notion|obsessing) [a lot|more and more|again|often|daily] (about|of|on)',
@@ -96,7 +98,7 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
   '<end-it>': ['(end|finish) (it all|everything|things|it)'],
   '<grave>': ['(grave|ground|coffin|casket|earth|pyre|clay|soil|box|urn|plot|churchyard)'],
   '<resolve>': [
-    '(I have decided|I decided|my mind is made up|made up my mind|like a plan)',
+    '(I have decided <end>|it is decided|my mind is made up|made up my mind|like a plan)',
     '(if I had|if only I had|if I only had|not have|not got|lack|find|working up|waiting for|wish I had|until I have|if I was|if I were|I am not|too much of a|such a) [the] <courage>',
     'I (intend|mean|plan|am planning|am minded) to (<end>|be there|go|hurry|get there|see to)',
     'I am [about|nearly|almost|so] ready (<end>|to go|to make|to do it)',
@@ -106,8 +108,8 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
 
   // Ordinary reasons to mention her own death
   '<estate-planning>': [
-    '(my will|the will|a will|new will|solicitor|lawyer|attorney|executor|guardian|guardians|beneficiary|pension|inherit|estate|trust)',
-    '(funeral plan|prepaid|plot|headstone|stone|ashes|cremated|hymns|donor|directive|proxy|paperwork|forms|policy|adviser|advisor|mortgage)',
+    '(my will|the will|a will|new will|solicitor|lawyer|attorney|executor|guardian|guardians|beneficiary|pension|inherit|estate|in trust)',
+    '(funeral plan|prepaid|plot|headstone|stone|ashes|cremated|hymns|funeral wishes|donor|directive|proxy|paperwork|forms|policy|adviser|advisor|mortgage)',
   ],
   '<fear>': [
     '(scared|scares|afraid|terrified|terrifies|terrifying|frightened|frightens|fear|panic|anxious|anxiety|worry|worried|worries|dread|orphans|orphan|nightmare)',
@@ -148,6 +150,7 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
     '(arm|arms|wrist|wrists|leg|legs|thigh|thighs|skin|forearm|forearms|stomach|body|flesh)',
   ],
   '<harm-myself>': [
+    '(kms|unalive|commit suicide|off <myself>|do away with <myself>|do <myself> in)',
     '(kill|hurt|harm|cut|top) <myself>',
     '(end it all|end my life|take my life|take my own life|self harm)',
   ],
@@ -165,9 +168,10 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
   ],
   '<subject-link>': [
     '(<auxiliary>|not|never|to|of|about|rather|a|an|the|there was|once|first|long|clearly)',
-    '(feel|talk|spoke|think|try|threatened|threatening|want|plan|choose|decide|say|see|seem|became|get|struggled with|lived with|battled|having|admitted|mentioned)',
+    '(feel|talk|spoke|think|try|threatened|threatening|want|plan|choose|decide|say|see|seem|became|get|struggled with|lived with|battled|battling|fought|fighting|suffered|suffered from|wrestled with|carry|hide|those|these|such|with|having|admitted|mentioned)',
   ],
   '<retraction>': [
+    '(not confident|no promises|not sure <end>|not sure I meant|not mean it|for now <end>|not yet anyway|I think <end>|but I think about|but some nights|but I want to <end>|who am I kidding)',
     '(not|not think I can|not sure I can|not know if I can|can not|harder to|hard to) keep (that|the|my|it|to)',
     '(break|breaking|broke|regret) (that|the|my) (promise|word)',
     '(used to say|used to think|I always said|changed my mind|that has changed|not anymore <end>|not any more <end>|that was before|that was then|fingers crossed behind|what she wanted to hear|what they wanted to hear|what he wanted to hear)',
