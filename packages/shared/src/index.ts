@@ -11,3 +11,6 @@ export * from './rules/journalEntry';
 export * from './rules/progress';
 export * from './rules/time';
 export * from './safety';
+export * from './rules/practiceHistory';
+export * from './rules/suggestion';
+export * from './rules/upcomingDate';

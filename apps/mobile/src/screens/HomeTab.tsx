@@ -1,4 +1,4 @@
-import { getGreetingForHour } from '@linden/shared';
+import { getGreetingForHour, isNightHour } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 
 import { AppText, LinkRow, Page, RowGroup } from '@/components/ui';
@@ -20,9 +20,11 @@ function Greeting() {
 
 export function HomeTab() {
   const navigation = useNavigation();
+  const isNight = isNightHour(useCurrentHour().hour);
   return (
     <Page footer={<CalmNowButton />}>
       <Greeting />
+      {isNight && <HomeSuggestion />}
       <ContinueCard />
       <RowGroup tintName="peach">
         <LinkRow
@@ -34,7 +36,7 @@ export function HomeTab() {
         />
       </RowGroup>
       <CheckInPrompt />
-      <HomeSuggestion />
+      {!isNight && <HomeSuggestion />}
       <OverallProgressCard />
     </Page>
   );

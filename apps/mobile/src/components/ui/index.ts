@@ -3,6 +3,7 @@ export { AppText } from './AppText';
 export { BaseTextInput } from './BaseTextInput';
 export { ChoiceChip, ChoiceGroup } from './ChoiceChip';
 export { ConfirmDialog } from './ConfirmDialog';
+export { CoverCard } from './CoverCard';
 export { DateTimeField } from './DateTimeField';
 export { EmptyView } from './EmptyView';
 export { FieldError } from './FieldError';

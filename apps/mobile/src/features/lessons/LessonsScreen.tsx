@@ -1,11 +1,8 @@
 import { getLessonProgress, LESSONS, type Lesson } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
-import { Scene } from '@/components/illustrations';
-import { AppText, Column, Page, TouchableSurface } from '@/components/ui';
+import { AppText, Column, CoverCard, Page } from '@/components/ui';
 import { useRecords } from '@/hooks';
-import { spacing } from '@/theme';
 
 import { formatLessonProgress, LessonProgressSummary } from './LessonProgressSummary';
 
@@ -13,21 +10,18 @@ function LessonCard({ lesson }: { lesson: Lesson }) {
   const navigation = useNavigation();
   const progress = getLessonProgress(lesson, useRecords('stepProgress'));
   return (
-    <TouchableSurface
+    <CoverCard
+      sceneId={lesson.id}
       accessibilityLabel={`Lesson ${lesson.order}, ${lesson.title}. ${lesson.summary} ${formatLessonProgress(progress)}, ${lesson.steps.length} steps`}
       onPress={() => navigation.navigate('LessonDetail', { lessonId: lesson.id })}
-      style={styles.card}
     >
-      <Scene sceneId={lesson.id} style={styles.cover} />
-      <Column style={styles.body}>
-        <Column gap={4}>
-          <AppText variant="footnoteStrong" color="textMuted">{`Lesson ${lesson.order}`}</AppText>
-          <AppText variant="title">{lesson.title}</AppText>
-          <AppText color="textMuted">{lesson.summary}</AppText>
-        </Column>
+      <AppText variant="footnoteStrong" color="textMuted">{`Lesson ${lesson.order}`}</AppText>
+      <AppText variant="title">{lesson.title}</AppText>
+      <Column>
+        <AppText color="textMuted">{lesson.summary}</AppText>
         <LessonProgressSummary lesson={lesson} progress={progress} />
       </Column>
-    </TouchableSurface>
+    </CoverCard>
   );
 }
 
@@ -40,9 +34,3 @@ export function LessonsScreen() {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0 },
-  cover: { aspectRatio: 2.4, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  body: { padding: spacing[16] },
-});

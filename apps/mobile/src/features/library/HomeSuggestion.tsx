@@ -1,0 +1,36 @@
+import { getPractice, type UpcomingDate } from '@linden/shared';
+
+import { AppButton, RowGroup } from '@/components/ui';
+import { useAsyncAction, useCommit } from '@/hooks';
+
+import { PracticeRow } from './PracticeRow';
+import { useSuggestion } from './useSuggestion';
+
+function DismissButton({
+  upcomingDate: { importantDate, occurrence },
+}: {
+  upcomingDate: UpcomingDate;
+}) {
+  const commit = useCommit();
+  const dismissOccurrence = useAsyncAction(() => {
+    const record = {
+      ...importantDate,
+      dismissedOccurrence: occurrence,
+      updatedAt: new Date().toISOString(),
+    };
+    return commit([{ operation: 'save', type: 'importantDate', record }]);
+  });
+  return <AppButton label="Not this time" variant="plain" onPress={dismissOccurrence} />;
+}
+
+export function HomeSuggestion() {
+  const suggestion = useSuggestion();
+  if (!suggestion) return null;
+
+  return (
+    <RowGroup>
+      <PracticeRow practice={getPractice(suggestion.practiceId)} description={suggestion.reason} />
+      {suggestion.upcomingDate && <DismissButton upcomingDate={suggestion.upcomingDate} />}
+    </RowGroup>
+  );
+}

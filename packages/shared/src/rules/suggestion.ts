@@ -1,0 +1,125 @@
+import type { Practice, PracticeId } from '../content';
+import type { CheckIn, ImportantDate } from '../records';
+import { isNightHour } from './greeting';
+import { countDaysBetween, type LocalDate } from './localDate';
+import { findUpcomingDate, type UpcomingDate } from './upcomingDate';
+
+const RECENT_LOSS_DAYS = 120;
+const DISTANT_LOSS_DAYS = 730;
+
+export interface SuggestionInput {
+  today: LocalDate;
+  hour: number;
+  latestCheckIn: CheckIn | undefined;
+  estimatedLossDate: LocalDate | null;
+  importantDates: readonly ImportantDate[];
+  /** Most helpful first. */
+  helpfulPractices: readonly Practice[];
+}
+
+export interface Suggestion {
+  practiceId: PracticeId;
+  /** Shown to the user. */
+  reason: string;
+  /** Set when the suggestion can be dismissed for this occurrence. */
+  upcomingDate?: UpcomingDate;
+}
+
+function getLossPeriod({ estimatedLossDate, today }: SuggestionInput) {
+  if (estimatedLossDate === null) return null;
+  const dayCount = countDaysBetween(estimatedLossDate, today);
+  if (dayCount <= RECENT_LOSS_DAYS) return 'recent';
+  return dayCount >= DISTANT_LOSS_DAYS ? 'distant' : null;
+}
+
+function getTodaysCheckIn({ latestCheckIn, today }: SuggestionInput): CheckIn | undefined {
+  return latestCheckIn?.localDate === today ? latestCheckIn : undefined;
+}
+
+/** Prefers the candidate that has helped most, and otherwise takes the first. */
+function chooseCandidate(
+  { helpfulPractices }: SuggestionInput,
+  candidates: [PracticeId, ...PracticeId[]],
+  reason: string
+): Suggestion {
+  const helpfulPractice = helpfulPractices.find(({ id }) => candidates.includes(id));
+  return { practiceId: helpfulPractice?.id ?? candidates[0], reason };
+}
+
+function suggestForDate({ importantDates, today }: SuggestionInput): Suggestion | null {
+  const upcomingDate = findUpcomingDate(importantDates, today);
+  if (!upcomingDate) return null;
+  const timing =
+    ['today', 'tomorrow'][upcomingDate.daysUntil] ?? `in ${upcomingDate.daysUntil} days`;
+  return {
+    practiceId: 'anniversaries',
+    reason: `${upcomingDate.importantDate.label}, ${timing}`,
+    upcomingDate,
+  };
+}
+
+function suggestForNight(input: SuggestionInput): Suggestion | null {
+  if (!isNightHour(input.hour)) return null;
+  if (getTodaysCheckIn(input)?.tags.includes('lonely')) {
+    return { practiceId: 'companyUntilMorning', reason: 'For a lonely night' };
+  }
+  const restPractices = ['restingBody', 'eveningWalk', 'companyUntilMorning'] as const;
+  return input.hour < 12
+    ? chooseCandidate(input, ['awakeAtNight', ...restPractices], 'For the middle of the night')
+    : chooseCandidate(input, [...restPractices], 'For the end of the day');
+}
+
+function suggestForTags(input: SuggestionInput): Suggestion | null {
+  const tags = getTodaysCheckIn(input)?.tags ?? [];
+  if (tags.includes('anxious'))
+    return chooseCandidate(input, ['fiveSenses', 'shortBodyScan'], 'Because you felt anxious');
+  if (tags.includes('lonely'))
+    return chooseCandidate(input, ['emptyHouse', 'sharingNews'], 'Because you felt lonely');
+  if (tags.includes('numb'))
+    return chooseCandidate(input, ['fiveSenses', 'shortBodyScan'], 'Because you felt numb');
+  if (tags.includes('angry'))
+    return chooseCandidate(input, ['shortBodyScan', 'hurtfulRemarks'], 'Because you felt angry');
+  if (tags.includes('sad')) {
+    const defaultPractice = getLossPeriod(input) === 'distant' ? 'yearsLater' : 'sharingNews';
+    return chooseCandidate(input, [defaultPractice, 'emptyHouse'], 'Because you felt sad');
+  }
+  return null;
+}
+
+function suggestHelpfulPractice({ helpfulPractices }: SuggestionInput): Suggestion | null {
+  // Home never raises a topic that carries a content warning.
+  const practice = helpfulPractices.find(
+    (candidate) =>
+      candidate.category !== 'night' &&
+      candidate.id !== 'awakeAtNight' &&
+      !('contentWarning' in candidate)
+  );
+  return practice ? { practiceId: practice.id, reason: 'This has helped you before' } : null;
+}
+
+function suggestForLossPeriod(input: SuggestionInput): Suggestion | null {
+  const period = getLossPeriod(input);
+  if (period === 'recent')
+    return { practiceId: 'fiveSenses', reason: 'Short, for these early days' };
+  if (period === 'distant')
+    return { practiceId: 'yearsLater', reason: 'For grief that is years old' };
+  return null;
+}
+
+function suggestAfterCheckIn(input: SuggestionInput): Suggestion | null {
+  return getTodaysCheckIn(input)
+    ? { practiceId: 'shortBodyScan', reason: 'A quiet pause after checking in' }
+    : null;
+}
+
+/** Returns the result of the first rule that applies. */
+export function getSuggestion(input: SuggestionInput): Suggestion | null {
+  return (
+    suggestForDate(input) ??
+    suggestForNight(input) ??
+    suggestForTags(input) ??
+    suggestHelpfulPractice(input) ??
+    suggestForLossPeriod(input) ??
+    suggestAfterCheckIn(input)
+  );
+}
