@@ -1,4 +1,5 @@
 export type * from './types';
+export { CRISIS_GUIDANCE, ELSEWHERE_GUIDANCE, SAFETY_PLAN_PARTS } from './crisisSupport';
 export { EMERGENCY_SIGNS_TEXT } from './emergencySigns';
 export { JOURNAL_PROMPT_THEMES } from './journalPrompts';
 export { EMOTION_LABELS, VALUE_LABELS } from './labels';

@@ -1,0 +1,45 @@
+import { CRISIS_GUIDANCE } from '@linden/shared';
+
+import { AppText, LinkRow, Notice, Page, RowGroup, Surface, TitledSection } from '@/components/ui';
+import { CalmNowButton } from '@/features/breathing';
+import { ReadingList } from '@/features/library';
+import { useAccessMode } from '@/hooks';
+import type { ScreenProps } from '@/types/routes';
+
+import { ContactList } from './ContactList';
+import { Helplines } from './Helplines';
+
+export function HelpNowScreen({ navigation }: ScreenProps<'HelpNow'>) {
+  const isRestricted = useAccessMode() === 'restricted';
+  return (
+    <Page title="Help now" subtitle="Linden is not an emergency service. These people can help.">
+      <Helplines />
+      <ContactList />
+      {!isRestricted && (
+        <RowGroup>
+          <LinkRow
+            icon="clipboard-text-outline"
+            label="My safety plan"
+            description="What to do, in your own words"
+            onPress={() => navigation.navigate('SafetyPlan')}
+          />
+        </RowGroup>
+      )}
+      <TitledSection title="If you feel you cannot go on">
+        <Surface>
+          {CRISIS_GUIDANCE.map((paragraph) => (
+            <AppText key={paragraph}>{paragraph}</AppText>
+          ))}
+        </Surface>
+        <CalmNowButton />
+      </TitledSection>
+      <TitledSection title="To read or hear">
+        <ReadingList category="safety" />
+      </TitledSection>
+      <Notice
+        icon="shield-outline"
+        message="Nobody reads what you write here, and Linden can miss signs that you need help. If a life is in danger, call your emergency number now."
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppButton, AppText, Column, Row } from '@/components/ui';
+import { radii, spacing, useAppTheme } from '@/theme';
+
+import { usePhoneActions } from './usePhoneActions';
+
+interface PhoneRowProps {
+  name: string;
+  phone: string;
+  acceptsText?: boolean;
+  leading?: ReactNode;
+  children?: ReactNode;
+}
+
+export function PhoneRow({ name, phone, acceptsText = false, leading, children }: PhoneRowProps) {
+  const { isLargeText } = useAppTheme();
+  const { isCopyOffered, callNumber, textNumber, copyNumber } = usePhoneActions(phone);
+  const Layout = isLargeText ? Column : Row;
+  return (
+    <Column gap={8} style={styles.row}>
+      <Layout>
+        {!isLargeText && leading}
+        <View style={!isLargeText && styles.details}>
+          <AppText variant="bodyStrong">{name}</AppText>
+          <AppText variant="heading" color="primaryText" selectable>
+            {phone}
+          </AppText>
+        </View>
+        <AppButton
+          label="Call"
+          accessibilityLabel={`Call ${name}`}
+          icon="phone"
+          onPress={callNumber}
+          style={styles.button}
+        />
+      </Layout>
+      {acceptsText && (
+        <AppButton
+          label={`Text ${phone}`}
+          icon="message-text-outline"
+          variant="secondary"
+          onPress={textNumber}
+          style={styles.button}
+        />
+      )}
+      {isCopyOffered && (
+        <AppButton
+          label="Copy"
+          accessibilityLabel={`Copy number for ${name}`}
+          icon="content-copy"
+          variant="secondary"
+          onPress={copyNumber}
+          style={styles.button}
+        />
+      )}
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { padding: spacing[16] },
+  details: { flex: 1 },
+  button: { borderRadius: radii.pill },
+});

@@ -1,0 +1,4 @@
+export { ContactEditorScreen } from './ContactEditorScreen';
+export { HelpNowScreen } from './HelpNowScreen';
+export { SafetyPlanScreen } from './SafetyPlanScreen';
+export { SafetyPlanSectionScreen } from './SafetyPlanSectionScreen';
