@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StatusBar, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsScreenVisible } from '@/hooks';
@@ -46,6 +46,10 @@ interface PageProps {
   /** Set to false when the child scrolls itself. The child then sets its own padding and title. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Reports the area above the keyboard, including the header and the footer. */
+  onFrameLayout?: ViewProps['onLayout'];
+  /** Reports the visible area of the scrolling content. */
+  onViewportLayout?: ViewProps['onLayout'];
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -59,6 +63,8 @@ export function Page({
   background = 'page',
   isScrollable = true,
   scrollRef,
+  onFrameLayout,
+  onViewportLayout,
   footer,
   children,
 }: PageProps) {
@@ -82,12 +88,13 @@ export function Page({
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       {isScreenVisible && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
-      <View style={[styles.fill, insetStyle]}>
+      <View style={[styles.fill, insetStyle]} onLayout={onFrameLayout}>
         <PageHeader backLabel={backLabel} />
         {isTab && <SavedTextSafetyBanner />}
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            onLayout={onViewportLayout}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.content]}
           >

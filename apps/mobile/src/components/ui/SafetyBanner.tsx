@@ -11,20 +11,26 @@ import { Touchable } from './Touchable';
 const MESSAGE = 'That sounds very heavy to carry alone.';
 const LINK_TEXT = 'Find someone to talk to';
 
-export function SafetyBanner({ onDismiss }: { onDismiss?: () => void }) {
+interface SafetyBannerProps {
+  onDismiss?: () => void;
+  /** Shows only the link, sized to share a row with a button. */
+  isCompact?: boolean;
+}
+
+export function SafetyBanner({ onDismiss, isCompact = false }: SafetyBannerProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   useAnnouncement(`${MESSAGE} Help now has people you can talk to.`);
 
   return (
-    <Row gap={4} style={styles.banner}>
+    <Row gap={4} style={[styles.banner, isCompact && styles.compactBanner]}>
       <Touchable
         accessibilityLabel={`${MESSAGE} ${LINK_TEXT}`}
         onPress={() => navigation.navigate('HelpNow')}
-        style={styles.link}
+        style={[styles.link, isCompact && styles.compactLink]}
       >
-        <AppText maxScale={1.6}>{MESSAGE}</AppText>
-        <AppText variant="bodyStrong" maxScale={1.6} style={styles.linkText}>
+        {!isCompact && <AppText maxScale={1.6}>{MESSAGE}</AppText>}
+        <AppText variant="bodyStrong" maxScale={isCompact ? 1.15 : 1.6} style={styles.linkText}>
           {LINK_TEXT}
         </AppText>
       </Touchable>
@@ -43,5 +49,7 @@ const useStyles = createStyleHook(({ tints }) => ({
     backgroundColor: tints.peach.background,
   },
   link: { flex: 1, paddingHorizontal: spacing[16], paddingVertical: spacing[12] },
+  compactBanner: { flex: 1 },
+  compactLink: { justifyContent: 'center', paddingHorizontal: spacing[12], paddingVertical: 0 },
   linkText: { color: tints.peach.foreground, textDecorationLine: 'underline' },
 }));

@@ -1,6 +1,6 @@
 import { getLesson, type Step } from '@linden/shared';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView, type ViewProps } from 'react-native';
 
 import { AppButton, AppText, Column, Page } from '@/components/ui';
 import { LESSON_TINTS, spacing, useAppTheme } from '@/theme';
@@ -13,6 +13,8 @@ interface StepPageProps extends StepExitOptions {
   hasPrimaryAction?: boolean;
   footer?: ReactNode;
   scrollRef?: Ref<ScrollView>;
+  onFrameLayout?: ViewProps['onLayout'];
+  onViewportLayout?: ViewProps['onLayout'];
   children: ReactNode;
 }
 
@@ -22,6 +24,8 @@ export function StepPage({
   hasPrimaryAction = false,
   footer,
   scrollRef = null,
+  onFrameLayout,
+  onViewportLayout,
   children,
   ...exitOptions
 }: StepPageProps) {
@@ -30,7 +34,12 @@ export function StepPage({
   const { exitStep, discardDialog } = useStepExit(step.id, exitOptions);
 
   return (
-    <Page footer={footer} scrollRef={scrollRef}>
+    <Page
+      footer={footer}
+      scrollRef={scrollRef}
+      onFrameLayout={onFrameLayout}
+      onViewportLayout={onViewportLayout}
+    >
       <Column gap={4}>
         <AppText variant="footnoteStrong" style={{ color: tint.foreground }}>
           {`${lesson.title}, step ${step.order} of ${lesson.steps.length}`}
