@@ -20,7 +20,7 @@ export type StackRoutes = {
   Breathing: Pick<
     Preferences,
     'breathingDurationMin' | 'breathingPattern' | 'spokenCuesEnabled' | 'vibrationEnabled'
-  >;
+  > & { stepId?: string };
   HardMoments: undefined;
   Nights: undefined;
   Practice: { practiceId: PracticeId; autoplay?: boolean };
