@@ -14,3 +14,4 @@ export * from './safety';
 export * from './rules/practiceHistory';
 export * from './rules/suggestion';
 export * from './rules/upcomingDate';
+export * from './rules/narrationCues';

@@ -1,0 +1,31 @@
+import type { SceneId } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { AppButton, AppText, Notice, Page } from '@/components/ui';
+
+import { GuideScene } from './GuideScene';
+
+interface ContentWarningGateProps {
+  content: { id: SceneId; title: string; contentWarning?: string };
+  children: ReactNode;
+}
+
+/** Mounts its children only after the content's warning, if it has one, is accepted. */
+export function ContentWarningGate({ content, children }: ContentWarningGateProps) {
+  const navigation = useNavigation();
+  const [isAccepted, setIsAccepted] = useState(false);
+  if (content.contentWarning === undefined || isAccepted) return children;
+
+  return (
+    <Page>
+      <AppText variant="title" role="heading">
+        {content.title}
+      </AppText>
+      <GuideScene sceneId={content.id} />
+      <Notice icon="information-outline" tintName="sky" message={content.contentWarning} />
+      <AppButton label="Continue" onPress={() => setIsAccepted(true)} />
+      <AppButton label="Skip this" variant="secondary" onPress={() => navigation.goBack()} />
+    </Page>
+  );
+}

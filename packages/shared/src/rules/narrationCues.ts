@@ -1,0 +1,65 @@
+import type { BodyRegion, ScriptSegment } from '../content';
+import type { RecordingTiming } from '../recordings';
+
+/** A player can report a position slightly before the target of a seek. */
+const CUE_LOOKAHEAD_SEC = 0.2;
+const SENTENCE_BOUNDARY = /(?<=[.?!]"?)\s+(?="?[A-Z])/;
+
+interface Cue {
+  startSec: number;
+}
+
+interface CaptionCue extends Cue {
+  text: string;
+}
+
+interface RegionCue extends Cue {
+  /** Null during the introduction and the closing. */
+  region: BodyRegion | null;
+  endSec: number;
+}
+
+/**
+ * Returns one cue per sentence. Only segments are timed, so a segment's speech time is divided
+ * between its sentences in proportion to their length.
+ */
+export function createCaptionCues(
+  segments: readonly ScriptSegment[],
+  { segmentStartsSec, durationSec }: RecordingTiming
+): CaptionCue[] {
+  return segments.flatMap((segment, segmentIndex) => {
+    const startSec = segmentStartsSec[segmentIndex] ?? durationSec;
+    const endSec = segmentStartsSec[segmentIndex + 1] ?? durationSec;
+    const sentences = segment.text.split(SENTENCE_BOUNDARY);
+    const secPerCharacter = (endSec - startSec - segment.pauseSec) / sentences.join('').length;
+
+    return sentences.map((text, sentenceIndex) => ({
+      text,
+      startSec: startSec + sentences.slice(0, sentenceIndex).join('').length * secPerCharacter,
+    }));
+  });
+}
+
+/** Returns one cue per run of consecutive segments with the same region. */
+export function createRegionCues(
+  segments: readonly ScriptSegment[],
+  { segmentStartsSec, durationSec }: RecordingTiming
+): RegionCue[] {
+  return segments
+    .map(({ region = null }, index) => ({
+      region,
+      startSec: segmentStartsSec[index] ?? durationSec,
+    }))
+    .filter((cue, index, cues) => cue.region !== cues[index - 1]?.region)
+    .map((cue, index, cues) => ({ ...cue, endSec: cues[index + 1]?.startSec ?? durationSec }));
+}
+
+/** `cues` must be in ascending order of startSec. */
+export function findActiveCue<CueType extends Cue>(
+  cues: readonly CueType[],
+  positionSec: number
+): CueType {
+  const activeCue = cues.findLast((cue) => cue.startSec <= positionSec + CUE_LOOKAHEAD_SEC);
+  if (!activeCue) throw new Error(`No cue starts at or before positionSec ${positionSec}.`);
+  return activeCue;
+}
