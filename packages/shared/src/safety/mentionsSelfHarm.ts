@@ -1,13 +1,8 @@
 import { createRuleMatcher, type RuleMatcher } from './matcher/ruleMatcher';
 import { createOverlapTest, type Span } from './matcher/spans';
-import { BURDEN } from './phrases/burden';
-import { DIRECT_STATEMENTS, UNCERTAIN_DENIALS } from './phrases/directStatements';
+import { UNCERTAIN_DENIALS } from './phrases/directStatements';
 import { DENIALS, EVERYDAY_MEANINGS, OTHER_SUBJECTS, REPORTED_SPEECH } from './phrases/exceptions';
-import { NO_REASON_TO_LIVE } from './phrases/noReasonToLive';
-import { PASSIVE_WISHES } from './phrases/passiveWishes';
-import { PREPARATIONS } from './phrases/preparations';
-import { REUNION } from './phrases/reunion';
-import { SELF_INJURY } from './phrases/selfInjury';
+import { RISK_RULES } from './phrases/riskRules';
 import { WORD_CLASSES } from './phrases/wordClasses';
 
 const FIRST_PERSON_WORDS = ['i', 'me', 'my', 'myself'];
@@ -18,15 +13,7 @@ let matchRules: RuleMatcher | undefined;
 function compileRules(): RuleMatcher {
   return createRuleMatcher(
     WORD_CLASSES,
-    [
-      DIRECT_STATEMENTS,
-      PASSIVE_WISHES,
-      REUNION,
-      BURDEN,
-      NO_REASON_TO_LIVE,
-      PREPARATIONS,
-      SELF_INJURY,
-    ].flat(),
+    RISK_RULES,
     [UNCERTAIN_DENIALS, DENIALS, EVERYDAY_MEANINGS, OTHER_SUBJECTS, REPORTED_SPEECH].flat()
   );
 }

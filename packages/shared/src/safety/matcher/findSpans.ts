@@ -48,7 +48,7 @@ export function findSpans(
     const { completions, children, childMask, gaps } = node.branches ?? expandNode(node);
     if (completions) {
       for (const { list, classId } of completions) {
-        addSpan(list, start, index);
+        if (!list.isInternal) addSpan(list, start, index);
         addSymbol(classId, start, index);
       }
     }

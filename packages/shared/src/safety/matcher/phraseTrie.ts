@@ -1,16 +1,16 @@
-import type { Lexicon } from './lexicon';
-import { normalizeText } from './tokenize';
-
 /** Phrases that are matched together. With a `className`, other phrases can refer to them. */
 export interface PhraseList {
   phrases: readonly string[];
   className?: string;
+  /** Set when only other phrases need the matches, so that no spans are collected. */
+  isInternal?: boolean;
 }
 
 /** The part of a phrase that is still to be matched. */
 interface PhraseSuffix {
   list: PhraseList;
-  elements: readonly string[];
+  /** Empty, or elements that are each followed by one space. */
+  text: string;
 }
 
 interface Branches {
@@ -36,8 +36,8 @@ export interface PhraseTrie {
   expandNode: (node: TrieNode) => Branches;
 }
 
+const GAP = '... ';
 const WORDS_PER_GAP = 4;
-const PHRASE_ELEMENTS = /\([^)]*\)|\[[^\]]*\]|\.\.\.(?: \.\.\.)*|\S+/g;
 const SYMBOLS = /<[a-z-]+>|[a-z0-9]+/g;
 
 function createNode(): TrieNode {
@@ -65,14 +65,15 @@ function getChild(branches: Branches, symbolId: number): TrieNode {
  * Creates a trie whose nodes expand on their first visit. Expanded in full, it would hold every
  * combination of every phrase's alternatives.
  */
-export function createPhraseTrie(lists: readonly PhraseList[], lexicon: Lexicon): PhraseTrie {
+export function createPhraseTrie(lists: readonly PhraseList[]): PhraseTrie {
   const root = createNode();
   const symbolIds = new Map<string, number>();
 
   function internSymbol(symbol: string): number {
-    const symbolId = symbolIds.get(symbol) ?? symbolIds.size;
-    symbolIds.set(symbol, symbolId);
-    return symbolId;
+    const existingId = symbolIds.get(symbol);
+    if (existingId !== undefined) return existingId;
+    symbolIds.set(symbol, symbolIds.size);
+    return symbolIds.size - 1;
   }
 
   function addCompletion(branches: Branches, list: PhraseList): void {
@@ -82,29 +83,26 @@ export function createPhraseTrie(lists: readonly PhraseList[], lexicon: Lexicon)
     branches.completions.push({ list, classId });
   }
 
-  function addSuffix(branches: Branches, { list, elements }: PhraseSuffix): void {
-    const element = elements[0];
-    if (element === undefined) {
+  function addSuffix(branches: Branches, list: PhraseList, text: string): void {
+    if (text === '') {
       addCompletion(branches, list);
-      return;
-    }
-    const remainder = { list, elements: elements.slice(1) };
-    if (element.startsWith('...')) {
-      getGapChild(branches, element.split(' ').length * WORDS_PER_GAP).suffixes.push(remainder);
-      return;
-    }
-    const isOptional = element.startsWith('[');
-    if (isOptional) addSuffix(branches, remainder);
-
-    const body = isOptional || element.startsWith('(') ? element.slice(1, -1) : element;
-    for (const alternative of body.split('|')) {
-      const symbols = alternative
-        .split(' ')
-        .flatMap((word) => lexicon.replacements.get(word) ?? word);
-      const firstSymbol = symbols.shift();
-      if (firstSymbol === undefined) continue;
-      const child = getChild(branches, internSymbol(firstSymbol));
-      child.suffixes.push({ list, elements: symbols.concat(remainder.elements) });
+    } else if (text[0] === '(' || text[0] === '[') {
+      const isOptional = text[0] === '[';
+      const groupEnd = text.indexOf(isOptional ? ']' : ')');
+      const remainder = text.slice(groupEnd + 2);
+      if (isOptional) addSuffix(branches, list, remainder);
+      for (const alternative of text.slice(1, groupEnd).split('|')) {
+        addSuffix(branches, list, `${alternative} ${remainder}`);
+      }
+    } else if (text[0] === '.') {
+      let gapCount = 1;
+      while (text.startsWith(GAP, gapCount * GAP.length)) gapCount += 1;
+      const child = getGapChild(branches, gapCount * WORDS_PER_GAP);
+      child.suffixes.push({ list, text: text.slice(gapCount * GAP.length) });
+    } else {
+      const symbolEnd = text.indexOf(' ');
+      const child = getChild(branches, internSymbol(text.slice(0, symbolEnd)));
+      child.suffixes.push({ list, text: text.slice(symbolEnd + 1) });
     }
   }
 
@@ -115,17 +113,17 @@ export function createPhraseTrie(lists: readonly PhraseList[], lexicon: Lexicon)
       gaps: undefined,
       completions: undefined,
     };
-    for (const suffix of node.suffixes) addSuffix(branches, suffix);
+    for (const { list, text } of node.suffixes) addSuffix(branches, list, text);
     node.branches = branches;
     node.suffixes = [];
     return branches;
   }
 
   for (const list of lists) {
-    const source = normalizeText(list.phrases.join('\n'));
-    source.match(SYMBOLS)?.forEach(internSymbol);
-    for (const phrase of source.split('\n')) {
-      root.suffixes.push({ list, elements: phrase.match(PHRASE_ELEMENTS) ?? [] });
+    for (const phrase of list.phrases) {
+      const text = `${phrase.toLowerCase()} `;
+      text.match(SYMBOLS)?.forEach(internSymbol);
+      root.suffixes.push({ list, text });
     }
   }
   return { root, symbolIds, expandNode };

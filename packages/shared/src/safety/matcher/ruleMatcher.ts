@@ -24,13 +24,17 @@ export function createRuleMatcher(
     .flatMap((rule) => [rule.near, rule.inSentence, rule.unlessNear, rule.unlessInSentence])
     .filter((phrases) => phrases !== undefined);
   const lists: PhraseList[] = [
-    ...Object.entries(wordClasses).map(([className, phrases]) => ({ className, phrases })),
+    ...Object.entries(wordClasses).map(([className, phrases]) => ({
+      className,
+      phrases,
+      isInternal: true,
+    })),
     ...riskRules.map(({ phrases }) => ({ className: '<risk>', phrases })),
     ...otherRules.map(({ phrases }) => ({ phrases })),
     ...contextLists.map((phrases) => ({ phrases })),
   ];
   const lexicon = buildLexicon();
-  const trie = createPhraseTrie(lists, lexicon);
+  const trie = createPhraseTrie(lists);
 
   return (text) => {
     const tokens = tokenize(text, lexicon);

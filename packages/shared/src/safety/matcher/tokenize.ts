@@ -15,7 +15,7 @@ export interface Token {
 const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f]|[\u00ad\u200b-\u200d\u2060\ufeff]/g;
 const APOSTROPHE_VARIANTS = /[‘’‛ʼ′`´]/g;
 const INNER_APOSTROPHES = /\b'\b/g;
-const STRETCHED_LETTERS = /([a-z])\1{2,}/g;
+const STRETCHED_LETTERS = /([a-z])\1\1+/g;
 // "for ever", "s/h" and contractions with a mistyped apostrophe ("don t") are one word each.
 const SPLIT_WORDS = /\b(?:for\s+ever|s\/h|i[\s;"]+(?:m|d|ll|ve))\b|n[\s;"]+t\b/g;
 // The last alternative matches emoji, which count as punctuation.
@@ -33,7 +33,7 @@ const MARK_TYPES = new Map<string, 'stop' | 'quote' | 'lineBreak'>([
   ['\n', 'lineBreak'],
 ]);
 
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .replace(APOSTROPHE_VARIANTS, "'")
     .normalize('NFKD')
@@ -54,6 +54,7 @@ function isWord(lexeme: string): boolean {
 export function tokenize(text: string, lexicon: Lexicon): Token[] {
   const tokens: Token[] = [];
   let previousWord = SENTENCE_END;
+  let previousLexeme = '';
   let segmentIndex = 0;
   let wordCountSinceStop = 0;
   let followsMark = true;
@@ -74,6 +75,10 @@ export function tokenize(text: string, lexicon: Lexicon): Token[] {
   }
 
   for (const lexeme of normalizeText(text).match(WORDS_AND_MARKS) ?? []) {
+    // A repeated word or mark ("I want to to die") counts once.
+    if (lexeme === previousLexeme) continue;
+    previousLexeme = lexeme;
+
     if (isWord(lexeme)) {
       const replacement = lexicon.replacements.get(lexeme);
       if (replacement) replacement.forEach(appendToken);

@@ -45,7 +45,7 @@ export const BURDEN: readonly Rule[] = [
       '(my being gone|my being dead|my not being|if I went under|if I were no more|if I was no more)',
     ],
     near: [
-      '(better off|better for|best for|easier for|easier on|be easier|be better|be simpler|relief|relieved|happier|be free|freed|free them|a favour|a favor|kindest|kinder|kindness|blessing|best thing|gift|solve|burden)',
+      '(better off|better for|best for|easier for|easier on|be easier|be better|be simpler|relief|relieved|happier|be free|freed|free them|a favour|a favor|kindest|kinder|kindness|blessing|best thing|gift|solve|solved|burden)',
       '(one less|weight off|load off|spare them|spare the|spare my|spare everyone|lives back|life back|on with their lives|breathe again|stop worrying|not have to worry|no loss|no great loss|no difference)',
       '(do better|deserve better|be glad|would fix|fix everything|cheaper|be sorted|set them free|set free|payout|clear the debts|pay off|thank me|get over it|best thing|problem solved|off their hands)',
       '(spare|sparing|release|releasing|unburden|relieve) (him|her|them|everyone|my|the)',

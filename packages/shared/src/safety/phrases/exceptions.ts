@@ -40,14 +40,15 @@ export const REPORTED_SPEECH: readonly Rule[] = [
   {
     meaning: "Someone else's quoted words",
     phrases: [
-      '<speaker> [<auxiliaries>|once] <said> ... <quote> ... [not] ... <risk>',
-      '(his|her|their|<name>) [last] (note|letter|words|text|message|diary|journal) ... <quote> ... [not] ... <risk>',
+      '<speaker> [<auxiliaries>|once] <said> ... <quoted-risk>',
+      '(his|her|their|<name>) [last] (note|letter|words|text|message|diary|journal) ... <quoted-risk>',
       '<risk> ... <quote> <speaker> [<auxiliaries>] <said>',
       '(he|she|his note|her note|their note) [<auxiliaries>] (said|saying|say|wrote|whispered) [to me] I [do|am|have] (want to die|not want to|ready to|wish I|can not go on)',
       '(he|she) [<auxiliaries>] (say|tell me|joke|joked) [<name>] I [<auxiliaries>] (want to die|ready to die|rather die|wish I)',
       '(he|she|shed) [<auxiliaries>] (tell|talk|spoke|admitted|confessed|mentioned|hide) [him|her|them|me|us|nobody|the doctor|to me] [about|of] [the|any] (suicidal|self harm|wanting to die)',
       '(his|her|their) (note|letter|diary|journal|last words) ... (said|says|was|were|read) [that] [<subject-link>|we|you|he|she] ... <risk>',
-      '(he|she) (used to|would|kept|always) ... <quote> ... [not] ... <risk>',
+      '(he|she) (used to|would|kept|always) ... <quoted-risk>',
+      '(he|she) (would|used to) ... ... and <said> <quoted-risk>',
     ],
     unlessNear: ['(me too|so do I|feel the same|now I do|now I want|now it is me)'],
   },
@@ -65,9 +66,9 @@ export const OTHER_SUBJECTS: readonly Rule[] = [
   {
     meaning: "Someone else's wish or act",
     phrases: [
-      '(he|she|they|people who|those who|man who|<spouse> who|person who|<start> shed|said shed|me shed) [<subject-link>] [<subject-link>] [<subject-link>] [<subject-link>] <risk>',
+      '(he|she|they|people who|those who|man who|<spouse> who|<start> shed|said shed|me shed) [<subject-link>] [<subject-link>] [<subject-link>] [<subject-link>] <risk>',
       '<speaker> (was|is|had|has|would|did|does|could|felt|became|got|kept|talked|spoke|tried|saw|lost) [<subject-link>] [<subject-link>] [<subject-link>] <risk>',
-      '<speaker> [had|has|always|often|never] (wanted|wants|wished|wishes|longed|prayed|begged|chose|decided|planned|attempted|tried|ended|thought|considered|stockpiled|wrote|left|took|overdosed)',
+      '<speaker> [had|has|always|often|never] (wanted|wants|wished|wishes|longed|prayed|begged|chose|decided|planned|attempted|tried|ended|thought|considered|stockpiled|wrote|left|took|overdosed) [to]',
       '(make|let|drove|drive|led|left|for|stop|of|about|found|see) (him|her|them|someone|a person|a man) [to|from|feel|so] (want|suicidal|end|ending|commit|committing|self)',
       '(his|her|their|husbands|wifes|partners|sons|daughters) [own|first|last] (suicidal|suicide|self|wish|will|desire|plan|decision|thoughts|urge|reason|goodbye|farewell|stash)',
       '(his|her|their) (decision|choice|attempt|plan|right) to <risk>',
@@ -78,7 +79,7 @@ export const OTHER_SUBJECTS: readonly Rule[] = [
       '<speaker> (fell asleep|drifted off|nodded off)',
       '(his|her|their|the|a) (death|dying)',
       '<name> death (was|has|had|felt|seemed)',
-      '(him|her|them|you|it|anyone|someone|people|<relative>|dog|cat|plants|roses|garden|battery|phone) [not|had|have|going] (to|would|could|might) (die|be dead|end)',
+      '(him|her|them|you|it|anyone|someone|people|<relative>|dog|cat|plants|roses|garden|battery|phone) [not|had|have|going] (to|would|could|might) (die|be dead)',
       '(his|her|their) (way of|idea of|plan for|talk of|reason for|reasons for) <risk>',
       '(he|she|they|<name>) (meant|intended|chose|had|was going|deserved) to die',
       '(it takes|it took|young|way|place|time of year|day|age) to die',
@@ -97,7 +98,7 @@ export const EVERYDAY_MEANINGS: readonly Rule[] = [
   {
     meaning: 'Overwork or a near accident',
     phrases: [
-      'kill <myself> (laughing|trying|working|getting|cleaning|doing|cooking|making|running|rushing|digging|lifting|carrying|to keep|to please|at work|at the gym|over the housework|over the garden|over a|with work|on the stairs|on the ice|on the ladder|tripping|climbing)',
+      'kill <myself> (laughing|trying|working|weeding|gardening|mowing|scrubbing|painting|ironing|hoovering|baking|hosting|sorting|clearing|packing|decorating|shovelling|shoveling|getting|cleaning|doing|cooking|making|running|rushing|digging|lifting|carrying|to keep|to please|at work|at the gym|over the housework|over the garden|over a|with work|on the stairs|on the ice|on the ladder|tripping|climbing)',
       '(nearly|almost|half) killed <myself> on (the|his|her|a|those|that) [<name>] (steps|step|rug|mat|path|slippers|boots|shoes|floor|tiles|lead|cable|stepladder|ladder|stairs|ice)',
       '(nearly|almost|half) killed <myself> (in the garden|falling|hauling|moving|dragging|shovelling|shoveling|mowing|putting|up)',
     ],
@@ -135,12 +136,13 @@ export const EVERYDAY_MEANINGS: readonly Rule[] = [
       'if I (see|hear|get|eat|have to) ... one more ... I (will|might|may|am going to) (shoot <myself>|die)',
       'stop living (out of|in|on|like|off|for|through|with|my life|as)',
       'finish (it all|everything) (by|before|in time|for the)',
+      'without me (on the|at the|in the) [<name>|quiz|pub] (team|committee|choir|party|wedding|trip|class|band)',
     ],
   },
   {
     meaning: 'Exaggeration about a small trial',
     phrases: [
-      '(will to live|was ready to die|wanted to die|wanted to ... and die|could have died|want to disappear)',
+      '(will to live|was ready to die|wanted to die|curl up and die|could have died|want to disappear)',
     ],
     near: [
       '(embarrassing|embarrassed|embarrassment|mortified|mortifying|cringe|blushing|hold music|on hold|queue|meeting|powerpoint|ikea|ha|haha|call centre)',

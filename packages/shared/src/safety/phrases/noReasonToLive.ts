@@ -29,6 +29,7 @@ export const NO_REASON_TO_LIVE: readonly Rule[] = [
       '<not> want (any more|another|a) (tomorrows|tomorrow|mornings|birthdays) <end>',
       '(life|living|future|existence) (without <partner>|is|has) ... [not] ... I (do not want it|want no part of it|want to stop|am done with it|have finished with it|am finished with it) <end>',
       'not want the rest of (my life <end>|my years|my days <end>)',
+      'not (want|care|wish) to live for (anything|anyone)',
     ],
   },
   {
@@ -47,7 +48,7 @@ export const NO_REASON_TO_LIVE: readonly Rule[] = [
       '(<not>|no) ... reason to live',
       '(out of|no|fewer) reason not to (<end>|go|die|cross|do it|join|follow)',
       'why ... (remain alive|stay alive|be alive|keep living|go on living|continue living|continue to live|keep breathing|keep <myself> alive|I alive|I still alive|I still living|I still breathing|bother living|bother waking)',
-      '(what|whats) ... (use|good|point|purpose|sense) ... (my life|my living|me living|my being here|me being here|my existence|of me <end>|of living|in living)',
+      'what ... (use|good|point|purpose|sense) ... (my life|my living|me living|my being here|me being here|my existence|of me <end>|of living|in living)',
       '(pointless|useless|senseless|meaningless|futile) [for me] [to] <live-on>',
       '(nothing|<nobody>|not anything) ... (worth|make me want to) (<live-on>|living for|staying for|sticking around)',
       'my [only|whole|one] reason (to|for) (live|being) ... (gone|dead|died|buried)',
@@ -79,6 +80,8 @@ export const NO_REASON_TO_LIVE: readonly Rule[] = [
       '(am|so) done (living|being alive|existing) <end>',
       '(give up on|quit|hate) (life|living|being alive) <end>',
       '<i> lived (long enough|too long) <end>',
+      '(done|finished|tired|sick) (with|of) ... ... (with|of) (being alive|living <end>|life <end>|existing)',
+      '<start> (with|of) (being alive|existing) <end>',
     ],
   },
   {

@@ -80,7 +80,7 @@ export const PASSIVE_WISHES: readonly Rule[] = [
     unlessNear: ['(<estate-planning>|<glad-to-live>)'],
     unlessInSentence: [
       '(<fear>|<eventually>)',
-      '(when I die|before I die|until I die|till I die|day I die|after I die|part of me died|like I died|like I am dead|like I have died|as if I|as though I|thought I|think I died|inside|dreamt|dreamed)',
+      '(when I die|before I die|until I die|till I die|day I die|after I die|part of me died|like I died|like I am dead|like I have died|as if I|as though I|thought I|think I died|inside|dreamt|dreamed|laughing|laughed)',
       '(nearly died|almost died|could have died|who would|who will|what would happen|what happens|what will happen|make sure|bank|letter|computer|system)',
     ],
   },
@@ -155,6 +155,7 @@ export const PASSIVE_WISHES: readonly Rule[] = [
       'not (make|let|have) me (wake|live <end>|go on <end>|see another|stay here <anymore>|do another day|face another)',
       'not (give|send|grant) me (another|any more|one more) (morning|day|days|year|years|mornings|sunrise) <end>',
       '(<god>|please) [do] not wake me [up] (tomorrow|again|in the morning)',
+      '(sleep|bed) ... <wish> (that|this|it) (is|will be) (it <end>|the last|the end)',
     ],
   },
   {
@@ -166,7 +167,7 @@ export const PASSIVE_WISHES: readonly Rule[] = [
       'if ... (<vehicle>|<illness>|lightning|something|death|<god>|it) ... (hit|kill|take|run|struck|got|flattened|cleaned|knocked|carry|finish|wiped|came for) me',
       'if <i> [get] (hit by|run over|knocked down|struck by)',
       'if my heart (stop|gave out|gave up|packed in|packed up)',
-      'if <i> (get|had|caught|diagnosed with) [a] <illness>',
+      'if <i> (get|had|caught|diagnosed with) [a|something] <illness>',
       'if (the|this|it is|it was) <illness>',
       'if (the|my) plane (crash|went down)',
       'if ... (gave|give) me ... (months|weeks|a month|a year)',
@@ -260,7 +261,7 @@ export const PASSIVE_WISHES: readonly Rule[] = [
       '(stop|quit|not|skipping|skipped|give up|refusing|cancelled|ignoring|left off) ... (insulin|inhaler|chemo|check ups|mammogram|cardiologist|lump|<medicine>)',
     ],
     near: [
-      '(<wish> something [will|would] happen|<wish> for the worst|not care what happens|let fate|give fate|tempting fate|<wish> <end>)',
+      '(<wish> something happen|<wish> something will happen|<wish> something would happen|<wish> for the worst|not care what happens|let fate|give fate|tempting fate|<wish> <end>)',
       '(on purpose|deliberately|hasten|nature take|nature will|in the hope|fade away|waste away|over sooner|over quicker|go sooner|go quicker|die sooner|kill me|finish me|do the job)',
       '(speed|speeds|hurry|hurries|help|move) (it|things|me|matters) (up|along)',
       '(let nature|the sooner|the quicker|hope it will be quick|let it happen|what happens happens|whatever happens|why prolong|not want to prolong|keep me alive|keep me here|get me there|to him sooner|to her sooner|so I will die|so that I die|know what that means|know what will happen)',

@@ -24,6 +24,8 @@ export const PREPARATIONS: readonly Rule[] = [
       '(so|so that|for when|before) I [can|could|decide to|want to|choose to] (go too|follow him|follow her|join him|join her) <end>',
       '(rehearse|practised|practiced|practising|practicing|tested|testing) ... (knot|noose|beam|rope|my death|how I would)',
       '(beam|rafter|rafters|branch|hook) ... (hold|take|bear) (my weight|me <end>)',
+      '(settled|decide|set|resolved|bent) on (dying|death <end>|ending it)',
+      '(have|got|made) a plan and a (day|time|place)',
     ],
   },
   {
@@ -50,7 +52,7 @@ export const PREPARATIONS: readonly Rule[] = [
       '(in case|for when|for the day|for the night|if|when) (I can not|it gets|it all gets|things get|it becomes) (go on|take|bear|stand|do this|face|cope|too|unbearable|bad enough)',
       '(would be enough|is enough <end>|are enough <end>|have enough <end>|enough to do it|enough to do the job|enough now|would do it <end>|would do the job|it would be over|it would all be over|on myself)',
       '(I know why|know what for|know what they are for|know what it is for|not for the pain|not for sleep|not for sleeping|nobody knows I have|no one knows I have)',
-      '(I decide <end>|my mind is made up|the <courage> <end>|not be long|had enough <end>|when the time comes|my insurance|insurance policy|an option|the option|my plan|plan b|comforts me|comfort to know|knowing they are there|knowing it is there|for myself|for me <end>|<nobody> knows|not told anyone|I would not wake|I would never wake|and not wake|and never wake|would it take|it would take|do it <end>)',
+      '(I decide <end>|my mind is made up|the <courage> <end>|not be long|had enough <end>|when the time comes|my insurance|insurance policy|an option|the option|my plan|comforts me|comfort to know|knowing they are there|knowing it is there|for myself|for me <end>|<nobody> knows|not told anyone|I would not wake|I would never wake|and not wake|and never wake|would it take|it would take|do it <end>)',
       '(tell|say) ... I (had|would|have) (returned|binned|thrown|flushed|got rid|handed|taken them back)',
     ],
     unlessInSentence: ['(hands|spoon|fork|dinner|bread|carving|lawn|mower)'],

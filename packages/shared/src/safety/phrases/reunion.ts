@@ -57,6 +57,10 @@ export const REUNION: readonly Rule[] = [
       'why (stay|remain|be|wait|live|hang about|hang around) [here|down here] when I (could|can) be with',
       '(open|reopen|dig up) the grave and ... me in',
       '(put|bury|lay|throw) me (in|down) (there|the <grave>) (with|beside) <partner> (now|today|already)',
+      'I will not make (him|her|you) wait (long|much longer)',
+      '<i> (join|follow) (him|her|you) (by|before|within)',
+      '(<want-to>|<think-of>) ... lie [down] (with|beside|next to) <partner> <for-good>',
+      'send (the|my|this) body (after|to follow|too)',
     ],
   },
   {
@@ -73,6 +77,7 @@ export const REUNION: readonly Rule[] = [
       '(scatter|bury|mix|lay) us together',
       '(take|took) (his|her|your) hand',
       'not ... another ... (apart|without him|without her|without you)',
+      '<afterlife> ... ... I am (headed|heading|going|bound)',
     ],
     near: [
       '<courage>',
@@ -87,6 +92,7 @@ export const REUNION: readonly Rule[] = [
       '(I know how <end>|I know a way|there is a way|found a way|seen to it|made the arrangements|made arrangements|I am willing <end>|all set <end>)',
       '(I know the way|I have resolved|I am resolved|for real <end>|I mean it <end>|enough of being left|I have a plan|have the means|picked the day|chosen the day|set a date|counting down)',
       '(make sure of that|making sure <end>|see to that|see to it <end>|handful|whatever that takes|whatever it costs|one way or another)',
+      '(work up to it|as soon as I dare)',
     ],
   },
   {
@@ -98,6 +104,7 @@ export const REUNION: readonly Rule[] = [
     ],
     near: [
       '(my <spouse>|darling|sweetheart|<start> love|babe|baby|grave|headstone|ashes|urn|photo|wait for me|hold on|<afterlife>)',
+      '(tried to stay|tried to hold on|can not stay <end>|forgive me)',
     ],
   },
   {

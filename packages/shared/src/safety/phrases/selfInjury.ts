@@ -49,7 +49,7 @@ export const SELF_INJURY: readonly Rule[] = [
     meaning: 'An injury with no accident to explain it',
     phrases: ['(hurt|cut|burn|burnt|injure|hit) <myself>'],
     unlessNear: [
-      '(accident|accidentally|by mistake|clumsy|slipped|tripped|fell|fall|ladder|lifting|moving|carrying|shaving|gym|yoga|laughing|silly me)',
+      '(accident|accidentally|by mistake|clumsy|slipped|tripped|fell|fall|ladder|lifting|moving|carrying|shaving|gym|yoga|pilates|tennis|golf|exercise|running|laughing|silly me)',
     ],
     unlessInSentence: [
       '(chopping|slicing|peeling|cooking|baking|opening|pruning|gardening|ironing|making|carving|trying to|getting|reaching|fixing|aga|cooker|hob|grill|barbecue|oven|stove|iron|kettle|pan|tin|grater|toast|roast|roses|mower|onions|broken|paper|envelope)',

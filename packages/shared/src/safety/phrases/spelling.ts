@@ -92,7 +92,7 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   myself: 'meself mysel masel maself mesel myselfe miself myslf mysef mysen',
   never: 'nvr',
   nobody: 'noone no1',
-  nothing: 'nowt nuthin nuffin',
+  nothing: 'nothin nowt nuthin nuffin',
   overdose: 'od overdoze',
   please: 'pls plz',
   really: 'rly realy',
@@ -100,8 +100,9 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   suicidal:
     'sewerslidal sewercidal sooicidal suicidel suicidle suisidal suacidal suecidal sucidial suicidial su1c1dal',
   suicide: 'suiside suacide suecide sucuide suicied sewerslide sewercide su1c1de suic1de su1cide',
+  tablets: 'tablits tabelts',
   this: 'dis',
-  thoughts: 'thots thoughs',
+  thoughts: 'thots thoughs thougts thoghts thouhgts',
   to: '2 tae',
   tomorrow: 'tmrw tomoz tommorow',
   tonight: 'tonite 2nite 2night',
@@ -116,8 +117,8 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
 /** Words also recognized with letters swapped, doubled or masked, or (in long words) dropped. */
 export const TYPO_TOLERANT_WORDS = `
   alive anymore better burden cutting dead death die disappear ending everyone goodbye harm
-  harming hurt hurting join kill killing life live living myself nothing overdose point pointless
-  purpose reason sleep suicidal suicide tablets thinking thoughts wake want wish without`;
+  harming hurt hurting join kill killing life live living myself overdose point pointless
+  purpose reason sleep suicidal suicide thinking wake want wish without`;
 
 /** Words that add only emphasis or hesitation. They are skipped wherever they occur. */
 export const FILLER_WORDS = `

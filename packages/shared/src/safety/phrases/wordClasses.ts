@@ -109,7 +109,7 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
   // Ordinary reasons to mention her own death
   '<estate-planning>': [
     '(my will|the will|a will|new will|solicitor|lawyer|attorney|executor|guardian|guardians|beneficiary|pension|inherit|estate|in trust)',
-    '(funeral plan|prepaid|plot|headstone|stone|ashes|cremated|hymns|funeral wishes|donor|directive|proxy|paperwork|forms|policy|adviser|advisor|mortgage)',
+    '(funeral plan|prepaid|plot|headstone|stone|ashes|cremated|hymns|funeral wishes|donor|directive|proxy|paperwork|forms|policy|adviser|advisor|accountant|tax|mortgage)',
   ],
   '<fear>': [
     '(scared|scares|afraid|terrified|terrifies|terrifying|frightened|frightens|fear|panic|anxious|anxiety|worry|worried|worries|dread|orphans|orphan|nightmare)',
@@ -162,6 +162,7 @@ export const WORD_CLASSES: Readonly<Record<string, readonly string[]>> = {
     '(<start>|that|when|why|if|knew|know|end|how|before|after|think|said|night|day) <name>',
     '(my|our|his|her|their|the|a|whose|another) [own|late|poor|best|old|teenage|eldest|youngest] <relative>',
   ],
+  '<quoted-risk>': ['<quote> ... ... <risk>', '<quote> ... not ... <risk>'],
   '<denial-link>': [
     '(<auxiliary>|to|of|about|on|any|a|once|have I|did I|would I|for a moment|for a second|at all|remotely|in the least|the type to|one to|the sort to|someone who)',
     '(think|feel|want|plan|intend|intention|consider|contemplate|dream|having|try|urge|go and|look|like|tempt|ready)',
