@@ -5,8 +5,8 @@ import { useAppStateListener } from './useAppStateListener';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
-/** Returns the local day and hour, kept current while the screen stays mounted. */
-export function useCurrentHour(): { today: LocalDate; hour: number } {
+/** Returns the time with its local day and hour, kept current while the screen stays mounted. */
+export function useCurrentHour(): { now: Date; today: LocalDate; hour: number } {
   const [now, setNow] = useState(() => new Date());
 
   useAppStateListener(() => setNow(new Date()));
@@ -15,5 +15,5 @@ export function useCurrentHour(): { today: LocalDate; hour: number } {
     return () => clearInterval(interval);
   }, []);
 
-  return { today: toLocalDate(now), hour: now.getHours() };
+  return { now, today: toLocalDate(now), hour: now.getHours() };
 }
