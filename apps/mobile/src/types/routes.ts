@@ -32,8 +32,13 @@ export type StackRoutes = {
   SavedThoughts: undefined;
   Values: undefined;
   ValuePicker: undefined;
-  /** The value is created on save if no value has this label. */
-  ActionEditor: { valueLabel: string; actionId?: string; initialText?: string };
+  /** The value is created on save if no value has this label. stepId supplies example actions. */
+  ActionEditor: {
+    valueLabel: string;
+    actionId?: string;
+    initialText?: string;
+    stepId?: string | undefined;
+  };
   CheckIn: { checkInId: string } | undefined;
   CheckInHistory: undefined;
 

@@ -32,7 +32,7 @@ function StepRow({ step }: { step: Step }) {
   );
 }
 
-export function LessonDetailScreen({ route }: ScreenProps<'LessonDetail'>) {
+export function LessonDetailScreen({ route, navigation }: ScreenProps<'LessonDetail'>) {
   const lesson = getLesson(route.params.lessonId);
   const progress = getLessonProgress(lesson, useRecords('stepProgress'));
   return (
@@ -45,6 +45,17 @@ export function LessonDetailScreen({ route }: ScreenProps<'LessonDetail'>) {
           <StepRow key={step.id} step={step} />
         ))}
       </RowGroup>
+      {lesson.id === 'L3' && (
+        <RowGroup tintName={LESSON_TINTS.L3}>
+          <LinkRow
+            icon="sprout-outline"
+            tintName={LESSON_TINTS.L3}
+            label="Values & Actions"
+            description="What you have chosen and planned"
+            onPress={() => navigation.navigate('Values')}
+          />
+        </RowGroup>
+      )}
     </Page>
   );
 }

@@ -1,0 +1,55 @@
+import { MAX_LENGTH } from '@linden/shared';
+import { useState } from 'react';
+
+import { AppButton, ConfirmDialog, Page, TextField } from '@/components/ui';
+import type { ScreenProps } from '@/types/routes';
+
+import { DateLabelSuggestions } from './DateLabelSuggestions';
+import { useImportantDateForm } from './useImportantDateForm';
+import { YearlyDateField } from './YearlyDateField';
+
+export function ImportantDateEditorScreen({ route }: ScreenProps<'ImportantDateEditor'>) {
+  const isNewDate = route.params === undefined;
+  const { scrollRef, ...form } = useImportantDateForm(route.params?.importantDateId);
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+
+  return (
+    <Page
+      title={isNewDate ? 'New date' : 'Edit date'}
+      subtitle="It comes round each year, so any year will do."
+      background="card"
+      scrollRef={scrollRef}
+      footer={<AppButton label="Save" onPress={form.saveDate} />}
+    >
+      <YearlyDateField date={form.date} error={form.dateError} onChange={form.setDate} />
+      <TextField
+        label="Name of this date"
+        value={form.label}
+        error={form.labelError}
+        maxLength={MAX_LENGTH.label}
+        returnKeyType="done"
+        onChangeText={form.setLabel}
+      />
+      <DateLabelSuggestions label={form.label} onSelect={form.setLabel} />
+      {!isNewDate && (
+        <AppButton
+          label="Remove date"
+          icon="trash-can-outline"
+          variant="destructive"
+          onPress={() => setIsDeleteDialogOpen(true)}
+        />
+      )}
+      <ConfirmDialog
+        isOpen={isDeleteDialogOpen}
+        title="Remove this date?"
+        message="Home will no longer offer a practice before it."
+        confirmLabel="Remove"
+        cancelLabel="Keep it"
+        isDestructive
+        onConfirm={form.deleteDate}
+        onClose={() => setIsDeleteDialogOpen(false)}
+      />
+      {form.discardDialog}
+    </Page>
+  );
+}

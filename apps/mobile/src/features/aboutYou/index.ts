@@ -1,0 +1,2 @@
+export { AboutYouScreen } from './AboutYouScreen';
+export { ImportantDateEditorScreen } from './ImportantDateEditorScreen';

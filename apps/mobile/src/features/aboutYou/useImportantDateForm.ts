@@ -1,0 +1,55 @@
+import { createRecordId, getFieldError } from '@linden/shared';
+import { useRef, useState } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
+
+import { useUnsavedChangesGuard } from '@/components/ui';
+import { useAsyncAction, useCommit, useRecords } from '@/hooks';
+
+/** importantDateId is undefined for a new date. */
+export function useImportantDateForm(importantDateId: string | undefined) {
+  const commit = useCommit();
+  const scrollRef = useRef<ScrollView>(null);
+  const [id] = useState(() => importantDateId ?? createRecordId());
+  const storedRecord = useRecords('importantDate').find((record) => record.id === id);
+  const storedLabel = storedRecord?.label ?? '';
+  const storedDate = storedRecord?.date ?? null;
+  const [label, setLabel] = useState(storedLabel);
+  const [date, setDate] = useState(storedDate);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const labelError = getFieldError('dateLabel', label);
+  const { discardDialog, closeScreen } = useUnsavedChangesGuard(
+    label !== storedLabel || date !== storedDate
+  );
+
+  const saveDate = useAsyncAction(async () => {
+    if (labelError !== null || date === null) {
+      setIsSubmitted(true);
+      Keyboard.dismiss();
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+      return;
+    }
+    const updatedAt = new Date().toISOString();
+    const defaults = { id, dismissedOccurrence: null, createdAt: updatedAt };
+    const record = { ...(storedRecord ?? defaults), label, date, updatedAt };
+    await commit([{ operation: 'save', type: 'importantDate', record }]);
+    closeScreen();
+  });
+
+  const deleteDate = useAsyncAction(async () => {
+    await commit([{ operation: 'delete', type: 'importantDate', id }]);
+    closeScreen();
+  }, 'That date could not be removed. Please try again.');
+
+  return {
+    label,
+    setLabel,
+    labelError: isSubmitted ? labelError : null,
+    date,
+    setDate,
+    dateError: isSubmitted && date === null ? 'Please choose the day.' : null,
+    saveDate,
+    deleteDate,
+    scrollRef,
+    discardDialog,
+  };
+}

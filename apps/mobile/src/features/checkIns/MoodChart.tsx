@@ -1,0 +1,58 @@
+import { formatDayAndMonth } from '@linden/shared';
+import { View } from 'react-native';
+
+import { AppText, Row } from '@/components/ui';
+import { createStyleHook, spacing, useAppTheme } from '@/theme';
+
+import { ROW_HEIGHT } from './chartGeometry';
+import { describeMoodChart } from './labels';
+import { MOOD_OPTIONS } from './moodOptions';
+import { MoodPlot, type MoodPlotProps } from './MoodPlot';
+
+const AXIS_LABELS = MOOD_OPTIONS.map(({ label }) => label).reverse();
+
+/** With large text, only the two end labels are shown, above and below a full-width plot. */
+export function MoodChart({ dailyMoods, startDate }: MoodPlotProps) {
+  const styles = useStyles();
+  const { isLargeText } = useAppTheme();
+
+  return (
+    <View accessible role="img" aria-label={describeMoodChart(dailyMoods)} style={styles.chart}>
+      {!isLargeText && (
+        <View>
+          {AXIS_LABELS.map((label) => (
+            <View key={label} style={styles.moodLabel}>
+              <AppText variant="footnoteStrong">{label}</AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      <View style={styles.plotColumn}>
+        {isLargeText && <AppText variant="footnoteStrong">{AXIS_LABELS.at(0)}</AppText>}
+        <MoodPlot dailyMoods={dailyMoods} startDate={startDate} />
+        {isLargeText && <AppText variant="footnoteStrong">{AXIS_LABELS.at(-1)}</AppText>}
+        <Row style={styles.dateAxis}>
+          <AppText variant="footnote" color="textMuted" maxScale={1.6} style={styles.startDate}>
+            {formatDayAndMonth(startDate)}
+          </AppText>
+          <AppText variant="footnote" color="textMuted" maxScale={1.6}>
+            Today
+          </AppText>
+        </Row>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  chart: { flexDirection: 'row', gap: spacing[8] },
+  moodLabel: { height: ROW_HEIGHT, justifyContent: 'center' },
+  plotColumn: { flex: 1, gap: spacing[4] },
+  dateAxis: {
+    justifyContent: 'space-between',
+    paddingTop: spacing[4],
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+  },
+  startDate: { flexShrink: 1 },
+}));

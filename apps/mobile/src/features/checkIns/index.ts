@@ -1,0 +1,3 @@
+export { CheckInHistoryScreen } from './CheckInHistoryScreen';
+export { CheckInPrompt } from './CheckInPrompt';
+export { CheckInScreen } from './CheckInScreen';

@@ -1,0 +1,78 @@
+import { MAX_LENGTH } from '@linden/shared';
+import { useState } from 'react';
+
+import { AppButton, Column, ConfirmDialog, Notice, Page, TextField } from '@/components/ui';
+
+import { ActionIdeas } from './ActionIdeas';
+import { DueDateField } from './DueDateField';
+import { useActionForm, type ActionFormOptions } from './useActionForm';
+
+interface ActionFormProps extends ActionFormOptions {
+  stepId?: string | undefined;
+}
+
+export function ActionForm({ stepId, ...options }: ActionFormProps) {
+  const { storedAction, valueLabel } = options;
+  const { scrollRef, ...form } = useActionForm(options);
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+  const status = storedAction?.status ?? 'planned';
+
+  return (
+    <Page
+      title={storedAction ? 'Edit action' : 'New action'}
+      subtitle={`For ${valueLabel}`}
+      background="card"
+      scrollRef={scrollRef}
+      footer={<AppButton label="Save" onPress={() => form.saveAction(status)} />}
+    >
+      {status === 'dropped' && (
+        <Notice icon="archive-outline" tintName="amber" message="You set this one aside.">
+          <AppButton label="Bring back" onPress={() => form.saveAction('planned')} />
+        </Notice>
+      )}
+      <TextField
+        label="One small action"
+        value={form.text}
+        error={form.textError}
+        maxLength={MAX_LENGTH.actionText}
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onChangeText={form.setText}
+      />
+      {stepId !== undefined && (
+        <ActionIdeas stepId={stepId} text={form.text} onSelect={form.setText} />
+      )}
+      <DueDateField dueDate={form.dueDate} onChange={form.setDueDate} />
+      {storedAction && (
+        <Column gap={8}>
+          {status === 'planned' && (
+            <AppButton
+              label="Set aside"
+              icon="archive-outline"
+              variant="secondary"
+              onPress={() => form.saveAction('dropped')}
+            />
+          )}
+          <AppButton
+            label="Delete action"
+            icon="trash-can-outline"
+            variant="destructive"
+            onPress={() => setIsDeleteDialogOpen(true)}
+          />
+        </Column>
+      )}
+      <ConfirmDialog
+        isOpen={isDeleteDialogOpen}
+        title="Delete this action?"
+        message="This cannot be undone."
+        confirmLabel="Delete"
+        cancelLabel="Keep it"
+        isDestructive
+        onConfirm={form.deleteAction}
+        onClose={() => setIsDeleteDialogOpen(false)}
+      />
+      {form.discardDialog}
+    </Page>
+  );
+}

@@ -1,0 +1,124 @@
+import {
+  formatRelativeDate,
+  isActionOverdue,
+  setActionStatus,
+  toLocalDate,
+  type Action,
+  type LocalDate,
+} from '@linden/shared';
+import { View } from 'react-native';
+
+import { Glyph, type GlyphName } from '@/components/icons/Glyph';
+import { AppButton, AppText, Column, Row, Touchable } from '@/components/ui';
+import { useAsyncAction, useCommit } from '@/hooks';
+import { createStyleHook, radii, spacing, useAppTheme } from '@/theme';
+
+const STATUS_ICONS: Record<Action['status'], GlyphName> = {
+  planned: 'checkbox-blank-circle-outline',
+  done: 'check-circle',
+  dropped: 'archive-outline',
+};
+
+function describeStatus({ status, dueDate, doneAt }: Action, today: LocalDate): string | null {
+  if (status === 'dropped') return 'Set aside';
+  if (doneAt !== null) return `Done ${formatRelativeDate(toLocalDate(new Date(doneAt)), today)}`;
+  return dueDate === null ? null : `Due ${formatRelativeDate(dueDate, today)}`;
+}
+
+interface ActionRowProps {
+  action: Action;
+  today: LocalDate;
+  onEdit: () => void;
+}
+
+export function ActionRow({ action, today, onEdit }: ActionRowProps) {
+  const styles = useStyles();
+  const { colors } = useAppTheme();
+  const commit = useCommit();
+  const isDone = action.status === 'done';
+  const overdueText = isActionOverdue(action, today) ? 'Overdue' : null;
+  const statusText = describeStatus(action, today);
+
+  const toggleDone = useAsyncAction(async () => {
+    const record = setActionStatus(action, isDone ? 'planned' : 'done', new Date().toISOString());
+    await commit([{ operation: 'save', type: 'action', record }]);
+  });
+
+  const summary = (
+    <>
+      <Glyph
+        name={STATUS_ICONS[action.status]}
+        color={isDone ? colors.primary : colors.outline}
+        size={30}
+      />
+      <Column gap={4} style={styles.text}>
+        <AppText variant="bodyStrong" color={action.status === 'planned' ? 'text' : 'textMuted'}>
+          {action.text}
+        </AppText>
+        {statusText !== null && (
+          <Row wraps gap={4}>
+            {overdueText !== null && (
+              <AppText variant="footnoteStrong" style={styles.overdue}>
+                {overdueText}
+              </AppText>
+            )}
+            <AppText variant="footnote" color="textMuted">
+              {statusText}
+            </AppText>
+          </Row>
+        )}
+      </Column>
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {action.status === 'dropped' ? (
+        <View style={styles.summary}>{summary}</View>
+      ) : (
+        <Touchable
+          role="checkbox"
+          aria-checked={isDone}
+          accessibilityLabel={[action.text, overdueText, statusText].filter(Boolean).join(', ')}
+          onPress={toggleDone}
+          style={styles.summary}
+        >
+          {summary}
+        </Touchable>
+      )}
+      <AppButton
+        label="Edit"
+        accessibilityLabel={`Edit ${action.text}`}
+        variant="plain"
+        style={styles.editButton}
+        onPress={onEdit}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, tints, isLargeText }) => ({
+  row: {
+    flexDirection: isLargeText ? 'column' : 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  summary: {
+    ...(isLargeText ? { paddingRight: spacing[16] } : { flex: 1, paddingBottom: spacing[12] }),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[12],
+    paddingTop: spacing[12],
+    paddingLeft: spacing[16],
+  },
+  text: { flex: 1 },
+  overdue: {
+    marginRight: spacing[4],
+    paddingHorizontal: spacing[8],
+    borderRadius: radii.control,
+    overflow: 'hidden',
+    color: tints.amber.foreground,
+    backgroundColor: tints.amber.muted,
+  },
+  editButton: { alignSelf: isLargeText ? 'flex-end' : 'center' },
+}));

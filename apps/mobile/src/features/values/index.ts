@@ -1,0 +1,4 @@
+export { ActionEditorScreen } from './ActionEditorScreen';
+export { ValuePickerScreen } from './ValuePickerScreen';
+export { ValuesScreen } from './ValuesScreen';
+export { ValuesStep } from './ValuesStep';

@@ -1,0 +1,82 @@
+import {
+  createRecordId,
+  createValue,
+  findValueByLabel,
+  getFieldError,
+  setActionStatus,
+  type Action,
+  type RecordSave,
+} from '@linden/shared';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { useUnsavedChangesGuard } from '@/components/ui';
+import { presentToast, useAsyncAction, useCommit } from '@/hooks';
+import type { RecordCache } from '@/store';
+
+export interface ActionFormOptions {
+  valueLabel: string;
+  /** Null for a new action. */
+  storedAction: Action | null;
+  /** Set by a hard moment, whose screen does not list the saved action. */
+  initialText?: string;
+}
+
+export function useActionForm({ valueLabel, storedAction, initialText }: ActionFormOptions) {
+  const commit = useCommit();
+  const scrollRef = useRef<ScrollView>(null);
+  const initialFields = storedAction ?? { text: initialText ?? '', dueDate: null };
+  const [id] = useState(() => storedAction?.id ?? createRecordId());
+  const [text, setText] = useState(initialFields.text);
+  const [dueDate, setDueDate] = useState(initialFields.dueDate);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const textError = getFieldError('actionText', text);
+  const { discardDialog, closeScreen } = useUnsavedChangesGuard(
+    text !== initialFields.text || dueDate !== initialFields.dueDate
+  );
+
+  function buildChanges(cache: RecordCache, status: Action['status']): RecordSave[] {
+    const timestamp = new Date().toISOString();
+    const storedValue = findValueByLabel(cache.value, valueLabel);
+    const value = storedValue ?? createValue(valueLabel, timestamp);
+    const defaults = { id, status, doneAt: null, createdAt: timestamp, updatedAt: timestamp };
+    const action = { ...(storedAction ?? defaults), valueId: value.id, text, dueDate };
+
+    const changes: RecordSave[] = [];
+    if (!storedValue) changes.push({ operation: 'save', type: 'value', record: value });
+    changes.push({
+      operation: 'save',
+      type: 'action',
+      record: setActionStatus(action, status, timestamp),
+    });
+    return changes;
+  }
+
+  const saveAction = useAsyncAction(async (status: Action['status']) => {
+    if (textError !== null) {
+      setIsSubmitted(true);
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+      return;
+    }
+    await commit((cache) => buildChanges(cache, status));
+    if (initialText !== undefined) presentToast('Saved in Journal, under Values & Actions.');
+    closeScreen();
+  });
+
+  const deleteAction = useAsyncAction(async () => {
+    await commit([{ operation: 'delete', type: 'action', id }]);
+    closeScreen();
+  }, 'That action could not be deleted. Please try again.');
+
+  return {
+    text,
+    setText,
+    textError: isSubmitted ? textError : null,
+    dueDate,
+    setDueDate,
+    saveAction,
+    deleteAction,
+    scrollRef,
+    discardDialog,
+  };
+}
