@@ -1,5 +1,3 @@
-export const MAX_INCOMING_FILE_BYTES = 100 * 1024 * 1024;
-
 export interface OutgoingFile {
   name: string;
   mimeType: string;
@@ -7,7 +5,7 @@ export interface OutgoingFile {
 }
 
 export interface IncomingFile {
-  /** Exact up to MAX_INCOMING_FILE_BYTES. Above it, the result may be a lower bound. */
+  /** Exact up to MAX_BACKUP_BYTES. Above it, the result may be a lower bound. */
   getSizeBytes(): Promise<number>;
   readText(): Promise<string>;
   /** Deletes the system's temporary copy, never the original. */

@@ -6,8 +6,9 @@ import { deleteSharedFiles, shareFile } from './sharedFiles';
 
 interface NativeFileService extends FileService {
   /**
-   * Reports the file that launched the app and deletes leftover files. Never rejects. Call it once
-   * per root view: on Android the runtime outlives its activity, and each has its own launch URL.
+   * Reports the file that launched the app and deletes stale Inbox copies. Never rejects.
+   * Call it once per root view: on Android the runtime outlives its activity, and each activity
+   * has its own launch URL.
    */
   handleLaunch(): Promise<void>;
 }
@@ -32,12 +33,6 @@ export function createNativeFileService(): NativeFileService {
     flushPendingFiles();
   }
 
-  async function receiveLaunchUrl() {
-    const url = await Linking.getInitialURL();
-    if (url) receiveUrl(url);
-    await deleteStaleInboxFiles(receivedUrls);
-  }
-
   Linking.addEventListener('url', ({ url }) => {
     receiveUrl(url);
   });
@@ -47,7 +42,13 @@ export function createNativeFileService(): NativeFileService {
     deleteSharedFiles,
 
     async handleLaunch() {
-      await Promise.allSettled([receiveLaunchUrl(), deleteSharedFiles()]);
+      try {
+        const url = await Linking.getInitialURL();
+        if (url) receiveUrl(url);
+        await deleteStaleInboxFiles(receivedUrls);
+      } catch {
+        // Must not interrupt startup. The next launch repeats the cleanup.
+      }
     },
 
     subscribeToIncomingFiles(listener) {

@@ -1,7 +1,6 @@
+import { MAX_BACKUP_BYTES } from '@linden/shared';
 import { createDevice } from '@test/doubles/device';
 import { DOCUMENT_DIRECTORY } from '@test/doubles/fileSystem';
-
-import { MAX_INCOMING_FILE_BYTES } from './FileService';
 
 const TEXT = '{"name":"José"}';
 const CONTENT_URI = 'content://downloads/document/msf%3A12';
@@ -39,8 +38,8 @@ describe.each(Object.entries(SOURCES))('on %s', (os, { path, url }) => {
 
   test('detects an oversized file without reading it', async () => {
     const { device, files, openUrl } = loadService(os);
-    files.set(path, Buffer.alloc(MAX_INCOMING_FILE_BYTES + 1));
-    expect(await openUrl(url).getSizeBytes()).toBeGreaterThan(MAX_INCOMING_FILE_BYTES);
+    files.set(path, Buffer.alloc(MAX_BACKUP_BYTES + 1));
+    expect(await openUrl(url).getSizeBytes()).toBeGreaterThan(MAX_BACKUP_BYTES);
     expect(device.fileSystem.state.bytesRead).toBeLessThanOrEqual(1);
   });
 

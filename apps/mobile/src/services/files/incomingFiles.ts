@@ -1,8 +1,9 @@
+import { MAX_BACKUP_BYTES } from '@linden/shared';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 
 import { deleteIfExists } from './deleteIfExists';
-import { type IncomingFile, MAX_INCOMING_FILE_BYTES } from './FileService';
+import type { IncomingFile } from './FileService';
 
 const FILE_SCHEME = 'file://';
 /** iOS copies a file here before opening the app with it. */
@@ -21,7 +22,7 @@ async function hasByteAtOffset(uri: string, offset: number): Promise<boolean> {
 
 /** RNFS.stat needs a file system path, which most content providers do not expose. */
 async function getContentSizeBytes(uri: string): Promise<number> {
-  if (await hasByteAtOffset(uri, MAX_INCOMING_FILE_BYTES)) return MAX_INCOMING_FILE_BYTES + 1;
+  if (await hasByteAtOffset(uri, MAX_BACKUP_BYTES)) return MAX_BACKUP_BYTES + 1;
 
   const base64 = await RNFS.readFile(uri, 'base64');
   const paddingIndex = base64.indexOf('=', base64.length - 2);
