@@ -91,6 +91,8 @@ const dark: Palette = {
   },
 };
 
+const nightTint: Tint = { background: '#110F0C', muted: '#2B2418', foreground: '#CDB07E' };
+
 /** Near-black with warm, dim text, for the night practices. */
 const night: Palette = {
   ...dark,
@@ -108,6 +110,7 @@ const night: Palette = {
     primaryText: '#CDB07E',
     primaryContainer: '#1D1912',
   },
+  tints: { ...dark.tints, teal: nightTint, peach: nightTint },
 };
 
 export const palettes = { light, dark, night };
