@@ -1,0 +1,51 @@
+import { BACKUP_OFFER_ENTRY_COUNT, isBackupOfferDue } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppButton, Notice, Row } from '@/components/ui';
+import { useAsyncAction, usePreferences, useRepositoryQuery } from '@/hooks';
+import type { Repository } from '@/services/repository/Repository';
+
+const EARLIEST_TIMESTAMP = new Date(0).toISOString();
+
+export function BackupOffer() {
+  const navigation = useNavigation();
+  const { preferences, updatePreferences } = usePreferences();
+  const { backupPromptedAt } = preferences;
+
+  const queryIsDue = useCallback(
+    async (repository: Repository) => {
+      const newEntryCount = await repository.countJournalEntriesSince(
+        backupPromptedAt ?? EARLIEST_TIMESTAMP,
+        BACKUP_OFFER_ENTRY_COUNT
+      );
+      return isBackupOfferDue(newEntryCount, backupPromptedAt, new Date());
+    },
+    [backupPromptedAt]
+  );
+  const { data: isDue } = useRepositoryQuery(['journalEntry'], queryIsDue);
+  const dismissOffer = useAsyncAction(() =>
+    updatePreferences({ backupPromptedAt: new Date().toISOString() })
+  );
+  if (!isDue) return null;
+
+  return (
+    <Notice
+      icon="archive-outline"
+      tintName="sky"
+      message="Your newest writing is only on this phone. Would you like to keep a copy?"
+    >
+      <Row wraps gap={4} style={styles.buttons}>
+        <AppButton label="Not now" variant="plain" onPress={dismissOffer} />
+        <AppButton
+          label="Make a backup"
+          variant="plain"
+          onPress={() => navigation.navigate('Backup')}
+        />
+      </Row>
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { justifyContent: 'space-evenly' } });

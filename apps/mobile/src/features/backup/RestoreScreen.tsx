@@ -1,0 +1,73 @@
+import { formatDate, toLocalDate, type BackupRefusalCause } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
+
+import { AppButton, EmptyView, Notice, Page, TitledSection } from '@/components/ui';
+import { useAnnouncement } from '@/hooks';
+
+import { BackupContents } from './BackupContents';
+import { useIncomingBackup } from './useIncomingBackup';
+import { useRestore } from './useRestore';
+
+const REFUSAL_MESSAGES: Record<BackupRefusalCause | 'unreadable', string> = {
+  truncated: 'Part of this file is missing. Try sending it again, or save a new backup.',
+  foreign: 'This is not a Linden backup. Look for a file whose name starts with "linden-backup".',
+  newerVersion: 'This backup is from a newer Linden. Update Linden, then open the file again.',
+  tooLarge: 'This file is over 100 MB, which is too large to be a Linden backup.',
+  invalidRecord: 'This backup has been changed or damaged. Try another copy, or save a new one.',
+  unreadable: 'This file could not be read. Save it to this phone, then open it again.',
+};
+
+function RefusalPage({ cause }: { cause: keyof typeof REFUSAL_MESSAGES }) {
+  const navigation = useNavigation();
+  useAnnouncement(REFUSAL_MESSAGES[cause]);
+  return (
+    <Page footer={<AppButton label="Close" onPress={() => navigation.goBack()} />}>
+      <EmptyView
+        sceneId="error"
+        title="This file cannot be restored"
+        message={REFUSAL_MESSAGES[cause]}
+      >
+        <Notice icon="shield-check-outline" message="Nothing on this phone has changed." />
+      </EmptyView>
+    </Page>
+  );
+}
+
+export function RestoreScreen() {
+  const result = useIncomingBackup();
+  const { isRestoring, restoreBackup } = useRestore();
+
+  if (result === null) {
+    return (
+      <Page backLabel="Cancel">
+        <EmptyView sceneId="backup" message="Opening the file…" />
+      </Page>
+    );
+  }
+  if (!result.ok) return <RefusalPage cause={result.cause} />;
+
+  const { backup } = result;
+  return (
+    <Page
+      title="Restore this backup?"
+      subtitle={`Saved on ${formatDate(toLocalDate(new Date(backup.createdAt)))}`}
+      backLabel="Cancel"
+      footer={
+        <AppButton
+          label={isRestoring ? 'Restoring…' : 'Restore'}
+          disabled={isRestoring}
+          onPress={() => restoreBackup(backup)}
+        />
+      }
+    >
+      <Notice
+        icon="information-outline"
+        tintName="sky"
+        message="Newer writing on this phone stays as it is. Anything you have deleted since this backup will come back."
+      />
+      <TitledSection title="In this file">
+        <BackupContents records={backup.records} />
+      </TitledSection>
+    </Page>
+  );
+}
