@@ -1,5 +1,7 @@
 import {
   CALM_PRACTICES,
+  CRISIS_GUIDANCE,
+  ELSEWHERE_GUIDANCE,
   EMERGENCY_SIGNS_TEXT,
   HARD_MOMENTS,
   JOURNAL_PROMPT_THEMES,
@@ -7,6 +9,7 @@ import {
   NARRATION_SCRIPTS,
   NIGHT_PRACTICES,
   READINGS,
+  SAFETY_PLAN_PARTS,
   type HardMoment,
   type NarrationScript,
   type Step,
@@ -74,5 +77,11 @@ export const CONTENT_ITEMS: readonly ContentItem[] = [
     labels: [theme.title],
     prose: theme.prompts,
   })),
+  ...Object.entries(SAFETY_PLAN_PARTS).map(([id, part]) => ({
+    id,
+    labels: [part.title, ...part.suggestions],
+    prose: [part.question],
+  })),
+  { id: 'crisis guidance', labels: [], prose: [...CRISIS_GUIDANCE, ELSEWHERE_GUIDANCE] },
   { id: 'EMERGENCY_SIGNS_TEXT', labels: [], prose: [EMERGENCY_SIGNS_TEXT] },
 ];
