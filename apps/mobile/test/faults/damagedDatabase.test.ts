@@ -1,0 +1,108 @@
+/** @jest-environment ./test/repository/sqliteEnvironment.js */
+import fs from 'node:fs';
+
+import { buildRecord, buildSaveChanges, FIXTURE_RECORD_LISTS } from '@test/fixtures/records';
+
+import { SCHEMA_VERSION } from '@/services/repository/migrations';
+import { NewerDatabaseError } from '@/services/repository/Repository';
+
+import { createTemporaryDatabase } from './temporaryDatabase';
+
+const HEADER_SIZE_BYTES = 100;
+const PAGE_SIZE_BYTES = 4096;
+const USER_VERSION_OFFSET = 60;
+
+const setUserVersion = (version) => (bytes) => {
+  bytes.writeInt32BE(version, USER_VERSION_OFFSET);
+  return bytes;
+};
+
+async function createModifiedDatabase(modifyBytes) {
+  const database = createTemporaryDatabase();
+  await database.connect().repository.applyChanges(buildSaveChanges(FIXTURE_RECORD_LISTS));
+  const { repository } = database.connect();
+  const originalBytes = database.readAllBytes();
+  const modifiedBytes = modifyBytes(Buffer.from(originalBytes));
+  fs.writeFileSync(database.filePath, modifiedBytes);
+  return { database, repository, originalBytes, modifiedBytes };
+}
+
+describe.each([
+  ['an overwritten header', (bytes) => bytes.fill(0, 0, HEADER_SIZE_BYTES), /not a database/],
+  [
+    'an overwritten schema',
+    (bytes) => bytes.fill(0xff, HEADER_SIZE_BYTES, PAGE_SIZE_BYTES),
+    /malformed/,
+  ],
+  ['a missing second half', (bytes) => bytes.subarray(0, bytes.length / 2), /malformed/],
+  ['a zeroed schema version', setUserVersion(0), /already exists/],
+  ['a newer schema version', setUserVersion(SCHEMA_VERSION + 1), NewerDatabaseError],
+])('a database with %s', (_description, modifyBytes, expectedError) => {
+  test('fails to open', async () => {
+    const { repository } = await createModifiedDatabase(modifyBytes);
+    await expect(repository.open()).rejects.toThrow(expectedError);
+  });
+
+  test('is unchanged by attempted writes', async () => {
+    const { database, repository, modifiedBytes } = await createModifiedDatabase(modifyBytes);
+    await expect(repository.profile.save(buildRecord('profile'))).rejects.toThrow(expectedError);
+    await expect(repository.eraseAll()).rejects.toThrow(expectedError);
+    expect(database.readAllBytes().equals(modifiedBytes)).toBe(true);
+  });
+});
+
+test('opens on a retry once the file is readable', async () => {
+  const { database, repository, originalBytes } = await createModifiedDatabase((bytes) =>
+    bytes.fill(0)
+  );
+  await expect(repository.open()).rejects.toThrow(/not a database/);
+  fs.writeFileSync(database.filePath, originalBytes);
+  expect(await repository.journalEntry.list()).toEqual(FIXTURE_RECORD_LISTS.journalEntry);
+});
+
+describe('invalid rows between valid rows', () => {
+  const getIds = (records) => records.map(({ id }) => id);
+  let repository;
+
+  beforeEach(async () => {
+    const connection = createTemporaryDatabase().connect();
+    repository = connection.repository;
+    const ids = [...'abcdefgh'];
+    await repository.applyChanges(
+      buildSaveChanges({
+        checkIn: ids.map((id) => buildRecord('checkIn', { id })),
+        journalEntry: ids.map((id) => buildRecord('journalEntry', { id })),
+      })
+    );
+    await connection.driver.batch([
+      { sql: "UPDATE checkIn SET mood = 9 WHERE id IN ('a', 'd', 'e', 'f')" },
+      { sql: "UPDATE checkIn SET tags = '[' WHERE id = 'g'" },
+      { sql: "UPDATE journalSummary SET localDate = '' WHERE id NOT IN ('b', 'h')" },
+    ]);
+  });
+
+  test('are omitted from a list', async () => {
+    expect(getIds(await repository.checkIn.list())).toEqual(['b', 'c', 'h']);
+  });
+
+  test('are read as absent by id', async () => {
+    expect(await repository.checkIn.get('g')).toBeNull();
+  });
+
+  test('neither shorten a page nor end paging early', async () => {
+    const firstPage = await repository.listCheckInPage({ cursor: null, limit: 2 });
+    const secondPage = await repository.listCheckInPage({ cursor: firstPage.nextCursor, limit: 2 });
+    expect(getIds(firstPage.items)).toEqual(['h', 'c']);
+    expect(secondPage).toMatchObject({ items: [{ id: 'b' }], nextCursor: null });
+  });
+
+  test('are omitted from search results', async () => {
+    const page = await repository.listJournalPage({ cursor: null, limit: 2 }, 'roses');
+    expect(getIds(page.items)).toEqual(['h', 'b']);
+  });
+
+  test('contribute no out-of-range mood to the chart', async () => {
+    const moods = await repository.listMoodsBetween('2026-01-01', '2026-12-31');
+    expect(moods.map(({ mood }) => mood)).toEqual([2, 2, 2, 2]);
+  });
+});

@@ -1,0 +1,100 @@
+/** @jest-environment ./test/repository/sqliteEnvironment.js */
+import { buildRecord, buildSaveChanges, FIXTURE_RECORD_LISTS } from '@test/fixtures/records';
+import fc from 'fast-check';
+
+import { createTemporaryDatabase } from './temporaryDatabase';
+
+const PROPERTY_OPTIONS = {
+  seed: 1,
+  numRuns: process.env.LINDEN_ALL_FAULTS ? 100 : 10,
+  endOnFailure: true,
+};
+
+const anyTextLength = fc.oneof(
+  { arbitrary: fc.integer({ min: 20, max: 900 }), weight: 9 },
+  { arbitrary: fc.integer({ min: 900, max: 10_000 }), weight: 1 }
+);
+
+/** Editing to another length moves rows between pages, which is what leaves stale copies. */
+const anyEntryHistories = fc.noBias(
+  fc.array(
+    fc.record({
+      initialLength: anyTextLength,
+      editedLength: anyTextLength,
+      isDeleted: fc.boolean(),
+    }),
+    { minLength: 100, maxLength: 200 }
+  )
+);
+
+const getEntryId = (index) => `marker${index}end`;
+
+/** An entry's text repeats its id, which is the same in the folded copy. */
+function buildEntry(index, length) {
+  const id = getEntryId(index);
+  return buildRecord('journalEntry', { id, text: ''.padEnd(length, `${id} `) });
+}
+
+async function createPopulatedDatabase(histories) {
+  const database = createTemporaryDatabase();
+  const { repository } = database.connect();
+  const journalEntry = [
+    ...histories.map(({ initialLength }, index) => buildEntry(index, initialLength)),
+    ...histories.map(({ editedLength }, index) => buildEntry(index, editedLength)),
+  ];
+  await repository.applyChanges(buildSaveChanges({ journalEntry }));
+  return { database, repository };
+}
+
+const findIdsInBytes = (database) =>
+  new Set(
+    database
+      .readAllBytes()
+      .toString('latin1')
+      .match(/marker\d+end/g)
+  );
+
+test('after deletes, the file contains the text of the remaining entries only', () =>
+  fc.assert(
+    fc.asyncProperty(anyEntryHistories, async (histories) => {
+      const { database, repository } = await createPopulatedDatabase(histories);
+      const ids = histories.map((_, index) => getEntryId(index));
+      const deletedIds = ids.filter((_, index) => histories[index].isDeleted);
+      await repository.applyChanges(
+        deletedIds.map((id) => ({ operation: 'delete', type: 'journalEntry', id }))
+      );
+      expect(findIdsInBytes(database)).toEqual(
+        new Set(ids.filter((id) => !deletedIds.includes(id)))
+      );
+    }),
+    PROPERTY_OPTIONS
+  ));
+
+test('after eraseAll, the file contains the text of no entry', () =>
+  fc.assert(
+    fc.asyncProperty(anyEntryHistories, async (histories) => {
+      const { database, repository } = await createPopulatedDatabase(histories);
+      await repository.eraseAll();
+      expect(findIdsInBytes(database)).toEqual(new Set());
+    }),
+    PROPERTY_OPTIONS
+  ));
+
+test('after eraseAll, the file contains no row of any record type', async () => {
+  const database = createTemporaryDatabase();
+  const { repository } = database.connect();
+  await repository.applyChanges(buildSaveChanges(FIXTURE_RECORD_LISTS));
+  // Every fixture record has a timestamp with this prefix.
+  const timestampPrefix = '2026-05-';
+  expect(database.readAllBytes().includes(timestampPrefix)).toBe(true);
+  await repository.eraseAll();
+  expect(database.readAllBytes().includes(timestampPrefix)).toBe(false);
+});
+
+test('a reopened database overwrites a deleted step draft without VACUUM', async () => {
+  const database = createTemporaryDatabase();
+  const draft = buildRecord('stepDraft');
+  await database.connect().repository.stepDraft.save(draft);
+  await database.connect().repository.stepDraft.delete(draft.stepId);
+  expect(database.readAllBytes().includes(draft.text)).toBe(false);
+});
