@@ -34,7 +34,7 @@ export function BackupOffer() {
     <Notice
       icon="archive-outline"
       tintName="sky"
-      message="Your newest writing is only on this phone. Would you like to keep a copy?"
+      message="Your newest writing is only on this phone. Keep a copy?"
     >
       <Row wraps gap={4} style={styles.buttons}>
         <AppButton label="Not now" variant="plain" onPress={dismissOffer} />

@@ -14,7 +14,7 @@ const SAVING_GUIDE = {
   steps: [
     'Tap "Save a backup". Keep the file in your files, or email it to yourself.',
     'Install Linden on the new phone.',
-    'On that phone, tap the file and choose to open it with Linden. You may need to tap Share first.',
+    'On that phone, tap the file and choose to open it with Linden. On an iPhone, look under Share.',
     'Linden shows what is in the file. Tap "Restore".',
   ],
 };
@@ -24,7 +24,7 @@ const RESTORING_GUIDE = {
   steps: [
     'In Linden on your old phone, go to Settings, then "Move to a new phone".',
     'Tap "Save a backup". Keep the file in your files, or email it to yourself.',
-    'On this phone, tap the file and choose to open it with Linden. You may need to tap Share first.',
+    'On this phone, tap the file and choose to open it with Linden. On an iPhone, look under Share.',
     'Linden shows what is in the file. Tap "Restore".',
   ],
 };

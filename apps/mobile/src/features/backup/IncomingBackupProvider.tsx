@@ -1,5 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAccessMode } from '@/hooks';
@@ -23,6 +31,7 @@ export function IncomingBackupProvider({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
   const [receivedFile, setReceivedFile] = useState<IncomingFile | null>(null);
   const file = useAccessMode() === 'full' ? receivedFile : null;
+  const lastPresentedFile = useRef<IncomingFile>(null);
   const closeFile = useCallback(() => setReceivedFile(null), []);
 
   useEffect(() => files.subscribeToIncomingFiles(setReceivedFile), [files]);
@@ -34,7 +43,8 @@ export function IncomingBackupProvider({ children }: { children: ReactNode }) {
   }, [receivedFile]);
 
   useEffect(() => {
-    if (!file) return;
+    if (!file || file === lastPresentedFile.current) return;
+    lastPresentedFile.current = file;
     Keyboard.dismiss();
     navigation.navigate('Restore', undefined, { pop: true });
   }, [file, navigation]);

@@ -22,12 +22,8 @@ function RefusalPage({ cause }: { cause: keyof typeof REFUSAL_MESSAGES }) {
   useAnnouncement(REFUSAL_MESSAGES[cause]);
   return (
     <Page footer={<AppButton label="Close" onPress={() => navigation.goBack()} />}>
-      <EmptyView
-        sceneId="error"
-        title="This file cannot be restored"
-        message={REFUSAL_MESSAGES[cause]}
-      >
-        <Notice icon="shield-check-outline" message="Nothing on this phone has changed." />
+      <EmptyView sceneId="error" title="Nothing was restored" message={REFUSAL_MESSAGES[cause]}>
+        <Notice icon="shield-check-outline" message="Everything on this phone is just as it was." />
       </EmptyView>
     </Page>
   );

@@ -8,7 +8,7 @@ import { presentToast, useAsyncAction } from '@/hooks';
 
 import type { EditorStore } from './editorStore';
 
-const OFFER_MESSAGE = `An entry has room for ${formatCount(MAX_LENGTH.journalText)} characters, so your last words were not added. You can keep them all by going on in a new entry.`;
+const OFFER_MESSAGE = `An entry holds ${formatCount(MAX_LENGTH.journalText)} characters. What you just added can start a new one.`;
 const RETRY_MESSAGE = 'Your words are still here. Please try again.';
 
 export function OverflowDialog({ store }: { store: EditorStore }) {
