@@ -3,6 +3,8 @@ import type { RecordingTiming } from '../recordings';
 
 /** A player can report a position slightly before the target of a seek. */
 const CUE_LOOKAHEAD_SEC = 0.2;
+/** The approximate silence between two sentences of a segment. */
+const SENTENCE_PAUSE_SEC = 1.6;
 const SENTENCE_BOUNDARY = /(?<=[.?!]"?)\s+(?="?[A-Z])/;
 
 interface Cue {
@@ -31,12 +33,16 @@ export function createCaptionCues(
     const startSec = segmentStartsSec[segmentIndex] ?? durationSec;
     const endSec = segmentStartsSec[segmentIndex + 1] ?? durationSec;
     const sentences = segment.text.split(SENTENCE_BOUNDARY);
-    const secPerCharacter = (endSec - startSec - segment.pauseSec) / sentences.join('').length;
+    const silenceSec = segment.pauseSec + (sentences.length - 1) * SENTENCE_PAUSE_SEC;
+    const secPerCharacter = (endSec - startSec - silenceSec) / sentences.join('').length;
 
-    return sentences.map((text, sentenceIndex) => ({
-      text,
-      startSec: startSec + sentences.slice(0, sentenceIndex).join('').length * secPerCharacter,
-    }));
+    return sentences.map((text, sentenceIndex) => {
+      const precedingSpeechSec =
+        sentences.slice(0, sentenceIndex).join('').length * secPerCharacter;
+      // A cue starts halfway through the preceding pause, which absorbs the estimate's error.
+      const precedingSilenceSec = Math.max(0, sentenceIndex - 0.5) * SENTENCE_PAUSE_SEC;
+      return { text, startSec: startSec + precedingSpeechSec + precedingSilenceSec };
+    });
   });
 }
 

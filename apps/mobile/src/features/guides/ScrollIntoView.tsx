@@ -3,8 +3,8 @@ import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { useAppTheme } from '@/theme';
 
-/** Keeps the control that precedes the children partly visible. */
-const TOP_OFFSET = 180;
+/** Visible on the smallest phone. What the children leave of it shows the preceding control. */
+const MIN_VIEWPORT_HEIGHT = 340;
 
 export type ScrollRef = RefObject<ScrollView | null>;
 
@@ -19,11 +19,11 @@ export function ScrollIntoView({
   const { reduceMotion } = useAppTheme();
   const hasScrolled = useRef(false);
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (hasScrolled.current) return;
     hasScrolled.current = true;
-    const y = Math.max(0, nativeEvent.layout.y - TOP_OFFSET);
-    scrollRef.current?.scrollTo({ y, animated: !reduceMotion });
+    const topOffset = Math.max(0, MIN_VIEWPORT_HEIGHT - layout.height);
+    scrollRef.current?.scrollTo({ y: Math.max(0, layout.y - topOffset), animated: !reduceMotion });
   }
 
   return <View onLayout={handleLayout}>{children}</View>;

@@ -12,7 +12,7 @@ import Svg, { ClipPath, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'rea
 import { useAppTheme } from '@/theme';
 import { getSceneColors } from '@/theme/sceneColors';
 
-import { BODY_PATH, BODY_VIEW_BOX, REGION_ELLIPSES } from './bodyGeometry';
+import { BACK_DETAIL_PATH, BODY_PATH, BODY_VIEW_BOX, REGION_ELLIPSES } from './bodyGeometry';
 
 const FADE_IN_DURATION_MS = 900;
 
@@ -70,11 +70,11 @@ export function BodyOutline({ region, style }: BodyOutlineProps) {
       {region && <RegionGlow key={region} region={region} />}
       <Svg width="100%" height="100%" viewBox={BODY_VIEW_BOX} style={StyleSheet.absoluteFill}>
         <Path
-          d={BODY_PATH}
+          d={region === 'back' ? BODY_PATH + BACK_DETAIL_PATH : BODY_PATH}
           fill="none"
           stroke={colors.primary}
           strokeWidth={1.8}
-          strokeLinejoin="round"
+          strokeLinecap="round"
         />
       </Svg>
     </View>

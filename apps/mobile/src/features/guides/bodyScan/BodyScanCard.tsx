@@ -9,11 +9,13 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AppButton, AppText, Column, Surface } from '@/components/ui';
-import { createStyleHook } from '@/theme';
+import { createStyleHook, spacing } from '@/theme';
 
 import type { PlaybackController } from '../player/playbackController';
 import { usePlaybackState } from '../player/usePlayback';
 import { BodyOutline } from './BodyOutline';
+
+const OUTLINE_HEIGHT = 310;
 
 function describeRegion(region: BodyRegion | null, nextRegion: BodyRegion | null) {
   if (region) return { title: `Your ${region}`, subtitle: `Next: ${nextRegion ?? 'the room'}` };
@@ -37,7 +39,7 @@ export function BodyScanCard({ playback }: { playback: PlaybackController }) {
     <Surface tintName="teal" style={styles.card}>
       <BodyOutline region={cue.region} style={styles.outline} />
       <Column gap={16} style={styles.details}>
-        <View>
+        <View style={styles.labels}>
           <AppText variant="heading" isCentered>
             {title}
           </AppText>
@@ -57,9 +59,17 @@ export function BodyScanCard({ playback }: { playback: PlaybackController }) {
   );
 }
 
-const useStyles = createStyleHook(({ colors, isLargeText }) => ({
+const useStyles = createStyleHook(({ colors, tints, isLargeText }) => ({
   card: isLargeText ? {} : { flexDirection: 'row', alignItems: 'center' },
-  outline: isLargeText ? { height: 200 } : { flex: 1, height: 310 },
-  details: isLargeText ? {} : { flex: 1, minWidth: 150 },
-  skipButton: { alignSelf: 'center', backgroundColor: colors.card },
+  outline: isLargeText ? { height: 200 } : { flex: 1, height: OUTLINE_HEIGHT },
+  details: isLargeText ? {} : { flex: 1, minWidth: 150, height: OUTLINE_HEIGHT },
+  // A fixed height keeps the button still when the title wraps.
+  labels: isLargeText ? {} : { height: OUTLINE_HEIGHT / 2, justifyContent: 'flex-end' },
+  skipButton: {
+    alignSelf: 'center',
+    borderWidth: 1,
+    borderColor: tints.teal.muted,
+    paddingHorizontal: spacing[12],
+    backgroundColor: colors.card,
+  },
 }));

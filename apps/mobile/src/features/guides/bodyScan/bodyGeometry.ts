@@ -8,7 +8,7 @@ export const BODY_VIEW_BOX = '-110 -20 220 450';
 // prettier-ignore
 const RIGHT_HALF_POINTS: readonly Point[] = [
   // Head and neck
-  [9, 3], [19, 11], [21.5, 28], [19.5, 42], [15, 51], [10.5, 57], [10, 66],
+  [8, 2], [19.5, 12], [22, 29], [19, 43], [14.5, 52], [10.5, 57], [10.5, 66],
   // Shoulder and outer arm
   [14, 72], [28, 78], [42, 81], [50, 91], [52, 108], [55, 128], [58, 146], [65, 164], [69, 186],
   // Hand
@@ -45,6 +45,9 @@ export const BODY_PATH = createSmoothPath([
   ...RIGHT_HALF_POINTS.map(([x, y]): Point => [-x, y]).reverse(),
 ]);
 
+/** The spine and shoulder blades. Without them, a glow on the back reads as the chest. */
+export const BACK_DETAIL_PATH = 'M0 80V176M11 97Q10 117 23 124M-11 97Q-10 117-23 124';
+
 interface GlowEllipse {
   cx: number;
   cy: number;
@@ -61,6 +64,6 @@ export const REGION_ELLIPSES: Record<BodyRegion, readonly GlowEllipse[]> = {
   legs: createMirroredPair({ cx: 20, cy: 288, rx: 42, ry: 105 }),
   back: [{ cx: 0, cy: 140, rx: 48, ry: 78 }],
   hands: createMirroredPair({ cx: 74, cy: 222, rx: 35, ry: 42 }),
-  shoulders: createMirroredPair({ cx: 33, cy: 88, rx: 44, ry: 34 }),
+  shoulders: [{ cx: 0, cy: 84, rx: 92, ry: 30 }],
   face: [{ cx: 0, cy: 31, rx: 44, ry: 48 }],
 };

@@ -15,12 +15,12 @@ import { usePlaybackState } from './usePlayback';
 
 interface CaptionProps {
   playback: PlaybackController;
-  /** Shown before the recording starts and after it ends. */
+  /** Shown before the recording starts. */
   placeholder?: ReactNode;
 }
 
-function isInProgress({ status, startedAt, positionSec }: PlaybackState): boolean {
-  return status !== 'ended' && (startedAt !== null || positionSec > 0);
+function hasStarted({ startedAt, positionSec }: PlaybackState): boolean {
+  return startedAt !== null || positionSec > 0;
 }
 
 /** Shows the sentence being spoken. */
@@ -33,8 +33,10 @@ export function Caption({ playback, placeholder = null }: CaptionProps) {
     [audioAsset]
   );
   const activeCue = usePlaybackState(playback, (state) =>
-    isInProgress(state) ? findActiveCue(cues, state.positionSec) : null
+    hasStarted(state) ? findActiveCue(cues, state.positionSec) : null
   );
+  const hasEnded = usePlaybackState(playback, (state) => state.status === 'ended');
+  if (hasEnded) return null;
   if (!activeCue) return placeholder;
 
   const longestCue = cues.reduce((longest, cue) =>

@@ -24,6 +24,7 @@ export function BeforeRating({ playback, value, onChange, scrollRef }: RatingPro
   ) : (
     <AppButton
       label="Note how you feel first"
+      icon="waves"
       variant="plain"
       onPress={() => setIsExpanded(true)}
     />

@@ -14,7 +14,7 @@ import { usePlaybackState } from '../player/usePlayback';
 type SessionFields = Pick<ExerciseSession, 'kind'> & Partial<ExerciseSession>;
 
 /**
- * Keeps one ExerciseSession per mount, written whenever playback stops or intensityAfter changes.
+ * Keeps one ExerciseSession per mount, written whenever playback stops or an answer changes.
  * Nothing is written before the first play, when `fields` is null or when access is restricted.
  * Returns the write itself, for a caller that must wait for it.
  */
@@ -26,7 +26,7 @@ export function useSessionWriter(
   const isRestricted = useAccessMode() === 'restricted';
   const isPlaying = usePlaybackState(playback, (state) => state.status === 'playing');
   const [sessionId] = useState(createRecordId);
-  const intensityAfter = fields?.intensityAfter ?? null;
+  const { emotion, intensityBefore, intensityAfter } = fields ?? {};
 
   async function saveSession() {
     const { startedAt, activeSec, isCompleted } = playback.store.getState();
@@ -54,9 +54,7 @@ export function useSessionWriter(
   const autosaveSession = useEffectEvent(saveOrOfferRetry);
   // The cleanup runs on every kind of stop, including an unmount during playback.
   useEffect(() => (isPlaying ? () => autosaveSession() : undefined), [isPlaying]);
-  useEffect(() => {
-    if (intensityAfter !== null) autosaveSession();
-  }, [intensityAfter]);
+  useEffect(() => autosaveSession(), [emotion, intensityBefore, intensityAfter]);
 
   return saveSession;
 }
