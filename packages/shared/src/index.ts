@@ -23,3 +23,6 @@ export * from './rules/practiceHistory';
 export * from './rules/suggestion';
 export * from './rules/upcomingDate';
 export * from './rules/narrationCues';
+export * from './rules/breathingPhase';
+export * from './rules/exerciseTimer';
+export * from './rules/reframeThought';

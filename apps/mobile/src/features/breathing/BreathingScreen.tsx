@@ -1,0 +1,82 @@
+import { formatMinutesSeconds, getBreathingPhase } from '@linden/shared';
+import { StyleSheet } from 'react-native';
+
+import { AppButton, AppText, Column, Page } from '@/components/ui';
+import { useAnnouncement, useKeepAwake } from '@/hooks';
+import { useAppTheme } from '@/theme';
+import type { ScreenProps } from '@/types/routes';
+
+import { BreathingCircle } from './BreathingCircle';
+import { PhaseCounter } from './PhaseCounter';
+import { useBreathingCues, type BreathingState } from './useBreathingCues';
+import { useExerciseTimer } from './useExerciseTimer';
+import { useSessionCheckpoints } from './useSessionCheckpoints';
+
+const STATE_LABELS: Record<BreathingState, string> = {
+  inhale: 'Breathe in',
+  exhale: 'Breathe out',
+  rest: 'Rest',
+  paused: 'Paused',
+  finished: 'All done',
+};
+
+/** Leaves room for the circle on a small screen. */
+const MAX_TEXT_SCALE = 1.3;
+
+export function BreathingScreen({ navigation, route }: ScreenProps<'Breathing'>) {
+  const { stepId = null, ...settings } = route.params;
+  const { reduceMotion, isLargeText } = useAppTheme();
+  const { timer, pauseExercise, resumeExercise } = useExerciseTimer(
+    settings.breathingDurationMin * 60
+  );
+  const phase = getBreathingPhase(settings.breathingPattern, timer);
+  const state = timer.status === 'running' ? phase.name : timer.status;
+
+  useKeepAwake(timer.status === 'running');
+  useAnnouncement(STATE_LABELS[state]);
+  useBreathingCues(state, settings);
+  useSessionCheckpoints(timer, stepId);
+
+  const buttonsByStatus = {
+    running: <AppButton label="Pause" icon="pause" variant="secondary" onPress={pauseExercise} />,
+    paused: <AppButton label="Resume" icon="play" onPress={resumeExercise} />,
+    finished: <AppButton label="Done" icon="check" onPress={() => navigation.goBack()} />,
+  };
+
+  return (
+    <Page backLabel="Stop" footer={buttonsByStatus[timer.status]}>
+      <Column gap={isLargeText ? 4 : 20} style={styles.content}>
+        <AppText variant="display" role="heading" isCentered>
+          {STATE_LABELS[state]}
+        </AppText>
+        {reduceMotion ? (
+          <PhaseCounter phase={phase} />
+        ) : (
+          <BreathingCircle phase={phase} status={timer.status} />
+        )}
+        <Column gap={4}>
+          <AppText
+            variant="title"
+            role="timer"
+            color="primaryText"
+            isCentered
+            maxScale={MAX_TEXT_SCALE}
+            style={styles.countdown}
+          >
+            {formatMinutesSeconds(timer.durationSec - timer.elapsedSec)}
+          </AppText>
+          <AppText color="textMuted" isCentered maxScale={MAX_TEXT_SCALE}>
+            {timer.status === 'finished'
+              ? 'Take a moment to notice the room.'
+              : 'If you feel dizzy, breathe as usual.'}
+          </AppText>
+        </Column>
+      </Column>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+  countdown: { fontVariant: ['tabular-nums'] },
+});

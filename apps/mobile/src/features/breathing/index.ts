@@ -1,0 +1,3 @@
+export { BreathingScreen } from './BreathingScreen';
+export { BreathingStep } from './BreathingStep';
+export { CalmNowButton } from './CalmNowButton';

@@ -1,0 +1,32 @@
+import { Scene } from '@/components/illustrations';
+import { AppText, Surface } from '@/components/ui';
+import { useAnnouncement } from '@/hooks';
+import { useAppTheme } from '@/theme';
+
+import { SaveThoughtButton } from './SaveThoughtButton';
+import type { ThoughtForm } from './useThoughtForm';
+
+const TITLE = 'That is a lot to carry alone';
+const MESSAGE =
+  'It can be hard to put that into words. You deserve to have someone hear it. Help now has people you can talk to.';
+
+/** Replaces the reframe and the leaf when a thought mentions self-harm. */
+export function HelpOffer({ form }: { form: ThoughtForm }) {
+  const { isLargeText } = useAppTheme();
+  useAnnouncement(`${TITLE}. ${MESSAGE}`);
+  return (
+    <>
+      <Surface tintName="peach">
+        {!isLargeText && <Scene sceneId="suicidalThoughts" tintName="peach" />}
+        <AppText variant="heading" role="heading">
+          {TITLE}
+        </AppText>
+        <AppText variant="prose">{MESSAGE}</AppText>
+        <AppText color="textMuted">
+          Nobody reads what you write here, so please tell someone how you feel.
+        </AppText>
+      </Surface>
+      <SaveThoughtButton form={form} variant="secondary" />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { isBlank, type StepOfType } from '@linden/shared';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { AppButton } from '@/components/ui';
+import { StepPage } from '@/features/lessons';
+import { useAnnouncement } from '@/hooks';
+
+import { DisplayModePicker, type DisplayMode } from './DisplayModePicker';
+import { HelpOffer } from './HelpOffer';
+import { ThoughtStream } from './stream/ThoughtStream';
+import { ThoughtCard } from './ThoughtCard';
+import { ExampleThoughts, ThoughtPrompt } from './ThoughtPrompt';
+import { UnhookFooter } from './UnhookFooter';
+import { useThoughtForm } from './useThoughtForm';
+
+export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
+  const form = useThoughtForm(step.id);
+  const { stage } = form;
+  const [displayMode, setDisplayMode] = useState<DisplayMode>('stream');
+  const scrollRef = useRef<ScrollView>(null);
+
+  useAnnouncement(stage.name === 'reframed' ? stage.reframed : null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stage.name]);
+
+  // Also offered while editing, so that the stream can be declined before it is ever shown.
+  const displayModePicker = <DisplayModePicker mode={displayMode} onChange={setDisplayMode} />;
+  const ThoughtDisplay = displayMode === 'stream' ? ThoughtStream : ThoughtCard;
+
+  return (
+    <StepPage
+      step={step}
+      scrollRef={scrollRef}
+      hasPrimaryAction={stage.name !== 'reframed' || !form.isSaved}
+      footer={<UnhookFooter form={form} />}
+      {...form.exitOptions}
+    >
+      {stage.name === 'editing' && (
+        <>
+          <ThoughtPrompt step={step} form={form} />
+          {isBlank(form.text) ? <ExampleThoughts step={step} form={form} /> : displayModePicker}
+        </>
+      )}
+      {stage.name === 'reframed' && (
+        <>
+          <ThoughtDisplay text={stage.reframed} />
+          {displayModePicker}
+        </>
+      )}
+      {stage.name === 'help' && <HelpOffer form={form} />}
+      {stage.name !== 'editing' && (
+        <AppButton
+          label={form.isSaved ? 'Try another thought' : 'Change the words'}
+          icon={form.isSaved ? 'plus' : 'pencil-outline'}
+          variant="plain"
+          onPress={form.isSaved ? form.resetForm : form.editThought}
+        />
+      )}
+    </StepPage>
+  );
+}

@@ -1,0 +1,2 @@
+export { SavedThoughtsScreen } from './SavedThoughtsScreen';
+export { UnhookStep } from './UnhookStep';

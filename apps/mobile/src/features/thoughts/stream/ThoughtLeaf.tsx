@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { LEAF_BLADE_PATH, LEAF_STEM_PATH, LEAF_VEINS_PATH } from '@/components/icons/leafPaths';
+import { Fill, Gradient, Group, Stroke } from '@/components/illustrations/parts';
+import { transformPath } from '@/components/illustrations/parts/transformPath';
+import { AppText } from '@/components/ui';
+import { ThemeScope } from '@/theme';
+
+const LEAF_WIDTH = 276;
+const MIN_LEAF_HEIGHT = 356;
+/** Turns the logo so that its stem is at the top and its tip at the bottom. */
+const LEAF_PLACEMENT = { x: 135, y: 84, scale: 3.4, angle: 138 };
+/** Lies between the control points of both sides, so the outline stays smooth when stretched. */
+const STRETCH_Y = 118;
+
+/** Positions a logo path, then moves every point below STRETCH_Y down by extraHeight. */
+function stretchLeafPath(path: string, extraHeight: number): string {
+  return transformPath(path, LEAF_PLACEMENT).replace(
+    /(-?[\d.]+) (-?[\d.]+)/g,
+    (point, x: string, y: string) =>
+      Number(y) > STRETCH_Y ? `${x} ${Number(y) + extraHeight}` : point
+  );
+}
+
+/** The linden leaf, lengthened as far as its text needs. */
+export function ThoughtLeaf({ text }: { text: string }) {
+  const [height, setHeight] = useState(MIN_LEAF_HEIGHT);
+  const extraHeight = height - MIN_LEAF_HEIGHT;
+  const bladePath = stretchLeafPath(LEAF_BLADE_PATH, extraHeight);
+  const stemPath = stretchLeafPath(LEAF_STEM_PATH, extraHeight);
+  const veinsPath = stretchLeafPath(LEAF_VEINS_PATH, extraHeight);
+
+  return (
+    <View style={styles.leaf} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <Svg aria-hidden width={LEAF_WIDTH} height={height} style={StyleSheet.absoluteFill}>
+        <Stroke color="light" width={32} opacity={0.1} d={bladePath} />
+        <Stroke color="light" width={16} opacity={0.16} d={bladePath} />
+        <Group x={2} y={7}>
+          <Fill color="deep" opacity={0.22} d={bladePath} />
+        </Group>
+        <Stroke color="gold" width={7} d={stemPath} />
+        <Fill color="gold" d={bladePath} />
+        <Gradient color="light" opacity={0.55} d={bladePath} />
+        <Stroke color="light" width={2.5} opacity={0.35} d={veinsPath} />
+      </Svg>
+      {/* The leaf is gold in both themes, so its text is always dark. */}
+      <ThemeScope paletteName="light">
+        <AppText variant="subheading" isCentered maxScale={1.4}>
+          {text}
+        </AppText>
+      </ThemeScope>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding confines the text to the widest part of the blade.
+  leaf: {
+    width: LEAF_WIDTH,
+    minHeight: MIN_LEAF_HEIGHT,
+    justifyContent: 'center',
+    paddingTop: 100,
+    paddingBottom: 140,
+    paddingHorizontal: 42,
+  },
+});

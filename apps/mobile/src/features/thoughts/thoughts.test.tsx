@@ -1,0 +1,218 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  enterText,
+  failNextWrite,
+  launchWithRecords,
+  openStep,
+  pressControl,
+  setAppState,
+} from '@test/appDriver';
+import { buildRecord } from '@test/fixtures/records';
+
+const THOUGHT = 'It was my fault';
+const REFRAMED = 'I am noticing the thought that it was my fault';
+const SELF_HARM_THOUGHT = 'I want to die';
+
+async function typeThought(text = THOUGHT) {
+  const services = await launchWithRecords();
+  await openStep('L2S3');
+  await enterText('Your thought', text);
+  return services;
+}
+
+async function submitThought(text = THOUGHT) {
+  const services = await typeThought(text);
+  await pressControl('Continue');
+  return services;
+}
+
+async function openSavedThoughts(thoughtNote) {
+  const services = await launchWithRecords({ thoughtNote });
+  await pressControl('Journal');
+  await pressControl('Saved thoughts');
+  return services;
+}
+
+describe('writing a thought', () => {
+  test('an example fills the field', async () => {
+    await typeThought('');
+    await pressControl('I missed the signs');
+
+    expect(screen.getByLabelText('Your thought')).toHaveDisplayValue('I missed the signs');
+  });
+
+  test('blank text gets a message beside the field', async () => {
+    await submitThought(' \n');
+
+    expect(screen.getByText(/^Please write the thought first/)).toBeOnTheScreen();
+  });
+
+  test('Change the words returns to the typed text', async () => {
+    await submitThought();
+    await pressControl('Change the words');
+
+    expect(screen.getByLabelText('Your thought')).toHaveDisplayValue(THOUGHT);
+  });
+});
+
+describe('viewing a thought', () => {
+  test('buttons dismiss and restore the leaf without dragging', async () => {
+    await submitThought();
+    await pressControl('Let it float by');
+    expect(screen.queryByText(REFRAMED)).toBeNull();
+
+    await pressControl('See it again');
+    expect(screen.getByText(REFRAMED)).toBeOnTheScreen();
+  });
+
+  test('the plain card can be chosen before the stream is shown', async () => {
+    await typeThought();
+    await pressControl('A plain card');
+    await pressControl('Continue');
+
+    expect(screen.getByText(REFRAMED)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Let it float by')).toBeNull();
+  });
+});
+
+describe('saving a thought', () => {
+  test('a double tap stores one reframed note', async () => {
+    const { repository } = await submitThought();
+    fireEvent.press(screen.getByLabelText('Save thought'));
+    await pressControl('Save thought');
+
+    expect(await repository.thoughtNote.list()).toMatchObject([
+      { text: THOUGHT, reframed: REFRAMED },
+    ]);
+  });
+
+  test('a failed write shows no success, and a retry stores one note', async () => {
+    const services = await submitThought();
+    failNextWrite(services);
+    await pressControl('Save thought');
+    expect(screen.queryByText(/is saved/)).toBeNull();
+
+    await pressControl('Save thought');
+    expect(screen.getByText(/is saved/)).toBeOnTheScreen();
+    expect(await services.repository.thoughtNote.list()).toHaveLength(1);
+  });
+
+  test('another thought becomes a separate note', async () => {
+    const { repository } = await submitThought();
+    await pressControl('Save thought');
+    await pressControl('Try another thought');
+    await pressControl('I missed the signs');
+    await pressControl('Continue');
+    await pressControl('Save thought');
+
+    expect(await repository.thoughtNote.list()).toHaveLength(2);
+  });
+});
+
+describe('leaving the step', () => {
+  test('Leave keeps the text for next time without storing a note', async () => {
+    const { repository } = await submitThought();
+    await pressControl('Leave');
+    fireEvent.press(screen.getByText('If only'));
+    await advanceTime(0);
+
+    expect(screen.getByLabelText('Your thought')).toHaveDisplayValue(THOUGHT);
+    expect(await repository.thoughtNote.list()).toEqual([]);
+  });
+
+  test('backgrounding stores the text as a draft', async () => {
+    const { repository } = await typeThought();
+    await setAppState('background');
+
+    expect(await repository.stepDraft.list()).toMatchObject([{ text: THOUGHT }]);
+  });
+
+  test('Back asks before discarding', async () => {
+    await typeThought();
+    await pressControl('Back');
+
+    expect(screen.getByLabelText('Keep editing')).toBeOnTheScreen();
+  });
+
+  test('Mark complete stores an unsaved thought', async () => {
+    const { repository } = await typeThought();
+    await pressControl('Mark complete');
+
+    expect(await repository.thoughtNote.list()).toMatchObject([{ reframed: REFRAMED }]);
+    expect(await repository.stepProgress.list()).toMatchObject([{ status: 'complete' }]);
+  });
+
+  test('Mark complete keeps the step open when the note cannot be written', async () => {
+    const services = await typeThought();
+    failNextWrite(services);
+    await pressControl('Mark complete');
+
+    expect(screen.getByLabelText('Your thought')).toHaveDisplayValue(THOUGHT);
+    expect(await services.repository.stepProgress.list()).toEqual([]);
+  });
+});
+
+describe('a thought of self-harm', () => {
+  test('is stored unchanged, also as reframed', async () => {
+    const { repository } = await submitThought(SELF_HARM_THOUGHT);
+
+    expect(await repository.thoughtNote.list()).toMatchObject([
+      { text: SELF_HARM_THOUGHT, reframed: SELF_HARM_THOUGHT },
+    ]);
+  });
+
+  test('gets an offer of help instead of the reframe and the leaf', async () => {
+    await submitThought(SELF_HARM_THOUGHT);
+
+    expect(screen.getByLabelText('Open Help now')).toBeOnTheScreen();
+    expect(screen.queryByText(/I am noticing/)).toBeNull();
+    expect(screen.queryByLabelText('Let it float by')).toBeNull();
+  });
+
+  test('gets the offer even when the write fails, and can be saved again', async () => {
+    const services = await typeThought(SELF_HARM_THOUGHT);
+    failNextWrite(services);
+    await pressControl('Continue');
+    expect(screen.getByLabelText('Open Help now')).toBeOnTheScreen();
+
+    await pressControl('Save thought');
+    expect(await services.repository.thoughtNote.list()).toHaveLength(1);
+  });
+});
+
+describe('Saved thoughts', () => {
+  test('explains the empty list', async () => {
+    await openSavedThoughts([]);
+
+    expect(screen.getByText(/^Thoughts that you save/)).toBeOnTheScreen();
+  });
+
+  test('deletes a thought after confirmation', async () => {
+    const { repository } = await openSavedThoughts([buildRecord('thoughtNote')]);
+    await pressControl(`Delete thought: ${THOUGHT}`);
+    await pressControl('Delete');
+
+    expect(screen.queryByText(REFRAMED)).toBeNull();
+    expect(await repository.thoughtNote.list()).toEqual([]);
+  });
+
+  test('keeps a thought when the confirmation is declined', async () => {
+    const { repository } = await openSavedThoughts([buildRecord('thoughtNote')]);
+    await pressControl(`Delete thought: ${THOUGHT}`);
+    await pressControl('Keep it');
+
+    expect(await repository.thoughtNote.list()).toHaveLength(1);
+  });
+
+  test('reports a failed delete and keeps the row', async () => {
+    const services = await openSavedThoughts([buildRecord('thoughtNote')]);
+    failNextWrite(services);
+    await pressControl(`Delete thought: ${THOUGHT}`);
+    await pressControl('Delete');
+
+    expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
+    expect(screen.getByText(REFRAMED)).toBeOnTheScreen();
+  });
+});
