@@ -41,6 +41,8 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps) {
         <ActionSheet
           ref={sheetRef}
           isModal={false}
+          // The library leaks its BackHandler listener on unmount, which would block Android's Back.
+          closeOnPressBack={false}
           animated={!reduceMotion}
           disableElevation
           overlayColor={colors.backdrop}
