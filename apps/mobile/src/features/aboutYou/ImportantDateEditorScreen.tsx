@@ -1,5 +1,6 @@
 import { MAX_LENGTH } from '@linden/shared';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { AppButton, ConfirmDialog, Page, TextField } from '@/components/ui';
 import type { ScreenProps } from '@/types/routes';
@@ -22,14 +23,16 @@ export function ImportantDateEditorScreen({ route }: ScreenProps<'ImportantDateE
       footer={<AppButton label="Save" onPress={form.saveDate} />}
     >
       <YearlyDateField date={form.date} error={form.dateError} onChange={form.setDate} />
-      <TextField
-        label="Name of this date"
-        value={form.label}
-        error={form.labelError}
-        maxLength={MAX_LENGTH.label}
-        returnKeyType="done"
-        onChangeText={form.setLabel}
-      />
+      <View onLayout={(event) => form.setLabelFieldY(event.nativeEvent.layout.y)}>
+        <TextField
+          label="Name of this date"
+          value={form.label}
+          error={form.labelError}
+          maxLength={MAX_LENGTH.label}
+          returnKeyType="done"
+          onChangeText={form.setLabel}
+        />
+      </View>
       <DateLabelSuggestions label={form.label} onSelect={form.setLabel} />
       {!isNewDate && (
         <AppButton

@@ -16,6 +16,7 @@ export function useImportantDateForm(importantDateId: string | undefined) {
   const [label, setLabel] = useState(storedLabel);
   const [date, setDate] = useState(storedDate);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [labelFieldY, setLabelFieldY] = useState(0);
   const labelError = getFieldError('dateLabel', label);
   const { discardDialog, closeScreen } = useUnsavedChangesGuard(
     label !== storedLabel || date !== storedDate
@@ -25,7 +26,7 @@ export function useImportantDateForm(importantDateId: string | undefined) {
     if (labelError !== null || date === null) {
       setIsSubmitted(true);
       Keyboard.dismiss();
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
+      scrollRef.current?.scrollTo({ y: date === null ? 0 : labelFieldY, animated: false });
       return;
     }
     const updatedAt = new Date().toISOString();
@@ -44,6 +45,7 @@ export function useImportantDateForm(importantDateId: string | undefined) {
     label,
     setLabel,
     labelError: isSubmitted ? labelError : null,
+    setLabelFieldY,
     date,
     setDate,
     dateError: isSubmitted && date === null ? 'Please choose the day.' : null,

@@ -1,12 +1,14 @@
 import type { DailyMood, LocalDate } from '@linden/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { useAppTheme } from '@/theme';
 
-import { buildChartGeometry, getMoodY, PLOT_HEIGHT } from './chartGeometry';
+import { buildChartGeometry, getMoodY, PLOT_HEIGHT, ROW_HEIGHT } from './chartGeometry';
 import { MOOD_OPTIONS } from './moodOptions';
+
+const BAND_HEIGHT = ROW_HEIGHT - 3;
 
 export interface MoodPlotProps {
   dailyMoods: readonly DailyMood[];
@@ -14,32 +16,34 @@ export interface MoodPlotProps {
 }
 
 export function MoodPlot({ dailyMoods, startDate }: MoodPlotProps) {
-  const { colors } = useAppTheme();
+  const { colors, tints, isDark } = useAppTheme();
   const [width, setWidth] = useState(0);
-  const { points, linePath, areaPath } = buildChartGeometry(dailyMoods, startDate, width);
-  const gridPath = MOOD_OPTIONS.map(({ mood }) => `M0 ${getMoodY(mood)}H${width}`).join('');
+  const { points, linePath } = buildChartGeometry(dailyMoods, startDate, width);
 
   return (
     <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
         <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
-          <Defs>
-            <LinearGradient id="moodArea" x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.primary} stopOpacity={0.28} />
-              <Stop offset="1" stopColor={colors.primary} stopOpacity={0} />
-            </LinearGradient>
-          </Defs>
-          <Path d={gridPath} stroke={colors.divider} />
-          <Path d={areaPath} fill="url(#moodArea)" />
+          {MOOD_OPTIONS.map(({ mood, tintName }) => (
+            <Rect
+              key={mood}
+              y={getMoodY(mood) - BAND_HEIGHT / 2}
+              width={width}
+              height={BAND_HEIGHT}
+              rx={8}
+              fill={isDark ? tints[tintName].muted : tints[tintName].background}
+            />
+          ))}
           <Path
             d={linePath}
             fill="none"
             stroke={colors.primary}
-            strokeWidth={2.5}
+            strokeWidth={2}
+            strokeOpacity={0.75}
             strokeLinejoin="round"
           />
           {points.map(({ x, y }) => (
-            <Circle key={x} cx={x} cy={y} r={4} fill={colors.primary} stroke={colors.card} />
+            <Circle key={x} cx={x} cy={y} r={3.5} fill={colors.primary} />
           ))}
         </Svg>
       )}

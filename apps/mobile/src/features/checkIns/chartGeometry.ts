@@ -7,18 +7,18 @@ import {
 
 import { MOOD_OPTIONS } from './moodOptions';
 
-/** The height of one mood's row. Its gridline is at the row's center. */
+/** The height of one mood's row. The mood is plotted at the row's center. */
 export const ROW_HEIGHT = 36;
 export const PLOT_HEIGHT = ROW_HEIGHT * MOOD_OPTIONS.length;
 
 /** Keeps the markers of the first and last days inside the plot. */
-const HORIZONTAL_INSET = 6;
+const HORIZONTAL_INSET = 8;
 
 export function getMoodY(mood: number): number {
   return PLOT_HEIGHT - (mood - 0.5) * ROW_HEIGHT;
 }
 
-/** dailyMoods must be non-empty and ordered oldest first. */
+/** dailyMoods must be ordered oldest first. */
 export function buildChartGeometry(
   dailyMoods: readonly DailyMood[],
   startDate: LocalDate,
@@ -40,5 +40,5 @@ export function buildChartGeometry(
     })
     .join('');
 
-  return { points, linePath, areaPath: `${linePath}V${PLOT_HEIGHT}H${points[0]?.x}Z` };
+  return { points, linePath };
 }

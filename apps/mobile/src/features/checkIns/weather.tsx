@@ -10,6 +10,7 @@ export interface WeatherProps {
 }
 
 const CLOUD_PATH = 'M7 20a7 7 0 0 1 .5-14 10 10 0 0 1 18.6 1.5A6.3 6.3 0 1 1 28 20Z';
+const SUN_RAYS_PATH = 'M0-14v-3M0 14v3M-14 0h-3M14 0h3M10 10l2 2M-10 10l-2 2M10-10l2-2M-10-10l-2-2';
 
 function Cloud({ x, y, scale = 1, fill }: { x: number; y: number; scale?: number; fill: string }) {
   return <Path d={CLOUD_PATH} fill={fill} transform={`translate(${x} ${y}) scale(${scale})`} />;
@@ -22,9 +23,9 @@ function Rain({ path, color }: { path: string; color: string }) {
 function Sun({ x, y, colors }: { x: number; y: number; colors: SceneColors }) {
   return (
     <G transform={`translate(${x} ${y})`}>
-      <Circle r={21} fill={colors.light} opacity={0.25} />
-      <Circle r={16} fill={colors.light} opacity={0.45} />
-      <Circle r={11} fill={colors.gold} />
+      <Circle r={21} fill={colors.wall} />
+      <Path d={SUN_RAYS_PATH} stroke={colors.gold} strokeWidth={2} strokeLinecap="round" />
+      <Circle r={10} fill={colors.gold} />
     </G>
   );
 }

@@ -1,4 +1,5 @@
 import { getStep, isBlank } from '@linden/shared';
+import { StyleSheet } from 'react-native';
 
 import { ChoiceChip, ChoiceGroup } from '@/components/ui';
 
@@ -22,9 +23,12 @@ export function ActionIdeas({ stepId, text, onSelect }: ActionIdeasProps) {
           role="radio"
           label={idea}
           isSelected={idea === text}
+          style={styles.idea}
           onPress={() => onSelect(idea)}
         />
       ))}
     </ChoiceGroup>
   );
 }
+
+const styles = StyleSheet.create({ idea: { width: '100%', justifyContent: 'flex-start' } });

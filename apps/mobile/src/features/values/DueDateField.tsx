@@ -8,6 +8,7 @@ import {
 
 import { ChoiceChip, ChoiceGroup, DateTimeField } from '@/components/ui';
 import { useCurrentHour } from '@/hooks';
+import { createStyleHook } from '@/theme';
 
 interface DueDateFieldProps {
   dueDate: LocalDate | null;
@@ -15,6 +16,7 @@ interface DueDateFieldProps {
 }
 
 export function DueDateField({ dueDate, onChange }: DueDateFieldProps) {
+  const styles = useStyles();
   const { today } = useCurrentHour();
   const presets = [
     { label: 'Today', date: today },
@@ -32,6 +34,7 @@ export function DueDateField({ dueDate, onChange }: DueDateFieldProps) {
             role="radio"
             label={label}
             isSelected={date === dueDate}
+            style={styles.preset}
             onPress={() => onChange(date)}
           />
         ))}
@@ -46,3 +49,7 @@ export function DueDateField({ dueDate, onChange }: DueDateFieldProps) {
     </>
   );
 }
+
+const useStyles = createStyleHook(({ isLargeText }) => ({
+  preset: { flexGrow: 1, flexBasis: isLargeText ? '100%' : '40%' },
+}));
