@@ -1,0 +1,88 @@
+import { parseLocalDate } from '@linden/shared';
+import { failNextWrite, launchWithRecords, pressControl } from '@test/appDriver';
+import { buildRecord } from '@test/fixtures/records';
+import { screen } from '@testing-library/react-native';
+
+const NO_TREND_MESSAGE = 'Check in a few times to see a trend.';
+const MONDAY_ROW = /^Hard, Monday 4 January 2027/;
+const MONDAY_CHECK_IN = buildCheckIn('2027-01-04', 2);
+
+function buildCheckIn(localDate, mood) {
+  const at = parseLocalDate(localDate).toISOString();
+  return buildRecord('checkIn', { id: `${localDate}-${mood}`, localDate, mood, at });
+}
+
+async function launchHistory(checkIns) {
+  const services = await launchWithRecords({ checkIn: checkIns });
+  await pressControl('History');
+  return services;
+}
+
+test('the empty state leads to a first check-in, which is then listed', async () => {
+  await launchHistory([]);
+  await pressControl('Check in');
+  await pressControl('Good');
+  await pressControl('Save');
+
+  expect(screen.getByLabelText(/^Good, Friday 8 January 2027, 10:00 am/)).toBeVisible();
+});
+
+test('two check-ins on one day are too few points for a chart', async () => {
+  await launchHistory([MONDAY_CHECK_IN, buildCheckIn('2027-01-04', 5)]);
+
+  expect(screen.getByText(NO_TREND_MESSAGE)).toBeVisible();
+});
+
+test("the chart's text alternative gives each day's mean in words", async () => {
+  await launchHistory([
+    MONDAY_CHECK_IN,
+    buildCheckIn('2027-01-05', 2),
+    buildCheckIn('2027-01-05', 5),
+  ]);
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    'Chart of the last 30 days. 4 January: Hard. 5 January: between Getting by and All right.'
+  );
+});
+
+test('the chart covers today and the 29 days before it', async () => {
+  await launchHistory(
+    ['2026-12-09', '2026-12-10', '2027-01-08'].map((date) => buildCheckIn(date, 5))
+  );
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    'Chart of the last 30 days. 10 December: Good. 8 January: Good.'
+  );
+});
+
+test("Monday's check-in keeps its time and day when edited on Friday", async () => {
+  const { repository } = await launchHistory([MONDAY_CHECK_IN]);
+  await pressControl(MONDAY_ROW);
+  await pressControl('Good');
+  await pressControl('Save');
+
+  expect(await repository.checkIn.list()).toEqual([
+    { ...MONDAY_CHECK_IN, mood: 5, updatedAt: new Date().toISOString() },
+  ]);
+});
+
+test('a deleted check-in is removed from the list and the chart', async () => {
+  await launchHistory([MONDAY_CHECK_IN, buildCheckIn('2027-01-05', 5)]);
+  await pressControl(MONDAY_ROW);
+  await pressControl('Delete check-in');
+  await pressControl('Delete');
+
+  expect(screen.queryByLabelText(MONDAY_ROW)).toBeNull();
+  expect(screen.getByText(NO_TREND_MESSAGE)).toBeVisible();
+});
+
+test('a failed delete keeps the editor open and shows a toast', async () => {
+  const services = await launchHistory([MONDAY_CHECK_IN]);
+  await pressControl(MONDAY_ROW);
+  await pressControl('Delete check-in');
+  failNextWrite(services);
+  await pressControl('Delete');
+
+  expect(screen.getByText('Edit check-in')).toBeVisible();
+  expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
+});

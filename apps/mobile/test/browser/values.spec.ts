@@ -1,0 +1,30 @@
+import { addDays, toLocalDate } from '@linden/shared';
+import { expect } from '@playwright/test';
+
+import {
+  getControl,
+  getText,
+  launchApp,
+  launchWithRecords,
+  listRecords,
+  openStep,
+  pressControls,
+  test,
+} from './previewDriver';
+
+test('an action planned in Lesson 3 persists until its value is deleted', async ({ page }) => {
+  await launchWithRecords(page);
+  await openStep(page, 'L3S3');
+  await pressControls(page, 'Family', 'Add an action for Family', /^Due date/);
+  await getControl(page, 'Choose a date').fill(addDays(toLocalDate(new Date()), -1));
+  await getControl(page, 'One small action').fill('Call my sister');
+  await pressControls(page, 'Save');
+  await expect(getText(page, 'Overdue')).toBeVisible();
+
+  await launchApp(page);
+  await pressControls(page, 'Journal', /^Values & Actions/, /^Call my sister, Overdue/);
+  await expect(getControl(page, 'Call my sister, Done today')).toBeChecked();
+
+  await pressControls(page, 'Delete Family', 'Delete');
+  await expect.poll(() => listRecords(page, 'action')).toEqual([]);
+});
