@@ -1,0 +1,35 @@
+import { readFile } from 'node:fs/promises';
+
+import { RECORD_TYPES } from '@linden/shared';
+import { expect } from '@playwright/test';
+
+import { buildSaveChanges, FIXTURE_RECORD_LISTS } from '../fixtures/records';
+import { dropFile } from './dropFile';
+import {
+  getControl,
+  getText,
+  launchWithRecords,
+  listRecords,
+  pressControls,
+  test,
+} from './previewDriver';
+
+test('a backup restores every record after Erase', async ({ page }) => {
+  await launchWithRecords(page, buildSaveChanges(FIXTURE_RECORD_LISTS));
+  const download = page.waitForEvent('download');
+  await pressControls(page, 'Settings', /^Move to a new phone/, 'Save a backup', /^Choose where/);
+  const backupText = await readFile(await (await download).path(), 'utf8');
+
+  await pressControls(page, 'Back', 'Erase all data');
+  await getControl(page, 'Type ERASE to confirm').fill('ERASE');
+  await pressControls(page, 'Erase everything');
+  await getControl(page, 'Begin').waitFor();
+  expect(await listRecords(page, 'journalEntry')).toEqual([]);
+
+  await dropFile(page, backupText);
+  await pressControls(page, 'Restore');
+  await expect(getText(page, '0 of 5 lessons complete')).toBeVisible();
+  for (const type of RECORD_TYPES) {
+    expect(await listRecords(page, type)).toEqual(FIXTURE_RECORD_LISTS[type]);
+  }
+});

@@ -1,0 +1,50 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
+
+import { getControl, launchWithRecords, openStep, pressControls, test } from './previewDriver';
+
+const SMALL_SCREEN = { width: 320, height: 568 };
+// What a status bar and a keyboard with suggestions leave of it.
+const AREA_ABOVE_KEYBOARD = { width: 320, height: 295 };
+
+test('a journal entry survives a reload, is found by search and is exported', async ({ page }) => {
+  await launchWithRecords(page);
+  await pressControls(page, 'Journal');
+  for (const text of ['The roses are out. 🌹\nJosé planted them.', 'Soup for one.']) {
+    await pressControls(page, 'New entry');
+    await getControl(page, 'Your words').fill(text);
+    await pressControls(page, 'Save');
+  }
+  await getControl(page, /Soup for one/).waitFor();
+
+  await page.reload();
+  await pressControls(page, 'Journal');
+  await expect(getControl(page, /Free entry/)).toHaveCount(2);
+  await getControl(page, 'Search your journal').fill('jose');
+  await expect(getControl(page, /Free entry/)).toHaveText([/The roses are out/]);
+
+  const download = page.waitForEvent('download');
+  await pressControls(page, 'Settings', /^Export journal/, 'Export');
+  const fileText = await readFile(await (await download).path(), 'utf8');
+  expect(fileText).toMatch(/The roses are out\. 🌹\nJosé planted them\..*Soup for one\./s);
+});
+
+for (const [screenName, openScreen] of Object.entries({
+  editor: (page) => pressControls(page, 'Journal', 'New entry'),
+  step: (page) => openStep(page, 'L4S3'),
+})) {
+  test(`the journal ${screenName} keeps its field, banner and Save above the keyboard`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(SMALL_SCREEN);
+    await launchWithRecords(page, [], { textScale: 1.6 });
+    await openScreen(page);
+    await getControl(page, 'Your words').fill(`I want to die.${'\nAnother line.'.repeat(39)}`);
+    await page.setViewportSize(AREA_ABOVE_KEYBOARD);
+
+    for (const name of [/Find someone to talk to/, 'Your words', 'Save']) {
+      await expect(getControl(page, name)).toBeInViewport({ ratio: 1 });
+    }
+  });
+}
