@@ -12,5 +12,8 @@ for (const platform of PLATFORMS) {
   mkdirSync(path.join(OUTPUT_DIRECTORY, platform), { recursive: true });
   checkAutolinking(platform);
   checkCodegen(platform);
-  checkReleaseBundle(platform);
+  for (const violation of checkReleaseBundle(platform)) {
+    console.error(`${platform}: ${violation}`);
+    process.exitCode = 1;
+  }
 }

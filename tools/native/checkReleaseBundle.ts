@@ -22,12 +22,13 @@ function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
 
-export function checkReleaseBundle(platform: Platform): void {
+/** Builds and compiles the release bundle, and returns one message per violated rule. */
+export function checkReleaseBundle(platform: Platform): string[] {
   const bundlePath = path.join(OUTPUT_DIRECTORY, platform, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${bundlePath}.hbc`;
 
-  // The same options as the Gradle release build.
+  // The same options as the Gradle and Xcode release builds.
   runReactNativeScript(['cli.js', 'bundle'], {
     platform,
     dev: 'false',
@@ -59,6 +60,5 @@ export function checkReleaseBundle(platform: Platform): void {
     `${platform}: bytecode is ${formatMegabytes(bytecodeBytes)} of ${formatMegabytes(MAX_BYTECODE_BYTES)}`
   );
 
-  const violations = findBundleViolations(sourcePaths, bytecodeBytes);
-  assert(violations.length === 0, violations.join('\n'));
+  return findBundleViolations(sourcePaths, bytecodeBytes);
 }
