@@ -17,16 +17,15 @@ export function BreathingStep({ step }: { step: StepOfType<'breathing'> }) {
   }
 
   return (
-    <StepPage
-      step={step}
-      hasPrimaryAction={!hasStarted}
-      footer={!hasStarted && <AppButton label="Start" icon="play" onPress={handleStart} />}
-    >
+    <StepPage step={step} hasPrimaryAction={!hasStarted}>
       <Paragraphs template={step.body} />
       <BreathingOptions settings={settings} onChange={setSettings} />
-      {hasStarted && (
-        <AppButton label="Start again" icon="replay" variant="secondary" onPress={startBreathing} />
-      )}
+      <AppButton
+        label="Start"
+        icon="play"
+        variant={hasStarted ? 'secondary' : 'primary'}
+        onPress={handleStart}
+      />
     </StepPage>
   );
 }

@@ -1,4 +1,4 @@
-import { EMERGENCY_SIGNS_TEXT } from '@linden/shared';
+import { CALM_PRACTICES, EMERGENCY_SIGNS_TEXT } from '@linden/shared';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
@@ -59,6 +59,14 @@ describe('the Calm now sheet', () => {
     await pressControl('Calm now');
 
     expect(screen.getByText(EMERGENCY_SIGNS_TEXT)).toBeOnTheScreen();
+  });
+
+  test.each(CALM_PRACTICES)('plays $title at once', async ({ title, audioAsset }) => {
+    const services = await launchWithRecords();
+    await pressControl('Calm now');
+    await pressControl(title);
+
+    expect(listPlayedRecordings(services)).toEqual([audioAsset]);
   });
 
   test('reaches the first inhale in two taps while a write is still pending', async () => {

@@ -1,6 +1,13 @@
+import { StyleSheet } from 'react-native';
+
 import { ChoiceChip, ChoiceGroup } from '@/components/ui';
 
-export type DisplayMode = 'stream' | 'card';
+const MODE_OPTIONS = [
+  { mode: 'stream', label: 'A stream' },
+  { mode: 'card', label: 'A plain card' },
+] as const;
+
+export type DisplayMode = (typeof MODE_OPTIONS)[number]['mode'];
 
 interface DisplayModePickerProps {
   mode: DisplayMode;
@@ -10,18 +17,18 @@ interface DisplayModePickerProps {
 export function DisplayModePicker({ mode, onChange }: DisplayModePickerProps) {
   return (
     <ChoiceGroup label="See the thought on" role="radiogroup">
-      <ChoiceChip
-        role="radio"
-        label="A stream"
-        isSelected={mode === 'stream'}
-        onPress={() => onChange('stream')}
-      />
-      <ChoiceChip
-        role="radio"
-        label="A plain card"
-        isSelected={mode === 'card'}
-        onPress={() => onChange('card')}
-      />
+      {MODE_OPTIONS.map((option) => (
+        <ChoiceChip
+          key={option.mode}
+          role="radio"
+          label={option.label}
+          isSelected={option.mode === mode}
+          onPress={() => onChange(option.mode)}
+          style={styles.chip}
+        />
+      ))}
     </ChoiceGroup>
   );
 }
+
+const styles = StyleSheet.create({ chip: { flexGrow: 1 } });

@@ -1,5 +1,6 @@
 import { MAX_LENGTH, type StepOfType } from '@linden/shared';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type RefObject } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { AppText, Column, Paragraphs, TextField, TouchableSurface } from '@/components/ui';
 import { useTemplateRenderer } from '@/hooks';
@@ -10,14 +11,23 @@ import type { ThoughtForm } from './useThoughtForm';
 interface ThoughtPromptProps {
   step: StepOfType<'unhook'>;
   form: ThoughtForm;
+  scrollRef: RefObject<ScrollView | null>;
 }
 
-export function ThoughtPrompt({ step, form }: ThoughtPromptProps) {
+export function ThoughtPrompt({ step, form, scrollRef }: ThoughtPromptProps) {
   const renderText = useTemplateRenderer();
+  const promptOffsetY = useRef(0);
+
+  // Continue is pinned, so it can be pressed while the field and its error are out of view.
+  useEffect(() => {
+    if (form.error === null) return;
+    scrollRef.current?.scrollTo({ y: promptOffsetY.current, animated: false });
+  }, [form.error, scrollRef]);
+
   return (
     <>
       <Paragraphs template={step.body} />
-      <Column>
+      <Column onLayout={({ nativeEvent }) => (promptOffsetY.current = nativeEvent.layout.y)}>
         <AppText variant="heading" role="heading">
           {renderText(step.prompt)}
         </AppText>
@@ -38,7 +48,7 @@ export function ThoughtPrompt({ step, form }: ThoughtPromptProps) {
 }
 
 /** Show it only while the field is blank, so that a tap never replaces typed text. */
-export function ExampleThoughts({ step, form }: ThoughtPromptProps) {
+export function ExampleThoughts({ step, form }: Omit<ThoughtPromptProps, 'scrollRef'>) {
   const tint = useAppTheme().tints.sky;
   return (
     <Column gap={8}>

@@ -39,7 +39,7 @@ export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
     >
       {stage.name === 'editing' && (
         <>
-          <ThoughtPrompt step={step} form={form} />
+          <ThoughtPrompt step={step} form={form} scrollRef={scrollRef} />
           {isBlank(form.text) ? <ExampleThoughts step={step} form={form} /> : displayModePicker}
         </>
       )}
@@ -53,7 +53,6 @@ export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
       {stage.name !== 'editing' && (
         <AppButton
           label={form.isSaved ? 'Try another thought' : 'Change the words'}
-          icon={form.isSaved ? 'plus' : 'pencil-outline'}
           variant="plain"
           onPress={form.isSaved ? form.resetForm : form.editThought}
         />

@@ -10,6 +10,8 @@ import { ThemeScope } from '@/theme';
 
 const LEAF_WIDTH = 276;
 const MIN_LEAF_HEIGHT = 356;
+/** Moves the base of the logo's blade to the origin. */
+const BASE_TO_ORIGIN = { x: -37, y: -65.7 };
 /** Turns the logo so that its stem is at the top and its tip at the bottom. */
 const LEAF_PLACEMENT = { x: 135, y: 84, scale: 3.4, angle: 138 };
 /** Lies between the control points of both sides, so the outline stays smooth when stretched. */
@@ -17,7 +19,7 @@ const STRETCH_Y = 118;
 
 /** Positions a logo path, then moves every point below STRETCH_Y down by extraHeight. */
 function stretchLeafPath(path: string, extraHeight: number): string {
-  return transformPath(path, LEAF_PLACEMENT).replace(
+  return transformPath(transformPath(path, BASE_TO_ORIGIN), LEAF_PLACEMENT).replace(
     /(-?[\d.]+) (-?[\d.]+)/g,
     (point, x: string, y: string) =>
       Number(y) > STRETCH_Y ? `${x} ${Number(y) + extraHeight}` : point
@@ -62,7 +64,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_LEAF_HEIGHT,
     justifyContent: 'center',
     paddingTop: 100,
-    paddingBottom: 140,
+    paddingBottom: 148,
     paddingHorizontal: 42,
   },
 });
