@@ -46,7 +46,7 @@ export function BreathingScreen({ navigation, route }: ScreenProps<'Breathing'>)
   return (
     <Page backLabel="Stop" footer={buttonsByStatus[timer.status]}>
       <Column gap={isLargeText ? 4 : 20} style={styles.content}>
-        <AppText variant="display" role="heading" isCentered>
+        <AppText variant="display" role="heading" isCentered maxScale={1} style={styles.stateLabel}>
           {STATE_LABELS[state]}
         </AppText>
         {reduceMotion ? (
@@ -78,5 +78,7 @@ export function BreathingScreen({ navigation, route }: ScreenProps<'Breathing'>)
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
+  // The largest size that fits on one line at a width of 320 points.
+  stateLabel: { fontSize: 44, lineHeight: 52 },
   countdown: { fontVariant: ['tabular-nums'] },
 });

@@ -20,15 +20,15 @@ import { useSceneTheme } from '@/components/illustrations/SceneContext';
 const RIPPLE_TRAVEL_DISTANCE = 130;
 
 const RIPPLES = [
-  { left: '4%', top: '22%', loopOffset: 0.5 },
-  { left: '66%', top: '25%', loopOffset: 0.3 },
-  { left: '-8%', top: '38%', loopOffset: 0.7 },
-  { left: '84%', top: '46%', loopOffset: 0.45 },
-  { left: '-10%', top: '58%', loopOffset: 0.15 },
-  { left: '78%', top: '66%', loopOffset: 0.85 },
-  { left: '2%', top: '75%', loopOffset: 0.4 },
-  { left: '62%', top: '80%', loopOffset: 0.55 },
-  { left: '26%', top: '89%', loopOffset: 0.05 },
+  { left: '4%', top: '2%', loopOffset: 0.5 },
+  { left: '66%', top: '6%', loopOffset: 0.3 },
+  { left: '-8%', top: '22%', loopOffset: 0.7 },
+  { left: '84%', top: '32%', loopOffset: 0.45 },
+  { left: '-10%', top: '48%', loopOffset: 0.15 },
+  { left: '78%', top: '58%', loopOffset: 0.85 },
+  { left: '2%', top: '69%', loopOffset: 0.4 },
+  { left: '62%', top: '75%', loopOffset: 0.55 },
+  { left: '26%', top: '86%', loopOffset: 0.05 },
 ] as const;
 
 interface LoopProps {
@@ -104,10 +104,10 @@ export const StreamBackground = memo(function StreamBackground({ loopProgress }:
           <Fill color="cloud" opacity={0.09} d="M0 46q25 5 50 0t50-2v12q-25-3-50 2T0 56z" />
           <Fill color="cloud" opacity={0.08} d="M0 74q25-5 50 0t50-1v9q-25 6-50 1T0 84z" />
         </Svg>
+        {RIPPLES.map((ripple) => (
+          <Ripple key={ripple.top} loopProgress={loopProgress} {...ripple} />
+        ))}
       </View>
-      {RIPPLES.map((ripple) => (
-        <Ripple key={ripple.top} loopProgress={loopProgress} {...ripple} />
-      ))}
       <NearBank />
     </View>
   );

@@ -13,17 +13,17 @@ const MIN_LEAF_HEIGHT = 356;
 /** Moves the base of the logo's blade to the origin. */
 const BASE_TO_ORIGIN = { x: -37, y: -65.7 };
 /** Turns the logo so that its stem is at the top and its tip at the bottom. */
-const LEAF_PLACEMENT = { x: 135, y: 84, scale: 3.4, angle: 138 };
-/** Lies between the control points of both sides, so the outline stays smooth when stretched. */
-const STRETCH_Y = 118;
+const LEAF_PLACEMENT = { x: 134, y: 84, scale: 3.4, angle: 138 };
+/** Only the widest band of the blade stretches, so the lobes and the tip keep their shape. */
+const STRETCH_BAND = { top: 96, height: 72 };
 
-/** Positions a logo path, then moves every point below STRETCH_Y down by extraHeight. */
+/** Positions a logo path and lengthens it by extraHeight. */
 function stretchLeafPath(path: string, extraHeight: number): string {
-  return transformPath(transformPath(path, BASE_TO_ORIGIN), LEAF_PLACEMENT).replace(
-    /(-?[\d.]+) (-?[\d.]+)/g,
-    (point, x: string, y: string) =>
-      Number(y) > STRETCH_Y ? `${x} ${Number(y) + extraHeight}` : point
-  );
+  const positionedPath = transformPath(transformPath(path, BASE_TO_ORIGIN), LEAF_PLACEMENT);
+  return positionedPath.replace(/(-?[\d.]+) (-?[\d.]+)/g, (_point, x: string, y: string) => {
+    const bandFraction = (Number(y) - STRETCH_BAND.top) / STRETCH_BAND.height;
+    return `${x} ${Number(y) + extraHeight * Math.min(Math.max(bandFraction, 0), 1)}`;
+  });
 }
 
 /** The linden leaf, lengthened as far as its text needs. */
@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
     width: LEAF_WIDTH,
     minHeight: MIN_LEAF_HEIGHT,
     justifyContent: 'center',
-    paddingTop: 100,
-    paddingBottom: 148,
+    paddingTop: 104,
+    paddingBottom: 150,
     paddingHorizontal: 42,
   },
 });

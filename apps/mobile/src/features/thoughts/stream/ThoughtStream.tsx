@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
   // The padding is relative to the width, as the banks' heights are.
   stream: {
     alignItems: 'center',
-    paddingTop: '17%',
-    paddingBottom: '4%',
+    paddingTop: '23%',
+    paddingBottom: '2%',
     borderRadius: radii.hero,
     overflow: 'hidden',
   },
