@@ -4,7 +4,7 @@ import { isNightHour } from './greeting';
 import { countDaysBetween, type LocalDate } from './localDate';
 import { findUpcomingDate, type UpcomingDate } from './upcomingDate';
 
-const RECENT_LOSS_DAYS = 120;
+const RECENT_LOSS_DAYS = 180;
 const DISTANT_LOSS_DAYS = 730;
 
 export interface SuggestionInput {
@@ -25,7 +25,7 @@ export interface Suggestion {
   upcomingDate?: UpcomingDate;
 }
 
-function getLossPeriod({ estimatedLossDate, today }: SuggestionInput) {
+function getLossRecency({ estimatedLossDate, today }: SuggestionInput) {
   if (estimatedLossDate === null) return null;
   const dayCount = countDaysBetween(estimatedLossDate, today);
   if (dayCount <= RECENT_LOSS_DAYS) return 'recent';
@@ -80,7 +80,7 @@ function suggestForTags(input: SuggestionInput): Suggestion | null {
   if (tags.includes('angry'))
     return chooseCandidate(input, ['shortBodyScan', 'hurtfulRemarks'], 'Because you felt angry');
   if (tags.includes('sad')) {
-    const defaultPractice = getLossPeriod(input) === 'distant' ? 'yearsLater' : 'sharingNews';
+    const defaultPractice = getLossRecency(input) === 'distant' ? 'yearsLater' : 'sharingNews';
     return chooseCandidate(input, [defaultPractice, 'emptyHouse'], 'Because you felt sad');
   }
   return null;
@@ -97,11 +97,11 @@ function suggestHelpfulPractice({ helpfulPractices }: SuggestionInput): Suggesti
   return practice ? { practiceId: practice.id, reason: 'This has helped you before' } : null;
 }
 
-function suggestForLossPeriod(input: SuggestionInput): Suggestion | null {
-  const period = getLossPeriod(input);
-  if (period === 'recent')
+function suggestForLossRecency(input: SuggestionInput): Suggestion | null {
+  const recency = getLossRecency(input);
+  if (recency === 'recent')
     return { practiceId: 'fiveSenses', reason: 'Short, for these early days' };
-  if (period === 'distant')
+  if (recency === 'distant')
     return { practiceId: 'yearsLater', reason: 'For grief that is years old' };
   return null;
 }
@@ -119,7 +119,7 @@ export function getSuggestion(input: SuggestionInput): Suggestion | null {
     suggestForNight(input) ??
     suggestForTags(input) ??
     suggestHelpfulPractice(input) ??
-    suggestForLossPeriod(input) ??
+    suggestForLossRecency(input) ??
     suggestAfterCheckIn(input)
   );
 }
