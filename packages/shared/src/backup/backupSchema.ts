@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getRecordId, RECORD_TYPES, type RecordLists, recordSchemas } from '../records';
 import type { Backup } from './format';
@@ -22,7 +22,7 @@ const recordListsSchema = z.strictObject(
 ) as unknown as z.ZodType<RecordLists>;
 
 export const backupSchema: z.ZodType<Backup> = z.object({
-  createdAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
   records: recordListsSchema
     .refine(hasUniqueIds, 'Two records of one type have the same id')
     .refine(

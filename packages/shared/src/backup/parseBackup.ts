@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { backupSchema } from './backupSchema';
 import { exceedsUtf8Size } from './exceedsUtf8Size';
@@ -13,7 +13,10 @@ export type ParseBackupResult =
 const FORMAT_PROPERTY = `"format":"${BACKUP_FORMAT}"`;
 const MAX_HEADER_LENGTH = 1000;
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const headerSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.number().int().min(1),
+});
 
 /** True when text contains the format property near its start, or ends before the property does. */
 function hasBackupHeader(text: string): boolean {

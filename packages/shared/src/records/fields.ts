@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Maximum lengths in UTF-16 code units, as String.length counts them. */
 export const MAX_LENGTH = {
@@ -52,14 +52,14 @@ export function formatCount(count: number): string {
 function createTextSchema(maxLength: number, normalize: (text: string) => string) {
   return z
     .string()
-    .overwrite(normalize)
+    .transform(normalize)
     .refine(
       (text) => text.length <= maxLength,
       `There is room for ${formatCount(maxLength)} characters here.`
     );
 }
 
-function requireText(schema: z.ZodString, blankMessage: string) {
+function requireText(schema: z.ZodType<string>, blankMessage: string) {
   return schema.refine((text) => !isBlank(text), blankMessage);
 }
 
@@ -92,13 +92,19 @@ export const fieldSchemas = {
   dateLabel: requireText(labelSchema, 'Please give this date a name.'),
   phone: z
     .string()
-    .overwrite(normalizePhone)
-    .regex(/^[\d+ -]*$/, 'A phone number can have only digits, spaces, + and -.')
+    .transform(normalizePhone)
+    .refine(
+      (phone) => /^[\d+ -]*$/.test(phone),
+      'A phone number can have only digits, spaces, + and -.'
+    )
     .refine(
       (phone) => phone.replace(/\D/g, '').length >= MIN_PHONE_DIGITS,
       'A phone number needs three digits or more.'
     )
-    .max(MAX_LENGTH.phone, `A phone number can have up to ${MAX_LENGTH.phone} characters.`),
+    .refine(
+      (phone) => phone.length <= MAX_LENGTH.phone,
+      `A phone number can have up to ${MAX_LENGTH.phone} characters.`
+    ),
 };
 
 /** Returns the message to show beside the field, or null when text is valid. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { fieldSchemas, MAX_TEXT_SCALE, MIN_TEXT_SCALE, normalizeText } from './fields';
 
@@ -11,7 +11,8 @@ export const CHECK_IN_TAGS = [
   'calm',
   'hopeful',
 ] as const;
-export const BREATHING_DURATIONS_MIN = [2, 3, 5] as const;
+const breathingDurationMin = z.union([z.literal(2), z.literal(3), z.literal(5)]);
+export const BREATHING_DURATIONS_MIN = breathingDurationMin.options.map(({ value }) => value);
 export const BREATHING_PATTERNS = ['4-4', '4-6'] as const;
 export const SAFETY_PLAN_SECTIONS = [
   'warningSigns',
@@ -28,10 +29,10 @@ export const SINGLETON_ID = 'default';
 const id = z.string().regex(/^[\w-]{1,64}$/);
 const singletonId = z.literal(SINGLETON_ID);
 // Fixed precision keeps timestamps comparable as strings.
-const timestamp = z.iso.datetime({ precision: 3 });
-const localDate = z.iso.date();
-const intensity = z.int().min(0).max(10);
-const shortText = z.string().overwrite(normalizeText).max(1000);
+const timestamp = z.string().datetime({ precision: 3 });
+const localDate = z.string().date();
+const intensity = z.number().int().min(0).max(10);
+const shortText = z.string().max(1000).transform(normalizeText);
 
 /** Every stored record type. Storage, backup and erase are all derived from these keys. */
 export const recordSchemas = {
@@ -50,7 +51,7 @@ export const recordSchemas = {
   preferences: z.object({
     id: singletonId,
     helplineCountry: z.enum(['US', 'CA', 'GB', 'IE', 'AU', 'NZ', 'IN', 'ZA', 'other']).nullable(),
-    breathingDurationMin: z.literal(BREATHING_DURATIONS_MIN),
+    breathingDurationMin: breathingDurationMin,
     breathingPattern: z.enum(BREATHING_PATTERNS),
     spokenCuesEnabled: z.boolean(),
     vibrationEnabled: z.boolean(),
@@ -61,8 +62,8 @@ export const recordSchemas = {
   reminderSetting: z.object({
     id: singletonId,
     enabled: z.boolean(),
-    time: z.iso.time({ precision: -1 }),
-    days: z.array(z.int().min(0).max(6)).min(1).max(7),
+    time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+    days: z.array(z.number().int().min(0).max(6)).min(1).max(7),
     scheduledIds: z.array(id),
     updatedAt: timestamp,
   }),
@@ -123,7 +124,7 @@ export const recordSchemas = {
     practiceId: id.nullable(),
     /** `guided` covers hard moments and night practices. */
     kind: z.enum(['breathing', 'bodyScan', 'makingRoom', 'quickCalm', 'guided']),
-    durationSec: z.int().min(0),
+    durationSec: z.number().int().min(0),
     emotion: fieldSchemas.emotion.nullable(),
     intensityBefore: intensity.nullable(),
     intensityAfter: intensity.nullable(),
@@ -134,7 +135,7 @@ export const recordSchemas = {
   }),
   checkIn: z.object({
     id,
-    mood: z.int().min(1).max(5),
+    mood: z.number().int().min(1).max(5),
     tags: z.array(z.enum(CHECK_IN_TAGS)).max(CHECK_IN_TAGS.length),
     note: fieldSchemas.checkInNote.nullable(),
     localDate,

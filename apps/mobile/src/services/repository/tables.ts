@@ -1,11 +1,11 @@
-import { type RecordMap, recordSchemas, type RecordType } from '@linden/shared';
+import { getFieldKind, type RecordMap, recordSchemas, type RecordType } from '@linden/shared';
 
 import type { JournalEntrySummary } from './Repository';
 import type { SqlRow, SqlStatement, SqlValue } from './SqlDriver';
 
 /** The part of a zod object schema that a table uses. */
 interface RowSchema<Item> {
-  shape: Record<string, { type: string }>;
+  shape: Record<string, unknown>;
   parse(input: unknown): Item;
 }
 
@@ -63,9 +63,10 @@ function encodeValue(value: unknown): SqlValue {
   return value as SqlValue;
 }
 
-function decodeValue(value: SqlValue, fieldType: string | undefined): unknown {
-  if (fieldType === 'boolean') return value !== 0;
-  if (fieldType === 'array') return JSON.parse(String(value));
+function decodeValue(value: SqlValue, fieldSchema: unknown): unknown {
+  const fieldKind = getFieldKind(fieldSchema);
+  if (fieldKind === 'boolean') return value !== 0;
+  if (fieldKind === 'array') return JSON.parse(String(value));
   return value;
 }
 
@@ -74,7 +75,7 @@ export function decodeRow<Item>(schema: RowSchema<Item>, row: SqlRow): Item | nu
   try {
     const fields: Record<string, unknown> = {};
     for (const [column, value] of Object.entries(row)) {
-      fields[column] = decodeValue(value, schema.shape[column]?.type);
+      fields[column] = decodeValue(value, schema.shape[column]);
     }
     return schema.parse(fields);
   } catch {
