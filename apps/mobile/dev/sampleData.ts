@@ -27,8 +27,12 @@ function createRandom(seed: number): () => number {
   };
 }
 
-function createText(random: () => number, sentenceCount: number): string {
-  const pickSentence = () => SENTENCES[Math.floor(random() * SENTENCES.length)];
+function createText(
+  sentences: readonly string[],
+  random: () => number,
+  sentenceCount: number
+): string {
+  const pickSentence = () => sentences[Math.floor(random() * sentences.length)];
   return Array.from(
     { length: sentenceCount },
     (_, index) => `${pickSentence()}${index % 5 === 1 ? '\n\n' : ' '}`
@@ -38,7 +42,11 @@ function createText(random: () => number, sentenceCount: number): string {
 }
 
 /** Returns entryCount journal entries and as many check-ins: one a day, or spread over ten years. */
-export function createSampleHistory(entryCount: number, seed = 20_270_108): RecordSave[] {
+export function createSampleHistory(
+  entryCount: number,
+  seed = 20_270_108,
+  sentences: readonly string[] = SENTENCES
+): RecordSave[] {
   const random = createRandom(seed);
   const intervalMs = MS_PER_DAY * Math.min(1, MAX_HISTORY_DAYS / entryCount);
   const newestMs = Date.now() - MS_PER_DAY;
@@ -48,10 +56,11 @@ export function createSampleHistory(entryCount: number, seed = 20_270_108): Reco
     const timestamp = date.toISOString();
     const common = { id: `sample-${index}`, localDate: toLocalDate(date), updatedAt: timestamp };
     // Log-uniform lengths: mostly a few lines, and sometimes pages.
-    const text = createText(random, Math.ceil((random() < 0.05 ? 170 : 30) ** random()));
+    const text = createText(sentences, random, Math.ceil((random() < 0.05 ? 170 : 30) ** random()));
     const mood = 1 + Math.round((random() + random()) * 2);
     const tags = CHECK_IN_TAGS.filter(() => random() < 0.2);
-    const note = random() < 0.4 ? createText(random, 1 + Math.floor(random() * 3)) : null;
+    const note =
+      random() < 0.4 ? createText(sentences, random, 1 + Math.floor(random() * 3)) : null;
     return [
       {
         operation: 'save',
