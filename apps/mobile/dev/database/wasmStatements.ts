@@ -1,6 +1,6 @@
 import type { Database } from '@sqlite.org/sqlite-wasm';
 
-import type { SqlRow, SqlStatement } from '@/services/repository/SqlDriver';
+import type { SqlRow, SqlStatement, SqlValue } from '@/services/repository/SqlDriver';
 
 /** Prepares only the first statement in sql, as the phone's binding does. */
 export function executeStatement(database: Database, { sql, params }: SqlStatement): SqlRow[] {
@@ -8,7 +8,15 @@ export function executeStatement(database: Database, { sql, params }: SqlStateme
   try {
     if (params?.length) statement.bind(params);
     const rows: SqlRow[] = [];
-    while (statement.step()) rows.push(statement.get({}) as SqlRow);
+    // statement.get({}) would decode the column names again for every row.
+    const columnNames = statement.columnCount > 0 ? statement.getColumnNames() : [];
+    while (statement.step()) {
+      const row: SqlRow = {};
+      columnNames.forEach((name, index) => {
+        row[name] = statement.get(index) as SqlValue;
+      });
+      rows.push(row);
+    }
     return rows;
   } finally {
     statement.finalize();
