@@ -78,7 +78,7 @@ export function BreathingScreen({ navigation, route }: ScreenProps<'Breathing'>)
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
-  // The largest size that fits on one line at a width of 320 points.
+  // Large at every text size, and still one line at a width of 320 points.
   stateLabel: { fontSize: 44, lineHeight: 52 },
   countdown: { fontVariant: ['tabular-nums'] },
 });

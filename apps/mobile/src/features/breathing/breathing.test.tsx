@@ -199,8 +199,12 @@ describe('interruptions', () => {
 });
 
 describe('cues', () => {
+  // Fake timers would otherwise run every animation frame.
+  const startWithoutAnimation = (optionLabels) =>
+    startFromCalmNow(optionLabels, { reduceMotion: true });
+
   test('two minutes of 4-6 vibrate for 24 phases and the ending, in silence', async () => {
-    const services = await startFromCalmNow(['Vibration']);
+    const services = await startWithoutAnimation(['Vibration']);
     await advanceThroughPhases(124);
 
     const expectedPhases = Array(12).fill(['inhale', 'exhale']).flat();
@@ -209,7 +213,7 @@ describe('cues', () => {
   });
 
   test('with both options off, the only cue is the spoken ending', async () => {
-    const services = await startFromCalmNow();
+    const services = await startWithoutAnimation();
     await advanceThroughPhases(124);
     await setAppState('background');
     await setAppState('active');
@@ -219,21 +223,21 @@ describe('cues', () => {
   });
 
   test('spoken cues follow the phases', async () => {
-    const services = await startFromCalmNow(['Spoken cues']);
+    const services = await startWithoutAnimation(['Spoken cues']);
     await advanceThroughPhases(10);
 
     expect(listPlayedRecordings(services)).toEqual(['cue_inhale', 'cue_exhale', 'cue_inhale']);
   });
 
   test('Stop releases the recording that is playing', async () => {
-    const { audio } = await startFromCalmNow(['Spoken cues']);
+    const { audio } = await startWithoutAnimation(['Spoken cues']);
     await pressControl('Stop');
 
     expect(audio.tracks[0].release).toHaveBeenCalled();
   });
 
   test('a recording that fails to load does not stop the exercise', async () => {
-    const { audio } = await startFromCalmNow(['Spoken cues']);
+    const { audio } = await startWithoutAnimation(['Spoken cues']);
     audio.loadTrack.mockRejectedValue(new Error('Injected load failure.'));
     await advanceThroughPhases(10);
 
@@ -241,7 +245,7 @@ describe('cues', () => {
   });
 
   test('each phase is announced once', async () => {
-    await startFromCalmNow();
+    await startWithoutAnimation();
     await advanceThroughPhases(10);
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
