@@ -2,7 +2,7 @@ import { backupSchema, listLinkedActions } from './backupSchema';
 import { exceedsUtf8Size } from './exceedsUtf8Size';
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES } from './format';
 
-export type SerializeBackupResult = { ok: true; text: string } | { ok: false; cause: 'tooLarge' };
+type SerializeBackupResult = { ok: true; text: string } | { ok: false; cause: 'tooLarge' };
 
 /**
  * Applies the checks of parseBackup, so the text is always restorable.
