@@ -4,17 +4,13 @@ import { test as baseTest, expect } from '@playwright/test';
 import { DEFAULT_PROFILE } from '../fixtures/defaultProfile';
 import { buildSaveChanges } from '../fixtures/records';
 
-/** Logged by react-native-web whenever react-native-actions-sheet opens. */
-const BACK_HANDLER_ERROR = 'BackHandler is not supported on web and should not be used.';
-
 /** Fails a test that throws or logs an error in the page, or that requests anything outside the preview. */
 export const test = baseTest.extend({
   page: async ({ page, baseURL }, runTest) => {
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.stack));
     page.on('console', (message) => {
-      if (message.type() === 'error' && message.text() !== BACK_HANDLER_ERROR)
-        problems.push(message.text());
+      if (message.type() === 'error') problems.push(message.text());
     });
     page.on('request', (request) => {
       if (request.url().startsWith('http') && !request.url().startsWith(baseURL))

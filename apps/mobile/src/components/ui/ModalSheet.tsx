@@ -1,7 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useIsScreenVisible } from '@/hooks';
 import { createStyleHook, radii, sizes, spacing, useAppTheme } from '@/theme';
@@ -27,49 +26,34 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps) {
 
   useEffect(() => sheetRef.current?.show(), []);
 
-  // The library's own Modal accepts no accessible name.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
+    <ActionSheet
+      ref={sheetRef}
+      animated={!reduceMotion}
+      disableElevation
+      overlayColor={colors.backdrop}
+      defaultOverlayOpacity={1}
+      backdropProps={{ role: 'button', 'aria-label': 'Dismiss', tabIndex: -1 }}
+      containerStyle={styles.sheet}
+      ExtraOverlayComponent={<ToastHost />}
+      onClose={onClose}
     >
-      <GestureHandlerRootView style={styles.root}>
-        <ActionSheet
-          ref={sheetRef}
-          isModal={false}
-          // The library leaks its BackHandler listener on unmount, which would block Android's Back.
-          closeOnPressBack={false}
-          animated={!reduceMotion}
-          disableElevation
-          overlayColor={colors.backdrop}
-          defaultOverlayOpacity={1}
-          backdropProps={{ role: 'button', 'aria-label': 'Dismiss', tabIndex: -1 }}
-          containerStyle={styles.sheet}
-          onClose={onClose}
+      <View style={styles.body} onAccessibilityEscape={onClose}>
+        <Row gap={4} style={styles.header}>
+          <GlyphButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+          <HelpNowButton />
+        </Row>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
         >
-          <View style={styles.body} onAccessibilityEscape={onClose}>
-            <Row gap={4} style={styles.header}>
-              <GlyphButton icon="close" accessibilityLabel="Close" onPress={onClose} />
-              <HelpNowButton />
-            </Row>
-            <ScrollView
-              contentContainerStyle={styles.content}
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-            >
-              <ModalTitle title={title} />
-              {children}
-            </ScrollView>
-            {footer !== undefined && <View style={styles.footer}>{footer}</View>}
-          </View>
-        </ActionSheet>
-      </GestureHandlerRootView>
-      <ToastHost />
-    </Modal>
+          <ModalTitle title={title} />
+          {children}
+        </ScrollView>
+        {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </ActionSheet>
   );
 }
 
@@ -80,7 +64,6 @@ export function ModalSheet({ isOpen, ...sheetProps }: SheetProps & { isOpen: boo
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  root: { flex: 1, overflow: 'hidden' },
   sheet: {
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
