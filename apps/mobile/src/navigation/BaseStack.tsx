@@ -33,6 +33,8 @@ export function BaseStack({ children }: { children: ReactNode }) {
       screenOptions={{
         headerShown: false,
         headerBackButtonMenuEnabled: false,
+        // On by default from iOS 26, where dragging the leaf would also go back.
+        fullScreenGestureEnabled: false,
         animation: reduceMotion ? 'none' : 'default',
       }}
     >
