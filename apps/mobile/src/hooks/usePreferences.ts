@@ -11,6 +11,7 @@ const DEFAULT_PREFERENCES: PreferenceFields = {
   breathingPattern: '4-6',
   spokenCuesEnabled: false,
   vibrationEnabled: false,
+  thoughtDisplayMode: 'stream',
   backupPromptedAt: null,
 };
 

@@ -55,6 +55,7 @@ export const recordSchemas = {
     breathingPattern: z.enum(BREATHING_PATTERNS),
     spokenCuesEnabled: z.boolean(),
     vibrationEnabled: z.boolean(),
+    thoughtDisplayMode: z.enum(['stream', 'card']),
     /** When a backup was last made or its offer last dismissed. */
     backupPromptedAt: timestamp.nullable(),
     updatedAt: timestamp,

@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 
 import { AppButton } from '@/components/ui';
 import { StepPage } from '@/features/lessons';
-import { useAnnouncement } from '@/hooks';
+import { presentSaveFailure, useAnnouncement, usePreferences } from '@/hooks';
 
 import { DisplayModePicker, type DisplayMode } from './DisplayModePicker';
 import { HelpOffer } from './HelpOffer';
@@ -17,7 +17,9 @@ import { useThoughtForm } from './useThoughtForm';
 export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
   const form = useThoughtForm(step.id);
   const { stage } = form;
-  const [displayMode, setDisplayMode] = useState<DisplayMode>('stream');
+  const { preferences, updatePreferences } = usePreferences();
+  // Local state, so that the stream can be declined even when the choice cannot be saved.
+  const [displayMode, setDisplayMode] = useState(preferences.thoughtDisplayMode);
   const scrollRef = useRef<ScrollView>(null);
 
   useAnnouncement(stage.name === 'reframed' ? stage.reframed : null);
@@ -25,8 +27,13 @@ export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [stage.name]);
 
+  function selectDisplayMode(thoughtDisplayMode: DisplayMode) {
+    setDisplayMode(thoughtDisplayMode);
+    updatePreferences({ thoughtDisplayMode }).catch(presentSaveFailure);
+  }
+
   // Also offered while editing, so that the stream can be declined before it is ever shown.
-  const displayModePicker = <DisplayModePicker mode={displayMode} onChange={setDisplayMode} />;
+  const displayModePicker = <DisplayModePicker mode={displayMode} onChange={selectDisplayMode} />;
   const ThoughtDisplay = displayMode === 'stream' ? ThoughtStream : ThoughtCard;
 
   return (

@@ -216,3 +216,14 @@ describe('Saved thoughts', () => {
     expect(screen.getByText(REFRAMED)).toBeOnTheScreen();
   });
 });
+
+test('the choice of a plain card is remembered', async () => {
+  await launchWithRecords();
+  await openStep('L2S3');
+  await enterText('Your thought', 'It was my fault');
+  await pressControl('A plain card');
+  await pressControl('Leave');
+  await pressControl(/^If only/);
+
+  expect(screen.getByLabelText('A plain card')).toBeChecked();
+});

@@ -18,6 +18,7 @@ export const INITIAL_SCHEMA = [
     breathingPattern TEXT NOT NULL,
     spokenCuesEnabled INTEGER NOT NULL,
     vibrationEnabled INTEGER NOT NULL,
+    thoughtDisplayMode TEXT NOT NULL,
     backupPromptedAt TEXT,
     updatedAt TEXT NOT NULL
   ) STRICT`,
