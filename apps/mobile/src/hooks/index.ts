@@ -5,7 +5,6 @@ export { useAppStateListener } from './useAppStateListener';
 export { useAsyncAction } from './useAsyncAction';
 export { useCommit } from './useCommit';
 export { useCurrentHour } from './useCurrentHour';
-export { useDebouncedValue } from './useDebouncedValue';
 export { useIsScreenVisible } from './useIsScreenVisible';
 export { useKeepAwake } from './useKeepAwake';
 export { usePagedQuery, type PageLoader } from './usePagedQuery';

@@ -27,6 +27,5 @@ export type ExerciseSession = RecordMap['exerciseSession'];
 export type CheckIn = RecordMap['checkIn'];
 export type CrisisContact = RecordMap['crisisContact'];
 export type SafetyPlanItem = RecordMap['safetyPlanItem'];
-export type LossDetails = RecordMap['lossDetails'];
 export type ImportantDate = RecordMap['importantDate'];
 export type FavoritePractice = RecordMap['favoritePractice'];

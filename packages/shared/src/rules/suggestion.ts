@@ -7,7 +7,7 @@ import { findUpcomingDate, type UpcomingDate } from './upcomingDate';
 const RECENT_LOSS_DAYS = 180;
 const DISTANT_LOSS_DAYS = 730;
 
-export interface SuggestionInput {
+interface SuggestionInput {
   today: LocalDate;
   hour: number;
   latestCheckIn: CheckIn | undefined;

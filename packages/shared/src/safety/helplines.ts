@@ -1,4 +1,4 @@
-export type CountryCode = 'US' | 'CA' | 'GB' | 'IE' | 'AU' | 'NZ' | 'IN' | 'ZA';
+import type { Preferences } from '../records';
 
 export interface Helpline {
   name: string;
@@ -13,8 +13,8 @@ export interface Helpline {
   checkedOn: string;
 }
 
-export interface CountryHelplines {
-  countryCode: CountryCode;
+interface CountryHelplines {
+  countryCode: Exclude<Preferences['helplineCountry'], 'other' | null>;
   countryName: string;
   crisisLine: Helpline;
   emergency: Helpline;

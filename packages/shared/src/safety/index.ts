@@ -1,3 +1,3 @@
 export { COUNTRY_HELPLINES } from './helplines';
-export type { CountryCode, CountryHelplines, Helpline } from './helplines';
+export type { Helpline } from './helplines';
 export { mentionsSelfHarm } from './mentionsSelfHarm';
