@@ -10,7 +10,7 @@ import { linkingDialer } from '@/services/dialer/linkingDialer';
 import { createNativeFileService } from '@/services/files/createNativeFileService';
 import { nativeHaptics } from '@/services/haptics/nativeHaptics';
 import { nativeKeepAwake } from '@/services/keepAwake/nativeKeepAwake';
-import { notifeeNotificationService } from '@/services/notifications/notifeeNotificationService';
+import { notifeeNotificationScheduler } from '@/services/notifications/notifeeNotificationScheduler';
 import { registerReminderRenewal } from '@/services/notifications/registerReminderRenewal';
 import { createNitroSqliteDriver } from '@/services/repository/nitroSqliteDriver';
 import { createSqlRepository } from '@/services/repository/sqlRepository';
@@ -27,7 +27,7 @@ const services = {
   files: createNativeFileService(),
   haptics: nativeHaptics,
   keepAwake: nativeKeepAwake,
-  notifications: notifeeNotificationService,
+  notifications: notifeeNotificationScheduler,
   repository: createSqlRepository(createNitroSqliteDriver()),
   settingsCache: asyncStorageSettingsCache,
 };

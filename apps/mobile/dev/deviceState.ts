@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import type { WeeklyNotification } from '@/services/notifications/NotificationService';
+import type { WeeklyNotification } from '@/services/notifications/NotificationScheduler';
 
 /** The simulated device, which the stand-ins read and the developer panel edits. */
 export const deviceState = createStore(() => ({

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Glyph, type GlyphName } from '@/components/icons/Glyph';
 import { AppText, Touchable } from '@/components/ui';
-import { createStyleHook, radii, shadows, sizes, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, radii, boxShadows, layoutMetrics, gaps, useAppTheme } from '@/theme';
 import type { TabRoutes } from '@/types/routes';
 
 const TABS: { name: keyof TabRoutes; icon: GlyphName; selectedIcon: GlyphName }[] = [
@@ -55,9 +55,9 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  bar: { alignItems: 'center', backgroundColor: colors.card, boxShadow: shadows.tabBar },
-  tabList: { width: '100%', maxWidth: sizes.maxContentWidth, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', paddingTop: spacing[8], paddingBottom: spacing[4] },
+  bar: { alignItems: 'center', backgroundColor: colors.card, boxShadow: boxShadows.tabBar },
+  tabList: { width: '100%', maxWidth: layoutMetrics.maxContentWidth, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', paddingTop: gaps[8], paddingBottom: gaps[4] },
   indicator: {
     width: 56,
     height: 32,

@@ -17,7 +17,7 @@ import { EraseScreen } from '@/screens/settings/EraseScreen';
 import { AboutAppScreen, PrivacyNoticeScreen } from '@/screens/settings/InformationScreens';
 import { NicknameScreen } from '@/screens/settings/NicknameScreen';
 import { StepPlayerScreen } from '@/screens/StepPlayerScreen';
-import { WelcomeScreen } from '@/screens/WelcomeScreen';
+import { FirstLaunchScreen } from '@/screens/FirstLaunchScreen';
 
 import { BaseStack, Stack, ThemedNavigationContainer } from './BaseStack';
 import { MainTabs } from './MainTabs';
@@ -31,7 +31,7 @@ export function MainStack() {
           {profile?.onboardingDone ? (
             <Stack.Screen name="Tabs" component={MainTabs} />
           ) : (
-            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="Welcome" component={FirstLaunchScreen} />
           )}
           <Stack.Screen name="LessonDetail" component={LessonDetailScreen} />
           <Stack.Screen name="StepPlayer" component={StepPlayerScreen} />

@@ -6,7 +6,7 @@ import type { Dialer } from './dialer/Dialer';
 import type { FileService } from './files/FileService';
 import type { Haptics } from './haptics/Haptics';
 import type { KeepAwake } from './keepAwake/KeepAwake';
-import type { NotificationService } from './notifications/NotificationService';
+import type { NotificationScheduler } from './notifications/NotificationScheduler';
 import type { Repository } from './repository/Repository';
 import type { SettingsCache } from './settingsCache/SettingsCache';
 
@@ -20,7 +20,7 @@ export interface Services {
   files: FileService;
   haptics: Haptics;
   keepAwake: KeepAwake;
-  notifications: NotificationService;
+  notifications: NotificationScheduler;
   repository: Repository;
   settingsCache: SettingsCache;
 }

@@ -1,4 +1,4 @@
 export { createStyleHook } from './createStyleHook';
-export { LESSON_TINTS, type ColorName, type TintName } from './palettes';
+export { LESSON_TINTS, type ColorRole, type TintName } from './palettes';
 export { ThemeScope, useAppTheme } from './ThemeContext';
-export { radii, shadows, sizes, spacing, textVariants, type TextVariant } from './tokens';
+export { radii, boxShadows, layoutMetrics, gaps, textVariants, type TextVariant } from './tokens';

@@ -39,11 +39,11 @@ const lightColors = {
   onHero: '#FFFFFF',
 };
 
-export type ColorName = keyof typeof lightColors;
+export type ColorRole = keyof typeof lightColors;
 
 export interface Palette {
   isDark: boolean;
-  colors: Record<ColorName, string>;
+  colors: Record<ColorRole, string>;
   tints: Record<TintName, Tint>;
 }
 

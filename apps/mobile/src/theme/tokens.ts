@@ -1,8 +1,8 @@
-export const spacing = { 4: 4, 8: 8, 12: 12, 16: 16, 20: 20, 24: 24, 32: 32, 40: 40 } as const;
+export const gaps = { 4: 4, 8: 8, 12: 12, 16: 16, 20: 20, 24: 24, 32: 32, 40: 40 } as const;
 
 export const radii = { control: 12, card: 20, hero: 24, pill: 999 } as const;
 
-export const sizes = {
+export const layoutMetrics = {
   gutter: 20,
   touchTarget: 48,
   controlHeight: 52,
@@ -38,7 +38,7 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-export const shadows = {
+export const boxShadows = {
   card: '0 2px 8px rgba(15, 23, 42, 0.08)',
   tabBar: '0 -2px 8px rgba(15, 23, 42, 0.06)',
 } as const;

@@ -1,6 +1,6 @@
 import {
   countDaysBetween,
-  formatDate,
+  formatLocalDate,
   MONTH_NAMES,
   parseLocalDate,
   type LocalDate,
@@ -21,5 +21,5 @@ export function formatRelativeDate(localDate: LocalDate, today: LocalDate): stri
 
   const isSameYear =
     parseLocalDate(localDate).getFullYear() === parseLocalDate(today).getFullYear();
-  return isSameYear ? formatDayAndMonth(localDate) : formatDate(localDate);
+  return isSameYear ? formatDayAndMonth(localDate) : formatLocalDate(localDate);
 }

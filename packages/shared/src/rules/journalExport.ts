@@ -1,5 +1,5 @@
 import type { JournalEntry } from '../records';
-import { formatDate, formatDateWithWeekday, type LocalDate } from './localDate';
+import { formatLocalDate, formatDateWithWeekday, type LocalDate } from './localDate';
 
 // Without it, some editors decode accents and emoji with a legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -14,7 +14,7 @@ function formatEntry({ localDate, prompt, text }: ExportedEntry): string {
 
 /** Formats entries as plain text, in the given order, with each entry's text unchanged. */
 export function formatJournalExport(entries: readonly ExportedEntry[], today: LocalDate): string {
-  const header = `My journal\nExported from Linden on ${formatDate(today)}`;
+  const header = `My journal\nExported from Linden on ${formatLocalDate(today)}`;
   return `${BYTE_ORDER_MARK}${[header, ...entries.map(formatEntry)].join(ENTRY_SEPARATOR)}\n`;
 }
 

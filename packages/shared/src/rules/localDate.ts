@@ -56,12 +56,12 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 }
 
 /** Formats as "27 May 2026". */
-export function formatDate(localDate: LocalDate): string {
+export function formatLocalDate(localDate: LocalDate): string {
   const date = parseLocalDate(localDate);
   return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]} ${date.getFullYear()}`;
 }
 
 /** Formats as "Wednesday 27 May 2026". */
 export function formatDateWithWeekday(localDate: LocalDate): string {
-  return `${WEEKDAY_NAMES[parseLocalDate(localDate).getDay()]} ${formatDate(localDate)}`;
+  return `${WEEKDAY_NAMES[parseLocalDate(localDate).getDay()]} ${formatLocalDate(localDate)}`;
 }

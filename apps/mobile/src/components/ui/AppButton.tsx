@@ -1,10 +1,10 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Glyph, type GlyphName } from '@/components/icons/Glyph';
-import { radii, sizes, spacing, useAppTheme } from '@/theme';
+import { radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
-import { BUTTON_COLORS, type ButtonVariant } from './buttonColors';
+import { BUTTON_COLORS, type ButtonEmphasis } from './buttonColors';
 import { Touchable } from './Touchable';
 
 interface AppButtonProps {
@@ -12,7 +12,7 @@ interface AppButtonProps {
   /** Defaults to label. When set, it must contain label, for voice control. */
   accessibilityLabel?: string;
   onPress: () => void;
-  variant?: ButtonVariant;
+  variant?: ButtonEmphasis;
   icon?: GlyphName;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -52,14 +52,14 @@ export function AppButton({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: sizes.controlHeight,
+    minHeight: layoutMetrics.controlHeight,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing[8],
-    paddingHorizontal: spacing[16],
-    paddingVertical: spacing[8],
+    gap: gaps[8],
+    paddingHorizontal: gaps[16],
+    paddingVertical: gaps[8],
     borderRadius: radii.control,
   },
   label: { flexShrink: 1 },

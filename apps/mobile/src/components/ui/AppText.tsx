@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import { textVariants, useAppTheme, type ColorName, type TextVariant } from '@/theme';
+import { textVariants, useAppTheme, type ColorRole, type TextVariant } from '@/theme';
 
 /** Applies the app's text scale, and leaves the rest of maxScale to the system's text size. */
 export function useScaledFont(
@@ -21,7 +21,7 @@ export function useScaledFont(
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
-  color?: ColorName;
+  color?: ColorRole;
   isCentered?: boolean;
   /** Overrides the variant's limit, for text in a fixed-size area such as the tab bar. */
   maxScale?: number;

@@ -1,6 +1,6 @@
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { createStyleHook, radii, sizes, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { useScaledFont } from './AppText';
 
@@ -35,9 +35,9 @@ export function BaseTextInput({ accessibilityLabel, style, ...inputProps }: Base
 
 const useStyles = createStyleHook(({ colors }) => ({
   input: {
-    minHeight: sizes.controlHeight,
-    paddingHorizontal: spacing[16],
-    paddingVertical: spacing[12],
+    minHeight: layoutMetrics.controlHeight,
+    paddingHorizontal: gaps[16],
+    paddingVertical: gaps[12],
     borderRadius: radii.control,
     borderWidth: 1.5,
     borderColor: colors.outline,

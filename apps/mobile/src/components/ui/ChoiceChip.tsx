@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
-import { createStyleHook, radii, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, radii, gaps, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Column, Row } from './Stack';
@@ -73,9 +73,9 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing[4],
+    gap: gaps[4],
     paddingHorizontal: CHIP_PADDING,
-    paddingVertical: spacing[8],
+    paddingVertical: gaps[8],
     borderRadius: radii.hero,
     borderWidth: 1.5,
     borderColor: colors.outline,
@@ -83,7 +83,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   selected: {
     // The check mark replaces padding, so that selecting a chip never reflows its row.
-    paddingHorizontal: CHIP_PADDING - (CHECK_SIZE + spacing[4]) / 2,
+    paddingHorizontal: CHIP_PADDING - (CHECK_SIZE + gaps[4]) / 2,
     borderColor: colors.primary,
     backgroundColor: colors.primaryContainer,
   },

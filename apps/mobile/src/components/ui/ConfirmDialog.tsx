@@ -2,7 +2,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsScreenVisible } from '@/hooks';
-import { createStyleHook, radii, spacing } from '@/theme';
+import { createStyleHook, radii, gaps } from '@/theme';
 
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
@@ -83,7 +83,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing[20],
+    padding: gaps[20],
     backgroundColor: colors.backdrop,
   },
   dialog: {
@@ -93,6 +93,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.hero,
     backgroundColor: colors.card,
   },
-  content: { gap: spacing[8], padding: spacing[20] },
-  buttons: { marginTop: spacing[12] },
+  content: { gap: gaps[8], padding: gaps[20] },
+  buttons: { marginTop: gaps[12] },
 }));

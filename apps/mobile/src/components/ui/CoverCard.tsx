@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Scene, type IllustrationId } from '@/components/illustrations';
-import { spacing } from '@/theme';
+import { gaps } from '@/theme';
 
 import { Column } from './Stack';
 import { TouchableSurface } from './Surface';
@@ -28,5 +28,5 @@ export function CoverCard({ sceneId, children, ...touchableProps }: CoverCardPro
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   cover: { aspectRatio: 2.4, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  body: { padding: spacing[16] },
+  body: { padding: gaps[16] },
 });

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { Glyph } from '@/components/icons/Glyph';
 import { useIsScreenVisible } from '@/hooks';
 import { useServices } from '@/store';
-import { createStyleHook, radii, sizes, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Column } from './Stack';
@@ -66,11 +66,11 @@ export function DateTimeField({ label, mode, value, valueText, onChange }: DateT
 
 const useStyles = createStyleHook(({ colors }) => ({
   field: {
-    minHeight: sizes.controlHeight,
+    minHeight: layoutMetrics.controlHeight,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing[8],
-    padding: spacing[12],
+    gap: gaps[8],
+    padding: gaps[12],
     borderRadius: radii.control,
     borderWidth: 1.5,
     borderColor: colors.outline,

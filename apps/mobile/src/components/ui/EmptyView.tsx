@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Scene, type IllustrationId } from '@/components/illustrations';
-import { spacing } from '@/theme';
+import { gaps } from '@/theme';
 
 import { AppText } from './AppText';
 import { Column } from './Stack';
@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     alignSelf: 'center',
     justifyContent: 'center',
-    paddingVertical: spacing[16],
+    paddingVertical: gaps[16],
   },
 });

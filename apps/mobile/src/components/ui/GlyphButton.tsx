@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 
 import { Glyph, type GlyphName } from '@/components/icons/Glyph';
-import { radii, sizes, useAppTheme } from '@/theme';
+import { radii, layoutMetrics, useAppTheme } from '@/theme';
 
-import { BUTTON_COLORS, type ButtonVariant } from './buttonColors';
+import { BUTTON_COLORS, type ButtonEmphasis } from './buttonColors';
 import { Touchable } from './Touchable';
 
 interface GlyphButtonProps {
   icon: GlyphName;
   accessibilityLabel: string;
   onPress: () => void;
-  variant?: ButtonVariant;
+  variant?: ButtonEmphasis;
   size?: number;
   disabled?: boolean;
 }
@@ -19,7 +19,7 @@ interface GlyphButtonProps {
 export function GlyphButton({
   icon,
   variant = 'plain',
-  size = sizes.touchTarget,
+  size = layoutMetrics.touchTarget,
   ...touchableProps
 }: GlyphButtonProps) {
   const { colors } = useAppTheme();

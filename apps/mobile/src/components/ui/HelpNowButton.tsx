@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Glyph } from '@/components/icons/Glyph';
-import { createStyleHook, radii, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, radii, gaps, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -31,8 +31,8 @@ const useStyles = createStyleHook(({ tints }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing[8],
-    paddingHorizontal: spacing[12],
+    gap: gaps[8],
+    paddingHorizontal: gaps[12],
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: tints.peach.muted,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Glyph, type GlyphName } from '@/components/icons/Glyph';
-import { createStyleHook, radii, spacing, useAppTheme, type TintName } from '@/theme';
+import { createStyleHook, radii, gaps, useAppTheme, type TintName } from '@/theme';
 
 import { AppText } from './AppText';
 import { GlyphTile } from './GlyphTile';
@@ -91,14 +91,14 @@ const useStyles = createStyleHook(({ colors }) => ({
     minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing[12],
-    paddingHorizontal: spacing[16],
-    paddingVertical: spacing[12],
+    gap: gaps[12],
+    paddingHorizontal: gaps[16],
+    paddingVertical: gaps[12],
   },
   text: { flex: 1 },
   track: {
     width: 54,
-    padding: spacing[4],
+    padding: gaps[4],
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
   },

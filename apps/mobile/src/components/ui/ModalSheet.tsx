@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { useIsScreenVisible } from '@/hooks';
-import { createStyleHook, radii, sizes, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { GlyphButton } from './GlyphButton';
 import { HelpNowButton } from './HelpNowButton';
@@ -69,18 +69,23 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopRightRadius: radii.hero,
     backgroundColor: colors.card,
   },
-  body: { flexShrink: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  body: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: layoutMetrics.maxContentWidth,
+    alignSelf: 'center',
+  },
   header: {
     justifyContent: 'space-between',
-    paddingLeft: spacing[8],
-    paddingRight: sizes.gutter,
-    paddingTop: spacing[12],
-    paddingBottom: spacing[4],
+    paddingLeft: gaps[8],
+    paddingRight: layoutMetrics.gutter,
+    paddingTop: gaps[12],
+    paddingBottom: gaps[4],
   },
-  content: { gap: spacing[16], paddingHorizontal: sizes.gutter, paddingBottom: spacing[20] },
+  content: { gap: gaps[16], paddingHorizontal: layoutMetrics.gutter, paddingBottom: gaps[20] },
   footer: {
-    paddingHorizontal: sizes.gutter,
-    paddingVertical: spacing[12],
+    paddingHorizontal: layoutMetrics.gutter,
+    paddingVertical: gaps[12],
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },

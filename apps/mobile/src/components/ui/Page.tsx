@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsScreenVisible } from '@/hooks';
 import { useTransientStore } from '@/store';
-import { createStyleHook, sizes, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { PageHeader } from './PageHeader';
@@ -116,15 +116,15 @@ export function Page({
 
 const useStyles = createStyleHook(({ colors }) => ({
   fill: { flex: 1 },
-  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
-  banner: { paddingHorizontal: sizes.gutter, paddingBottom: spacing[8] },
+  column: { width: '100%', maxWidth: layoutMetrics.maxContentWidth, alignSelf: 'center' },
+  banner: { paddingHorizontal: layoutMetrics.gutter, paddingBottom: gaps[8] },
   content: {
     flexGrow: 1,
-    gap: spacing[20],
-    paddingHorizontal: sizes.gutter,
-    paddingTop: spacing[4],
-    paddingBottom: spacing[24],
+    gap: gaps[20],
+    paddingHorizontal: layoutMetrics.gutter,
+    paddingTop: gaps[4],
+    paddingBottom: gaps[24],
   },
   footerDivider: { borderTopWidth: 1, borderTopColor: colors.divider },
-  footer: { gap: spacing[8], paddingHorizontal: sizes.gutter, paddingVertical: spacing[12] },
+  footer: { gap: gaps[8], paddingHorizontal: layoutMetrics.gutter, paddingVertical: gaps[12] },
 }));

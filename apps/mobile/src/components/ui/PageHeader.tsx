@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
 import { LeafMark } from '@/components/icons/LeafMark';
-import { sizes, spacing, useAppTheme } from '@/theme';
+import { layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { HEADER_MAX_SCALE, HelpNowButton } from './HelpNowButton';
@@ -46,14 +46,14 @@ export function PageHeader({ backLabel }: { backLabel: string }) {
 
 const styles = StyleSheet.create({
   header: {
-    height: sizes.headerHeight,
+    height: layoutMetrics.headerHeight,
     justifyContent: 'space-between',
-    paddingHorizontal: sizes.gutter,
+    paddingHorizontal: layoutMetrics.gutter,
   },
   back: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginLeft: -spacing[8],
-    paddingRight: spacing[8],
+    marginLeft: -gaps[8],
+    paddingRight: gaps[8],
   },
 });

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePagedQuery, type PageLoader } from '@/hooks';
-import { sizes, spacing } from '@/theme';
+import { layoutMetrics, gaps } from '@/theme';
 
 import { QueryErrorNotice } from './QueryErrorNotice';
 import { Column } from './Stack';
@@ -61,7 +61,7 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: sizes.gutter, paddingBottom: spacing[24] },
-  header: { paddingTop: spacing[4], paddingBottom: spacing[16] },
-  separator: { height: spacing[12] },
+  content: { paddingHorizontal: layoutMetrics.gutter, paddingBottom: gaps[24] },
+  header: { paddingTop: gaps[4], paddingBottom: gaps[16] },
+  separator: { height: gaps[12] },
 });

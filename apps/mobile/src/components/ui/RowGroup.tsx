@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyleHook, spacing, type TintName } from '@/theme';
+import { createStyleHook, gaps, type TintName } from '@/theme';
 
 import { Surface } from './Surface';
 
@@ -28,5 +28,5 @@ export function RowGroup({
 
 const useStyles = createStyleHook(({ colors }) => ({
   group: { gap: 0, padding: 0 },
-  divider: { height: 1, marginHorizontal: spacing[16], backgroundColor: colors.divider },
+  divider: { height: 1, marginHorizontal: gaps[16], backgroundColor: colors.divider },
 }));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useAnnouncement } from '@/hooks';
-import { createStyleHook, radii, spacing } from '@/theme';
+import { createStyleHook, radii, gaps } from '@/theme';
 
 import { AppText } from './AppText';
 import { GlyphButton } from './GlyphButton';
@@ -48,8 +48,8 @@ const useStyles = createStyleHook(({ tints }) => ({
     borderColor: tints.peach.muted,
     backgroundColor: tints.peach.background,
   },
-  link: { flex: 1, paddingHorizontal: spacing[16], paddingVertical: spacing[12] },
+  link: { flex: 1, paddingHorizontal: gaps[16], paddingVertical: gaps[12] },
   compactBanner: { flex: 1 },
-  compactLink: { justifyContent: 'center', paddingHorizontal: spacing[12], paddingVertical: 0 },
+  compactLink: { justifyContent: 'center', paddingHorizontal: gaps[12], paddingVertical: 0 },
   linkText: { color: tints.peach.foreground, textDecorationLine: 'underline' },
 }));

@@ -1,13 +1,13 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { spacing } from '@/theme';
+import { gaps } from '@/theme';
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof spacing;
+  gap?: keyof typeof gaps;
 }
 
 export function Column({ gap = 12, style, ...viewProps }: StackProps) {
-  return <View style={[{ gap: spacing[gap] }, style]} {...viewProps} />;
+  return <View style={[{ gap: gaps[gap] }, style]} {...viewProps} />;
 }
 
 export function Row({
@@ -18,7 +18,7 @@ export function Row({
 }: StackProps & { wraps?: boolean }) {
   return (
     <View
-      style={[styles.row, wraps && styles.wrapping, { gap: spacing[gap] }, style]}
+      style={[styles.row, wraps && styles.wrapping, { gap: gaps[gap] }, style]}
       {...viewProps}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyleHook, radii, shadows, spacing, useAppTheme, type TintName } from '@/theme';
+import { createStyleHook, radii, boxShadows, gaps, useAppTheme, type TintName } from '@/theme';
 
 import { Touchable } from './Touchable';
 
@@ -34,6 +34,6 @@ export function TouchableSurface({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  surface: { gap: spacing[12], padding: spacing[16], borderRadius: radii.card },
-  raised: { backgroundColor: colors.card, boxShadow: shadows.card },
+  surface: { gap: gaps[12], padding: gaps[16], borderRadius: radii.card },
+  raised: { backgroundColor: colors.card, boxShadow: boxShadows.card },
 }));

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import { useSelfHarmCheck } from '@/hooks';
-import { createStyleHook, sizes } from '@/theme';
+import { createStyleHook, layoutMetrics } from '@/theme';
 
 import { AppText } from './AppText';
 import { BaseTextInput } from './BaseTextInput';
@@ -87,7 +87,7 @@ export function TextField({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  fill: { flex: 1, minHeight: sizes.controlHeight },
+  fill: { flex: 1, minHeight: layoutMetrics.controlHeight },
   invalid: { borderColor: colors.errorText },
   counter: { textAlign: 'right' },
 }));

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastAction } from '@/hooks';
-import { createStyleHook, radii, sizes, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
@@ -42,7 +42,7 @@ export function ToastHost() {
       type="info"
       config={toastConfig}
       swipeable={false}
-      topOffset={insets.top + sizes.headerHeight}
+      topOffset={insets.top + layoutMetrics.headerHeight}
       animationConfig={{ type: 'timing', duration: reduceMotion ? 0 : 200 }}
     />
   );
@@ -51,13 +51,13 @@ export function ToastHost() {
 const useStyles = createStyleHook(({ colors }) => ({
   toast: {
     width: '90%',
-    maxWidth: sizes.maxContentWidth,
+    maxWidth: layoutMetrics.maxContentWidth,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing[12],
-    paddingHorizontal: spacing[16],
-    paddingVertical: spacing[12],
+    gap: gaps[12],
+    paddingHorizontal: gaps[16],
+    paddingVertical: gaps[12],
     borderRadius: radii.control,
     backgroundColor: colors.text,
     pointerEvents: 'box-none',

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { createStyleHook, sizes } from '@/theme';
+import { createStyleHook, layoutMetrics } from '@/theme';
 
 import { setLastPressedControl } from './focusHistory';
 
@@ -55,7 +55,7 @@ export function Touchable({
 }
 
 const useStyles = createStyleHook(({ reduceMotion }) => ({
-  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  target: { minWidth: layoutMetrics.touchTarget, minHeight: layoutMetrics.touchTarget },
   pressed: { opacity: 0.8, transform: [{ scale: reduceMotion ? 1 : 0.98 }] },
   disabled: { opacity: 0.45 },
 }));

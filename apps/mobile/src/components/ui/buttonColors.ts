@@ -5,4 +5,4 @@ export const BUTTON_COLORS = {
   destructive: { background: 'errorContainer', foreground: 'errorText' },
 } as const;
 
-export type ButtonVariant = keyof typeof BUTTON_COLORS;
+export type ButtonEmphasis = keyof typeof BUTTON_COLORS;

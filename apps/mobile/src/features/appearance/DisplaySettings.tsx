@@ -12,7 +12,7 @@ import {
   SwitchRow,
 } from '@/components/ui';
 import { presentSaveFailure, useProfile } from '@/hooks';
-import { sizes, spacing } from '@/theme';
+import { layoutMetrics, gaps } from '@/theme';
 
 const TEXT_SCALE_STEP_PERCENT = 10;
 
@@ -38,7 +38,7 @@ function TextSizeControl({
           icon="minus"
           accessibilityLabel="Smaller text"
           variant="secondary"
-          size={sizes.controlHeight}
+          size={layoutMetrics.controlHeight}
           disabled={textScale <= MIN_TEXT_SCALE}
           onPress={() =>
             onChange(Math.max(MIN_TEXT_SCALE, (percent - TEXT_SCALE_STEP_PERCENT) / 100))
@@ -49,7 +49,7 @@ function TextSizeControl({
           icon="plus"
           accessibilityLabel="Larger text"
           variant="secondary"
-          size={sizes.controlHeight}
+          size={layoutMetrics.controlHeight}
           disabled={textScale >= MAX_TEXT_SCALE}
           onPress={() =>
             onChange(Math.min(MAX_TEXT_SCALE, (percent + TEXT_SCALE_STEP_PERCENT) / 100))
@@ -103,6 +103,6 @@ export function DisplaySettings() {
 }
 
 const styles = StyleSheet.create({
-  control: { padding: spacing[16] },
+  control: { padding: gaps[16] },
   stepper: { justifyContent: 'space-between' },
 });

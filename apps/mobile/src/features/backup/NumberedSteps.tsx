@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText, Row, RowGroup } from '@/components/ui';
-import { createStyleHook, radii, spacing } from '@/theme';
+import { createStyleHook, radii, gaps } from '@/theme';
 
 export function NumberedSteps({ steps }: { steps: readonly string[] }) {
   const styles = useStyles();
@@ -25,7 +25,7 @@ const useStyles = createStyleHook(({ colors, isLargeText }) => ({
   row: {
     flexDirection: isLargeText ? 'column' : 'row',
     alignItems: isLargeText ? 'flex-start' : 'center',
-    padding: spacing[16],
+    padding: gaps[16],
   },
   number: {
     width: 36,

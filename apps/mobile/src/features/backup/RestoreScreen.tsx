@@ -1,4 +1,4 @@
-import { formatDate, toLocalDate, type BackupRefusalCause } from '@linden/shared';
+import { formatLocalDate, toLocalDate, type BackupRefusalCause } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 
 import { AppButton, EmptyView, Notice, Page, TitledSection } from '@/components/ui';
@@ -46,7 +46,7 @@ export function RestoreScreen() {
   return (
     <Page
       title="Restore this backup?"
-      subtitle={`Saved on ${formatDate(toLocalDate(new Date(backup.createdAt)))}`}
+      subtitle={`Saved on ${formatLocalDate(toLocalDate(new Date(backup.createdAt)))}`}
       backLabel="Cancel"
       footer={
         <AppButton

@@ -1,7 +1,7 @@
 import { BREATHING_DURATIONS_MIN, BREATHING_PATTERNS } from '@linden/shared';
 
 import { ChoiceChip, ChoiceGroup, Column } from '@/components/ui';
-import { createStyleHook, spacing } from '@/theme';
+import { createStyleHook, gaps } from '@/theme';
 
 import type { BreathingSettings } from './useBreathingSetup';
 
@@ -65,11 +65,11 @@ const useStyles = createStyleHook(({ isLargeText }) => ({
   durationChip: {
     flexGrow: 1,
     minWidth: isLargeText ? '100%' : '25%',
-    paddingHorizontal: spacing[4],
+    paddingHorizontal: gaps[4],
   },
   pairedChip: {
     flexGrow: 1,
     minWidth: isLargeText ? '100%' : '48%',
-    paddingHorizontal: spacing[4],
+    paddingHorizontal: gaps[4],
   },
 }));

@@ -2,7 +2,7 @@ import { CALM_PRACTICES, EMERGENCY_SIGNS_TEXT, type CalmPracticeId } from '@lind
 import { useNavigation } from '@react-navigation/native';
 
 import { AppButton, AppText, Column, ModalSheet, Row } from '@/components/ui';
-import { createStyleHook, spacing } from '@/theme';
+import { createStyleHook, gaps } from '@/theme';
 
 import { BreathingOptions } from './BreathingOptions';
 import { useBreathingSetup } from './useBreathingSetup';
@@ -56,10 +56,10 @@ export function CalmNowSheet({ onClose }: { onClose: () => void }) {
 
 const useStyles = createStyleHook(({ colors }) => ({
   alternatives: {
-    marginTop: spacing[4],
-    paddingTop: spacing[16],
+    marginTop: gaps[4],
+    paddingTop: gaps[16],
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  practiceButton: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing[8] },
+  practiceButton: { flexGrow: 1, minWidth: '48%', paddingHorizontal: gaps[8] },
 }));

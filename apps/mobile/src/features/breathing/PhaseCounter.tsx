@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { LeafMark } from '@/components/icons/LeafMark';
 import { AppText } from '@/components/ui';
-import { createStyleHook, radii, spacing } from '@/theme';
+import { createStyleHook, radii, gaps } from '@/theme';
 
 /** Replaces the circle under reduce motion. Screen readers are told the phase instead. */
 export function PhaseCounter({ phase }: { phase: BreathingPhase }) {
@@ -33,9 +33,9 @@ const useStyles = createStyleHook(({ tints }) => ({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    marginVertical: spacing[8],
+    marginVertical: gaps[8],
     borderRadius: radii.pill,
-    borderWidth: spacing[8],
+    borderWidth: gaps[8],
     borderColor: tints.teal.muted,
     backgroundColor: tints.teal.background,
   },

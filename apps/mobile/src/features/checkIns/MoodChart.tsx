@@ -2,7 +2,7 @@ import { formatDayAndMonth } from '@linden/shared';
 import { View } from 'react-native';
 
 import { AppText, Row } from '@/components/ui';
-import { createStyleHook, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, gaps, useAppTheme } from '@/theme';
 
 import { ROW_HEIGHT } from './chartGeometry';
 import { describeMoodChart } from './labels';
@@ -45,12 +45,12 @@ export function MoodChart({ dailyMoods, startDate }: MoodPlotProps) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  chart: { flexDirection: 'row', gap: spacing[8] },
+  chart: { flexDirection: 'row', gap: gaps[8] },
   moodLabel: { height: ROW_HEIGHT, justifyContent: 'center' },
-  plotColumn: { flex: 1, gap: spacing[4] },
+  plotColumn: { flex: 1, gap: gaps[4] },
   dateAxis: {
     justifyContent: 'space-between',
-    paddingTop: spacing[4],
+    paddingTop: gaps[4],
     borderTopWidth: 1,
     borderTopColor: colors.outline,
   },

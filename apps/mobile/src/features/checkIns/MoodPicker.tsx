@@ -1,6 +1,6 @@
 import { Glyph } from '@/components/icons/Glyph';
 import { AppText, Column, Touchable } from '@/components/ui';
-import { createStyleHook, radii, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, radii, gaps, useAppTheme } from '@/theme';
 
 import { MOOD_OPTIONS } from './moodOptions';
 import { MoodPicture } from './MoodPicture';
@@ -51,10 +51,10 @@ const useStyles = createStyleHook(({ colors }) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing[12],
-    padding: spacing[4],
-    paddingRight: spacing[12],
-    borderRadius: radii.control + spacing[4],
+    gap: gaps[12],
+    padding: gaps[4],
+    paddingRight: gaps[12],
+    borderRadius: radii.control + gaps[4],
     borderWidth: 1.5,
     borderColor: colors.divider,
     backgroundColor: colors.field,

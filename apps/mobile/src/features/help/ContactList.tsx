@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppButton, AppText, RowGroup, TitledSection } from '@/components/ui';
 import { useAccessMode, useRecords } from '@/hooks';
-import { createStyleHook, radii, sizes, spacing } from '@/theme';
+import { createStyleHook, radii, layoutMetrics, gaps } from '@/theme';
 
 import { PhoneRow } from './PhoneRow';
 
@@ -66,8 +66,8 @@ export function ContactList() {
 
 const useStyles = createStyleHook(({ colors }) => ({
   monogram: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
+    width: layoutMetrics.touchTarget,
+    height: layoutMetrics.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
@@ -75,7 +75,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   editButton: {
     alignSelf: 'flex-start',
-    marginVertical: -spacing[8],
-    paddingHorizontal: spacing[12],
+    marginVertical: -gaps[8],
+    paddingHorizontal: gaps[12],
   },
 }));

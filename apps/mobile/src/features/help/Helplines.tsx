@@ -1,7 +1,7 @@
 import {
   COUNTRY_HELPLINES,
   ELSEWHERE_GUIDANCE,
-  formatDate,
+  formatLocalDate,
   type Helpline,
   type Preferences,
 } from '@linden/shared';
@@ -35,7 +35,7 @@ function HelplineRow({
         variant="footnote"
         color="textMuted"
         maxScale={1.5}
-      >{`From ${sourceHost}, checked ${formatDate(checkedOn)}`}</AppText>
+      >{`From ${sourceHost}, checked ${formatLocalDate(checkedOn)}`}</AppText>
     </PhoneRow>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton, AppText, Column, Row } from '@/components/ui';
-import { radii, spacing, useAppTheme } from '@/theme';
+import { radii, gaps, useAppTheme } from '@/theme';
 
 import { usePhoneActions } from './usePhoneActions';
 
@@ -61,7 +61,7 @@ export function PhoneRow({ name, phone, acceptsText = false, leading, children }
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing[16] },
+  row: { padding: gaps[16] },
   details: { flex: 1 },
   button: { borderRadius: radii.pill },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Column, LinkRow, Page, RowGroup } from '@/components/ui';
 import { useRecords } from '@/hooks';
-import { spacing } from '@/theme';
+import { gaps } from '@/theme';
 
 import { PhoneRow } from './PhoneRow';
 
@@ -54,4 +54,4 @@ export function SafetyPlanScreen() {
   );
 }
 
-const styles = StyleSheet.create({ items: { padding: spacing[16] } });
+const styles = StyleSheet.create({ items: { padding: gaps[16] } });

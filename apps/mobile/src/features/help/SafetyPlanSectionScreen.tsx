@@ -15,7 +15,7 @@ import {
   useUnsavedChangesGuard,
 } from '@/components/ui';
 import { presentSaveFailure, useAsyncAction } from '@/hooks';
-import { spacing, useAppTheme } from '@/theme';
+import { gaps, useAppTheme } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
 import { PhoneField } from './PhoneField';
@@ -105,6 +105,6 @@ export function SafetyPlanSectionScreen({ navigation, route }: ScreenProps<'Safe
 }
 
 const styles = StyleSheet.create({
-  item: { padding: spacing[8], paddingLeft: spacing[16] },
+  item: { padding: gaps[8], paddingLeft: gaps[16] },
   itemText: { flex: 1 },
 });

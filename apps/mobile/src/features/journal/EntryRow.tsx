@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, TouchableSurface } from '@/components/ui';
 import type { JournalEntrySummary } from '@/services/repository/Repository';
-import { spacing } from '@/theme';
+import { gaps } from '@/theme';
 
 export const EntryRow = memo(function EntryRow(entry: JournalEntrySummary) {
   const navigation = useNavigation();
@@ -30,4 +30,4 @@ export const EntryRow = memo(function EntryRow(entry: JournalEntrySummary) {
   );
 });
 
-const styles = StyleSheet.create({ row: { gap: spacing[4] } });
+const styles = StyleSheet.create({ row: { gap: gaps[4] } });

@@ -7,7 +7,7 @@ import { AppButton, EmptyView, Notice, Page, PagedList, PageTitle, Row } from '@
 import { BackupOffer } from '@/features/backup';
 import type { PageLoader } from '@/hooks';
 import type { JournalEntrySummary } from '@/services/repository/Repository';
-import { spacing } from '@/theme';
+import { gaps } from '@/theme';
 
 import { EntryRow } from './EntryRow';
 import { SearchField } from './SearchField';
@@ -88,4 +88,4 @@ export function JournalScreen() {
   );
 }
 
-const styles = StyleSheet.create({ link: { flexGrow: 1, paddingHorizontal: spacing[8] } });
+const styles = StyleSheet.create({ link: { flexGrow: 1, paddingHorizontal: gaps[8] } });

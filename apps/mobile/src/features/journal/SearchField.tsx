@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
 import { BaseTextInput, GlyphButton } from '@/components/ui';
-import { sizes, spacing, useAppTheme } from '@/theme';
+import { layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 const SEARCH_DELAY_MS = 200;
 
@@ -43,7 +43,7 @@ export function SearchField({ onSearch }: { onSearch: (searchText: string) => vo
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
-  input: { paddingHorizontal: sizes.touchTarget },
-  icon: { position: 'absolute', left: spacing[16], pointerEvents: 'none' },
+  input: { paddingHorizontal: layoutMetrics.touchTarget },
+  icon: { position: 'absolute', left: gaps[16], pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 });

@@ -7,7 +7,7 @@ import { Glyph } from '@/components/icons/Glyph';
 import { LeafMark } from '@/components/icons/LeafMark';
 import { AppText, Row, Touchable } from '@/components/ui';
 import { useRecords } from '@/hooks';
-import { createStyleHook, radii, sizes, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 function HeroBackground() {
   const styles = useStyles();
@@ -84,23 +84,23 @@ export function ContinueCard() {
 const useStyles = createStyleHook(({ colors }) => ({
   card: {
     alignItems: 'flex-start',
-    gap: spacing[12],
-    padding: spacing[20],
+    gap: gaps[12],
+    padding: gaps[20],
     borderRadius: radii.hero,
     overflow: 'hidden',
     backgroundColor: colors.heroStart,
   },
-  leaf: { position: 'absolute', right: spacing[12], bottom: spacing[4], opacity: 0.18 },
+  leaf: { position: 'absolute', right: gaps[12], bottom: gaps[4], opacity: 0.18 },
   pill: {
-    paddingHorizontal: spacing[12],
-    paddingVertical: spacing[4],
+    paddingHorizontal: gaps[12],
+    paddingVertical: gaps[4],
     borderRadius: radii.card,
     backgroundColor: colors.heroEnd,
   },
   button: {
-    minHeight: sizes.touchTarget,
-    marginTop: spacing[4],
-    paddingHorizontal: spacing[20],
+    minHeight: layoutMetrics.touchTarget,
+    marginTop: gaps[4],
+    paddingHorizontal: gaps[20],
     borderRadius: radii.pill,
     backgroundColor: colors.onHero,
   },

@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, type ScrollView, type ViewProps } from 'react-native';
 
 import { AppButton, AppText, Column, Page } from '@/components/ui';
-import { LESSON_TINTS, spacing, useAppTheme } from '@/theme';
+import { LESSON_TINTS, gaps, useAppTheme } from '@/theme';
 
 import { useStepExit, type StepExitOptions } from './useStepExit';
 
@@ -63,4 +63,4 @@ export function StepPage({
   );
 }
 
-const styles = StyleSheet.create({ exitButtons: { marginTop: 'auto', paddingTop: spacing[8] } });
+const styles = StyleSheet.create({ exitButtons: { marginTop: 'auto', paddingTop: gaps[8] } });

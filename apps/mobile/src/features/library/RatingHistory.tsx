@@ -1,4 +1,4 @@
-import { findPractice, formatDate, type ExerciseSession } from '@linden/shared';
+import { findPractice, formatLocalDate, type ExerciseSession } from '@linden/shared';
 
 import { AppText, RowGroup, StaticRow, TitledSection } from '@/components/ui';
 
@@ -14,7 +14,7 @@ function getSessionTitle({ practiceId, emotion }: ExerciseSession): string {
 function describeRatings({ localDate, intensityBefore, intensityAfter }: ExerciseSession): string {
   const beforeText = intensityBefore === null ? '' : ` Before: ${intensityBefore}.`;
   const afterText = intensityAfter === null ? '' : ` After: ${intensityAfter}.`;
-  return `${formatDate(localDate)}.${beforeText}${afterText}`;
+  return `${formatLocalDate(localDate)}.${beforeText}${afterText}`;
 }
 
 export function RatingHistory({ sessions }: { sessions: readonly ExerciseSession[] }) {

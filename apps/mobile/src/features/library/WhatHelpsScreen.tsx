@@ -18,7 +18,7 @@ import { usePreferences, useRecords } from '@/hooks';
 
 import { PracticeRow } from './PracticeRow';
 import { hasRating, RatingHistory } from './RatingHistory';
-import { useRecentSessions } from './useRecentSessions';
+import { useSessionHistory } from './useSessionHistory';
 
 function BreathingRow() {
   const navigation = useNavigation();
@@ -79,7 +79,7 @@ function WhatHelpsSections({ sessions }: { sessions: readonly ExerciseSession[] 
 }
 
 export function WhatHelpsScreen() {
-  const { data: sessions, hasFailed, retry } = useRecentSessions();
+  const { data: sessions, hasFailed, retry } = useSessionHistory();
   return (
     <Page title="What helps me">
       {hasFailed && <QueryErrorNotice onRetry={retry} />}

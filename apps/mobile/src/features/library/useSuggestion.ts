@@ -3,7 +3,7 @@ import { getSuggestion, listHelpfulPractices, type Suggestion } from '@linden/sh
 import { useCurrentHour, useRecords, useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 
-import { useRecentSessions } from './useRecentSessions';
+import { useSessionHistory } from './useSessionHistory';
 
 const loadLatestCheckIn = (repository: Repository) =>
   repository.listCheckInPage({ cursor: null, limit: 1 });
@@ -11,7 +11,7 @@ const loadLatestCheckIn = (repository: Repository) =>
 export function useSuggestion(): Suggestion | null {
   const { today, hour } = useCurrentHour();
   const latestCheckIn = useRepositoryQuery(['checkIn'], loadLatestCheckIn).data?.items[0];
-  const sessions = useRecentSessions().data ?? [];
+  const sessions = useSessionHistory().data ?? [];
   const favorites = useRecords('favoritePractice');
   const importantDates = useRecords('importantDate');
   const estimatedLossDate = useRecords('lossDetails')[0]?.estimatedLossDate ?? null;

@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { presentSaveFailure, useAsyncAction } from '@/hooks';
 import { useServices, useTransientStore } from '@/store';
-import { spacing } from '@/theme';
+import { gaps } from '@/theme';
 
 import { useReminders } from './useReminders';
 
@@ -107,4 +107,4 @@ export function ReminderControls() {
   );
 }
 
-const styles = StyleSheet.create({ fields: { padding: spacing[16] } });
+const styles = StyleSheet.create({ fields: { padding: gaps[16] } });

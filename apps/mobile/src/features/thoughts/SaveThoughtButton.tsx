@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Glyph } from '@/components/icons/Glyph';
 import { AppButton, AppText, Row } from '@/components/ui';
 import { useAnnouncement } from '@/hooks';
-import { sizes, useAppTheme } from '@/theme';
+import { layoutMetrics, useAppTheme } from '@/theme';
 
 import { SAVED_MESSAGE, type ThoughtForm } from './useThoughtForm';
 
@@ -32,6 +32,6 @@ export function SaveThoughtButton({ form, variant }: SaveThoughtButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  confirmation: { minHeight: sizes.controlHeight, justifyContent: 'center' },
+  confirmation: { minHeight: layoutMetrics.controlHeight, justifyContent: 'center' },
   message: { flexShrink: 1 },
 });

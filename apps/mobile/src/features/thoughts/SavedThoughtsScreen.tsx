@@ -13,7 +13,7 @@ import {
   Surface,
 } from '@/components/ui';
 import { presentToast, useAsyncAction, useCommit, type PageLoader } from '@/hooks';
-import { spacing } from '@/theme';
+import { gaps } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
 const loadThoughtPage: PageLoader<ThoughtNote> = (repository, request) =>
@@ -85,6 +85,6 @@ export function SavedThoughtsScreen({ navigation }: ScreenProps<'SavedThoughts'>
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing[4], paddingBottom: spacing[4] },
-  deleteButton: { alignSelf: 'flex-end', marginRight: -spacing[12] },
+  card: { gap: gaps[4], paddingBottom: gaps[4] },
+  deleteButton: { alignSelf: 'flex-end', marginRight: -gaps[12] },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Surface } from '@/components/ui';
-import { spacing } from '@/theme';
+import { gaps } from '@/theme';
 
 export function ThoughtCard({ text }: { text: string }) {
   return (
@@ -19,5 +19,5 @@ export function ThoughtCard({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 200, justifyContent: 'center', paddingVertical: spacing[24] },
+  card: { minHeight: 200, justifyContent: 'center', paddingVertical: gaps[24] },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, type ScrollView } from 'react-native';
 
 import { AppText, Column, Paragraphs, TextField, TouchableSurface } from '@/components/ui';
 import { useTemplateRenderer } from '@/hooks';
-import { radii, spacing, useAppTheme } from '@/theme';
+import { radii, gaps, useAppTheme } from '@/theme';
 
 import type { ThoughtForm } from './useThoughtForm';
 
@@ -70,5 +70,5 @@ export function ExampleThoughts({ step, form }: Omit<ThoughtPromptProps, 'scroll
 
 const styles = StyleSheet.create({
   input: { minHeight: 84 },
-  example: { paddingVertical: spacing[12], borderRadius: radii.control, borderWidth: 1 },
+  example: { paddingVertical: gaps[12], borderRadius: radii.control, borderWidth: 1 },
 });

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { Glyph, type GlyphName } from '@/components/icons/Glyph';
 import { AppButton, AppText, Column, Row, Touchable } from '@/components/ui';
 import { useAsyncAction, useCommit } from '@/hooks';
-import { createStyleHook, radii, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, radii, gaps, useAppTheme } from '@/theme';
 
 const STATUS_ICONS: Record<Action['status'], GlyphName> = {
   planned: 'checkbox-blank-circle-outline',
@@ -104,17 +104,17 @@ const useStyles = createStyleHook(({ colors, tints, isLargeText }) => ({
     borderTopColor: colors.divider,
   },
   summary: {
-    ...(isLargeText ? { paddingRight: spacing[16] } : { flex: 1, paddingBottom: spacing[12] }),
+    ...(isLargeText ? { paddingRight: gaps[16] } : { flex: 1, paddingBottom: gaps[12] }),
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing[12],
-    paddingTop: spacing[12],
-    paddingLeft: spacing[16],
+    gap: gaps[12],
+    paddingTop: gaps[12],
+    paddingLeft: gaps[16],
   },
   text: { flex: 1 },
   overdue: {
-    marginRight: spacing[4],
-    paddingHorizontal: spacing[8],
+    marginRight: gaps[4],
+    paddingHorizontal: gaps[8],
     borderRadius: radii.control,
     overflow: 'hidden',
     color: tints.amber.foreground,

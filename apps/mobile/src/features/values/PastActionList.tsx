@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Glyph } from '@/components/icons/Glyph';
 import { AppButton, AppText, Touchable } from '@/components/ui';
-import { createStyleHook, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, gaps, useAppTheme } from '@/theme';
 
 const PAGE_SIZE = 10;
 
@@ -51,8 +51,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing[16],
-    paddingVertical: spacing[12],
+    paddingHorizontal: gaps[16],
+    paddingVertical: gaps[12],
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { AppButton, AppText, Row, Surface } from '@/components/ui';
-import { createStyleHook, radii, sizes, spacing } from '@/theme';
+import { createStyleHook, radii, layoutMetrics, gaps } from '@/theme';
 
 import { ActionRow } from './ActionRow';
 import { DeleteValueDialog } from './DeleteValueDialog';
@@ -69,19 +69,19 @@ export function ValueCard({ value, actions, today, stepId }: ValueCardProps) {
 const useStyles = createStyleHook(({ tints }) => ({
   card: { gap: 0, padding: 0 },
   header: {
-    minHeight: sizes.controlHeight,
+    minHeight: layoutMetrics.controlHeight,
     justifyContent: 'space-between',
     gap: 0,
-    paddingVertical: spacing[4],
+    paddingVertical: gaps[4],
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: tints.amber.background,
   },
   title: {
     maxWidth: '100%',
-    paddingLeft: spacing[16],
-    paddingVertical: spacing[8],
+    paddingLeft: gaps[16],
+    paddingVertical: gaps[8],
     color: tints.amber.foreground,
   },
-  addButton: { margin: spacing[16] },
+  addButton: { margin: gaps[16] },
 }));

@@ -13,8 +13,8 @@ function registerRenewal(setting) {
   const { AppRegistry } = jest.requireActual('react-native');
   const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
   const notifications = jest.requireActual(
-    './notifeeNotificationService'
-  ).notifeeNotificationService;
+    './notifeeNotificationScheduler'
+  ).notifeeNotificationScheduler;
   const repository = { open: jest.fn(), reminderSetting: { get: async () => setting } };
   jest
     .requireActual('./registerReminderRenewal')

@@ -9,7 +9,7 @@ let notifications;
 
 beforeEach(() => {
   pending = createDevice('android').notifee.state.pending;
-  notifications = jest.requireActual('./notifeeNotificationService').notifeeNotificationService;
+  notifications = jest.requireActual('./notifeeNotificationScheduler').notifeeNotificationScheduler;
 });
 
 test('returns the id of one reminder per day', async () => {

@@ -1,13 +1,13 @@
 import { getNextReminderDate, type ReminderSetting } from '@linden/shared';
 
-import type { NotificationService } from './NotificationService';
+import type { NotificationScheduler } from './NotificationScheduler';
 
 // Visible on the lock screen, so it must not reveal what the app is for.
 const REMINDER_CONTENT = { title: 'A moment for yourself', body: 'Whenever you are ready.' };
 
 /** Replaces all pending notifications with one weekly reminder per day, and returns their ids. */
 export async function scheduleReminders(
-  notifications: NotificationService,
+  notifications: NotificationScheduler,
   { enabled, time, days }: Pick<ReminderSetting, 'enabled' | 'time' | 'days'>
 ): Promise<string[]> {
   await notifications.cancelPending();

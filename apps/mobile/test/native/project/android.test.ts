@@ -70,7 +70,7 @@ test('every referenced resource exists', () => {
 });
 
 test('the notification icon exists', () => {
-  const adapterSource = readText('src/services/notifications/notifeeNotificationService.ts');
+  const adapterSource = readText('src/services/notifications/notifeeNotificationScheduler.ts');
   const [iconName] = listCaptures(adapterSource, /smallIcon: '(\w+)'/g);
   expect(listResourceNames()).toContain(`drawable/${iconName}`);
 });

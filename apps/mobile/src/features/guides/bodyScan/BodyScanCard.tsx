@@ -9,7 +9,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AppButton, AppText, Column, Surface } from '@/components/ui';
-import { createStyleHook, spacing } from '@/theme';
+import { createStyleHook, gaps } from '@/theme';
 
 import type { PlaybackController } from '../player/playbackController';
 import { usePlaybackState } from '../player/usePlayback';
@@ -69,7 +69,7 @@ const useStyles = createStyleHook(({ colors, tints, isLargeText }) => ({
     alignSelf: 'center',
     borderWidth: 1,
     borderColor: tints.teal.muted,
-    paddingHorizontal: spacing[12],
+    paddingHorizontal: gaps[12],
     backgroundColor: colors.card,
   },
 }));

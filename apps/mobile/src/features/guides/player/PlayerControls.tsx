@@ -1,7 +1,7 @@
 import { Glyph, type GlyphName } from '@/components/icons/Glyph';
 import { AppText, Row, Touchable } from '@/components/ui';
 import { useAnnouncement } from '@/hooks';
-import { createStyleHook, radii, spacing, useAppTheme } from '@/theme';
+import { createStyleHook, radii, gaps, useAppTheme } from '@/theme';
 
 import {
   isPlaybackActive,
@@ -109,8 +109,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing[4],
-    paddingRight: spacing[4],
+    gap: gaps[4],
+    paddingRight: gaps[4],
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },

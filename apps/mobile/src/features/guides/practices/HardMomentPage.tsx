@@ -14,7 +14,7 @@ import { AfterRating } from '../sessions/AfterRating';
 import { BeforeRating } from '../sessions/BeforeRating';
 import { useSessionWriter } from '../sessions/useSessionWriter';
 import { FavoriteSwitch } from './FavoriteSwitch';
-import { FollowUpCard } from './FollowUpCard';
+import { FollowUpSection } from './FollowUpSection';
 import { usePracticePlayback } from './usePracticePlayback';
 
 export function HardMomentPage({ practice }: { practice: HardMoment }) {
@@ -53,7 +53,7 @@ export function HardMomentPage({ practice }: { practice: HardMoment }) {
             onChange={setIntensityAfter}
             scrollRef={scrollRef}
           />
-          <FollowUpCard followUp={practice.followUp} />
+          <FollowUpSection followUp={practice.followUp} />
           <FavoriteSwitch practiceId={practice.id} />
         </>
       )}

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Column, Touchable } from '@/components/ui';
-import { createStyleHook, radii, sizes } from '@/theme';
+import { createStyleHook, radii, layoutMetrics } from '@/theme';
 
 const INTENSITIES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 /** Below 100, so that rounding never wraps the last cell of a row. */
 const ROW_WIDTH_PERCENT = 99.9;
 const CELL_PADDING = 3;
-const MIN_CELL_WIDTH = sizes.touchTarget + 2 * CELL_PADDING;
+const MIN_CELL_WIDTH = layoutMetrics.touchTarget + 2 * CELL_PADDING;
 
 /** Returns the column count for one, two or three evenly filled rows. */
 function getColumnCount(gridWidth: number): number {

@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText, BaseTextInput, Column, FieldError } from '@/components/ui';
-import { sizes } from '@/theme';
+import { layoutMetrics } from '@/theme';
 
 import type { EditorStore } from './editorStore';
 import { OverflowDialog } from './OverflowDialog';
@@ -68,6 +68,6 @@ export function EntryField({ store, minHeight, onLayout, onFocusChange }: EntryF
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1 },
-  input: { minHeight: sizes.controlHeight },
+  input: { minHeight: layoutMetrics.controlHeight },
   counter: { textAlign: 'right' },
 });

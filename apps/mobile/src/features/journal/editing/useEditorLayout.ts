@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
-import { spacing, useAppTheme } from '@/theme';
+import { gaps, useAppTheme } from '@/theme';
 
 const PREFERRED_FIELD_HEIGHT = 240;
-const FIELD_MARGIN = spacing[4];
+const FIELD_MARGIN = gaps[4];
 /** Below these frame heights, a full safety banner would leave under three lines of text. */
 const COMPACT_FRAME_HEIGHT = { normalText: 460, largeText: 700 };
 

@@ -11,7 +11,7 @@ const FOLLOW_UP_ICONS: Record<FollowUp['type'], GlyphName> = {
   lesson: 'book-open-page-variant-outline',
 };
 
-export function FollowUpCard({ followUp }: { followUp: FollowUp }) {
+export function FollowUpSection({ followUp }: { followUp: FollowUp }) {
   const navigation = useNavigation();
   const renderText = useTemplateRenderer();
 

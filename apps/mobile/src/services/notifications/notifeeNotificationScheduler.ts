@@ -9,7 +9,7 @@ import { Linking, Platform } from 'react-native';
 
 import { palettes } from '@/theme/palettes';
 
-import type { NotificationService } from './NotificationService';
+import type { NotificationScheduler } from './NotificationScheduler';
 
 const CHANNEL = { id: 'reminders', name: 'Reminders', sound: 'default', badge: false };
 
@@ -25,7 +25,7 @@ async function canDisplay(settings: NotificationSettings): Promise<boolean> {
   return isAuthorized(settings) && !(await notifee.isChannelBlocked(CHANNEL.id));
 }
 
-export const notifeeNotificationService: NotificationService = {
+export const notifeeNotificationScheduler: NotificationScheduler = {
   async requestPermission() {
     return canDisplay(await notifee.requestPermission({ badge: false, carPlay: false }));
   },

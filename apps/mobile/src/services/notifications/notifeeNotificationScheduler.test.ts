@@ -11,8 +11,8 @@ const REMINDER = {
 function loadService(os) {
   const device = createDevice(os);
   const notifications = jest.requireActual(
-    './notifeeNotificationService'
-  ).notifeeNotificationService;
+    './notifeeNotificationScheduler'
+  ).notifeeNotificationScheduler;
   return { device, state: device.notifee.state, notifications };
 }
 

@@ -6,7 +6,7 @@ export interface WeeklyNotification {
   firstDeliveryMs: number;
 }
 
-export interface NotificationService {
+export interface NotificationScheduler {
   /** Prompts if the system allows it. Resolves to whether notifications can be shown. */
   requestPermission(): Promise<boolean>;
   /** Never prompts. */

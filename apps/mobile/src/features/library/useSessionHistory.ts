@@ -11,6 +11,6 @@ async function listRecentSessions(repository: Repository) {
   return page.items;
 }
 
-export function useRecentSessions() {
+export function useSessionHistory() {
   return useRepositoryQuery(['exerciseSession'], listRecentSessions);
 }

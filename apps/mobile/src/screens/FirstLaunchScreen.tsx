@@ -33,7 +33,7 @@ function createProfile(nickname: string, reduceMotion: boolean): Profile {
   };
 }
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+export function FirstLaunchScreen({ navigation }: ScreenProps<'Welcome'>) {
   const [nickname, setNickname] = useState('');
   // Until a profile exists, the theme follows the system's reduce-motion setting.
   const { reduceMotion } = useAppTheme();
