@@ -5,6 +5,7 @@ export { ChoiceChip, ChoiceGroup } from './ChoiceChip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { CoverCard } from './CoverCard';
 export { DateTimeField } from './DateTimeField';
+export { DeleteButton } from './DeleteButton';
 export { EmptyView } from './EmptyView';
 export { FieldError } from './FieldError';
 export { GlyphButton } from './GlyphButton';

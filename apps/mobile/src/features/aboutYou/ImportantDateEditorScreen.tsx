@@ -1,8 +1,7 @@
 import { MAX_LENGTH } from '@linden/shared';
-import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AppButton, ConfirmDialog, Page, TextField } from '@/components/ui';
+import { AppButton, DeleteButton, Page, TextField } from '@/components/ui';
 import type { ScreenProps } from '@/types/routes';
 
 import { DateLabelSuggestions } from './DateLabelSuggestions';
@@ -12,7 +11,6 @@ import { YearlyDateField } from './YearlyDateField';
 export function ImportantDateEditorScreen({ route }: ScreenProps<'ImportantDateEditor'>) {
   const isNewDate = route.params === undefined;
   const { scrollRef, ...form } = useImportantDateForm(route.params?.importantDateId);
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
   return (
     <Page
@@ -35,23 +33,12 @@ export function ImportantDateEditorScreen({ route }: ScreenProps<'ImportantDateE
       </View>
       <DateLabelSuggestions label={form.label} onSelect={form.setLabel} />
       {!isNewDate && (
-        <AppButton
-          label="Remove date"
-          icon="trash-can-outline"
-          variant="destructive"
-          onPress={() => setIsDeleteDialogOpen(true)}
+        <DeleteButton
+          recordName="date"
+          message="Home will no longer offer a practice before it."
+          onDelete={form.deleteDate}
         />
       )}
-      <ConfirmDialog
-        isOpen={isDeleteDialogOpen}
-        title="Remove this date?"
-        message="Home will no longer offer a practice before it."
-        confirmLabel="Remove"
-        cancelLabel="Keep it"
-        isDestructive
-        onConfirm={form.deleteDate}
-        onClose={() => setIsDeleteDialogOpen(false)}
-      />
       {form.discardDialog}
     </Page>
   );

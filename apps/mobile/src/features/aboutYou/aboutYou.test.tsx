@@ -123,8 +123,8 @@ test('renaming a date changes only its label and updatedAt', async () => {
 test('a date is deleted after confirmation', async () => {
   const { repository } = await launchAboutYou({ importantDate: [ANNIVERSARY] });
   await pressControl(/^Our anniversary/);
-  await pressControl('Remove date');
-  await pressControl('Remove');
+  await pressControl('Delete date');
+  await pressControl('Delete');
 
   expect(await repository.importantDate.list()).toEqual([]);
   expect(screen.getByLabelText('Add a date')).toBeVisible();

@@ -1,11 +1,10 @@
 import { CHECK_IN_TAGS, formatDateWithWeekday, MAX_LENGTH, type CheckIn } from '@linden/shared';
-import { useState } from 'react';
 
 import {
   AppButton,
   ChoiceChip,
   ChoiceGroup,
-  ConfirmDialog,
+  DeleteButton,
   FieldError,
   Page,
   TextField,
@@ -25,7 +24,6 @@ function getPageTitles(checkIn: CheckIn | null) {
 
 export function CheckInForm({ storedCheckIn }: { storedCheckIn: CheckIn | null }) {
   const { scrollRef, ...form } = useCheckInForm(storedCheckIn);
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
   return (
     <Page
@@ -54,24 +52,7 @@ export function CheckInForm({ storedCheckIn }: { storedCheckIn: CheckIn | null }
         multiline
         onChangeText={form.setNote}
       />
-      {storedCheckIn && (
-        <AppButton
-          label="Delete check-in"
-          icon="trash-can-outline"
-          variant="destructive"
-          onPress={() => setIsDeleteDialogOpen(true)}
-        />
-      )}
-      <ConfirmDialog
-        isOpen={isDeleteDialogOpen}
-        title="Delete this check-in?"
-        message="This cannot be undone."
-        confirmLabel="Delete"
-        cancelLabel="Keep it"
-        isDestructive
-        onConfirm={form.deleteCheckIn}
-        onClose={() => setIsDeleteDialogOpen(false)}
-      />
+      {storedCheckIn && <DeleteButton recordName="check-in" onDelete={form.deleteCheckIn} />}
       {form.discardDialog}
     </Page>
   );

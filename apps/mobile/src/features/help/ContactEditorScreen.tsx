@@ -1,7 +1,6 @@
 import { MAX_LENGTH } from '@linden/shared';
-import { useState } from 'react';
 
-import { AppButton, ConfirmDialog, Page, TextField } from '@/components/ui';
+import { AppButton, DeleteButton, Page, TextField } from '@/components/ui';
 import type { ScreenProps } from '@/types/routes';
 
 import { PhoneField } from './PhoneField';
@@ -10,7 +9,6 @@ import { useContactForm } from './useContactForm';
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
   const isNew = route.params === undefined;
   const form = useContactForm(route.params?.contactId);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   return (
     <Page
@@ -35,22 +33,12 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
         error={form.errors.phone}
       />
       {!isNew && (
-        <AppButton
-          label="Delete contact"
-          icon="trash-can-outline"
-          variant="destructive"
-          onPress={() => setIsConfirmingDelete(true)}
+        <DeleteButton
+          recordName="contact"
+          message="The number will no longer be in Help now."
+          onDelete={form.deleteContact}
         />
       )}
-      <ConfirmDialog
-        isOpen={isConfirmingDelete}
-        title="Delete this contact?"
-        message="The number will no longer be in Help now."
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={form.deleteContact}
-        onClose={() => setIsConfirmingDelete(false)}
-      />
       {form.discardDialog}
     </Page>
   );

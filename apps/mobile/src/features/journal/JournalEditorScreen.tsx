@@ -1,10 +1,9 @@
 import { formatDateWithWeekday, getEntryTitle, type JournalEntry } from '@linden/shared';
 
-import { AppText, Column, Page, useUnsavedChangesGuard } from '@/components/ui';
+import { AppText, Column, DeleteButton, Page, useUnsavedChangesGuard } from '@/components/ui';
 import { presentToast, useAsyncAction } from '@/hooks';
 import type { ScreenProps } from '@/types/routes';
 
-import { DeleteEntryButton } from './DeleteEntryButton';
 import { EditorFooter } from './editing/EditorFooter';
 import { EntryField } from './editing/EntryField';
 import { EntryLoader } from './editing/EntryLoader';
@@ -60,7 +59,9 @@ function EntryForm({ storedEntry, initialPrompt, initialText }: EntryFormProps) 
       {editor.isNew && !editor.hasText && initialPrompt === null && (
         <PromptPicker hasPrompt={editor.prompt !== null} onSelect={editor.setPrompt} />
       )}
-      {!editor.isNew && <DeleteEntryButton onDelete={deleteAndClose} />}
+      {!editor.isNew && (
+        <DeleteButton recordName="entry" variant="plain" onDelete={deleteAndClose} />
+      )}
       {discardDialog}
     </Page>
   );

@@ -1,7 +1,6 @@
 import { MAX_LENGTH } from '@linden/shared';
-import { useState } from 'react';
 
-import { AppButton, Column, ConfirmDialog, Notice, Page, TextField } from '@/components/ui';
+import { AppButton, Column, DeleteButton, Notice, Page, TextField } from '@/components/ui';
 
 import { ActionIdeas } from './ActionIdeas';
 import { DueDateField } from './DueDateField';
@@ -14,7 +13,6 @@ interface ActionFormProps extends ActionFormOptions {
 export function ActionForm({ stepId, ...options }: ActionFormProps) {
   const { storedAction, valueLabel } = options;
   const { scrollRef, ...form } = useActionForm(options);
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const status = storedAction?.status ?? 'planned';
 
   return (
@@ -54,24 +52,9 @@ export function ActionForm({ stepId, ...options }: ActionFormProps) {
               onPress={() => form.saveAction('dropped')}
             />
           )}
-          <AppButton
-            label="Delete action"
-            icon="trash-can-outline"
-            variant="destructive"
-            onPress={() => setIsDeleteDialogOpen(true)}
-          />
+          <DeleteButton recordName="action" onDelete={form.deleteAction} />
         </Column>
       )}
-      <ConfirmDialog
-        isOpen={isDeleteDialogOpen}
-        title="Delete this action?"
-        message="This cannot be undone."
-        confirmLabel="Delete"
-        cancelLabel="Keep it"
-        isDestructive
-        onConfirm={form.deleteAction}
-        onClose={() => setIsDeleteDialogOpen(false)}
-      />
       {form.discardDialog}
     </Page>
   );
