@@ -29,7 +29,7 @@ export const EMPTY_HOUSE_SCRIPT: NarrationScript = {
       pauseSec: 2,
     },
     {
-      text: 'Find something warm to hold. It might be a drink, or a blanket bunched up in your lap. You can pause here while you fetch it, or simply tuck your hands under your arms.',
+      text: 'Find something warm to hold. It might be a drink, or a blanket gathered in your lap. You can pause here while you fetch it, or simply tuck your hands under your arms.',
       pauseSec: 12,
     },
     {

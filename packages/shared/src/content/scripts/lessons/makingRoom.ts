@@ -86,7 +86,7 @@ export const MAKING_ROOM_SCRIPTS: readonly NarrationScript[] = [
         pauseSec: 14,
       },
       {
-        text: 'Now come back to your steady thing again. Take your time finding it.',
+        text: 'Once again, come back to your steady thing. Take your time finding it.',
         pauseSec: 11,
       },
       {
