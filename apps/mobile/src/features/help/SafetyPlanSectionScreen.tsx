@@ -1,38 +1,20 @@
 import { MAX_LENGTH, SAFETY_PLAN_PARTS, SAFETY_PLAN_SECTIONS } from '@linden/shared';
-import { StyleSheet } from 'react-native';
 
-import { Glyph } from '@/components/icons/Glyph';
-import {
-  AppButton,
-  AppText,
-  GlyphButton,
-  LinkRow,
-  Page,
-  Row,
-  RowGroup,
-  TextField,
-  TitledSection,
-  useUnsavedChangesGuard,
-} from '@/components/ui';
-import { presentSaveFailure, useAsyncAction } from '@/hooks';
-import { gaps, useAppTheme } from '@/theme';
+import { AppButton, Page, TextField, useUnsavedChangesGuard } from '@/components/ui';
+import { useAsyncAction } from '@/hooks';
 import type { ScreenProps } from '@/types/routes';
 
 import { PhoneField } from './PhoneField';
+import { PlanItemChoices } from './PlanItemChoices';
 import { usePlanEntryForm } from './usePlanEntryForm';
-import { usePlanSection, type PlanEntry } from './usePlanSection';
-
-function formatEntry({ text, phone }: PlanEntry): string {
-  return phone === null ? text : `${text}, ${phone}`;
-}
+import { usePlanSection } from './usePlanSection';
 
 export function SafetyPlanSectionScreen({ navigation, route }: ScreenProps<'SafetyPlanSection'>) {
-  const { colors } = useAppTheme();
   const { section } = route.params;
   const { title, question, acceptsPhone } = SAFETY_PLAN_PARTS[section];
   const nextSection = SAFETY_PLAN_SECTIONS[SAFETY_PLAN_SECTIONS.indexOf(section) + 1];
-  const { items, suggestions, addItem, removeItem } = usePlanSection(section);
-  const form = usePlanEntryForm(addItem);
+  const planSection = usePlanSection(section);
+  const form = usePlanEntryForm(planSection.addItem);
   const { discardDialog, closeScreen } = useUnsavedChangesGuard(form.hasInput);
 
   const addTypedEntry = useAsyncAction(async () => {
@@ -51,38 +33,7 @@ export function SafetyPlanSectionScreen({ navigation, route }: ScreenProps<'Safe
       subtitle={question}
       footer={<AppButton label={nextSection ? 'Next part' : 'Done'} onPress={finishSection} />}
     >
-      {items.length > 0 && (
-        <TitledSection title="Saved in your plan">
-          <RowGroup tintName="teal">
-            {items.map((item) => (
-              <Row key={item.id} style={styles.item}>
-                <AppText variant="prose" style={styles.itemText}>
-                  {formatEntry(item)}
-                </AppText>
-                <GlyphButton
-                  icon="close"
-                  accessibilityLabel={`Remove ${item.text}`}
-                  onPress={() => void removeItem(item).catch(presentSaveFailure)}
-                />
-              </Row>
-            ))}
-          </RowGroup>
-        </TitledSection>
-      )}
-      {suggestions.length > 0 && (
-        <TitledSection title="Tap any that fit">
-          <RowGroup>
-            {suggestions.map((entry, index) => (
-              <LinkRow
-                key={index}
-                label={formatEntry(entry)}
-                trailing={<Glyph name="plus-circle-outline" color={colors.primary} size={28} />}
-                onPress={() => void addItem(entry).catch(presentSaveFailure)}
-              />
-            ))}
-          </RowGroup>
-        </TitledSection>
-      )}
+      <PlanItemChoices {...planSection} />
       <TextField
         label="In your own words"
         value={form.text}
@@ -103,8 +54,3 @@ export function SafetyPlanSectionScreen({ navigation, route }: ScreenProps<'Safe
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { padding: gaps[8], paddingLeft: gaps[16] },
-  itemText: { flex: 1 },
-});

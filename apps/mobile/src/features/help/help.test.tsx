@@ -170,7 +170,7 @@ describe('safety plan', () => {
   test('Undo restores a removed item', async () => {
     const planItem = buildRecord('safetyPlanItem');
     const { repository } = await openPlanSection(/^4\./, { safetyPlanItem: [planItem] });
-    await pressControl(`Remove ${planItem.text}`);
+    await pressControl(`${planItem.text}, ${planItem.phone}`);
     expect(await repository.safetyPlanItem.list()).toEqual([]);
     await pressControl('Undo');
 

@@ -11,14 +11,8 @@ import { presentSaveFailure, presentToast, useCommit, usePreferences, useRecords
 type Section = SafetyPlanItem['section'];
 export type PlanEntry = Pick<SafetyPlanItem, 'text' | 'phone'>;
 
-function containsEntry(
-  items: readonly SafetyPlanItem[],
-  section: Section,
-  { text, phone }: PlanEntry
-): boolean {
-  return items.some(
-    (item) => item.section === section && item.text === text && item.phone === phone
-  );
+function isSameEntry(left: PlanEntry, right: PlanEntry): boolean {
+  return left.text === right.text && left.phone === right.phone;
 }
 
 function useSuggestions(section: Section): PlanEntry[] {
@@ -42,9 +36,12 @@ function useSuggestions(section: Section): PlanEntry[] {
 export function usePlanSection(section: Section) {
   const commit = useCommit();
   const items = useRecords('safetyPlanItem').filter((item) => item.section === section);
-  const suggestions = useSuggestions(section).filter(
-    (entry) => !containsEntry(items, section, entry)
-  );
+  const suggestions = useSuggestions(section);
+  const typedItems = items.filter((item) => !suggestions.some((entry) => isSameEntry(entry, item)));
+  const choices = [...suggestions, ...typedItems].map((entry) => ({
+    entry,
+    savedItem: items.find((item) => isSameEntry(item, entry)),
+  }));
 
   const addItem = (entry: PlanEntry) =>
     commit(({ safetyPlanItem }) => {
@@ -56,13 +53,17 @@ export function usePlanSection(section: Section) {
         createdAt: timestamp,
         updatedAt: timestamp,
       });
-      return containsEntry(safetyPlanItem, section, record)
-        ? []
-        : [{ operation: 'save', type: 'safetyPlanItem', record }];
+      const isDuplicate = safetyPlanItem.some(
+        (item) => item.section === section && isSameEntry(item, record)
+      );
+      return isDuplicate ? [] : [{ operation: 'save', type: 'safetyPlanItem', record }];
     });
 
   async function removeItem(record: SafetyPlanItem) {
     await commit([{ operation: 'delete', type: 'safetyPlanItem', id: record.id }]);
+    // A suggestion stays on screen, but typed text would be gone.
+    if (!typedItems.includes(record)) return;
+
     const restoreItem = () => commit([{ operation: 'save', type: 'safetyPlanItem', record }]);
     presentToast('Removed from your plan.', {
       label: 'Undo',
@@ -70,5 +71,7 @@ export function usePlanSection(section: Section) {
     });
   }
 
-  return { items, suggestions, addItem, removeItem };
+  return { choices, addItem, removeItem };
 }
+
+export type PlanSection = ReturnType<typeof usePlanSection>;
