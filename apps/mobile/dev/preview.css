@@ -102,3 +102,7 @@ body {
     display: block;
   }
 }
+
+:focus-visible {
+  outline: 2px solid #0d9488;
+}

@@ -31,7 +31,7 @@ const lightColors = {
   primary: '#0F766E',
   onPrimary: '#FFFFFF',
   primaryText: '#0F5751',
-  primaryContainer: '#CCFBF1',
+  primaryContainer: '#D2F5EC',
   errorText: '#8F1A1A',
   errorContainer: '#FEE2E2',
   heroStart: '#11615B',
@@ -110,7 +110,14 @@ const night: Palette = {
     primaryText: '#CDB07E',
     primaryContainer: '#1D1912',
   },
-  tints: { ...dark.tints, teal: nightTint, peach: nightTint },
+  tints: {
+    teal: nightTint,
+    sky: nightTint,
+    amber: nightTint,
+    rose: nightTint,
+    violet: nightTint,
+    peach: nightTint,
+  },
 };
 
 export const palettes = { light, dark, night };
