@@ -7,3 +7,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// React captures a stack trace for every element, and Jest raises Node's default limit to 100.
+Error.stackTraceLimit = 10;

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { test } from './previewDriver';
+import { scenarioTest as test } from './fixtures';
 import { openScenario, SCENARIOS, VARIANTS } from './scenarios';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];

@@ -5,13 +5,13 @@ import { expect } from '@playwright/test';
 
 import { buildSaveChanges, FIXTURE_RECORD_LISTS } from '../fixtures/records';
 import { dropFile } from './dropFile';
+import { test } from './fixtures';
 import {
   getControl,
   getText,
   launchWithRecords,
   listRecords,
   pressControls,
-  test,
 } from './previewDriver';
 
 test('a backup restores every record after Erase', async ({ page }) => {

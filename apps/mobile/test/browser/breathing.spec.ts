@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { launchWithRecords, pressControls, test } from './previewDriver';
+import { test } from './fixtures';
+import { launchWithRecords, pressControls } from './previewDriver';
 
 test('the breathing circle expands gradually and then contracts, despite system reduce motion', async ({
   page,

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { test } from './previewDriver';
+import { scenarioTest as test } from './fixtures';
 import { openScenario, SCENARIOS, VARIANTS } from './scenarios';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../../output/screenshots');

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { test } from './fixtures';
 import {
   getControl,
   getText,
@@ -7,7 +8,6 @@ import {
   listRecords,
   openStep,
   pressControls,
-  test,
 } from './previewDriver';
 import { openScenario, VARIANTS } from './scenarios';
 

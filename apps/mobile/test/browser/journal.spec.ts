@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
-import { getControl, launchWithRecords, openStep, pressControls, test } from './previewDriver';
+import { test } from './fixtures';
+import { getControl, launchWithRecords, openStep, pressControls } from './previewDriver';
 
 const SMALL_SCREEN = { width: 320, height: 568 };
 // What a status bar and a keyboard with suggestions leave of it.

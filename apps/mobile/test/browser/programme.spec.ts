@@ -1,7 +1,8 @@
 import { LESSONS } from '@linden/shared';
 import { expect } from '@playwright/test';
 
-import { getControl, getText, launchApp, listRecords, pressControls, test } from './previewDriver';
+import { test } from './fixtures';
+import { getControl, getText, launchApp, listRecords, pressControls } from './previewDriver';
 
 async function playRecording(page, controlName = 'Play') {
   await pressControls(page, controlName);

@@ -1,13 +1,7 @@
 import { expect } from '@playwright/test';
 
-import {
-  getControl,
-  getText,
-  launchApp,
-  launchWithRecords,
-  pressControls,
-  test,
-} from './previewDriver';
+import { test } from './fixtures';
+import { getControl, getText, launchApp, launchWithRecords, pressControls } from './previewDriver';
 
 test('a sheet takes keyboard focus and returns it', async ({ page }) => {
   await launchWithRecords(page);

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getControl, getText, launchWithRecords, test } from './previewDriver';
+import { test } from './fixtures';
+import { getControl, getText, launchWithRecords } from './previewDriver';
 import { submitThought } from './scenarios/thoughts';
 
 const REFRAMED = 'I am noticing the thought that it was my fault';

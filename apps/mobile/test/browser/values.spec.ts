@@ -1,6 +1,7 @@
 import { addDays, toLocalDate } from '@linden/shared';
 import { expect } from '@playwright/test';
 
+import { test } from './fixtures';
 import {
   getControl,
   getText,
@@ -9,7 +10,6 @@ import {
   listRecords,
   openStep,
   pressControls,
-  test,
 } from './previewDriver';
 
 test('an action planned in Lesson 3 persists until its value is deleted', async ({ page }) => {
