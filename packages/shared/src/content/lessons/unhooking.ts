@@ -45,7 +45,7 @@ Stepping back from a thought is not forgetting {partner}. You knew so much more 
       prompt: 'When your mind blames you, what does it say?',
       exampleThoughts: [
         'I could have done more',
-        'I missed the signs',
+        'If only I had known',
         "I wasn't patient enough",
         'I left too much unsaid',
       ],
