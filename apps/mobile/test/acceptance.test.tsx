@@ -163,7 +163,7 @@ test('acceptance check 9: offline', async () => {
     WebSocket: accessNetwork,
   });
   const { repository } = await launchWithRecords();
-  await pressControl('Check in');
+  await pressControl(/^Check in,/);
   await pressControl('Getting by');
   await pressControl('Save');
   await openStep('L1S2');

@@ -1,14 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { buildRecord, buildSaveChanges } from '../fixtures/records';
-import {
-  getControl,
-  getText,
-  launchApp,
-  launchWithRecords,
-  pressControls,
-  test,
-} from './previewDriver';
+import { test } from './fixtures';
+import { getControl, getText, launchApp, launchWithRecords, pressControls } from './previewDriver';
 
 test.use({ timezoneId: 'Europe/Berlin' });
 
@@ -16,8 +10,8 @@ test('a check-in on 3 June at 01:37, UTC+2, is charted on 3 June', async ({ page
   await page.clock.install({ time: new Date('2026-06-03T01:37:00+02:00') });
   const earlierCheckIn = buildRecord('checkIn', { localDate: '2026-05-27', mood: 2 });
   await launchWithRecords(page, buildSaveChanges({ checkIn: [earlierCheckIn] }));
-  await pressControls(page, 'Check in', 'Getting by', 'Save');
-  await expect(getText(page, 'You checked in today')).toBeVisible();
+  await pressControls(page, /^Check in,/, 'Getting by', 'Save');
+  await expect(getText(page, 'Saved for today')).toBeVisible();
 
   await launchApp(page);
   await pressControls(page, 'History');

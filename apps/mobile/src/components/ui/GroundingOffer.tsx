@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { gaps } from '@/theme';
 
 import { AppButton } from './AppButton';
 import { Notice } from './Notice';
+import { Row } from './Stack';
 
 /** Shown after the lowest mood, or after an intensity rating of 8 or more. */
 export function GroundingOffer() {
@@ -11,19 +15,25 @@ export function GroundingOffer() {
       icon="hand-heart-outline"
       tintName="peach"
       isAnnounced
-      message="That is a lot to feel. You could steady yourself for a moment, or talk to someone."
+      message="That is a lot to feel. Grounding may help, or talking to someone."
     >
-      <AppButton
-        label="Try grounding"
-        onPress={() =>
-          navigation.navigate('Practice', { practiceId: 'fiveSenses', autoplay: true })
-        }
-      />
-      <AppButton
-        label="Open Help now"
-        variant="plain"
-        onPress={() => navigation.navigate('HelpNow')}
-      />
+      <Row wraps gap={8}>
+        <AppButton
+          style={styles.button}
+          label="Try grounding"
+          onPress={() =>
+            navigation.navigate('Practice', { practiceId: 'fiveSenses', autoplay: true })
+          }
+        />
+        <AppButton
+          label="Open Help now"
+          style={styles.button}
+          variant="plain"
+          onPress={() => navigation.navigate('HelpNow')}
+        />
+      </Row>
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: gaps[8] } });

@@ -94,6 +94,8 @@ export function Page({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            // Lets a hardware keyboard scroll a page that has no controls.
+            tabIndex={0}
             onLayout={onViewportLayout}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.content]}

@@ -1,62 +1,60 @@
-import { isRecentLowestMood, type CheckIn } from '@linden/shared';
+import { isRecentLowestMood } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
-import { AppButton, AppText, GlyphTile, GroundingOffer, Row, Surface } from '@/components/ui';
-import { useCurrentHour, useRepositoryQuery } from '@/hooks';
-import type { Repository } from '@/services/repository/Repository';
+import { AppButton, GroundingOffer, LinkRow, Row, RowGroup } from '@/components/ui';
+import { useCurrentHour } from '@/hooks';
+import { createStyleHook, useAppTheme } from '@/theme';
 
-import { formatCheckInTime } from './labels';
+import { useLatestCheckIn } from './useLatestCheckIn';
 
-async function getNewestCheckIn(repository: Repository): Promise<CheckIn | undefined> {
-  const { items } = await repository.listCheckInPage({ cursor: null, limit: 1 });
-  return items[0];
-}
+const MIN_ROW_WIDTH = 315;
 
 export function CheckInPrompt() {
+  const styles = useStyles();
   const navigation = useNavigation();
+  const { isLargeText, textScale } = useAppTheme();
+  const [cardWidth, setCardWidth] = useState(Infinity);
+  const isStacked = isLargeText || cardWidth < MIN_ROW_WIDTH * textScale;
   const { now, today } = useCurrentHour();
-  const { data: newestCheckIn } = useRepositoryQuery(['checkIn'], getNewestCheckIn);
-  const hasCheckedInToday = newestCheckIn?.localDate === today;
+  const latestCheckIn = useLatestCheckIn();
+  const hasCheckedInToday = latestCheckIn?.localDate === today;
 
   return (
     <>
-      {newestCheckIn && isRecentLowestMood(newestCheckIn, now) && <GroundingOffer />}
-      <Surface>
-        <Row>
-          <GlyphTile icon={hasCheckedInToday ? 'check' : 'weather-partly-cloudy'} tintName="sky" />
-          <View style={styles.text}>
-            <AppText variant="subheading" role="heading">
-              {hasCheckedInToday ? 'You checked in today' : 'How is today?'}
-            </AppText>
-            <AppText variant="footnote" color="textMuted">
-              {hasCheckedInToday
-                ? `Saved at ${formatCheckInTime(newestCheckIn)}`
-                : 'There is no wrong answer'}
-            </AppText>
+      {latestCheckIn && isRecentLowestMood(latestCheckIn, now) && <GroundingOffer />}
+      <RowGroup>
+        <Row
+          wraps
+          onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
+          style={styles.row}
+        >
+          <View style={isStacked ? styles.fullWidth : styles.remainingWidth}>
+            <LinkRow
+              icon={hasCheckedInToday ? 'check' : 'weather-partly-cloudy'}
+              tintName="sky"
+              label="Check in"
+              description={hasCheckedInToday ? 'Saved for today' : 'How is today?'}
+              onPress={() => navigation.navigate('CheckIn')}
+            />
           </View>
-        </Row>
-        <Row wraps gap={8}>
-          <AppButton
-            label={hasCheckedInToday ? 'Check in again' : 'Check in'}
-            variant="secondary"
-            style={styles.checkInButton}
-            onPress={() => navigation.navigate('CheckIn')}
-          />
           <AppButton
             label="History"
             variant="plain"
-            style={styles.historyButton}
+            style={isStacked ? styles.historyBelow : styles.historyBeside}
             onPress={() => navigation.navigate('CheckInHistory')}
           />
         </Row>
-      </Surface>
+      </RowGroup>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-  checkInButton: { flexGrow: 4 },
-  historyButton: { flexGrow: 1 },
-});
+const useStyles = createStyleHook(({ colors }) => ({
+  row: { gap: 0 },
+  fullWidth: { width: '100%' },
+  remainingWidth: { flex: 1 },
+  historyBelow: { width: '100%', borderRadius: 0, borderTopWidth: 1, borderColor: colors.divider },
+  historyBeside: { borderRadius: 0, borderLeftWidth: 1, borderColor: colors.divider },
+}));

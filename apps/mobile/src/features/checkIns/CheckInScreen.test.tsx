@@ -13,7 +13,7 @@ const NOTE_FIELD = 'Note (optional)';
 
 async function launchCheckInForm() {
   const services = await launchWithRecords();
-  await pressControl('Check in');
+  await pressControl(/^Check in,/);
   return services;
 }
 
@@ -89,7 +89,7 @@ test('Back with an unsaved note can be canceled', async () => {
 test('a second check-in on the same day is a separate record', async () => {
   const { repository } = await launchCheckInForm();
   await saveMood('Hard');
-  await pressControl('Check in again');
+  await pressControl(/^Check in,/);
   await saveMood('Good');
 
   expect(await repository.checkIn.list()).toHaveLength(2);
@@ -98,7 +98,7 @@ test('a second check-in on the same day is a separate record', async () => {
 test('Home acknowledges a check-in until the next day', async () => {
   await launchCheckInForm();
   await saveMood('Hard');
-  expect(screen.getByText('You checked in today')).toBeVisible();
+  expect(screen.getByText('Saved for today')).toBeVisible();
 
   await setAppState('background');
   jest.setSystemTime(new Date(2027, 0, 9, 7));

@@ -40,7 +40,7 @@ export function HardMomentsScreen({ navigation }: ScreenProps<'HardMoments'>) {
         <TitledSection key={id} title={GROUP_TITLES[id]}>
           <RowGroup>
             {HARD_MOMENTS.filter((moment) => moment.lessonId === id).map((moment) => (
-              <PracticeRow key={moment.id} practice={moment} />
+              <PracticeRow key={moment.id} practice={moment} description={moment.summary} />
             ))}
           </RowGroup>
         </TitledSection>

@@ -1,16 +1,13 @@
 import { getSuggestion, listHelpfulPractices, type Suggestion } from '@linden/shared';
 
-import { useCurrentHour, useRecords, useRepositoryQuery } from '@/hooks';
-import type { Repository } from '@/services/repository/Repository';
+import { useLatestCheckIn } from '@/features/checkIns';
+import { useCurrentHour, useRecords } from '@/hooks';
 
 import { useSessionHistory } from './useSessionHistory';
 
-const loadLatestCheckIn = (repository: Repository) =>
-  repository.listCheckInPage({ cursor: null, limit: 1 });
-
 export function useSuggestion(): Suggestion | null {
   const { today, hour } = useCurrentHour();
-  const latestCheckIn = useRepositoryQuery(['checkIn'], loadLatestCheckIn).data?.items[0];
+  const latestCheckIn = useLatestCheckIn();
   const sessions = useSessionHistory().data ?? [];
   const favorites = useRecords('favoritePractice');
   const importantDates = useRecords('importantDate');

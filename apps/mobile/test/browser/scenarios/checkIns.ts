@@ -4,11 +4,11 @@ import { getControl, pressControls } from '../previewDriver';
 const changes = createSampleHistory(30);
 
 export const scenarios = [
-  { name: 'check-in-new', open: (page) => pressControls(page, 'Check in', 'Hard') },
+  { name: 'check-in-new', open: (page) => pressControls(page, /^Check in,/, 'Hard') },
   {
     name: 'check-in-lowest-mood',
     async open(page) {
-      await pressControls(page, 'Check in', 'Very hard', 'Save');
+      await pressControls(page, /^Check in,/, 'Very hard', 'Save');
       await getControl(page, 'Try grounding').waitFor();
     },
   },
