@@ -20,7 +20,7 @@ test('acceptance check 1: empty start', async () => {
 
   expect(screen.getByText('Good morning, Peg')).toBeVisible();
   expect(screen.getByText('0 of 5 lessons complete')).toBeVisible();
-  expect(screen.getByLabelText(/^Continue: Lesson 1, step 1,/)).toBeVisible();
+  expect(screen.getByLabelText(/^Lesson 1, step 1: .+ Continue$/)).toBeVisible();
   expect(await repository.profile.list()).toMatchObject([
     { nickname: 'Peg', onboardingDone: true },
   ]);
@@ -46,7 +46,7 @@ test('acceptance check 2: step progress', async () => {
   ]);
 
   await pressControl('Home');
-  expect(screen.getByLabelText(/^Continue: Lesson 1, step 3,/)).toBeVisible();
+  expect(screen.getByLabelText(/^Lesson 1, step 3: .+ Continue$/)).toBeVisible();
 });
 
 test('acceptance check 3: lessons are open', async () => {

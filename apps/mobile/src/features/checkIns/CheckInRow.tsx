@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Glyph } from '@/components/icons/Glyph';
 import { AppText, Row, TouchableSurface } from '@/components/ui';
 import { useAppTheme } from '@/theme';
 
@@ -12,7 +13,7 @@ import { MoodPicture } from './MoodPicture';
 
 export const CheckInRow = memo(function CheckInRow({ checkIn }: { checkIn: CheckIn }) {
   const navigation = useNavigation();
-  const { isLargeText } = useAppTheme();
+  const { colors, isLargeText } = useAppTheme();
   const moodLabel = getMoodOption(checkIn.mood).label;
   const dateText = formatDateWithWeekday(checkIn.localDate);
   const tagText = checkIn.tags.map((tag) => TAG_LABELS[tag]).join(', ');
@@ -28,21 +29,15 @@ export const CheckInRow = memo(function CheckInRow({ checkIn }: { checkIn: Check
       <Row>
         {!isLargeText && <MoodPicture mood={checkIn.mood} />}
         <View style={styles.fill}>
-          <Row>
-            <AppText variant="subheading" style={styles.fill}>
-              {moodLabel}
-            </AppText>
-            <AppText variant="bodyStrong" color="primaryText">
-              Edit
-            </AppText>
-          </Row>
+          <AppText variant="subheading">{moodLabel}</AppText>
           <AppText variant="footnote" color="textMuted">
             {dateText}
           </AppText>
           <AppText variant="footnote" color="textMuted">
-            {details.join(' · ')}
+            {details.join(', ')}
           </AppText>
         </View>
+        <Glyph name="pencil-outline" color={colors.primaryText} />
       </Row>
       {checkIn.note !== null && <AppText numberOfLines={3}>{checkIn.note.trim()}</AppText>}
     </TouchableSurface>

@@ -58,7 +58,7 @@ export function ContinueCard() {
 
   return (
     <Touchable
-      accessibilityLabel={`${buttonText}: ${position}, ${title}`}
+      accessibilityLabel={`${position}: ${title}. ${buttonText}`}
       onPress={openNextStep}
       style={styles.card}
     >

@@ -23,7 +23,7 @@ test('Leave does not undo a completed step', async () => {
 
 test('Mark complete returns to Lesson Detail when the step was opened from Continue', async () => {
   await launchWithRecords();
-  await pressControl(/^Continue/);
+  await pressControl(/Continue$/);
   await pressControl('Mark complete');
 
   expect(screen.getByLabelText('When grief floods in, Complete')).toBeVisible();

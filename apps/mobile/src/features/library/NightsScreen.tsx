@@ -14,7 +14,7 @@ export function NightsScreen({ navigation }: ScreenProps<'Nights'>) {
           <CoverCard
             key={practice.id}
             sceneId={practice.id}
-            accessibilityLabel={`${practice.title}, ${formatPracticeLength(practice)}. ${practice.summary}`}
+            accessibilityLabel={`${practice.title}. ${practice.summary} ${formatPracticeLength(practice)}`}
             onPress={() => navigation.navigate('Practice', { practiceId: practice.id })}
           >
             <AppText variant="heading">{practice.title}</AppText>

@@ -38,9 +38,9 @@ async function openSavedThoughts(thoughtNote) {
 describe('writing a thought', () => {
   test('an example fills the field', async () => {
     await typeThought('');
-    await pressControl('I missed the signs');
+    await pressControl('If only I had known');
 
-    expect(screen.getByLabelText('Your thought')).toHaveDisplayValue('I missed the signs');
+    expect(screen.getByLabelText('Your thought')).toHaveDisplayValue('If only I had known');
   });
 
   test('blank text gets a message beside the field', async () => {
@@ -103,7 +103,7 @@ describe('saving a thought', () => {
     const { repository } = await submitThought();
     await pressControl('Save thought');
     await pressControl('Try another thought');
-    await pressControl('I missed the signs');
+    await pressControl('If only I had known');
     await pressControl('Continue');
     await pressControl('Save thought');
 
