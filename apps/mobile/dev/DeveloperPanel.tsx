@@ -9,6 +9,7 @@ const TOGGLES = [
   { key: 'denyNotifications', label: 'Deny notifications' },
   { key: 'removeDialer', label: 'Remove the dialer' },
   { key: 'removePasscode', label: 'Remove the passcode' },
+  { key: 'failAudio', label: 'Fail audio' },
   { key: 'failWrites', label: 'Fail writes' },
   { key: 'failReads', label: 'Fail reads' },
 ] as const;

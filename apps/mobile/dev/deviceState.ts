@@ -7,6 +7,7 @@ export const deviceState = createStore(() => ({
   denyNotifications: false,
   removeDialer: false,
   removePasscode: false,
+  failAudio: false,
   failWrites: false,
   failReads: new URLSearchParams(location.search).has('failReads'),
   pendingNotifications: [] as WeeklyNotification[],

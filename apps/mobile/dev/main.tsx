@@ -1,4 +1,7 @@
+import type { RecordChange } from '@linden/shared';
+import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 
@@ -11,10 +14,27 @@ function createRootById(elementId: string) {
   return createRoot(document.getElementById(elementId) as HTMLElement);
 }
 
-// For the browser console, the browser tests and the benchmark.
-Object.assign(window, { preview: { services: browserServices, deviceState } });
+// Hides inactive tabs, as on a phone. Otherwise the keyboard can reach their controls.
+enableScreens();
 
 const appRoot = createRootById('app');
+
+/** Restarts the app on an erased database plus changes, without the cost of a page load. */
+async function resetApp(changes: RecordChange[], deviceOverrides: object = {}) {
+  flushSync(() => appRoot.render(null));
+  // Lets the writes that screens start on unmount reach the database first.
+  await new Promise((resolve) => setTimeout(resolve));
+  deviceState.setState(deviceState.getInitialState());
+  await browserServices.settingsCache.clear();
+  await browserServices.repository.eraseAll();
+  await browserServices.repository.applyChanges(changes);
+  deviceState.setState(deviceOverrides);
+  appRoot.render(<App services={browserServices} />);
+}
+
+// For the browser console, the browser tests and the benchmark.
+Object.assign(window, { preview: { services: browserServices, deviceState, resetApp } });
+
 const secondTabNotice = setTimeout(() => {
   appRoot.render(<p>Linden is open in another tab. Close that tab, and it will start here.</p>);
 }, 1000);

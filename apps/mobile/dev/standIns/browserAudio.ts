@@ -1,5 +1,7 @@
 import type { AudioService } from '@/services/audio/AudioService';
 
+import { deviceState } from '../deviceState';
+
 const audioUrls = import.meta.glob<string>('../../assets/audio/*.m4a', {
   eager: true,
   query: '?url',
@@ -8,6 +10,7 @@ const audioUrls = import.meta.glob<string>('../../assets/audio/*.m4a', {
 
 export const browserAudio: AudioService = {
   async loadTrack(audioAsset) {
+    if (deviceState.getState().failAudio) throw new Error('Simulated audio failure.');
     const url = audioUrls[`../../assets/audio/${audioAsset}.m4a`];
     if (url === undefined) throw new Error(`No recording for audioAsset "${audioAsset}".`);
 

@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { scenarioTest as test } from './fixtures';
@@ -6,8 +5,8 @@ import { openScenario, SCENARIOS, VARIANTS } from './scenarios';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-async function findAxeViolations(axeBuilder) {
-  const { violations } = await axeBuilder.setLegacyMode().analyze();
+async function findAxeViolations(tags) {
+  const { violations } = await window.axe.run({ runOnly: tags, resultTypes: ['violations'] });
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
@@ -38,30 +37,15 @@ function findHorizontalOverflow() {
     .map((element) => element.textContent.slice(0, 80));
 }
 
-async function findLayoutProblems(page) {
-  return [
-    ...(await page.evaluate(findSmallTargets)),
-    ...(await page.evaluate(findHorizontalOverflow)),
-  ];
-}
-
-// Polling lets a sheet or toast finish its opening animation.
 for (const scenario of SCENARIOS) {
-  test(`${scenario.name} is accessible`, async ({ page }) => {
-    await openScenario(page, scenario, VARIANTS.light);
+  for (const variantName of ['light', 'smallDark']) {
+    test(`${scenario.name} is accessible (${variantName})`, async ({ page }) => {
+      await openScenario(page, scenario, VARIANTS[variantName]);
 
-    await expect.poll(() => findLayoutProblems(page)).toEqual([]);
-    await expect
-      .poll(() => findAxeViolations(new AxeBuilder({ page }).withTags(WCAG_TAGS)))
-      .toEqual([]);
-  });
-
-  test(`${scenario.name} is legible on a small dark screen with large text`, async ({ page }) => {
-    await openScenario(page, scenario, VARIANTS.smallDark);
-
-    await expect.poll(() => findLayoutProblems(page)).toEqual([]);
-    await expect
-      .poll(() => findAxeViolations(new AxeBuilder({ page }).withRules('color-contrast')))
-      .toEqual([]);
-  });
+      // Polling lets a sheet or toast finish its opening animation.
+      await expect.poll(() => page.evaluate(findSmallTargets)).toEqual([]);
+      await expect.poll(() => page.evaluate(findHorizontalOverflow)).toEqual([]);
+      await expect.poll(() => page.evaluate(findAxeViolations, WCAG_TAGS)).toEqual([]);
+    });
+  }
 }

@@ -1,5 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { launchApp } from './previewDriver';
+
 /** Runs the test, and fails it if the page throws, logs an error or requests another origin. */
 async function runMonitoredTest(page, baseURL, runTest) {
   const problems = [];
@@ -22,25 +24,19 @@ export const test = baseTest.extend({
   page: ({ page, baseURL }, runTest) => runMonitoredTest(page, baseURL, runTest),
 });
 
-/** Reuses one page per worker and clears its storage, which is much faster than a new context. */
+/** Shares one loaded page per worker. Each test must start with openScenario, which resets the app. */
 export const scenarioTest = baseTest.extend({
   workerPage: [
     async ({ browser }, runWorker, { project }) => {
       const { baseURL, hasTouch } = project.use;
       const context = await browser.newContext({ baseURL, hasTouch });
-      await runWorker(await context.newPage());
+      const page = await context.newPage();
+      await launchApp(page);
+      await page.addScriptTag({ path: require.resolve('axe-core') });
+      await runWorker(page);
       await context.close();
     },
     { scope: 'worker' },
   ],
-  page: async ({ workerPage, baseURL }, runTest) => {
-    await runMonitoredTest(workerPage, baseURL, runTest);
-    await workerPage.goto('about:blank');
-    const devtools = await workerPage.context().newCDPSession(workerPage);
-    await devtools.send('Storage.clearDataForOrigin', {
-      origin: baseURL,
-      storageTypes: 'file_systems,local_storage',
-    });
-    await devtools.detach();
-  },
+  page: ({ workerPage, baseURL }, runTest) => runMonitoredTest(workerPage, baseURL, runTest),
 });

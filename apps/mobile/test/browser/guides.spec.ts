@@ -4,6 +4,7 @@ import { test } from './fixtures';
 import {
   getControl,
   getText,
+  launchApp,
   launchWithRecords,
   listRecords,
   openStep,
@@ -39,6 +40,7 @@ test('a caption change does not move the content below it', async ({ page }) => 
 });
 
 test('a hard moment shows Play without scrolling on a small screen', async ({ page }) => {
+  await launchApp(page);
   await openScenario(page, {}, VARIANTS.smallLight);
 
   await pressControls(page, /^Hard moments/, /^Someone said something hurtful/);

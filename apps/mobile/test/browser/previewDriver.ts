@@ -19,34 +19,27 @@ export async function pressControls(page, ...names) {
   for (const name of names) await getControl(page, name).click();
 }
 
-export async function launchApp(page, url = '/') {
-  await page.goto(url);
+export async function launchApp(page) {
+  await page.goto('/');
   await getControl(page, 'Help now').waitFor();
 }
 
-/** Opens the app with a profile and the given record changes already stored. */
-export async function launchWithRecords(page, changes = [], profileOverrides = {}) {
+/** Restarts the open app with only the given records. profile holds overrides, or is null for none. */
+export async function resetApp(page, { changes = [], profile = {}, device = {} }) {
   const profileChanges = buildSaveChanges({
-    profile: [{ ...DEFAULT_PROFILE, ...profileOverrides }],
+    profile: profile ? [{ ...DEFAULT_PROFILE, ...profile }] : [],
   });
-  // The preview waits for this lock, so holding it lets the records be stored in one page load.
-  await page.addInitScript(() => {
-    if (location.hash !== '#seed' || window.isSeeding) return;
-    window.isSeeding = true;
-    navigator.locks.request(
-      'linden-database',
-      () => new Promise((resolve) => window.addEventListener('hashchange', resolve))
-    );
-  });
-  await page.goto('/#seed');
+  // Playwright's own serializer is slow for thousands of records.
   await page.evaluate(
-    async (json) => {
-      await window.preview.services.repository.applyChanges(JSON.parse(json));
-      location.hash = '';
-    },
-    JSON.stringify([...profileChanges, ...changes])
+    (json) => window.preview.resetApp(...JSON.parse(json)),
+    JSON.stringify([[...profileChanges, ...changes], device])
   );
   await getControl(page, 'Help now').waitFor();
+}
+
+export async function launchWithRecords(page, changes = [], profile = {}) {
+  await launchApp(page);
+  await resetApp(page, { changes, profile });
 }
 
 export function listRecords(page, recordType) {

@@ -7,6 +7,8 @@ import { getSceneColors, nightSceneColors } from '@/theme/sceneColors';
 import { ILLUSTRATIONS } from './catalog';
 import { Scene } from './Scene';
 
+jest.unmock('./Scene');
+
 function renderScene(props, paletteName = 'light') {
   render(
     <ThemeScope paletteName={paletteName}>

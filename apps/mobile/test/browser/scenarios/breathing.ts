@@ -7,7 +7,7 @@ export const scenarios = [
     name: 'breathing-running',
     async open(page) {
       await pressControls(page, 'Calm now', 'Start');
-      await getText(page, 'Breathe out').waitFor();
+      await getText(page, /^1:5\d$/).waitFor();
     },
   },
   {

@@ -22,11 +22,8 @@ export const scenarios = [
   },
   {
     name: 'guides-load-failed',
+    device: { failAudio: true },
     async open(page) {
-      await page.evaluate(() => {
-        window.preview.services.audio.loadTrack = () =>
-          Promise.reject(new Error('Injected load failure.'));
-      });
       await openStep(page, 'L2S2');
       await pressControls(page, 'Play', 'Show transcript');
     },

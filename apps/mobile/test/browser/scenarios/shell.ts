@@ -2,17 +2,17 @@ import { createSampleData } from '../../../dev/sampleData';
 import { getText, pressControls, setDeviceState } from '../previewDriver';
 
 export const scenarios = [
-  { name: 'welcome', url: '/' },
+  { name: 'welcome', profile: null },
   {
     name: 'welcome-reminders-denied',
-    url: '/',
+    profile: null,
     async open(page) {
       await setDeviceState(page, { denyNotifications: true });
       await pressControls(page, /^Reminders/);
       await getText(page, 'Open phone Settings').scrollIntoViewIfNeeded();
     },
   },
-  { name: 'startup-error', url: '/?failReads' },
+  { name: 'startup-error', device: { failReads: true } },
   { name: 'lock', profile: { lockEnabled: true } },
   { name: 'home-empty', profile: { nickname: null } },
   { name: 'home-full', changes: createSampleData() },
