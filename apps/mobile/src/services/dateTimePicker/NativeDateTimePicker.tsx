@@ -57,6 +57,8 @@ function IosInlinePicker({
       mode={mode}
       value={value}
       display={mode === 'date' ? 'inline' : 'spinner'}
+      // The library fixes the width to fit its content, which is wider than a small screen.
+      style={{ maxWidth: '100%', alignSelf: 'center' }}
       themeVariant={themeVariant}
       accentColor={palettes[themeVariant].colors.primary}
       accessibilityLabel={accessibilityLabel}

@@ -8,6 +8,9 @@ import type { OutgoingFile } from './FileService';
 // react-native-share's FileProvider covers the cache directory but not the files directory.
 const SHARED_DIRECTORY = `${RNFS.CachesDirectoryPath}/shared`;
 
+// iOS never presents the share sheet while the confirmation dialog is still being dismissed.
+const DIALOG_DISMISSAL_MS = 150;
+
 export function deleteSharedFiles(): Promise<void> {
   return deleteIfExists(SHARED_DIRECTORY);
 }
@@ -37,6 +40,7 @@ async function writeAndShare({ name, mimeType, text }: OutgoingFile) {
   try {
     await RNFS.mkdir(SHARED_DIRECTORY);
     await RNFS.writeFile(path, text, 'utf8');
+    await new Promise<void>((resolve) => setTimeout(resolve, DIALOG_DISMISSAL_MS));
     return await Share.open({
       url: `file://${encodeURI(path)}`,
       type: mimeType,
