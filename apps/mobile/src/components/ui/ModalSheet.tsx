@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { View } from 'react-native';
+import ActionSheet, { useScrollHandlers, type ActionSheetRef } from 'react-native-actions-sheet';
+import { LegacyScrollView } from 'react-native-gesture-handler';
 
 import { useIsScreenVisible } from '@/hooks';
 import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
@@ -17,6 +18,25 @@ interface SheetProps {
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
+}
+
+/**
+ * The sheet's pan gesture would cancel a plain ScrollView on Android. Its handlers use
+ * simultaneousHandlers, which only the legacy component of gesture-handler 3 reads.
+ */
+function SheetScrollView({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const scrollHandlers = useScrollHandlers<LegacyScrollView>();
+  return (
+    <LegacyScrollView
+      {...scrollHandlers}
+      contentContainerStyle={styles.content}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      {children}
+    </LegacyScrollView>
+  );
 }
 
 function OpenSheet({ title, onClose, footer, children }: SheetProps) {
@@ -43,14 +63,10 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps) {
           <GlyphButton icon="close" accessibilityLabel="Close" onPress={onClose} />
           <HelpNowButton />
         </Row>
-        <ScrollView
-          contentContainerStyle={styles.content}
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-        >
+        <SheetScrollView>
           <ModalTitle title={title} />
           {children}
-        </ScrollView>
+        </SheetScrollView>
         {footer !== undefined && <View style={styles.footer}>{footer}</View>}
       </View>
     </ActionSheet>
