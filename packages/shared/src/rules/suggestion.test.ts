@@ -79,13 +79,13 @@ test('always suggests a practice after a check-in', () => {
 });
 
 test.each([
-  ['1980-01-08', TODAY, 'Birthday, today'],
-  ['1980-01-15', TODAY, 'Birthday, in 7 days'],
+  ['1980-01-08', TODAY, 'Today: Birthday'],
+  ['1980-01-15', TODAY, 'In 7 days: Birthday'],
   ['1980-01-16', TODAY, undefined],
   ['1980-01-07', TODAY, undefined],
-  ['1980-01-01', '2027-12-31', 'Birthday, tomorrow'],
-  ['1980-02-29', '2027-02-28', 'Birthday, today'],
-  ['1980-02-29', '2028-02-28', 'Birthday, tomorrow'],
+  ['1980-01-01', '2027-12-31', 'Tomorrow: Birthday'],
+  ['1980-02-29', '2027-02-28', 'Today: Birthday'],
+  ['1980-02-29', '2028-02-28', 'Tomorrow: Birthday'],
 ])('the date %s seen on %s gives the reason %j', (date, today, expected) => {
   expect(getSuggestion({ ...BASE_INPUT, today, importantDates: [createDate(date)] })?.reason).toBe(
     expected
@@ -95,5 +95,23 @@ test.each([
 test('a dismissal from last year does not hide this year', () => {
   expect(getSuggestedId({ importantDates: [createDate('1980-01-10', '2026-01-10')] })).toBe(
     'anniversaries'
+  );
+});
+
+test.each([
+  [2, 'yearsLater'],
+  [5, 'shortBodyScan'],
+])('years after the loss, mood %i suggests %s', (mood, expected) => {
+  expect(
+    getSuggestedId({
+      latestCheckIn: { ...createCheckIn([]), mood },
+      estimatedLossDate: '2021-01-08',
+    })
+  ).toBe(expected);
+});
+
+test('a near date does not displace the 3 a.m. practice', () => {
+  expect(getSuggestedId({ hour: 3, importantDates: [createDate('1980-01-10')] })).toBe(
+    'awakeAtNight'
   );
 });

@@ -6,6 +6,8 @@ import { findUpcomingDate, type UpcomingDate } from './upcomingDate';
 
 const RECENT_LOSS_DAYS = 180;
 const DISTANT_LOSS_DAYS = 730;
+const MAX_LOW_MOOD = 2;
+const REST_PRACTICES = ['restingBody', 'eveningWalk', 'companyUntilMorning'] as const;
 
 interface SuggestionInput {
   today: LocalDate;
@@ -50,23 +52,25 @@ function suggestForDate({ importantDates, today }: SuggestionInput): Suggestion 
   const upcomingDate = findUpcomingDate(importantDates, today);
   if (!upcomingDate) return null;
   const timing =
-    ['today', 'tomorrow'][upcomingDate.daysUntil] ?? `in ${upcomingDate.daysUntil} days`;
+    ['Today', 'Tomorrow'][upcomingDate.daysUntil] ?? `In ${upcomingDate.daysUntil} days`;
   return {
     practiceId: 'anniversaries',
-    reason: `${upcomingDate.importantDate.label}, ${timing}`,
+    reason: `${timing}: ${upcomingDate.importantDate.label}`,
     upcomingDate,
   };
 }
 
-function suggestForNight(input: SuggestionInput): Suggestion | null {
-  if (!isNightHour(input.hour)) return null;
-  if (getTodaysCheckIn(input)?.tags.includes('lonely')) {
-    return { practiceId: 'companyUntilMorning', reason: 'For a lonely night' };
-  }
-  const restPractices = ['restingBody', 'eveningWalk', 'companyUntilMorning'] as const;
-  return input.hour < 12
-    ? chooseCandidate(input, ['awakeAtNight', ...restPractices], 'For the middle of the night')
-    : chooseCandidate(input, [...restPractices], 'For the end of the day');
+function suggestAfterMidnight(input: SuggestionInput): Suggestion | null {
+  if (!isNightHour(input.hour) || input.hour >= 12) return null;
+  return getTodaysCheckIn(input)?.tags.includes('lonely')
+    ? { practiceId: 'companyUntilMorning', reason: 'For a lonely night' }
+    : chooseCandidate(input, ['awakeAtNight', ...REST_PRACTICES], 'For the middle of the night');
+}
+
+function suggestAtBedtime(input: SuggestionInput): Suggestion | null {
+  return isNightHour(input.hour)
+    ? chooseCandidate(input, [...REST_PRACTICES], 'For the end of the day')
+    : null;
 }
 
 function suggestForTags(input: SuggestionInput): Suggestion | null {
@@ -101,8 +105,10 @@ function suggestForLossRecency(input: SuggestionInput): Suggestion | null {
   const recency = getLossRecency(input);
   if (recency === 'recent')
     return { practiceId: 'fiveSenses', reason: 'Short, for these early days' };
-  if (recency === 'distant')
-    return { practiceId: 'yearsLater', reason: 'For grief that is years old' };
+  const hasLowMood = (getTodaysCheckIn(input)?.mood ?? Infinity) <= MAX_LOW_MOOD;
+  if (recency === 'distant' && hasLowMood) {
+    return { practiceId: 'yearsLater', reason: 'Because today is hard' };
+  }
   return null;
 }
 
@@ -115,9 +121,10 @@ function suggestAfterCheckIn(input: SuggestionInput): Suggestion | null {
 /** Returns the result of the first rule that applies. */
 export function getSuggestion(input: SuggestionInput): Suggestion | null {
   return (
-    suggestForDate(input) ??
-    suggestForNight(input) ??
+    suggestAfterMidnight(input) ??
     suggestForTags(input) ??
+    suggestForDate(input) ??
+    suggestAtBedtime(input) ??
     suggestHelpfulPractice(input) ??
     suggestForLossRecency(input) ??
     suggestAfterCheckIn(input)

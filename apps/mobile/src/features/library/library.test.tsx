@@ -3,7 +3,7 @@ import { buildRecord } from '@test/fixtures/records';
 import { screen } from '@testing-library/react-native';
 
 const NEAR_DATE = buildRecord('importantDate', { date: '1976-01-11', dismissedOccurrence: null });
-const ANNIVERSARY_OFFER = 'Anniversaries and holidays, Our anniversary, in 3 days';
+const ANNIVERSARY_OFFER = 'Anniversaries and holidays, In 3 days: Our anniversary';
 
 async function openWhatHelps(recordLists) {
   await launchWithRecords(recordLists);
