@@ -1,4 +1,5 @@
 import type { RecordSave } from '@linden/shared';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { deviceState } from './deviceState';
@@ -14,13 +15,18 @@ const TOGGLES = [
   { key: 'failReads', label: 'Fail reads' },
 ] as const;
 
-async function loadRecords(changes: RecordSave[]) {
-  await browserServices.repository.applyChanges(changes);
-  location.reload();
-}
-
 export function DeveloperPanel() {
   const state = useStore(deviceState);
+  const [loadStatus, setLoadStatus] = useState('Sample data shows after Begin.');
+
+  function loadRecords(changes: RecordSave[]) {
+    setLoadStatus('Loading...');
+    browserServices.repository.applyChanges(changes).then(
+      () => location.reload(),
+      (error: unknown) => setLoadStatus(String(error))
+    );
+  }
+
   return (
     <>
       <h2>Simulated device</h2>
@@ -34,8 +40,9 @@ export function DeveloperPanel() {
           {label}
         </label>
       ))}
-      <button onClick={() => void loadRecords(createSampleData())}>Load sample data</button>
-      <button onClick={() => void loadRecords(createSampleHistory(18_000))}>Load ten years</button>
+      <button onClick={() => loadRecords(createSampleData())}>Load sample data</button>
+      <button onClick={() => loadRecords(createSampleHistory(18_000))}>Load ten years</button>
+      <p>{loadStatus}</p>
       <p>Pending notifications: {state.pendingNotifications.length}</p>
       <ul>
         {state.pendingNotifications.map(({ id, firstDeliveryMs }) => (

@@ -64,6 +64,7 @@ body {
   display: block;
   margin: 8px 0;
   padding-inline-start: 0;
+  list-style: none;
 }
 
 #panel button {
@@ -105,4 +106,9 @@ body {
 
 :focus-visible {
   outline: 2px solid #0d9488;
+}
+
+/* Keeps the browser's Find and text selection out of the locked screens. */
+#lockable-content[aria-hidden='true'] {
+  visibility: hidden;
 }

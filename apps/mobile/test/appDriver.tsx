@@ -48,6 +48,20 @@ export async function pressControl(name) {
   await advanceTime(0);
 }
 
+let touchTimestamp = 0;
+
+/** Taps one screen position twice, 200 ms apart. The second tap lands on secondName. */
+export async function doubleTap(firstName, secondName) {
+  touchTimestamp += 1000;
+  for (const name of [firstName, secondName]) {
+    touchTimestamp += 200;
+    fireEvent.press(screen.getByLabelText(name), {
+      nativeEvent: { timestamp: touchTimestamp, pageX: 100, pageY: 400 },
+    });
+    await advanceTime(0);
+  }
+}
+
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(0);

@@ -1,16 +1,26 @@
-export { presentSaveFailure, presentToast, type ToastAction } from './toast';
+export {
+  DELETE_FAILED_MESSAGE,
+  presentSaveFailure,
+  presentSessionRetry,
+  presentToast,
+  SAVE_FAILED_MESSAGE,
+  type ToastAction,
+} from './toast';
 export { AccessModeContext, useAccessMode } from './useAccessMode';
 export { useAnnouncement } from './useAnnouncement';
 export { useAppStateListener } from './useAppStateListener';
 export { useAsyncAction } from './useAsyncAction';
+export { useCloseScreen } from './useCloseScreen';
 export { useCommit } from './useCommit';
 export { useCurrentHour } from './useCurrentHour';
+export { useIsLocked } from './useIsLocked';
 export { useIsScreenVisible } from './useIsScreenVisible';
 export { useKeepAwake } from './useKeepAwake';
 export { usePagedQuery, type PageLoader } from './usePagedQuery';
 export { usePreferences } from './usePreferences';
 export { useProfile } from './useProfile';
 export { useRecords } from './useRecords';
+export { useRecoverableText } from './useRecoverableText';
 export { useRepositoryQuery } from './useRepositoryQuery';
 export { useSelfHarmCheck } from './useSelfHarmCheck';
 export { useTemplateRenderer } from './useTemplateRenderer';

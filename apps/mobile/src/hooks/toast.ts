@@ -5,6 +5,7 @@ const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
 
 export const SAVE_FAILED_MESSAGE = 'That could not be saved. Please try again.';
+export const DELETE_FAILED_MESSAGE = 'That could not be deleted. Please try again.';
 
 export interface ToastAction {
   label: string;
@@ -24,4 +25,9 @@ export function presentToast(message: string, action?: ToastAction): void {
 /** A rejection handler for writes that may overlap, such as toggles. Otherwise use useAsyncAction. */
 export function presentSaveFailure(): void {
   presentToast(SAVE_FAILED_MESSAGE);
+}
+
+/** A session is saved without a Save button, so its failure carries the retry. */
+export function presentSessionRetry(retrySave: () => void): void {
+  presentToast('This practice could not be saved.', { label: 'Try again', onPress: retrySave });
 }

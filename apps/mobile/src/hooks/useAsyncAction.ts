@@ -1,21 +1,31 @@
-import { useRef } from 'react';
+import { useRef, type RefObject } from 'react';
 
 import { presentToast, SAVE_FAILED_MESSAGE } from './toast';
 
-/** Turns an async action into a press handler that ignores double taps and reports a rejection. */
+async function runUnlessPending(pendingRef: RefObject<boolean>, action: () => Promise<void>) {
+  if (pendingRef.current) return;
+  pendingRef.current = true;
+  try {
+    await action();
+  } finally {
+    pendingRef.current = false;
+  }
+}
+
+/**
+ * Turns an async action into a press handler that ignores double taps and reports a rejection.
+ * Actions that share sharedPendingRef, such as Save and Delete, never overlap.
+ */
 export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<void>,
-  failureMessage = SAVE_FAILED_MESSAGE
+  failureMessage = SAVE_FAILED_MESSAGE,
+  sharedPendingRef?: RefObject<boolean>
 ): (...args: Args) => void {
-  const isPending = useRef(false);
+  const ownPendingRef = useRef(false);
 
   return (...args) => {
-    if (isPending.current) return;
-    isPending.current = true;
-    action(...args)
-      .catch(() => presentToast(failureMessage))
-      .finally(() => {
-        isPending.current = false;
-      });
+    runUnlessPending(sharedPendingRef ?? ownPendingRef, () => action(...args)).catch(() =>
+      presentToast(failureMessage)
+    );
   };
 }

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Glyph, type GlyphName } from '@/components/icons/Glyph';
 import { AppText, Touchable } from '@/components/ui';
@@ -29,7 +29,9 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={name}
-              role="tab"
+
+              // VoiceOver has no trait for the tab role.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-selected={isSelected}
               accessibilityLabel={name}
               onPress={() => navigation.navigate(name)}

@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLocked } from '@/features/lock';
-import { AccessModeContext } from '@/hooks';
+import { useLockOnBackground } from '@/features/lock';
+import { AccessModeContext, useIsLocked } from '@/hooks';
 
 import { RestrictedStack } from './RestrictedStack';
 
 /** While locked, hides its children without unmounting them, so that unsaved text survives. */
 export function LockGate({ children }: { children: ReactNode }) {
   const isLocked = useIsLocked();
+  useLockOnBackground();
+
   return (
     <>
       <View
+        id="lockable-content"
         aria-hidden={isLocked}
         collapsable={false}
         style={isLocked ? styles.hidden : styles.visible}
@@ -23,4 +26,8 @@ export function LockGate({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  // display: 'none' would destroy the native views, and with them the navigation stack on iOS.
+  hidden: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+});

@@ -46,7 +46,11 @@ export function MainStack() {
           <Stack.Screen name="ActionEditor" component={ActionEditorScreen} />
           <Stack.Screen name="CheckIn" component={CheckInScreen} />
           <Stack.Screen name="CheckInHistory" component={CheckInHistoryScreen} />
-          <Stack.Screen name="ContactEditor" component={ContactEditorScreen} />
+          <Stack.Screen
+            name="ContactEditor"
+            component={ContactEditorScreen}
+            getId={({ params }) => params?.contactId}
+          />
           <Stack.Screen name="SafetyPlan" component={SafetyPlanScreen} />
           <Stack.Screen name="SafetyPlanSection" component={SafetyPlanSectionScreen} />
           <Stack.Screen name="Nickname" component={NicknameScreen} />

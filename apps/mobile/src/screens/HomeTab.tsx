@@ -1,9 +1,11 @@
-import { getGreetingForHour, isNightHour } from '@linden/shared';
+import { getGreetingForHour, isNightHour, isRecentLowestMood } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
-import { AppText, LinkRow, Page, RowGroup } from '@/components/ui';
+import { AppText, GroundingOffer, LinkRow, Page, RowGroup } from '@/components/ui';
 import { CalmNowButton } from '@/features/breathing';
-import { CheckInPrompt } from '@/features/checkIns';
+import { CheckInPrompt, useLatestCheckIn } from '@/features/checkIns';
 import { ContinueCard, OverallProgressCard } from '@/features/lessons';
 import { HomeSuggestion } from '@/features/library';
 import { useCurrentHour, useProfile } from '@/hooks';
@@ -12,7 +14,7 @@ function Greeting() {
   const greeting = getGreetingForHour(useCurrentHour().hour);
   const nickname = useProfile().profile?.nickname;
   return (
-    <AppText variant="title" role="heading">
+    <AppText variant="title" role="heading" maxScale={1.3}>
       {nickname ? `${greeting}, ${nickname}` : greeting}
     </AppText>
   );
@@ -20,11 +22,21 @@ function Greeting() {
 
 export function HomeTab() {
   const navigation = useNavigation();
-  const isNight = isNightHour(useCurrentHour().hour);
+  const scrollRef = useRef<ScrollView>(null);
+  const { hour, now } = useCurrentHour();
+  const latestCheckIn = useLatestCheckIn();
+  const hasLowestMood = latestCheckIn !== undefined && isRecentLowestMood(latestCheckIn, now);
+  const suggestion = hasLowestMood ? <GroundingOffer /> : <HomeSuggestion />;
+  const isSuggestionFirst = hasLowestMood || isNightHour(hour);
+
+  useEffect(() => {
+    if (hasLowestMood) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasLowestMood]);
+
   return (
-    <Page footer={<CalmNowButton />}>
+    <Page scrollRef={scrollRef} footer={<CalmNowButton />}>
       <Greeting />
-      {isNight && <HomeSuggestion />}
+      {isSuggestionFirst && suggestion}
       <ContinueCard />
       <RowGroup tintName="peach">
         <LinkRow
@@ -36,7 +48,7 @@ export function HomeTab() {
         />
       </RowGroup>
       <CheckInPrompt />
-      {!isNight && <HomeSuggestion />}
+      {!isSuggestionFirst && suggestion}
       <OverallProgressCard />
     </Page>
   );

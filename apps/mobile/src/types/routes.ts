@@ -28,7 +28,7 @@ export type StackRoutes = {
   Reading: { readingId: ReadingId };
   WhatHelps: undefined;
 
-  JournalEditor: { entryId?: string; prompt?: string; initialText?: string } | undefined;
+  JournalEditor: { entryId?: string; prompt?: string } | undefined;
   SavedThoughts: undefined;
   Values: undefined;
   ValuePicker: undefined;

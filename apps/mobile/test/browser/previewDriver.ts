@@ -24,10 +24,10 @@ export async function launchApp(page) {
   await getControl(page, 'Help now').waitFor();
 }
 
-/** Restarts the open app with only the given records. profile holds overrides, or is null for none. */
+/** Restarts the open app with only the given records. profile holds overrides of the default. */
 export async function resetApp(page, { changes = [], profile = {}, device = {} }) {
   const profileChanges = buildSaveChanges({
-    profile: profile ? [{ ...DEFAULT_PROFILE, ...profile }] : [],
+    profile: [{ ...DEFAULT_PROFILE, ...profile }],
   });
   // Playwright's own serializer is slow for thousands of records.
   await page.evaluate(

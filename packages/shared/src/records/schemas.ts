@@ -74,14 +74,13 @@ export const recordSchemas = {
     completedAt: timestamp.nullable(),
     updatedAt: timestamp,
   }),
-  /** The partial state that Leave keeps. */
+  /** The partial state that Leave keeps. Forms store unsaved text here too, under their own key. */
   stepDraft: z.object({
     stepId: id,
     audioPositionSec: z.number().min(0).nullable(),
     text: shortText.nullable(),
-    /** The journal entry being edited, or the value that an unsaved action belongs to. */
+    /** The journal entry being edited. */
     recordId: id.nullable(),
-    dueDate: localDate.nullable(),
     emotion: shortText.nullable(),
     intensityBefore: intensity.nullable(),
     updatedAt: timestamp,

@@ -1,5 +1,6 @@
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { useAccessMode } from '@/hooks';
 import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { useScaledFont } from './AppText';
@@ -11,6 +12,7 @@ interface BaseTextInputProps extends TextInputProps {
 /** The styled input alone. Prefer TextField, which adds a label, a length limit and the phrase check. */
 export function BaseTextInput({ accessibilityLabel, style, ...inputProps }: BaseTextInputProps) {
   const styles = useStyles();
+  const isHidden = useAccessMode() === 'hidden';
   const { colors, isDark } = useAppTheme();
   const { fontStyle, maxFontSizeMultiplier } = useScaledFont('prose');
   // iOS misplaces the text of a single-line input that has a lineHeight.
@@ -19,6 +21,7 @@ export function BaseTextInput({ accessibilityLabel, style, ...inputProps }: Base
     <TextInput
       aria-label={accessibilityLabel}
       autoComplete="off"
+      editable={!isHidden}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       placeholderTextColor={colors.textMuted}

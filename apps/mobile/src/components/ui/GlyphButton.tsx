@@ -13,6 +13,7 @@ interface GlyphButtonProps {
   variant?: ButtonEmphasis;
   size?: number;
   disabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 /** A round button with an icon and no visible text. */

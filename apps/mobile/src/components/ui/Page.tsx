@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, StatusBar, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { AppText } from './AppText';
 import { PageHeader } from './PageHeader';
 import { SafetyBanner } from './SafetyBanner';
 import { Column } from './Stack';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 export function PageTitle({ title, subtitle }: { title: string; subtitle?: string | undefined }) {
   return (
@@ -23,7 +24,7 @@ export function PageTitle({ title, subtitle }: { title: string; subtitle?: strin
   );
 }
 
-/** Shown on the tabs after a form that mentioned self-harm has closed. */
+/** Shown after a form that mentioned self-harm has closed. */
 function SavedTextSafetyBanner() {
   const styles = useStyles();
   const isVisible = useTransientStore((state) => state.isSafetyBannerVisible);
@@ -45,11 +46,13 @@ interface PageProps {
   background?: 'page' | 'card';
   /** Set to false when the child scrolls itself. The child then sets its own padding and title. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null> | undefined;
   /** Reports the area above the keyboard, including the header and the footer. */
   onFrameLayout?: ViewProps['onLayout'];
   /** Reports the visible area of the scrolling content. */
   onViewportLayout?: ViewProps['onLayout'];
+  /** Set on a screen that forms return to. The tabs always show it. */
+  showsSafetyBanner?: boolean;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -65,12 +68,16 @@ export function Page({
   scrollRef,
   onFrameLayout,
   onViewportLayout,
+  showsSafetyBanner = false,
   footer,
   children,
 }: PageProps) {
   const styles = useStyles();
   const { colors, isDark } = useAppTheme();
   const isScreenVisible = useIsScreenVisible();
+  const fallbackScrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = scrollRef ?? fallbackScrollRef;
+  const handleScroll = useFocusedInputScroll(scrollViewRef);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -90,10 +97,10 @@ export function Page({
       {isScreenVisible && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
       <View style={[styles.fill, insetStyle]} onLayout={onFrameLayout}>
         <PageHeader backLabel={backLabel} />
-        {isTab && <SavedTextSafetyBanner />}
         {isScrollable ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scrollViewRef}
+            onScroll={handleScroll}
             // Lets a hardware keyboard scroll a page that has no controls.
             tabIndex={0}
             onLayout={onViewportLayout}
@@ -106,6 +113,7 @@ export function Page({
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
+        {(isTab || showsSafetyBanner) && <SavedTextSafetyBanner />}
         {Boolean(footer) && (
           <View style={styles.footerDivider}>
             <View style={[styles.column, styles.footer]}>{footer}</View>
@@ -119,7 +127,7 @@ export function Page({
 const useStyles = createStyleHook(({ colors }) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: layoutMetrics.maxContentWidth, alignSelf: 'center' },
-  banner: { paddingHorizontal: layoutMetrics.gutter, paddingBottom: gaps[8] },
+  banner: { paddingHorizontal: layoutMetrics.gutter, paddingVertical: gaps[8] },
   content: {
     flexGrow: 1,
     gap: gaps[20],

@@ -1,8 +1,9 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
 import { LeafMark } from '@/components/icons/LeafMark';
+import { useCloseScreen } from '@/hooks';
 import { layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
@@ -12,7 +13,7 @@ import { Touchable } from './Touchable';
 
 export function PageHeader({ backLabel }: { backLabel: string }) {
   const { colors } = useAppTheme();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const route = useRoute();
   const hasBackButton = useNavigationState(
     (state) => state.type === 'stack' && state.routes[0]?.key !== route.key
@@ -21,11 +22,7 @@ export function PageHeader({ backLabel }: { backLabel: string }) {
   return (
     <Row style={styles.header}>
       {hasBackButton ? (
-        <Touchable
-          accessibilityLabel={backLabel}
-          onPress={() => navigation.goBack()}
-          style={styles.back}
-        >
+        <Touchable accessibilityLabel={backLabel} onPress={closeScreen} style={styles.back}>
           <Glyph name="chevron-left" color={colors.primaryText} size={32} />
           <AppText variant="subheading" color="primaryText" maxScale={HEADER_MAX_SCALE}>
             {backLabel}

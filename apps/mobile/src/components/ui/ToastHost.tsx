@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import type { ToastAction } from '@/hooks';
+import { useIsLocked, type ToastAction } from '@/hooks';
 import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { AppButton } from './AppButton';
@@ -12,6 +12,9 @@ type ToastContentProps = ToastConfigParams<{ action?: ToastAction }>;
 
 function ToastContent({ text1, props: { action } }: ToastContentProps) {
   const styles = useStyles();
+  const { isDark } = useAppTheme();
+  // An action could change a record.
+  if (useIsLocked() && action) return null;
 
   function handleAction() {
     Toast.hide();
@@ -20,7 +23,12 @@ function ToastContent({ text1, props: { action } }: ToastContentProps) {
 
   return (
     <View role="alert" style={styles.toast}>
-      <AppText variant="bodyStrong" color="page" maxScale={1.6} style={styles.message}>
+      <AppText
+        variant="bodyStrong"
+        color={isDark ? 'text' : 'page'}
+        maxScale={1.6}
+        style={styles.message}
+      >
         {text1}
       </AppText>
       {action && <AppButton label={action.label} variant="secondary" onPress={handleAction} />}
@@ -48,7 +56,7 @@ export function ToastHost() {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, isDark }) => ({
   toast: {
     width: '90%',
     maxWidth: layoutMetrics.maxContentWidth,
@@ -59,7 +67,9 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: gaps[16],
     paddingVertical: gaps[12],
     borderRadius: radii.control,
-    backgroundColor: colors.text,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: isDark ? colors.divider : colors.text,
     pointerEvents: 'box-none',
   },
   message: { flexGrow: 1, flexBasis: 160 },

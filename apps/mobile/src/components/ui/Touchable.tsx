@@ -1,15 +1,18 @@
 import { useRef, type ReactNode } from 'react';
 import {
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
   type ViewStyle,
 } from 'react-native';
 
+import { useAccessMode } from '@/hooks';
 import { createStyleHook, layoutMetrics } from '@/theme';
 
 import { setLastPressedControl } from './focusHistory';
+import { isDoubleTap } from './isDoubleTap';
 
 interface TouchableProps extends Pick<
   PressableProps,
@@ -17,6 +20,8 @@ interface TouchableProps extends Pick<
 > {
   accessibilityLabel: string;
   onPress: () => void;
+  /** Set for a control that is meant to be tapped in quick succession. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -26,13 +31,17 @@ export function Touchable({
   accessibilityLabel,
   role = 'button',
   onPress,
+  isRepeatable = false,
   style,
   ...pressableProps
 }: TouchableProps) {
   const styles = useStyles();
+  // A hardware keyboard can still reach a control behind the lock screen.
+  const isHidden = useAccessMode() === 'hidden';
   const controlRef = useRef<View>(null);
 
-  function handlePress() {
+  function handlePress({ nativeEvent }: Partial<GestureResponderEvent> = {}) {
+    if (isHidden || (!isRepeatable && nativeEvent && isDoubleTap(nativeEvent))) return;
     setLastPressedControl(controlRef);
     onPress();
   }

@@ -9,7 +9,6 @@ export { DeleteButton } from './DeleteButton';
 export { EmptyView } from './EmptyView';
 export { FieldError } from './FieldError';
 export { GlyphButton } from './GlyphButton';
-export { GlyphTile } from './GlyphTile';
 export { GroundingOffer } from './GroundingOffer';
 export { LinkRow, StaticRow, SwitchRow } from './ListRow';
 export { ModalSheet } from './ModalSheet';

@@ -1,8 +1,8 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useAsyncAction } from '@/hooks';
+import { useAsyncAction, useCloseScreen } from '@/hooks';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -15,7 +15,8 @@ export function useUnsavedChangesGuard(
   onDiscard?: () => Promise<void>
 ) {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const removeScreen = useCloseScreen();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isClosing = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
@@ -23,31 +24,30 @@ export function useUnsavedChangesGuard(
       navigation.dispatch(data.action);
     } else {
       Keyboard.dismiss();
-      setBlockedAction(data.action);
+      setIsDialogOpen(true);
     }
   });
 
+  function closeScreen() {
+    isClosing.current = true;
+    removeScreen();
+  }
+
   const discardChanges = useAsyncAction(async () => {
     await onDiscard?.();
-    if (blockedAction) navigation.dispatch(blockedAction);
+    closeScreen();
   }, 'That could not be discarded. Please try again.');
-
-  function closeScreen() {
-    if (isClosing.current) return;
-    isClosing.current = true;
-    navigation.goBack();
-  }
 
   const discardDialog = (
     <ConfirmDialog
-      isOpen={blockedAction !== null}
+      isOpen={isDialogOpen}
       title="Leave without saving?"
       message="You have changes that you have not saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive
       onConfirm={discardChanges}
-      onClose={() => setBlockedAction(null)}
+      onClose={() => setIsDialogOpen(false)}
     />
   );
 

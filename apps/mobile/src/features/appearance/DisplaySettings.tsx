@@ -35,6 +35,7 @@ function TextSizeControl({
       <AppText variant="bodyStrong">Text size</AppText>
       <Row style={styles.stepper}>
         <GlyphButton
+          isRepeatable
           icon="minus"
           accessibilityLabel="Smaller text"
           variant="secondary"
@@ -46,6 +47,7 @@ function TextSizeControl({
         />
         <AppText variant="heading">{`${percent}%`}</AppText>
         <GlyphButton
+          isRepeatable
           icon="plus"
           accessibilityLabel="Larger text"
           variant="secondary"

@@ -1,8 +1,7 @@
 import { formatLocalDate, toLocalDate, type BackupRefusalCause } from '@linden/shared';
-import { useNavigation } from '@react-navigation/native';
 
 import { AppButton, EmptyView, Notice, Page, TitledSection } from '@/components/ui';
-import { useAnnouncement } from '@/hooks';
+import { useAnnouncement, useCloseScreen } from '@/hooks';
 
 import { BackupContents } from './BackupContents';
 import { useIncomingBackup } from './useIncomingBackup';
@@ -18,10 +17,10 @@ const REFUSAL_MESSAGES: Record<BackupRefusalCause | 'unreadable', string> = {
 };
 
 function RefusalPage({ cause }: { cause: keyof typeof REFUSAL_MESSAGES }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   useAnnouncement(REFUSAL_MESSAGES[cause]);
   return (
-    <Page footer={<AppButton label="Close" onPress={() => navigation.goBack()} />}>
+    <Page footer={<AppButton label="Close" onPress={closeScreen} />}>
       <EmptyView sceneId="error" title="Nothing was restored" message={REFUSAL_MESSAGES[cause]}>
         <Notice icon="shield-check-outline" message="Everything on this phone is just as it was." />
       </EmptyView>

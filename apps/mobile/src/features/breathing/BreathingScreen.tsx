@@ -2,7 +2,7 @@ import { formatMinutesSeconds, getBreathingPhase } from '@linden/shared';
 import { StyleSheet } from 'react-native';
 
 import { AppButton, AppText, Column, Page } from '@/components/ui';
-import { useAnnouncement, useKeepAwake } from '@/hooks';
+import { useAnnouncement, useCloseScreen, useKeepAwake } from '@/hooks';
 import { useAppTheme } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
@@ -23,8 +23,9 @@ const STATE_LABELS: Record<BreathingState, string> = {
 /** Leaves room for the circle on a small screen. */
 const MAX_TEXT_SCALE = 1.3;
 
-export function BreathingScreen({ navigation, route }: ScreenProps<'Breathing'>) {
+export function BreathingScreen({ route }: ScreenProps<'Breathing'>) {
   const { stepId = null, ...settings } = route.params;
+  const closeScreen = useCloseScreen();
   const { reduceMotion, isLargeText } = useAppTheme();
   const { timer, pauseExercise, resumeExercise } = useExerciseTimer(
     settings.breathingDurationMin * 60
@@ -40,11 +41,14 @@ export function BreathingScreen({ navigation, route }: ScreenProps<'Breathing'>)
   const buttonsByStatus = {
     running: <AppButton label="Pause" icon="pause" variant="secondary" onPress={pauseExercise} />,
     paused: <AppButton label="Resume" icon="play" onPress={resumeExercise} />,
-    finished: <AppButton label="Done" icon="check" onPress={() => navigation.goBack()} />,
+    finished: <AppButton label="Done" icon="check" onPress={closeScreen} />,
   };
 
   return (
-    <Page backLabel="Stop" footer={buttonsByStatus[timer.status]}>
+    <Page
+      backLabel={timer.status === 'finished' ? 'Back' : 'Stop'}
+      footer={buttonsByStatus[timer.status]}
+    >
       <Column gap={isLargeText ? 4 : 20} style={styles.content}>
         <AppText variant="display" role="heading" isCentered maxScale={1} style={styles.stateLabel}>
           {STATE_LABELS[state]}

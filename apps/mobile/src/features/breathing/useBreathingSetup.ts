@@ -11,16 +11,19 @@ export function useBreathingSetup(stepId?: string) {
   const navigation = useNavigation();
   const isRestricted = useAccessMode() === 'restricted';
   const { preferences, updatePreferences } = usePreferences();
-  const [settings, setSettings] = useState<BreathingSettings>({
+  const [initialSettings] = useState<BreathingSettings>({
     breathingDurationMin: preferences.breathingDurationMin,
     breathingPattern: preferences.breathingPattern,
     spokenCuesEnabled: preferences.spokenCuesEnabled,
     vibrationEnabled: preferences.vibrationEnabled,
   });
+  const [settings, setSettings] = useState(initialSettings);
 
   function startBreathing() {
     navigation.navigate('Breathing', stepId === undefined ? settings : { ...settings, stepId });
-    if (!isRestricted) updatePreferences(settings).catch(presentSaveFailure);
+    if (!isRestricted && settings !== initialSettings) {
+      updatePreferences(settings).catch(presentSaveFailure);
+    }
   }
 
   return { settings, setSettings, startBreathing };

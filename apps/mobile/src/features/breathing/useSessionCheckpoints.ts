@@ -1,7 +1,7 @@
 import { createExerciseSession, type ExerciseTimer } from '@linden/shared';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { presentToast, useAccessMode, useCommit } from '@/hooks';
+import { presentSessionRetry, useAccessMode, useCommit } from '@/hooks';
 
 /** Keeps one ExerciseSession up to date: on each pause, on finishing and on unmount. */
 export function useSessionCheckpoints(timer: ExerciseTimer, stepId: string | null): void {
@@ -24,10 +24,7 @@ export function useSessionCheckpoints(timer: ExerciseTimer, stepId: string | nul
       await commit([{ operation: 'save', type: 'exerciseSession', record }]);
       savedDurationSec.current = record.durationSec;
     } catch {
-      presentToast('This practice could not be saved.', {
-        label: 'Try again',
-        onPress: () => void saveSession(),
-      });
+      presentSessionRetry(() => void saveSession());
     }
   }
 

@@ -1,5 +1,5 @@
 import { parseLocalDate } from '@linden/shared';
-import { failNextWrite, launchWithRecords, pressControl } from '@test/appDriver';
+import { advanceTime, failNextWrite, launchWithRecords, pressControl } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { screen } from '@testing-library/react-native';
 
@@ -85,4 +85,35 @@ test('a failed delete keeps the editor open and shows a toast', async () => {
 
   expect(screen.getByText('Edit check-in')).toBeVisible();
   expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
+});
+
+describe('during a slow delete', () => {
+  async function startSlowDelete() {
+    const { repository } = await launchHistory([MONDAY_CHECK_IN]);
+    const { applyChanges } = repository;
+    jest.spyOn(repository, 'applyChanges').mockImplementationOnce(async (changes) => {
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      await applyChanges(changes);
+    });
+    await pressControl(MONDAY_ROW);
+    await pressControl('Delete check-in');
+    await pressControl('Delete');
+    return repository;
+  }
+
+  test('Help now stays open when the editor closes', async () => {
+    await startSlowDelete();
+    await pressControl('Help now');
+    await advanceTime(1000);
+
+    expect(screen.getByText('Your own people')).toBeVisible();
+  });
+
+  test('Save does not recreate the check-in', async () => {
+    const repository = await startSlowDelete();
+    await pressControl('Save');
+    await advanceTime(1000);
+
+    expect(await repository.checkIn.list()).toEqual([]);
+  });
 });

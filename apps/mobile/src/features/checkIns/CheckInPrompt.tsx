@@ -1,9 +1,8 @@
-import { isRecentLowestMood } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AppButton, GroundingOffer, LinkRow, Row, RowGroup } from '@/components/ui';
+import { AppButton, LinkRow, Row, RowGroup } from '@/components/ui';
 import { useCurrentHour } from '@/hooks';
 import { createStyleHook, useAppTheme } from '@/theme';
 
@@ -17,37 +16,34 @@ export function CheckInPrompt() {
   const { isLargeText, textScale } = useAppTheme();
   const [cardWidth, setCardWidth] = useState(Infinity);
   const isStacked = isLargeText || cardWidth < MIN_ROW_WIDTH * textScale;
-  const { now, today } = useCurrentHour();
+  const { today } = useCurrentHour();
   const latestCheckIn = useLatestCheckIn();
   const hasCheckedInToday = latestCheckIn?.localDate === today;
 
   return (
-    <>
-      {latestCheckIn && isRecentLowestMood(latestCheckIn, now) && <GroundingOffer />}
-      <RowGroup>
-        <Row
-          wraps
-          onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
-          style={styles.row}
-        >
-          <View style={isStacked ? styles.fullWidth : styles.remainingWidth}>
-            <LinkRow
-              icon={hasCheckedInToday ? 'check' : 'weather-partly-cloudy'}
-              tintName="sky"
-              label="Check in"
-              description={hasCheckedInToday ? 'Saved for today' : 'How is today?'}
-              onPress={() => navigation.navigate('CheckIn')}
-            />
-          </View>
-          <AppButton
-            label="History"
-            variant="plain"
-            style={isStacked ? styles.historyBelow : styles.historyBeside}
-            onPress={() => navigation.navigate('CheckInHistory')}
+    <RowGroup>
+      <Row
+        wraps
+        onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
+        style={styles.row}
+      >
+        <View style={isStacked ? styles.fullWidth : styles.remainingWidth}>
+          <LinkRow
+            icon={hasCheckedInToday ? 'check' : 'weather-partly-cloudy'}
+            tintName="sky"
+            label="Check in"
+            description={hasCheckedInToday ? 'Saved for today' : 'How is today?'}
+            onPress={() => navigation.navigate('CheckIn')}
           />
-        </Row>
-      </RowGroup>
-    </>
+        </View>
+        <AppButton
+          label="History"
+          variant="plain"
+          style={isStacked ? styles.historyBelow : styles.historyBeside}
+          onPress={() => navigation.navigate('CheckInHistory')}
+        />
+      </Row>
+    </RowGroup>
   );
 }
 

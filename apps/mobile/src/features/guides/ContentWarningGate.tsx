@@ -1,8 +1,8 @@
 import type { SceneId } from '@linden/shared';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { AppButton, AppText, Notice, Page } from '@/components/ui';
+import { useCloseScreen } from '@/hooks';
 
 import { GuideScene } from './GuideScene';
 
@@ -13,7 +13,7 @@ interface ContentWarningGateProps {
 
 /** Mounts its children only after the content's warning, if it has one, is accepted. */
 export function ContentWarningGate({ content, children }: ContentWarningGateProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [isAccepted, setIsAccepted] = useState(false);
   if (content.contentWarning === undefined || isAccepted) return children;
 
@@ -25,7 +25,7 @@ export function ContentWarningGate({ content, children }: ContentWarningGateProp
       <GuideScene sceneId={content.id} />
       <Notice icon="information-outline" tintName="sky" message={content.contentWarning} />
       <AppButton label="Continue" onPress={() => setIsAccepted(true)} />
-      <AppButton label="Skip this" variant="secondary" onPress={() => navigation.goBack()} />
+      <AppButton label="Skip this" variant="secondary" onPress={closeScreen} />
     </Page>
   );
 }

@@ -44,7 +44,9 @@ export function ContactList() {
                   accessibilityLabel={`Edit ${label}`}
                   icon="pencil-outline"
                   variant="plain"
-                  onPress={() => navigation.navigate('ContactEditor', { contactId: id })}
+                  onPress={() =>
+                    navigation.navigate('ContactEditor', { contactId: id }, { pop: true })
+                  }
                   style={styles.editButton}
                 />
               )}

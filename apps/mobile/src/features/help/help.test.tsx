@@ -1,5 +1,6 @@
 import {
   advanceTime,
+  doubleTap,
   enterText,
   failNextWrite,
   launchApp,
@@ -40,6 +41,13 @@ describe('helplines', () => {
     await pressControl('Text 988');
 
     expect(dialer.openTextMessage).toHaveBeenCalledWith('988');
+  });
+
+  test('a double tap on a country does not press the Call button that replaces it', async () => {
+    const { dialer } = await openHelpNow();
+    await doubleTap('India', 'Call Emergency services');
+
+    expect(dialer.openDialer).not.toHaveBeenCalled();
   });
 
   test('the country is remembered', async () => {
@@ -145,6 +153,13 @@ describe('safety plan', () => {
     expect(await repository.safetyPlanItem.list()).toMatchObject([
       { section: 'warningSigns', text: 'Sunday evenings' },
     ]);
+    expect(screen.getByText('Things I can do alone')).toBeVisible();
+  });
+
+  test('a double tap on Next part advances one section', async () => {
+    await openPlanSection(/^1\./);
+    await doubleTap('Next part', 'Next part');
+
     expect(screen.getByText('Things I can do alone')).toBeVisible();
   });
 

@@ -5,10 +5,16 @@ import {
   type RecordChange,
   type SafetyPlanItem,
 } from '@linden/shared';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useUnsavedChangesGuard } from '@/components/ui';
-import { useAsyncAction, useCommit, useRecords } from '@/hooks';
+import {
+  DELETE_FAILED_MESSAGE,
+  SAVE_FAILED_MESSAGE,
+  useAsyncAction,
+  useCommit,
+  useRecords,
+} from '@/hooks';
 
 /** Keeps the safety plan's copies of a contact in step, so that it never dials an old number. */
 function createPlanChanges(
@@ -27,6 +33,7 @@ function createPlanChanges(
 
 export function useContactForm(contactId: string | undefined) {
   const commit = useCommit();
+  const pendingRef = useRef(false);
   const storedContact = useRecords('crisisContact').find((contact) => contact.id === contactId);
   const [id] = useState(() => contactId ?? createRecordId());
   const [label, setLabel] = useState(storedContact?.label ?? '');
@@ -40,29 +47,37 @@ export function useContactForm(contactId: string | undefined) {
     phone: getFieldError('phone', phone),
   };
 
-  const saveContact = useAsyncAction(async () => {
-    setIsSubmitted(true);
-    if (errors.label !== null || errors.phone !== null) return;
+  const saveContact = useAsyncAction(
+    async () => {
+      setIsSubmitted(true);
+      if (errors.label !== null || errors.phone !== null) return;
 
-    const updatedAt = new Date().toISOString();
-    const record = {
-      id,
-      label,
-      phone,
-      createdAt: storedContact?.createdAt ?? updatedAt,
-      updatedAt,
-    };
-    await commit(({ safetyPlanItem }) => [
-      { operation: 'save', type: 'crisisContact', record },
-      ...(storedContact ? createPlanChanges(safetyPlanItem, storedContact, record) : []),
-    ]);
-    closeScreen();
-  });
+      const updatedAt = new Date().toISOString();
+      const record = {
+        id,
+        label,
+        phone,
+        createdAt: storedContact?.createdAt ?? updatedAt,
+        updatedAt,
+      };
+      await commit(({ safetyPlanItem }) => [
+        { operation: 'save', type: 'crisisContact', record },
+        ...(storedContact ? createPlanChanges(safetyPlanItem, storedContact, record) : []),
+      ]);
+      closeScreen();
+    },
+    SAVE_FAILED_MESSAGE,
+    pendingRef
+  );
 
-  const deleteContact = useAsyncAction(async () => {
-    await commit([{ operation: 'delete', type: 'crisisContact', id }]);
-    closeScreen();
-  }, 'That could not be deleted. Please try again.');
+  const deleteContact = useAsyncAction(
+    async () => {
+      await commit([{ operation: 'delete', type: 'crisisContact', id }]);
+      closeScreen();
+    },
+    DELETE_FAILED_MESSAGE,
+    pendingRef
+  );
 
   return {
     label,

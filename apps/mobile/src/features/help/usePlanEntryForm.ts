@@ -1,10 +1,12 @@
 import { getFieldError, isBlank } from '@linden/shared';
 import { useState } from 'react';
 
+import { useRecoverableText } from '@/hooks';
+
 import type { PlanEntry } from './usePlanSection';
 
 export function usePlanEntryForm(addItem: (entry: PlanEntry) => Promise<void>) {
-  const [text, setText] = useState('');
+  const [text, setText] = useRecoverableText('safetyPlanItem-new', '');
   const [phone, setPhone] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const errors = {

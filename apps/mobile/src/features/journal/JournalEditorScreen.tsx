@@ -1,7 +1,7 @@
 import { formatDateWithWeekday, getEntryTitle, type JournalEntry } from '@linden/shared';
 
 import { AppText, Column, DeleteButton, Page, useUnsavedChangesGuard } from '@/components/ui';
-import { presentToast, useAsyncAction } from '@/hooks';
+import { DELETE_FAILED_MESSAGE, presentToast, useAsyncAction } from '@/hooks';
 import type { ScreenProps } from '@/types/routes';
 
 import { EditorFooter } from './editing/EditorFooter';
@@ -14,14 +14,12 @@ import { PromptPicker } from './PromptPicker';
 interface EntryFormProps {
   storedEntry: JournalEntry | null;
   initialPrompt: string | null;
-  initialText: string;
 }
 
-function EntryForm({ storedEntry, initialPrompt, initialText }: EntryFormProps) {
+function EntryForm({ storedEntry, initialPrompt }: EntryFormProps) {
   const editor = useEntryEditor(storedEntry, {
     stepId: null,
     prompt: initialPrompt,
-    text: initialText,
   });
   const { isCompact, pageProps, fieldProps } = useEditorLayout(editor.hasValidationError);
   const { discardDialog, closeScreen } = useUnsavedChangesGuard(
@@ -39,7 +37,7 @@ function EntryForm({ storedEntry, initialPrompt, initialText }: EntryFormProps) 
     await editor.deleteEntry();
     presentToast('Entry deleted.');
     closeScreen();
-  }, 'That could not be deleted. Please try again.');
+  }, DELETE_FAILED_MESSAGE);
 
   return (
     <Page
@@ -68,12 +66,10 @@ function EntryForm({ storedEntry, initialPrompt, initialText }: EntryFormProps) 
 }
 
 export function JournalEditorScreen({ route }: ScreenProps<'JournalEditor'>) {
-  const { entryId = null, prompt = null, initialText = '' } = route.params ?? {};
+  const { entryId = null, prompt = null } = route.params ?? {};
   return (
     <EntryLoader key={entryId} entryId={entryId} background="card">
-      {(storedEntry) => (
-        <EntryForm storedEntry={storedEntry} initialPrompt={prompt} initialText={initialText} />
-      )}
+      {(storedEntry) => <EntryForm storedEntry={storedEntry} initialPrompt={prompt} />}
     </EntryLoader>
   );
 }

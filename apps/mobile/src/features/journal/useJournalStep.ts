@@ -15,7 +15,6 @@ export function useJournalStep(step: StepOfType<'journal'>, storedEntry: Journal
   const editor = useEntryEditor(storedEntry, {
     stepId: step.id,
     prompt: renderText(step.prompt),
-    text: '',
   });
   const recordId = useStore(editor.store, (state) =>
     selectIsEmptyNewEntry(state) ? null : state.draft.id

@@ -1,5 +1,5 @@
 import { getLesson, type Step } from '@linden/shared';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { StyleSheet, type ScrollView, type ViewProps } from 'react-native';
 
 import { AppButton, AppText, Column, Page } from '@/components/ui';
@@ -12,7 +12,7 @@ interface StepPageProps extends StepExitOptions {
   /** Set while the step shows a primary button of its own, so that Mark complete is secondary. */
   hasPrimaryAction?: boolean;
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   onFrameLayout?: ViewProps['onLayout'];
   onViewportLayout?: ViewProps['onLayout'];
   children: ReactNode;
@@ -23,7 +23,7 @@ export function StepPage({
   step,
   hasPrimaryAction = false,
   footer,
-  scrollRef = null,
+  scrollRef,
   onFrameLayout,
   onViewportLayout,
   children,

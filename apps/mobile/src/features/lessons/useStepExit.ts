@@ -1,10 +1,11 @@
+import type { DraftFields } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useUnsavedChangesGuard } from '@/components/ui';
 import { useAppStateListener, useAsyncAction } from '@/hooks';
 
-import { useStepWriter, type DraftFields } from './useStepRecords';
+import { useStepWriter } from './useStepRecords';
 
 export interface StepExitOptions {
   /** Returns the state to restore next time. Called on Leave, Back and backgrounding. */

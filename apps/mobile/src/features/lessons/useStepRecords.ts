@@ -1,17 +1,13 @@
-import { completeStep, getStepStatus, type RecordChange, type StepDraft } from '@linden/shared';
+import {
+  completeStep,
+  createStepDraft,
+  getStepStatus,
+  type DraftFields,
+  type RecordChange,
+  type StepDraft,
+} from '@linden/shared';
 
 import { useCommit, useRecords } from '@/hooks';
-
-export type DraftFields = Partial<Omit<StepDraft, 'stepId' | 'updatedAt'>>;
-
-const EMPTY_DRAFT = {
-  audioPositionSec: null,
-  text: null,
-  recordId: null,
-  dueDate: null,
-  emotion: null,
-  intensityBefore: null,
-};
 
 /** Returns the state that the step was left in, if any. */
 export function useStepDraft(stepId: string): StepDraft | undefined {
@@ -28,7 +24,7 @@ export function useStepWriter(stepId: string) {
         {
           operation: 'save',
           type: 'stepDraft',
-          record: { ...EMPTY_DRAFT, ...fields, stepId, updatedAt },
+          record: createStepDraft(stepId, fields),
         },
       ];
       if (getStepStatus(stepId, stepProgress) !== 'complete') {

@@ -1,3 +1,3 @@
 export { LockScreen } from './LockScreen';
 export { LockSwitchRow } from './LockSwitchRow';
-export { useIsLocked } from './useIsLocked';
+export { useLockOnBackground } from './useLockOnBackground';

@@ -2,7 +2,9 @@ import { enterText, launchWithRecords, pressControl, setAppState } from '@test/a
 import { createFakeServices } from '@test/fakeServices';
 import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
 import { buildRecord } from '@test/fixtures/records';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { presentToast } from '@/hooks';
 
 const LOCKED_RECORDS = {
   profile: [{ ...DEFAULT_PROFILE, lockEnabled: true }],
@@ -103,4 +105,13 @@ test('the lock cannot be enabled without a passcode', async () => {
 
   expect(screen.getByLabelText(/^Lock Linden/)).not.toBeChecked();
   expect(screen.getByText(/First set a passcode/)).toBeOnTheScreen();
+});
+
+test('a toast with an action is not shown while locked', async () => {
+  await launchWithRecords(LOCKED_RECORDS);
+  act(() => presentToast('Discarded.', { label: 'Undo', onPress: jest.fn() }));
+  expect(screen.queryByLabelText('Undo')).toBeNull();
+  await pressControl('Unlock');
+
+  expect(screen.getByLabelText('Undo')).toBeOnTheScreen();
 });

@@ -12,7 +12,13 @@ import {
   PageTitle,
   Surface,
 } from '@/components/ui';
-import { presentToast, useAsyncAction, useCommit, type PageLoader } from '@/hooks';
+import {
+  DELETE_FAILED_MESSAGE,
+  presentToast,
+  useAsyncAction,
+  useCommit,
+  type PageLoader,
+} from '@/hooks';
 import { gaps } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
@@ -46,7 +52,7 @@ export function SavedThoughtsScreen({ navigation }: ScreenProps<'SavedThoughts'>
     if (noteIdToDelete === null) return;
     await commit([{ operation: 'delete', type: 'thoughtNote', id: noteIdToDelete }]);
     presentToast('Thought deleted.');
-  }, 'That could not be deleted. Please try again.');
+  }, DELETE_FAILED_MESSAGE);
 
   return (
     <Page isScrollable={false}>

@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 
 import { AppButton } from '@/components/ui';
 import { StepPage } from '@/features/lessons';
-import { presentSaveFailure, useAnnouncement, usePreferences } from '@/hooks';
+import { presentSaveFailure, useAnnouncement, usePreferences, useSelfHarmCheck } from '@/hooks';
 
 import { DisplayModePicker, type DisplayMode } from './DisplayModePicker';
 import { HelpOffer } from './HelpOffer';
@@ -17,6 +17,7 @@ import { useThoughtForm } from './useThoughtForm';
 export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
   const form = useThoughtForm(step.id);
   const { stage } = form;
+  const hasSelfHarmMention = useSelfHarmCheck(form.text);
   const { preferences, updatePreferences } = usePreferences();
   // Local state, so that the stream can be declined even when the choice cannot be saved.
   const [displayMode, setDisplayMode] = useState(preferences.thoughtDisplayMode);
@@ -47,7 +48,8 @@ export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
       {stage.name === 'editing' && (
         <>
           <ThoughtPrompt step={step} form={form} scrollRef={scrollRef} />
-          {isBlank(form.text) ? <ExampleThoughts step={step} form={form} /> : displayModePicker}
+          {isBlank(form.text) && <ExampleThoughts step={step} form={form} />}
+          {!isBlank(form.text) && !hasSelfHarmMention && displayModePicker}
         </>
       )}
       {stage.name === 'reframed' && (

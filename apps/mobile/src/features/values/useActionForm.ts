@@ -11,7 +11,14 @@ import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useUnsavedChangesGuard } from '@/components/ui';
-import { presentToast, useAsyncAction, useCommit } from '@/hooks';
+import {
+  presentToast,
+  DELETE_FAILED_MESSAGE,
+  SAVE_FAILED_MESSAGE,
+  useAsyncAction,
+  useCommit,
+  useRecoverableText,
+} from '@/hooks';
 import type { RecordCache } from '@/store';
 
 export interface ActionFormOptions {
@@ -24,10 +31,14 @@ export interface ActionFormOptions {
 
 export function useActionForm({ valueLabel, storedAction, initialText }: ActionFormOptions) {
   const commit = useCommit();
+  const pendingRef = useRef(false);
   const scrollRef = useRef<ScrollView>(null);
   const initialFields = storedAction ?? { text: initialText ?? '', dueDate: null };
   const [id] = useState(() => storedAction?.id ?? createRecordId());
-  const [text, setText] = useState(initialFields.text);
+  const [text, setText] = useRecoverableText(
+    `action-${storedAction?.id ?? 'new'}`,
+    initialFields.text
+  );
   const [dueDate, setDueDate] = useState(initialFields.dueDate);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const textError = getFieldError('actionText', text);
@@ -52,21 +63,29 @@ export function useActionForm({ valueLabel, storedAction, initialText }: ActionF
     return changes;
   }
 
-  const saveAction = useAsyncAction(async (status: Action['status']) => {
-    if (textError !== null) {
-      setIsSubmitted(true);
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
-      return;
-    }
-    await commit((cache) => buildChanges(cache, status));
-    if (initialText !== undefined) presentToast('Saved in Journal, under Values & Actions.');
-    closeScreen();
-  });
+  const saveAction = useAsyncAction(
+    async (status: Action['status']) => {
+      if (textError !== null) {
+        setIsSubmitted(true);
+        scrollRef.current?.scrollTo({ y: 0, animated: false });
+        return;
+      }
+      await commit((cache) => buildChanges(cache, status));
+      if (initialText !== undefined) presentToast('Saved in Journal, under Values & Actions.');
+      closeScreen();
+    },
+    SAVE_FAILED_MESSAGE,
+    pendingRef
+  );
 
-  const deleteAction = useAsyncAction(async () => {
-    await commit([{ operation: 'delete', type: 'action', id }]);
-    closeScreen();
-  }, 'That action could not be deleted. Please try again.');
+  const deleteAction = useAsyncAction(
+    async () => {
+      await commit([{ operation: 'delete', type: 'action', id }]);
+      closeScreen();
+    },
+    DELETE_FAILED_MESSAGE,
+    pendingRef
+  );
 
   return {
     text,

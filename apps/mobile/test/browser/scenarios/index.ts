@@ -7,8 +7,8 @@ const loadModule = createRequire(__filename);
 
 /**
  * Every screen and state, shared by the screenshot command and the accessibility tests.
- * A scenario has a name and optionally: changes (records stored first), profile (overrides, or null
- * for none), device (simulated device state) and open(page), which navigates to the state.
+ * A scenario has a name and optionally: changes (records stored first), profile (overrides),
+ * device (simulated device state) and open(page), which navigates to the state.
  */
 export const SCENARIOS = readdirSync(__dirname)
   .filter((fileName) => fileName !== 'index.ts')
@@ -25,8 +25,7 @@ export const VARIANTS = {
 export async function openScenario(page, scenario, { colorScheme, viewport, textScale }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
-  const profile = scenario.profile === null ? null : { textScale, ...scenario.profile };
-  await resetApp(page, { ...scenario, profile });
+  await resetApp(page, { ...scenario, profile: { textScale, ...scenario.profile } });
   await scenario.open?.(page);
   await page.evaluate(() => document.fonts.ready);
 }

@@ -2,10 +2,10 @@ import { createSampleData } from '../../../dev/sampleData';
 import { getText, pressControls, setDeviceState } from '../previewDriver';
 
 export const scenarios = [
-  { name: 'welcome', profile: null },
+  { name: 'welcome', profile: { onboardingDone: false } },
   {
     name: 'welcome-reminders-denied',
-    profile: null,
+    profile: { onboardingDone: false },
     async open(page) {
       await setDeviceState(page, { denyNotifications: true });
       await pressControls(page, /^Reminders/);

@@ -58,6 +58,7 @@ function SeekButton({ label, icon, onPress }: SeekButtonProps) {
     <Touchable
       accessibilityLabel={`${label} ${SEEK_STEP_SEC} seconds`}
       onPress={onPress}
+      isRepeatable
       style={styles.seekButton}
     >
       <Glyph name={icon} color={colors.primaryText} size={32} />

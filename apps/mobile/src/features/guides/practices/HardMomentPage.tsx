@@ -32,7 +32,11 @@ export function HardMomentPage({ practice }: { practice: HardMoment }) {
   });
 
   return (
-    <Page scrollRef={scrollRef} footer={<PlayerControls playback={playback} />}>
+    <Page
+      showsSafetyBanner={!isRestricted}
+      scrollRef={scrollRef}
+      footer={<PlayerControls playback={playback} />}
+    >
       <AppText variant="title" role="heading">
         {practice.title}
       </AppText>

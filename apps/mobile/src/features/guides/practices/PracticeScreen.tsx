@@ -13,6 +13,13 @@ export function PracticeScreen({ route }: ScreenProps<'Practice'>) {
   const practice = getPractice(route.params.practiceId);
   switch (practice.category) {
     case 'hardMoment':
+      if (practice.id === 'awakeAtNight') {
+        return (
+          <ThemeScope key={practice.id} paletteName="night">
+            <HardMomentPage practice={practice} />
+          </ThemeScope>
+        );
+      }
       return (
         <ContentWarningGate key={practice.id} content={practice}>
           <HardMomentPage practice={practice} />

@@ -6,7 +6,7 @@ import {
 } from '@linden/shared';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { presentToast, useAccessMode, useCommit } from '@/hooks';
+import { presentSessionRetry, useAccessMode, useCommit } from '@/hooks';
 
 import type { PlaybackController } from '../player/playbackController';
 import { usePlaybackState } from '../player/usePlayback';
@@ -43,12 +43,7 @@ export function useSessionWriter(
   }
 
   function saveOrOfferRetry() {
-    saveSession().catch(() =>
-      presentToast('This practice could not be saved.', {
-        label: 'Try again',
-        onPress: saveOrOfferRetry,
-      })
-    );
+    saveSession().catch(() => presentSessionRetry(saveOrOfferRetry));
   }
 
   const autosaveSession = useEffectEvent(saveOrOfferRetry);

@@ -37,17 +37,16 @@ function offerUndo(message: string, edit: DiscardedEdit, writer: EntryWriter) {
  */
 export function useEntryEditor(
   storedEntry: JournalEntry | null,
-  newEntryFields: Pick<JournalEntry, 'stepId' | 'prompt' | 'text'>
+  newEntryFields: Pick<JournalEntry, 'stepId' | 'prompt'>
 ) {
   const { repository } = useServices();
   const writer = createEntryWriter(repository, useCommit());
-  const [store] = useState(() => {
-    if (storedEntry) return createEditorStore(storedEntry, writer);
-    const emptyEntry = createJournalEntry({ ...newEntryFields, text: '' }, new Date());
-    const newStore = createEditorStore(emptyEntry, writer);
-    newStore.getState().setText(newEntryFields.text);
-    return newStore;
-  });
+  const [store] = useState(() =>
+    createEditorStore(
+      storedEntry ?? createJournalEntry({ ...newEntryFields, text: '' }, new Date()),
+      writer
+    )
+  );
   const entryId = useStore(store, (state) => state.draft.id);
 
   useAutosave(store);

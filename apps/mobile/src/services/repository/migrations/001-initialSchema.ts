@@ -44,7 +44,6 @@ export const INITIAL_SCHEMA = [
     audioPositionSec REAL,
     text TEXT,
     recordId TEXT,
-    dueDate TEXT,
     emotion TEXT,
     intensityBefore INTEGER,
     updatedAt TEXT NOT NULL

@@ -4,10 +4,8 @@ import Toast from 'react-native-toast-message';
 import { useAppStateListener, useProfile } from '@/hooks';
 import { useTransientStore } from '@/store';
 
-/** Returns whether the lock screen must show, and engages the lock when the app is backgrounded. */
-export function useIsLocked(): boolean {
+export function useLockOnBackground(): void {
   const isLockEnabled = useProfile().profile?.lockEnabled ?? false;
-  const isAuthenticated = useTransientStore((state) => state.isAuthenticated);
   const updateTransientState = useTransientStore((state) => state.update);
 
   // The system prompt also changes the app state, but before authentication succeeds.
@@ -17,6 +15,4 @@ export function useIsLocked(): boolean {
     Toast.hide();
     updateTransientState({ isAuthenticated: false });
   });
-
-  return isLockEnabled && !isAuthenticated;
 }

@@ -1,0 +1,16 @@
+import type { StepDraft } from '../records';
+
+export type DraftFields = Partial<Omit<StepDraft, 'stepId' | 'updatedAt'>>;
+
+export function createStepDraft(stepId: string, fields: DraftFields): StepDraft {
+  return {
+    stepId,
+    audioPositionSec: null,
+    text: null,
+    recordId: null,
+    emotion: null,
+    intensityBefore: null,
+    ...fields,
+    updatedAt: new Date().toISOString(),
+  };
+}
