@@ -1,10 +1,9 @@
 import type { RecordType } from '@linden/shared';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
 import type { Repository } from '@/services/repository/Repository';
 import { useRecordStore, useServices } from '@/store';
-
-import { useIsScreenVisible } from './useIsScreenVisible';
 
 interface QueryResult<Data> {
   /** Undefined until the first result. The previous result stays while the query runs again. */
@@ -14,7 +13,7 @@ interface QueryResult<Data> {
 }
 
 /**
- * Runs the query while the screen is visible, and again after each write to recordTypes.
+ * Runs the query while the screen is focused, and again after each write to recordTypes.
  * query must be memoized or defined at module level.
  */
 export function useRepositoryQuery<Data>(
@@ -22,24 +21,33 @@ export function useRepositoryQuery<Data>(
   query: (repository: Repository) => Promise<Data>
 ): QueryResult<Data> {
   const { repository } = useServices();
-  const isScreenVisible = useIsScreenVisible();
   const revision = useRecordStore(({ revisions }) =>
-    isScreenVisible ? recordTypes.reduce((sum, type) => sum + (revisions[type] ?? 0), 0) : null
+    recordTypes.reduce((sum, type) => sum + (revisions[type] ?? 0), 0)
   );
   const [result, setResult] = useState<{ data?: Data; hasFailed: boolean }>({ hasFailed: false });
   const [retryCount, setRetryCount] = useState(0);
 
-  useEffect(() => {
-    if (revision === null) return undefined;
-    let isCurrent = true;
-    query(repository).then(
-      (data) => isCurrent && setResult({ data, hasFailed: false }),
-      () => isCurrent && setResult((previous) => ({ ...previous, hasFailed: true }))
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [repository, query, revision, retryCount]);
+  const request = useMemo(() => ({ query, revision, retryCount }), [query, revision, retryCount]);
+  const fulfilledRequest = useRef<typeof request>(null);
+
+  // Unlike useIsFocused, useFocusEffect does not render the caller on every navigation.
+  useFocusEffect(
+    useCallback(() => {
+      if (fulfilledRequest.current === request) return undefined;
+      let isCurrent = true;
+      request.query(repository).then(
+        (data) => {
+          if (!isCurrent) return;
+          fulfilledRequest.current = request;
+          setResult({ data, hasFailed: false });
+        },
+        () => isCurrent && setResult((previous) => ({ ...previous, hasFailed: true }))
+      );
+      return () => {
+        isCurrent = false;
+      };
+    }, [repository, request])
+  );
 
   return {
     data: result.data,

@@ -12,6 +12,9 @@ import { ModalTitle } from './ModalTitle';
 import { Row } from './Stack';
 import { ToastHost } from './ToastHost';
 
+// Settles in about 100 ms. The default takes over 300 ms.
+const OPEN_SPRING = { mass: 1, stiffness: 1600, damping: 70, overshootClamping: true };
+
 interface SheetProps {
   title: string;
   onClose: () => void;
@@ -50,6 +53,7 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps) {
     <ActionSheet
       ref={sheetRef}
       animated={!reduceMotion}
+      openAnimationConfig={OPEN_SPRING}
       disableElevation
       overlayColor={colors.backdrop}
       defaultOverlayOpacity={1}

@@ -38,6 +38,11 @@ function SavedTextSafetyBanner() {
   );
 }
 
+function ThemedStatusBar() {
+  const { isDark } = useAppTheme();
+  return useIsScreenVisible() && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />;
+}
+
 interface PageProps {
   title?: string;
   subtitle?: string;
@@ -73,8 +78,7 @@ export function Page({
   children,
 }: PageProps) {
   const styles = useStyles();
-  const { colors, isDark } = useAppTheme();
-  const isScreenVisible = useIsScreenVisible();
+  const { colors } = useAppTheme();
   const fallbackScrollRef = useRef<ScrollView>(null);
   const scrollViewRef = scrollRef ?? fallbackScrollRef;
   const handleScroll = useFocusedInputScroll(scrollViewRef);
@@ -94,7 +98,7 @@ export function Page({
       keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
-      {isScreenVisible && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
+      <ThemedStatusBar />
       <View style={[styles.fill, insetStyle]} onLayout={onFrameLayout}>
         <PageHeader backLabel={backLabel} />
         {isScrollable ? (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type RefObject } from 'react';
 import {
   Keyboard,
@@ -7,20 +8,17 @@ import {
   type ScrollView,
 } from 'react-native';
 
-import { useIsScreenVisible } from '@/hooks';
-
 // KeyboardAvoidingView resizes the viewport in response to the same event on Android.
 const RESIZE_DELAY_MS = 100;
 
 /** Scrolls the focused input into view when the keyboard opens. Returns the onScroll handler. */
 export function useFocusedInputScroll(scrollRef: RefObject<ScrollView | null>) {
-  const isScreenVisible = useIsScreenVisible();
+  const navigation = useNavigation();
   const scrollOffset = useRef(0);
 
   useEffect(() => {
-    if (!isScreenVisible) return undefined;
-
     function scrollToFocusedInput() {
+      if (!navigation.isFocused()) return;
       const input = TextInput.State.currentlyFocusedInput() as TextInput | null;
       scrollRef.current
         ?.getNativeScrollRef()
@@ -41,7 +39,7 @@ export function useFocusedInputScroll(scrollRef: RefObject<ScrollView | null>) {
       setTimeout(scrollToFocusedInput, RESIZE_DELAY_MS);
     });
     return () => subscription.remove();
-  }, [isScreenVisible, scrollRef]);
+  }, [navigation, scrollRef]);
 
   return ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
     scrollOffset.current = nativeEvent.contentOffset.y;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppButton, LinkRow, Row, RowGroup } from '@/components/ui';
 import { useCurrentHour } from '@/hooks';
@@ -8,14 +7,14 @@ import { createStyleHook, useAppTheme } from '@/theme';
 
 import { useLatestCheckIn } from './useLatestCheckIn';
 
-const MIN_ROW_WIDTH = 315;
+const MIN_WINDOW_WIDTH_FOR_ROW = 355;
 
 export function CheckInPrompt() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { isLargeText, textScale } = useAppTheme();
-  const [cardWidth, setCardWidth] = useState(Infinity);
-  const isStacked = isLargeText || cardWidth < MIN_ROW_WIDTH * textScale;
+  const { width } = useWindowDimensions();
+  const isStacked = isLargeText || width < MIN_WINDOW_WIDTH_FOR_ROW * textScale;
   const { today } = useCurrentHour();
   const latestCheckIn = useLatestCheckIn();
   const hasCheckedInToday = latestCheckIn?.localDate === today;
@@ -24,7 +23,7 @@ export function CheckInPrompt() {
     <RowGroup>
       <Row
         wraps
-        onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
+
         style={styles.row}
       >
         <View style={isStacked ? styles.fullWidth : styles.remainingWidth}>

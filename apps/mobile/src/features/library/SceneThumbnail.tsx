@@ -1,12 +1,20 @@
 import type { SceneId } from '@linden/shared';
-import { StyleSheet } from 'react-native';
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Scene } from '@/components/illustrations';
 import { radii, useAppTheme } from '@/theme';
 
 /** Decorative, so it gives up its width when the text is large. */
 export function SceneThumbnail({ sceneId }: { sceneId: SceneId }) {
-  return useAppTheme().isLargeText ? null : <Scene sceneId={sceneId} style={styles.thumbnail} />;
+  // Deferred, so that a list of scenes does not delay its screen's first frame.
+  const isReady = useDeferredValue(true, false);
+  if (useAppTheme().isLargeText) return null;
+  return isReady ? (
+    <Scene sceneId={sceneId} style={styles.thumbnail} />
+  ) : (
+    <View style={styles.thumbnail} />
+  );
 }
 
 const styles = StyleSheet.create({
