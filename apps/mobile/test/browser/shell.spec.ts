@@ -35,3 +35,23 @@ test('a second tab explains why it is waiting, and starts when the first closes'
 
   await expect(getControl(secondPage, 'Begin')).toBeVisible();
 });
+
+test('a long sheet scrolls by touch', async ({ page, context }) => {
+  await launchWithRecords(page, [], { reduceMotion: true });
+  await pressControls(page, 'Journal', 'New entry', 'Ideas to write about');
+  await expect(getText(page, 'Somewhere to start')).toBeInViewport();
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: 200, y: 700 }],
+  });
+  for (let y = 680; y >= 300; y -= 20) {
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: 200, y }],
+    });
+  }
+
+  await expect(getText(page, 'Somewhere to start')).not.toBeInViewport();
+  await expect(getControl(page, 'Close')).toBeInViewport();
+});

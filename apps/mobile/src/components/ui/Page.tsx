@@ -27,13 +27,17 @@ export function PageTitle({ title, subtitle }: { title: string; subtitle?: strin
 /** Shown after a form that mentioned self-harm has closed. */
 function SavedTextSafetyBanner() {
   const styles = useStyles();
+  const { isLargeText } = useAppTheme();
   const isVisible = useTransientStore((state) => state.isSafetyBannerVisible);
   const updateTransientState = useTransientStore((state) => state.update);
   if (!isVisible) return null;
 
   return (
     <View style={[styles.column, styles.banner]}>
-      <SafetyBanner onDismiss={() => updateTransientState({ isSafetyBannerVisible: false })} />
+      <SafetyBanner
+        isCompact={isLargeText}
+        onDismiss={() => updateTransientState({ isSafetyBannerVisible: false })}
+      />
     </View>
   );
 }

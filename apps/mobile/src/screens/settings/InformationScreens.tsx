@@ -24,7 +24,7 @@ const ABOUT_TOPICS: Topic[] = [
   },
   {
     title: 'With thanks',
-    text: 'The safety plan follows the work of Stanley and Brown (2012). The typeface is Atkinson Hyperlegible Next, from the Braille Institute. The icons are Material Design Icons, from Pictogrammers.',
+    text: 'The safety plan follows the work of Stanley and Brown (2012). The typeface is Atkinson Hyperlegible Next, from the Braille Institute. The icons are Material Design Icons, from Pictogrammers. The voice is hibari, by Maureese Williams.',
   },
 ];
 

@@ -56,6 +56,10 @@ export const scenarios = [
     open: (page) => pressControls(page, /^Hard moments/, /^The empty house/),
   },
   {
+    name: 'guides-awake-at-night',
+    open: (page) => pressControls(page, /^Hard moments/, /^Awake at 3/),
+  },
+  {
     name: 'guides-content-warning',
     open: (page) => pressControls(page, /^Hard moments/, /^Asking why/),
   },

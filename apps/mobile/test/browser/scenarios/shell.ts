@@ -1,5 +1,5 @@
 import { createSampleData } from '../../../dev/sampleData';
-import { getText, pressControls, setDeviceState } from '../previewDriver';
+import { getControl, getText, pressControls, setDeviceState } from '../previewDriver';
 
 export const scenarios = [
   { name: 'welcome', profile: { onboardingDone: false } },
@@ -16,6 +16,15 @@ export const scenarios = [
   { name: 'lock', profile: { lockEnabled: true } },
   { name: 'home-empty', profile: { nickname: null } },
   { name: 'home-full', changes: createSampleData() },
+  {
+    name: 'home-safety-banner',
+    async open(page) {
+      await pressControls(page, /^Check in,/, 'Very hard');
+      await getControl(page, 'Note (optional)').fill('I want to die');
+      await pressControls(page, 'Save');
+      await getControl(page, 'Try grounding').waitFor();
+    },
+  },
   { name: 'lessons', changes: createSampleData(), open: (page) => pressControls(page, 'Lessons') },
   {
     name: 'lesson-detail',
