@@ -1,10 +1,4 @@
-import {
-  RECORD_TYPES,
-  type RecordMap,
-  type RecordSave,
-  recordSchemas,
-  type RecordType,
-} from '@linden/shared';
+import { RECORD_TYPES, type RecordMap, type RecordSave, type RecordType } from '@linden/shared';
 
 import { memoizeUntilRejected } from './memoizeUntilRejected';
 import { migrateDatabase } from './migrations';
@@ -30,8 +24,6 @@ const CONNECTION_PRAGMAS = [
   // Keeps text out of temporary files, for which Android has no default directory.
   'PRAGMA temp_store = MEMORY',
 ];
-
-const moodSchema = recordSchemas.checkIn.pick({ localDate: true, mood: true });
 
 function createCollection<Type extends RecordType>(
   database: SqlDriver,
@@ -86,10 +78,13 @@ export function createSqlRepository(driver: SqlDriver): Repository {
 
     async listMoodsBetween(startDate, endDate) {
       const rows = await database.query({
-        sql: 'SELECT localDate, mood FROM checkIn WHERE localDate BETWEEN ? AND ? ORDER BY localDate, mood',
+        // The last two conditions skip invalid rows.
+        sql: `SELECT localDate, mood FROM checkIn
+          WHERE localDate BETWEEN ? AND ? AND date(localDate) = localDate AND mood BETWEEN 1 AND 5
+          ORDER BY localDate, mood`,
         params: [startDate, endDate],
       });
-      return decodeValidRows(moodSchema, rows);
+      return rows.map((row) => ({ localDate: String(row.localDate), mood: Number(row.mood) }));
     },
 
     async countJournalEntriesSince(timestamp, maxCount) {
