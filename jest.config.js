@@ -1,7 +1,10 @@
+const { availableParallelism } = require('node:os');
+
 // A zone with daylight saving and a UTC offset, so that UTC-based date logic fails its tests.
 process.env.TZ = 'America/New_York';
 
 module.exports = {
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
   projects: [
     '<rootDir>/apps/mobile',
