@@ -26,4 +26,5 @@ export { TextField } from './TextField';
 export { TitledSection } from './TitledSection';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
+export { useRecordForm } from './useRecordForm';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

@@ -1,23 +1,14 @@
-import { createRecordId, getFieldError } from '@linden/shared';
+import { getFieldError } from '@linden/shared';
 import { useRef, useState } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 
-import { useUnsavedChangesGuard } from '@/components/ui';
-import {
-  DELETE_FAILED_MESSAGE,
-  SAVE_FAILED_MESSAGE,
-  useAsyncAction,
-  useCommit,
-  useRecords,
-} from '@/hooks';
+import { useRecordForm } from '@/components/ui';
+import { useRecords } from '@/hooks';
 
 /** importantDateId is undefined for a new date. */
 export function useImportantDateForm(importantDateId: string | undefined) {
-  const commit = useCommit();
-  const pendingRef = useRef(false);
   const scrollRef = useRef<ScrollView>(null);
-  const [id] = useState(() => importantDateId ?? createRecordId());
-  const storedRecord = useRecords('importantDate').find((record) => record.id === id);
+  const storedRecord = useRecords('importantDate').find((record) => record.id === importantDateId);
   const storedLabel = storedRecord?.label ?? '';
   const storedDate = storedRecord?.date ?? null;
   const [label, setLabel] = useState(storedLabel);
@@ -25,36 +16,24 @@ export function useImportantDateForm(importantDateId: string | undefined) {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [labelFieldY, setLabelFieldY] = useState(0);
   const labelError = getFieldError('dateLabel', label);
-  const { discardDialog, closeScreen } = useUnsavedChangesGuard(
+  const { id, saveRecord, deleteRecord, discardDialog } = useRecordForm(
+    'importantDate',
+    importantDateId,
     label !== storedLabel || date !== storedDate
   );
 
-  const saveDate = useAsyncAction(
-    async () => {
-      if (labelError !== null || date === null) {
-        setIsSubmitted(true);
-        Keyboard.dismiss();
-        scrollRef.current?.scrollTo({ y: date === null ? 0 : labelFieldY, animated: false });
-        return;
-      }
-      const updatedAt = new Date().toISOString();
-      const defaults = { id, dismissedOccurrence: null, createdAt: updatedAt };
-      const record = { ...(storedRecord ?? defaults), label, date, updatedAt };
-      await commit([{ operation: 'save', type: 'importantDate', record }]);
-      closeScreen();
-    },
-    SAVE_FAILED_MESSAGE,
-    pendingRef
-  );
-
-  const deleteDate = useAsyncAction(
-    async () => {
-      await commit([{ operation: 'delete', type: 'importantDate', id }]);
-      closeScreen();
-    },
-    DELETE_FAILED_MESSAGE,
-    pendingRef
-  );
+  function saveDate() {
+    if (labelError !== null || date === null) {
+      setIsSubmitted(true);
+      Keyboard.dismiss();
+      scrollRef.current?.scrollTo({ y: date === null ? 0 : labelFieldY, animated: false });
+      return;
+    }
+    const updatedAt = new Date().toISOString();
+    const defaults = { id, dismissedOccurrence: null, createdAt: updatedAt };
+    const record = { ...(storedRecord ?? defaults), label, date, updatedAt };
+    saveRecord(() => [{ operation: 'save', type: 'importantDate', record }]);
+  }
 
   return {
     label,
@@ -65,7 +44,7 @@ export function useImportantDateForm(importantDateId: string | undefined) {
     setDate,
     dateError: isSubmitted && date === null ? 'Please choose the day.' : null,
     saveDate,
-    deleteDate,
+    deleteDate: deleteRecord,
     scrollRef,
     discardDialog,
   };

@@ -1,32 +1,25 @@
-import { CHECK_IN_TAGS, createRecordId, isBlank, toLocalDate, type CheckIn } from '@linden/shared';
+import { CHECK_IN_TAGS, isBlank, toLocalDate, type CheckIn } from '@linden/shared';
 import { useRef, useState } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 
-import { useUnsavedChangesGuard } from '@/components/ui';
-import {
-  DELETE_FAILED_MESSAGE,
-  SAVE_FAILED_MESSAGE,
-  useAsyncAction,
-  useCommit,
-  useRecoverableText,
-} from '@/hooks';
+import { useRecordForm } from '@/components/ui';
+import { useRecoverableText } from '@/hooks';
 
 import type { CheckInTag } from './labels';
 
 /** storedCheckIn is null for a new check-in. */
 export function useCheckInForm(storedCheckIn: CheckIn | null) {
-  const commit = useCommit();
-  const pendingRef = useRef(false);
   const scrollRef = useRef<ScrollView>(null);
   const initialMood = storedCheckIn?.mood ?? null;
   const initialTags = storedCheckIn?.tags ?? [];
   const initialNote = storedCheckIn?.note ?? '';
-  const [id] = useState(() => storedCheckIn?.id ?? createRecordId());
   const [mood, setMood] = useState(initialMood);
   const [tags, setTags] = useState(initialTags);
   const [note, setNote] = useRecoverableText(`checkIn-${storedCheckIn?.id ?? 'new'}`, initialNote);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { discardDialog, closeScreen } = useUnsavedChangesGuard(
+  const { id, saveRecord, deleteRecord, discardDialog } = useRecordForm(
+    'checkIn',
+    storedCheckIn?.id,
     mood !== initialMood || tags.join() !== initialTags.join() || note !== initialNote
   );
 
@@ -36,39 +29,25 @@ export function useCheckInForm(storedCheckIn: CheckIn | null) {
     );
   }
 
-  const saveCheckIn = useAsyncAction(
-    async () => {
-      if (mood === null) {
-        setIsSubmitted(true);
-        Keyboard.dismiss();
-        scrollRef.current?.scrollTo({ y: 0, animated: false });
-        return;
-      }
-      const now = new Date();
-      const record = {
-        id,
-        mood,
-        tags,
-        note: isBlank(note) ? null : note,
-        localDate: storedCheckIn?.localDate ?? toLocalDate(now),
-        at: storedCheckIn?.at ?? now.toISOString(),
-        updatedAt: now.toISOString(),
-      };
-      await commit([{ operation: 'save', type: 'checkIn', record }]);
-      closeScreen();
-    },
-    SAVE_FAILED_MESSAGE,
-    pendingRef
-  );
-
-  const deleteCheckIn = useAsyncAction(
-    async () => {
-      await commit([{ operation: 'delete', type: 'checkIn', id }]);
-      closeScreen();
-    },
-    DELETE_FAILED_MESSAGE,
-    pendingRef
-  );
+  function saveCheckIn() {
+    if (mood === null) {
+      setIsSubmitted(true);
+      Keyboard.dismiss();
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+      return;
+    }
+    const now = new Date();
+    const record = {
+      id,
+      mood,
+      tags,
+      note: isBlank(note) ? null : note,
+      localDate: storedCheckIn?.localDate ?? toLocalDate(now),
+      at: storedCheckIn?.at ?? now.toISOString(),
+      updatedAt: now.toISOString(),
+    };
+    saveRecord(() => [{ operation: 'save', type: 'checkIn', record }]);
+  }
 
   return {
     mood,
@@ -79,7 +58,7 @@ export function useCheckInForm(storedCheckIn: CheckIn | null) {
     note,
     setNote,
     saveCheckIn,
-    deleteCheckIn,
+    deleteCheckIn: deleteRecord,
     scrollRef,
     discardDialog,
   };

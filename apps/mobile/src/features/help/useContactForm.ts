@@ -1,20 +1,13 @@
 import {
-  createRecordId,
   getFieldError,
   type CrisisContact,
   type RecordChange,
   type SafetyPlanItem,
 } from '@linden/shared';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { useUnsavedChangesGuard } from '@/components/ui';
-import {
-  DELETE_FAILED_MESSAGE,
-  SAVE_FAILED_MESSAGE,
-  useAsyncAction,
-  useCommit,
-  useRecords,
-} from '@/hooks';
+import { useRecordForm } from '@/components/ui';
+import { useRecords } from '@/hooks';
 
 /** Keeps the safety plan's copies of a contact in step, so that it never dials an old number. */
 function createPlanChanges(
@@ -32,14 +25,13 @@ function createPlanChanges(
 }
 
 export function useContactForm(contactId: string | undefined) {
-  const commit = useCommit();
-  const pendingRef = useRef(false);
   const storedContact = useRecords('crisisContact').find((contact) => contact.id === contactId);
-  const [id] = useState(() => contactId ?? createRecordId());
   const [label, setLabel] = useState(storedContact?.label ?? '');
   const [phone, setPhone] = useState(storedContact?.phone ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { discardDialog, closeScreen } = useUnsavedChangesGuard(
+  const { id, saveRecord, deleteRecord, discardDialog } = useRecordForm(
+    'crisisContact',
+    contactId,
     label !== (storedContact?.label ?? '') || phone !== (storedContact?.phone ?? '')
   );
   const errors = {
@@ -47,37 +39,23 @@ export function useContactForm(contactId: string | undefined) {
     phone: getFieldError('phone', phone),
   };
 
-  const saveContact = useAsyncAction(
-    async () => {
-      setIsSubmitted(true);
-      if (errors.label !== null || errors.phone !== null) return;
+  function saveContact() {
+    setIsSubmitted(true);
+    if (errors.label !== null || errors.phone !== null) return;
 
-      const updatedAt = new Date().toISOString();
-      const record = {
-        id,
-        label,
-        phone,
-        createdAt: storedContact?.createdAt ?? updatedAt,
-        updatedAt,
-      };
-      await commit(({ safetyPlanItem }) => [
-        { operation: 'save', type: 'crisisContact', record },
-        ...(storedContact ? createPlanChanges(safetyPlanItem, storedContact, record) : []),
-      ]);
-      closeScreen();
-    },
-    SAVE_FAILED_MESSAGE,
-    pendingRef
-  );
-
-  const deleteContact = useAsyncAction(
-    async () => {
-      await commit([{ operation: 'delete', type: 'crisisContact', id }]);
-      closeScreen();
-    },
-    DELETE_FAILED_MESSAGE,
-    pendingRef
-  );
+    const updatedAt = new Date().toISOString();
+    const record = {
+      id,
+      label,
+      phone,
+      createdAt: storedContact?.createdAt ?? updatedAt,
+      updatedAt,
+    };
+    saveRecord(({ safetyPlanItem }) => [
+      { operation: 'save', type: 'crisisContact', record },
+      ...(storedContact ? createPlanChanges(safetyPlanItem, storedContact, record) : []),
+    ]);
+  }
 
   return {
     label,
@@ -86,7 +64,7 @@ export function useContactForm(contactId: string | undefined) {
     setPhone,
     errors: isSubmitted ? errors : { label: null, phone: null },
     saveContact,
-    deleteContact,
+    deleteContact: deleteRecord,
     discardDialog,
   };
 }

@@ -1,5 +1,4 @@
 import {
-  createRecordId,
   createValue,
   findValueByLabel,
   getFieldError,
@@ -10,15 +9,8 @@ import {
 import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { useUnsavedChangesGuard } from '@/components/ui';
-import {
-  presentToast,
-  DELETE_FAILED_MESSAGE,
-  SAVE_FAILED_MESSAGE,
-  useAsyncAction,
-  useCommit,
-  useRecoverableText,
-} from '@/hooks';
+import { useRecordForm } from '@/components/ui';
+import { useRecoverableText } from '@/hooks';
 import type { RecordCache } from '@/store';
 
 export interface ActionFormOptions {
@@ -30,11 +22,8 @@ export interface ActionFormOptions {
 }
 
 export function useActionForm({ valueLabel, storedAction, initialText }: ActionFormOptions) {
-  const commit = useCommit();
-  const pendingRef = useRef(false);
   const scrollRef = useRef<ScrollView>(null);
   const initialFields = storedAction ?? { text: initialText ?? '', dueDate: null };
-  const [id] = useState(() => storedAction?.id ?? createRecordId());
   const [text, setText] = useRecoverableText(
     `action-${storedAction?.id ?? 'new'}`,
     initialFields.text
@@ -42,7 +31,9 @@ export function useActionForm({ valueLabel, storedAction, initialText }: ActionF
   const [dueDate, setDueDate] = useState(initialFields.dueDate);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const textError = getFieldError('actionText', text);
-  const { discardDialog, closeScreen } = useUnsavedChangesGuard(
+  const { id, saveRecord, deleteRecord, discardDialog } = useRecordForm(
+    'action',
+    storedAction?.id,
     text !== initialFields.text || dueDate !== initialFields.dueDate
   );
 
@@ -63,29 +54,16 @@ export function useActionForm({ valueLabel, storedAction, initialText }: ActionF
     return changes;
   }
 
-  const saveAction = useAsyncAction(
-    async (status: Action['status']) => {
-      if (textError !== null) {
-        setIsSubmitted(true);
-        scrollRef.current?.scrollTo({ y: 0, animated: false });
-        return;
-      }
-      await commit((cache) => buildChanges(cache, status));
-      if (initialText !== undefined) presentToast('Saved in Journal, under Values & Actions.');
-      closeScreen();
-    },
-    SAVE_FAILED_MESSAGE,
-    pendingRef
-  );
-
-  const deleteAction = useAsyncAction(
-    async () => {
-      await commit([{ operation: 'delete', type: 'action', id }]);
-      closeScreen();
-    },
-    DELETE_FAILED_MESSAGE,
-    pendingRef
-  );
+  function saveAction(status: Action['status']) {
+    if (textError !== null) {
+      setIsSubmitted(true);
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+      return;
+    }
+    const successMessage =
+      initialText === undefined ? undefined : 'Saved in Journal, under Values & Actions.';
+    saveRecord((cache) => buildChanges(cache, status), successMessage);
+  }
 
   return {
     text,
@@ -94,7 +72,7 @@ export function useActionForm({ valueLabel, storedAction, initialText }: ActionF
     dueDate,
     setDueDate,
     saveAction,
-    deleteAction,
+    deleteAction: deleteRecord,
     scrollRef,
     discardDialog,
   };
