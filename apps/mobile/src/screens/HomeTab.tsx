@@ -10,8 +10,8 @@ import { ContinueCard, OverallProgressCard } from '@/features/lessons';
 import { HomeSuggestion } from '@/features/library';
 import { useCurrentHour, useProfile } from '@/hooks';
 
-function Greeting() {
-  const greeting = getGreetingForHour(useCurrentHour().hour);
+function Greeting({ hour }: { hour: number }) {
+  const greeting = getGreetingForHour(hour);
   const nickname = useProfile().profile?.nickname;
   return (
     <AppText variant="title" role="heading" maxScale={1.3}>
@@ -23,10 +23,14 @@ function Greeting() {
 export function HomeTab() {
   const navigation = useNavigation();
   const scrollRef = useRef<ScrollView>(null);
-  const { hour, now } = useCurrentHour();
+  const { today, hour, now } = useCurrentHour();
   const latestCheckIn = useLatestCheckIn();
   const hasLowestMood = latestCheckIn !== undefined && isRecentLowestMood(latestCheckIn, now);
-  const suggestion = hasLowestMood ? <GroundingOffer /> : <HomeSuggestion />;
+  const suggestion = hasLowestMood ? (
+    <GroundingOffer />
+  ) : (
+    <HomeSuggestion today={today} hour={hour} latestCheckIn={latestCheckIn} />
+  );
   const isSuggestionFirst = hasLowestMood || isNightHour(hour);
 
   useEffect(() => {
@@ -35,7 +39,7 @@ export function HomeTab() {
 
   return (
     <Page scrollRef={scrollRef} footer={<CalmNowButton />}>
-      <Greeting />
+      <Greeting hour={hour} />
       {isSuggestionFirst && suggestion}
       <ContinueCard />
       <RowGroup tintName="peach">
@@ -47,7 +51,7 @@ export function HomeTab() {
           onPress={() => navigation.navigate('HardMoments')}
         />
       </RowGroup>
-      <CheckInPrompt />
+      <CheckInPrompt hasCheckedInToday={latestCheckIn?.localDate === today} />
       {!isSuggestionFirst && suggestion}
       <OverallProgressCard />
     </Page>

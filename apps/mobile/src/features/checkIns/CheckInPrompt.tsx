@@ -2,30 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppButton, LinkRow, Row, RowGroup } from '@/components/ui';
-import { useCurrentHour } from '@/hooks';
 import { createStyleHook, useAppTheme } from '@/theme';
-
-import { useLatestCheckIn } from './useLatestCheckIn';
 
 const MIN_WINDOW_WIDTH_FOR_ROW = 355;
 
-export function CheckInPrompt() {
+export function CheckInPrompt({ hasCheckedInToday }: { hasCheckedInToday: boolean }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { isLargeText, textScale } = useAppTheme();
   const { width } = useWindowDimensions();
   const isStacked = isLargeText || width < MIN_WINDOW_WIDTH_FOR_ROW * textScale;
-  const { today } = useCurrentHour();
-  const latestCheckIn = useLatestCheckIn();
-  const hasCheckedInToday = latestCheckIn?.localDate === today;
 
   return (
     <RowGroup>
-      <Row
-        wraps
-
-        style={styles.row}
-      >
+      <Row wraps style={styles.row}>
         <View style={isStacked ? styles.fullWidth : styles.remainingWidth}>
           <LinkRow
             icon={hasCheckedInToday ? 'check' : 'weather-partly-cloudy'}

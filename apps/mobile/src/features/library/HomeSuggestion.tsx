@@ -4,7 +4,7 @@ import { AppButton, RowGroup } from '@/components/ui';
 import { useAsyncAction, useCommit } from '@/hooks';
 
 import { PracticeRow } from './PracticeRow';
-import { useSuggestion } from './useSuggestion';
+import { useSuggestion, type SuggestionContext } from './useSuggestion';
 
 function DismissButton({
   upcomingDate: { importantDate, occurrence },
@@ -23,8 +23,8 @@ function DismissButton({
   return <AppButton label="Not this time" variant="plain" onPress={dismissOccurrence} />;
 }
 
-export function HomeSuggestion() {
-  const suggestion = useSuggestion();
+export function HomeSuggestion(context: SuggestionContext) {
+  const suggestion = useSuggestion(context);
   if (!suggestion) return null;
 
   return (

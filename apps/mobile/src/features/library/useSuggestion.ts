@@ -1,25 +1,27 @@
-import { getSuggestion, listHelpfulPractices, type Suggestion } from '@linden/shared';
+import {
+  getSuggestion,
+  listHelpfulPractices,
+  type CheckIn,
+  type LocalDate,
+  type Suggestion,
+} from '@linden/shared';
 
-import { useLatestCheckIn } from '@/features/checkIns';
-import { useCurrentHour, useRecords } from '@/hooks';
+import { useRecords } from '@/hooks';
 
 import { useSessionHistory } from './useSessionHistory';
 
-export function useSuggestion(): Suggestion | null {
-  const { today, hour } = useCurrentHour();
-  const latestCheckIn = useLatestCheckIn();
+export interface SuggestionContext {
+  today: LocalDate;
+  hour: number;
+  latestCheckIn: CheckIn | undefined;
+}
+
+export function useSuggestion(context: SuggestionContext): Suggestion | null {
   const sessions = useSessionHistory().data ?? [];
   const favorites = useRecords('favoritePractice');
   const importantDates = useRecords('importantDate');
   const estimatedLossDate = useRecords('lossDetails')[0]?.estimatedLossDate ?? null;
 
   const helpfulPractices = listHelpfulPractices(favorites, sessions);
-  return getSuggestion({
-    today,
-    hour,
-    latestCheckIn,
-    estimatedLossDate,
-    importantDates,
-    helpfulPractices,
-  });
+  return getSuggestion({ ...context, estimatedLossDate, importantDates, helpfulPractices });
 }
