@@ -1,15 +1,14 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 
 import { BreathingScreen } from '@/features/breathing';
-import { PracticeScreen, ReadingScreen } from '@/features/guides';
+import { PracticeScreen } from '@/features/guides';
 import { HelpNowScreen } from '@/features/help';
+import { ReadingScreen } from '@/features/library';
 import { CrashBoundary } from '@/features/recovery';
 import { useAppTheme } from '@/theme';
-import type { StackRoutes } from '@/types/routes';
 
-export const Stack = createNativeStackNavigator<StackRoutes>();
+import { Stack } from './Stack';
 
 export function ThemedNavigationContainer({ children }: { children: ReactNode }) {
   const { colors, isDark } = useAppTheme();
@@ -39,10 +38,10 @@ export function BaseStack({ children }: { children: ReactNode }) {
       }}
     >
       {children}
-      <Stack.Screen name="HelpNow" component={HelpNowScreen} />
-      <Stack.Screen name="Breathing" component={BreathingScreen} />
-      <Stack.Screen name="Practice" component={PracticeScreen} />
-      <Stack.Screen name="Reading" component={ReadingScreen} />
+      <Stack.Screen name="HelpNow" getComponent={() => HelpNowScreen} />
+      <Stack.Screen name="Breathing" getComponent={() => BreathingScreen} />
+      <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
+      <Stack.Screen name="Reading" getComponent={() => ReadingScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,7 +2,8 @@ import { LockScreen } from '@/features/lock';
 import { StartupErrorScreen } from '@/features/recovery';
 import { AccessModeContext } from '@/hooks';
 
-import { BaseStack, Stack, ThemedNavigationContainer } from './BaseStack';
+import { BaseStack, ThemedNavigationContainer } from './BaseStack';
+import { Stack } from './Stack';
 
 /** Has no route to any private screen. */
 export function RestrictedStack({ reason }: { reason: 'locked' | 'startupError' }) {

@@ -7,7 +7,7 @@ import { AppText, GroundingOffer, LinkRow, Page, RowGroup } from '@/components/u
 import { CalmNowButton } from '@/features/breathing';
 import { CheckInPrompt, useLatestCheckIn } from '@/features/checkIns';
 import { ContinueCard, OverallProgressCard } from '@/features/lessons';
-import { HomeSuggestion } from '@/features/library';
+import { HomeSuggestion } from '@/features/suggestions';
 import { useCurrentHour, useProfile } from '@/hooks';
 
 function Greeting({ hour }: { hour: number }) {

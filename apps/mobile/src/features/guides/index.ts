@@ -1,5 +1,7 @@
 export { AudioStep } from './AudioStep';
+export { ContentWarningGate } from './ContentWarningGate';
+export { GuideScene } from './GuideScene';
 export { MakingRoomStep } from './makingRoom/MakingRoomStep';
 export { PracticeScreen } from './practices/PracticeScreen';
-export { ReadingScreen } from './readings/ReadingScreen';
 export { ReadStep } from './readings/ReadStep';
+export { useReadingPlayer } from './readings/useReadingPlayer';

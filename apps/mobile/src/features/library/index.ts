@@ -1,6 +1,5 @@
 export { HardMomentsScreen } from './HardMomentsScreen';
-export { HomeSuggestion } from './HomeSuggestion';
-export { NightsScreen } from './NightsScreen';
+export { formatPracticeLength, PracticeRow } from './PracticeRow';
 export { ReadingList } from './ReadingList';
+export { ReadingScreen } from './ReadingScreen';
 export { ReadingsScreen } from './ReadingsScreen';
-export { WhatHelpsScreen } from './WhatHelpsScreen';

@@ -1,9 +1,9 @@
 import { getPractice, type UpcomingDate } from '@linden/shared';
 
 import { AppButton, RowGroup } from '@/components/ui';
+import { PracticeRow } from '@/features/library';
 import { useAsyncAction, useCommit } from '@/hooks';
 
-import { PracticeRow } from './PracticeRow';
 import { useSuggestion, type SuggestionContext } from './useSuggestion';
 
 function DismissButton({

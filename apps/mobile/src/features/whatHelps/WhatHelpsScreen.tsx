@@ -14,9 +14,9 @@ import {
   RowGroup,
   TitledSection,
 } from '@/components/ui';
+import { PracticeRow } from '@/features/library';
 import { usePreferences, useRecords } from '@/hooks';
 
-import { PracticeRow } from './PracticeRow';
 import { hasRating, RatingHistory } from './RatingHistory';
 import { useSessionHistory } from './useSessionHistory';
 

@@ -2,11 +2,8 @@ import { getReading, type Reading } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 
 import { AppButton, AppText, Page, Paragraphs } from '@/components/ui';
+import { ContentWarningGate, GuideScene, useReadingPlayer } from '@/features/guides';
 import type { ScreenProps } from '@/types/routes';
-
-import { ContentWarningGate } from '../ContentWarningGate';
-import { GuideScene } from '../GuideScene';
-import { useReadingPlayer } from './useReadingPlayer';
 
 function ReadingPage({ reading }: { reading: Reading }) {
   const navigation = useNavigation();

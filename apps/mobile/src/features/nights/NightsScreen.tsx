@@ -1,10 +1,9 @@
 import { EMERGENCY_SIGNS_TEXT, NIGHT_PRACTICES } from '@linden/shared';
 
 import { AppText, CoverCard, Page } from '@/components/ui';
+import { formatPracticeLength } from '@/features/library';
 import { ThemeScope } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
-
-import { formatPracticeLength } from './PracticeRow';
 
 export function NightsScreen({ navigation }: ScreenProps<'Nights'>) {
   return (

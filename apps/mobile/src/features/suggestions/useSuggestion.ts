@@ -6,9 +6,8 @@ import {
   type Suggestion,
 } from '@linden/shared';
 
+import { useSessionHistory } from '@/features/whatHelps';
 import { useRecords } from '@/hooks';
-
-import { useSessionHistory } from './useSessionHistory';
 
 export interface SuggestionContext {
   today: LocalDate;

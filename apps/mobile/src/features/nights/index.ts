@@ -1,0 +1,1 @@
+export { NightsScreen } from './NightsScreen';

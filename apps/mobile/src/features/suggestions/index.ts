@@ -1,0 +1,1 @@
+export { HomeSuggestion } from './HomeSuggestion';

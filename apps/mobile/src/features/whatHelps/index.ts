@@ -1,0 +1,2 @@
+export { useSessionHistory } from './useSessionHistory';
+export { WhatHelpsScreen } from './WhatHelpsScreen';

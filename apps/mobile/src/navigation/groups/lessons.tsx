@@ -1,0 +1,17 @@
+import { LessonDetailScreen } from '@/features/lessons';
+import { SavedThoughtsScreen } from '@/features/thoughts';
+import { ActionEditorScreen, ValuePickerScreen, ValuesScreen } from '@/features/values';
+import { StepPlayerScreen } from '@/screens/StepPlayerScreen';
+
+import { Stack } from '../Stack';
+
+export const lessonScreens = (
+  <Stack.Group>
+    <Stack.Screen name="LessonDetail" getComponent={() => LessonDetailScreen} />
+    <Stack.Screen name="StepPlayer" getComponent={() => StepPlayerScreen} />
+    <Stack.Screen name="SavedThoughts" getComponent={() => SavedThoughtsScreen} />
+    <Stack.Screen name="Values" getComponent={() => ValuesScreen} />
+    <Stack.Screen name="ValuePicker" getComponent={() => ValuePickerScreen} />
+    <Stack.Screen name="ActionEditor" getComponent={() => ActionEditorScreen} />
+  </Stack.Group>
+);

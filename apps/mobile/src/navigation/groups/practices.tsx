@@ -1,0 +1,11 @@
+import { NightsScreen } from '@/features/nights';
+import { WhatHelpsScreen } from '@/features/whatHelps';
+
+import { Stack } from '../Stack';
+
+export const practiceScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Nights" getComponent={() => NightsScreen} />
+    <Stack.Screen name="WhatHelps" getComponent={() => WhatHelpsScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,4 @@
+export type BackupRoutes = {
+  Backup: undefined;
+  Restore: undefined;
+};

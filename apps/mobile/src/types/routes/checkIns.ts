@@ -1,0 +1,4 @@
+export type CheckInRoutes = {
+  CheckIn: { checkInId: string } | undefined;
+  CheckInHistory: undefined;
+};

@@ -1,0 +1,4 @@
+export type CompanionRoutes = {
+  AboutYou: undefined;
+  ImportantDateEditor: { importantDateId: string } | undefined;
+};

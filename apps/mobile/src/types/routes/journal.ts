@@ -1,0 +1,3 @@
+export type JournalRoutes = {
+  JournalEditor: { entryId?: string; prompt?: string } | undefined;
+};
