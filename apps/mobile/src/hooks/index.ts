@@ -16,6 +16,7 @@ export { useCurrentHour } from './useCurrentHour';
 export { useIsLocked } from './useIsLocked';
 export { useIsScreenVisible } from './useIsScreenVisible';
 export { useKeepAwake } from './useKeepAwake';
+export { useOpenHelpNow } from './useOpenHelpNow';
 export { usePagedQuery, type PageLoader } from './usePagedQuery';
 export { usePreferences } from './usePreferences';
 export { useProfile } from './useProfile';

@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Glyph } from '@/components/icons/Glyph';
+import { useOpenHelpNow } from '@/hooks';
 import { createStyleHook, radii, gaps, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
@@ -12,13 +11,9 @@ export const HEADER_MAX_SCALE = 1.3;
 export function HelpNowButton() {
   const styles = useStyles();
   const { tints } = useAppTheme();
-  const navigation = useNavigation();
+  const openHelpNow = useOpenHelpNow();
   return (
-    <Touchable
-      accessibilityLabel="Help now"
-      onPress={() => navigation.navigate('HelpNow')}
-      style={styles.button}
-    >
+    <Touchable accessibilityLabel="Help now" onPress={openHelpNow} style={styles.button}>
       <Glyph name="lifebuoy" color={tints.peach.foreground} size={22} />
       <AppText variant="bodyStrong" maxScale={HEADER_MAX_SCALE} style={styles.label}>
         Help now

@@ -9,10 +9,14 @@ import type { ScreenProps } from '@/types/routes';
 import { ContactList } from './ContactList';
 import { Helplines } from './Helplines';
 
-export function HelpNowScreen({ navigation }: ScreenProps<'HelpNow'>) {
+export function HelpNowScreen({ navigation, route }: ScreenProps<'HelpNow'>) {
   const isRestricted = useAccessMode() === 'restricted';
   return (
-    <Page title="Help now" subtitle="Linden is not an emergency service. These people can help.">
+    <Page
+      key={route.params?.visitId}
+      title="Help now"
+      subtitle="Linden is not an emergency service. These people can help."
+    >
       <Helplines />
       <ContactList />
       {!isRestricted && (

@@ -1,7 +1,8 @@
 import type { SafetyPlanItem } from '@linden/shared';
 
 export type HelpRoutes = {
-  HelpNow: undefined;
+  /** Open with useOpenHelpNow. A new visitId resets the page. */
+  HelpNow: { visitId: string } | undefined;
   ContactEditor: { contactId: string } | undefined;
   SafetyPlan: undefined;
   SafetyPlanSection: { section: SafetyPlanItem['section'] };
