@@ -16,6 +16,7 @@ export * from './rules/localDate';
 export * from './rules/lossPeriods';
 export * from './rules/moods';
 export * from './rules/narrationCues';
+export * from './rules/phoneNumber';
 export * from './rules/practiceHistory';
 export * from './rules/progress';
 export * from './rules/reframeThought';
