@@ -11,42 +11,12 @@ type LessonReadingId =
   | 'littleAtATime'
   | 'moreHelp';
 
-export type ReadingId =
-  | 'suicidalThoughts'
-  | 'askingADoctor'
-  | 'firstWeeks'
-  | 'sleepAndEating'
-  | 'paperworkAndScams'
-  | 'talkingWithChildren'
-  | 'loneliness'
-  | 'helpFromOthers';
-
-export type HardMomentId =
-  | 'awakeAtNight'
-  | 'waveInPublic'
-  | 'imagesOfDeath'
-  | 'emptyHouse'
-  | 'askingWhy'
-  | 'paperwork'
-  | 'hurtfulRemarks'
-  | 'anniversaries'
-  | 'belongings'
-  | 'parentingAlone'
-  | 'leftOut'
-  | 'relief'
-  | 'someoneNew'
-  | 'partnersJob'
-  | 'sharingNews'
-  | 'yearsLater';
-
-export type NightPracticeId = 'restingBody' | 'eveningWalk' | 'companyUntilMorning';
-
-export type CalmPracticeId = 'fiveSenses' | 'shortBodyScan';
-
-export type PracticeId = HardMomentId | NightPracticeId | CalmPracticeId;
-
-/** Every reading and practice has an illustration under its own id. */
-export type SceneId = LessonReadingId | ReadingId | PracticeId;
+export interface SceneDeclaration {
+  /** The name of a component that the app's `illustrations/scenes` exports. */
+  artwork: string;
+  tint: 'teal' | 'sky' | 'amber' | 'rose' | 'violet' | 'peach' | 'night';
+  isAlwaysDusk?: boolean;
+}
 
 export interface ScriptSegment {
   /** Spoken verbatim and shown verbatim in the transcript. */
@@ -103,53 +73,6 @@ export interface Lesson {
   summary: string;
   steps: readonly Step[];
 }
-
-/** A reading outside the lessons. */
-export interface Reading {
-  id: ReadingId;
-  category: 'safety' | 'practical';
-  title: string;
-  summary: string;
-  body: TemplateText;
-  audioAsset: string;
-  /** Shown before the body, with the choice to skip. */
-  contentWarning?: string;
-}
-
-export type FollowUp = { label: string } & (
-  | { type: 'journal'; prompt: TemplateText }
-  | { type: 'action'; valueLabel: string; actionText: string }
-  | { type: 'lesson'; lessonId: LessonId }
-);
-
-interface PracticeBase {
-  title: string;
-  summary: string;
-  audioAsset: string;
-}
-
-export interface HardMoment extends PracticeBase {
-  category: 'hardMoment';
-  id: HardMomentId;
-  lessonId: LessonId;
-  recognition: TemplateText;
-  followUp: FollowUp;
-  /** Shown before the recognition, with the choice to skip. */
-  contentWarning?: string;
-}
-
-export interface NightPractice extends PracticeBase {
-  category: 'night';
-  id: NightPracticeId;
-}
-
-export interface CalmPractice extends PracticeBase {
-  category: 'calm';
-  id: CalmPracticeId;
-}
-
-/** A guided recording outside the lessons. */
-export type Practice = HardMoment | NightPractice | CalmPractice;
 
 export interface JournalPromptTheme {
   title: string;

@@ -6,7 +6,7 @@ import {
   HARD_MOMENTS,
   JOURNAL_PROMPT_THEMES,
   LESSONS,
-  NARRATION_SCRIPTS,
+  listNarrationScripts,
   NIGHT_PRACTICES,
   READINGS,
   SAFETY_PLAN_PARTS,
@@ -65,9 +65,9 @@ export const CONTENT_ITEMS: readonly ContentItem[] = [
   ...READINGS.map((reading) => ({
     id: reading.id,
     labels: [reading.title],
-    prose: [reading.summary, reading.contentWarning ?? '', reading.body],
+    prose: [reading.summary, reading.contentWarning ?? '', reading.loadDetails().body],
   })),
-  ...NARRATION_SCRIPTS.map((script) => ({
+  ...listNarrationScripts().map((script) => ({
     id: script.audioAsset,
     labels: [],
     prose: [getTranscript(script)],

@@ -4,7 +4,7 @@ import {
   HARD_MOMENTS,
   JOURNAL_PROMPT_THEMES,
   LESSONS,
-  NARRATION_SCRIPTS,
+  listNarrationScripts,
   NIGHT_PRACTICES,
   READINGS,
   VALUE_LABELS,
@@ -75,7 +75,7 @@ describe('lookups', () => {
     ['getStep', getStep, STEPS, 'id'],
     ['getReading', getReading, READINGS, 'id'],
     ['getPractice', getPractice, PRACTICES, 'id'],
-    ['getNarrationScript', getNarrationScript, NARRATION_SCRIPTS, 'audioAsset'],
+    ['getNarrationScript', getNarrationScript, listNarrationScripts(), 'audioAsset'],
   ])('%s returns each item by its key', (_name, getItem, items, key) => {
     expect(items.map((item) => getItem(item[key]))).toEqual(items);
   });
@@ -91,7 +91,7 @@ describe('lookups', () => {
 describe('references', () => {
   it.each([
     ['ids', [...LESSONS, ...STEPS, ...READINGS, ...PRACTICES].map((item) => item.id)],
-    ['audio assets', NARRATION_SCRIPTS.map((script) => script.audioAsset)],
+    ['audio assets', listNarrationScripts().map((script) => script.audioAsset)],
     ['journal prompts', JOURNAL_PROMPTS],
     ['value labels', VALUE_LABELS],
     ['emotion labels', EMOTION_LABELS],
@@ -104,14 +104,19 @@ describe('references', () => {
       (item) => item.audioAsset ?? []
     );
 
-    expect(NARRATION_SCRIPTS.map((script) => script.audioAsset).sort()).toEqual(
-      [...referencedAssets, ...CUE_ASSETS].sort()
-    );
+    expect(
+      listNarrationScripts()
+        .map((script) => script.audioAsset)
+        .sort()
+    ).toEqual([...referencedAssets, ...CUE_ASSETS].sort());
   });
 
-  it.each(NARRATION_SCRIPTS)('$audioAsset is a valid Android resource name', ({ audioAsset }) => {
-    expect(audioAsset).toMatch(/^[a-z][a-z0-9_]*$/);
-  });
+  it.each(listNarrationScripts())(
+    '$audioAsset is a valid Android resource name',
+    ({ audioAsset }) => {
+      expect(audioAsset).toMatch(/^[a-z][a-z0-9_]*$/);
+    }
+  );
 
   it('links hard moments and their follow-ups only to existing lessons', () => {
     const linkedIds = [...HARD_MOMENTS, ...FOLLOW_UPS].flatMap((item) => item.lessonId ?? []);

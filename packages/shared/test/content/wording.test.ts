@@ -1,4 +1,4 @@
-import { NARRATION_SCRIPTS, READINGS, renderTemplate } from '../../src/content';
+import { listNarrationScripts, READINGS, renderTemplate } from '../../src/content';
 import { STEPS } from '../../src/content/lessons';
 import { CONTENT_ITEMS, getTranscript } from './contentItems';
 import { calculateReadingGrade, countWords } from './textMetrics';
@@ -75,7 +75,7 @@ describe.each(CONTENT_ITEMS)('$id', ({ id, labels, prose }) => {
   });
 });
 
-describe.each(NARRATION_SCRIPTS)('script $audioAsset', (script) => {
+describe.each(listNarrationScripts())('script $audioAsset', (script) => {
   it('contains no template token', () => {
     expect(getTranscript(script)).not.toMatch(/[{}]/);
   });
@@ -85,9 +85,9 @@ describe.each(NARRATION_SCRIPTS)('script $audioAsset', (script) => {
   });
 });
 
-it.each([...STEPS.filter((step) => step.type === 'read'), ...READINGS])(
-  'reading $id has fewer than 200 words',
-  ({ body }) => {
-    expect(countWords(renderTemplate(body, null))).toBeLessThan(200);
-  }
-);
+it.each([
+  ...STEPS.filter((step) => step.type === 'read'),
+  ...READINGS.map(({ id, loadDetails }) => ({ id, ...loadDetails() })),
+])('reading $id has fewer than 200 words', ({ body }) => {
+  expect(countWords(renderTemplate(body, null))).toBeLessThan(200);
+});

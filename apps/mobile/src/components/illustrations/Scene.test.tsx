@@ -1,10 +1,11 @@
+import { PRACTICES, READINGS, TOPICS } from '@linden/shared';
 import { render, screen } from '@testing-library/react-native';
 import { LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { LESSON_TINTS, ThemeScope } from '@/theme';
 import { getSceneColors, nightSceneColors } from '@/theme/sceneColors';
 
-import { ILLUSTRATIONS } from './catalog';
+import { SCREEN_SCENES } from './catalog';
 import { Scene } from './Scene';
 
 jest.unmock('./Scene');
@@ -22,16 +23,16 @@ function getZenithColor() {
 }
 
 describe('Scene', () => {
-  it.each(Object.keys(ILLUSTRATIONS))(
-    'renders %s with only commands and numbers in its paths',
-    (sceneId) => {
-      renderScene({ sceneId });
+  it.each([
+    ...Object.keys(SCREEN_SCENES),
+    ...[...PRACTICES, ...READINGS, ...TOPICS].map(({ id }) => id),
+  ])('renders %s with only commands and numbers in its paths', (sceneId) => {
+    renderScene({ sceneId });
 
-      for (const path of screen.UNSAFE_getAllByType(Path)) {
-        expect(path.props.d).toMatch(/^M[mlhvcsqtaz\d .-]+$/i);
-      }
+    for (const path of screen.UNSAFE_getAllByType(Path)) {
+      expect(path.props.d).toMatch(/^M[mlhvcsqtaz\d .-]+$/i);
     }
-  );
+  });
 
   it.each(Object.entries(LESSON_TINTS))('tints the cover of %s %s', (sceneId, tintName) => {
     renderScene({ sceneId });

@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { radii, useAppTheme, type TintName } from '@/theme';
 import { getSceneColors, nightSceneColors } from '@/theme/sceneColors';
 
-import { ILLUSTRATIONS, type IllustrationId } from './catalog';
+import { getIllustration, type IllustrationId } from './catalog';
 import { SceneContext } from './SceneContext';
 
 interface SceneProps {
@@ -18,8 +18,8 @@ interface SceneProps {
 /** A decorative illustration, cropped around its center to fill the frame. */
 export const Scene = memo(function Scene({ sceneId, tintName, style }: SceneProps) {
   const theme = useAppTheme();
-  const [Artwork, defaultTint, lighting] = ILLUSTRATIONS[sceneId];
-  const isDark = theme.isDark || lighting === 'alwaysDusk';
+  const { Artwork, tint: defaultTint, isAlwaysDusk = false } = getIllustration(sceneId);
+  const isDark = theme.isDark || isAlwaysDusk;
   const sceneTheme = useMemo(
     () =>
       defaultTint === 'night'

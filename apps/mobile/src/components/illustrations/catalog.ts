@@ -1,144 +1,47 @@
-import type { LessonId, SceneId } from '@linden/shared';
+import { getDeclaredScene, type SceneDeclaration, type SceneId } from '@linden/shared';
 import type { ComponentType } from 'react';
 
-import type { TintName } from '@/theme';
+import * as artworks from './scenes';
 
-import {
-  ClaspedJournal,
-  FilesAndGlasses,
-  KeepsakeBox,
-  LooseYarn,
-  OneOpenEnvelope,
-  OpenJournal,
-  RibbonedBooks,
-  ToolboxAndManual,
-} from './scenes/desk';
-import {
-  BasketAtDoor,
-  BirdsOnBranch,
-  FirstBlossom,
-  RoseAmongThorns,
-  SeedlingOnSill,
-  UmbrellaOverFlower,
-  WateredSeedlings,
-} from './scenes/garden';
-import {
-  BreakfastTray,
-  FlowersAndCards,
-  PearAndTea,
-  RadioOnShelf,
-  SoupUnderLamp,
-  TelephoneByLamp,
-  TwoCups,
-} from './scenes/kitchen';
-import {
-  ArmchairAndBlanket,
-  BedsideLamp,
-  BootsInHall,
-  CatAtWindow,
-  CoatAndRing,
-  CurtainsDrawnBack,
-  FacingChairs,
-  FeetUp,
-  MarkedCalendar,
-  MoonlitBed,
-  WindowAjar,
-} from './scenes/rooms';
-import {
-  AutumnReflection,
-  ClearingRain,
-  Eddy,
-  HeronInMist,
-  LakesideLinden,
-  LeavesOnStream,
-  LighthouseInSwell,
-  StillPond,
-  WideSky,
-} from './scenes/water';
-import {
-  LamplitLane,
-  OpenGate,
-  QuietStreet,
-  RainAndSun,
-  RootedLinden,
-  ShelteredSapling,
-  StakedSapling,
-  TwoCottages,
-} from './scenes/woodland';
+/** Readings, practices and topics declare their scenes with their content. */
+export const SCREEN_SCENES = {
+  L1: { artwork: 'RootedLinden', tint: 'teal' },
+  L2: { artwork: 'LeavesOnStream', tint: 'sky' },
+  L3: { artwork: 'WateredSeedlings', tint: 'amber' },
+  L4: { artwork: 'ArmchairAndBlanket', tint: 'rose' },
+  L5: { artwork: 'WideSky', tint: 'violet' },
 
-export type IllustrationId =
-  | SceneId
-  | LessonId
-  | 'welcome'
-  | 'emptyJournal'
-  | 'emptyThoughts'
-  | 'emptyValues'
-  | 'emptyHistory'
-  | 'emptyFavorites'
-  | 'locked'
-  | 'error'
-  | 'backup';
+  griefFloodsIn: { artwork: 'LighthouseInSwell', tint: 'teal' },
+  thoughtsThatCircle: { artwork: 'Eddy', tint: 'sky' },
+  grievingAndLiving: { artwork: 'RainAndSun', tint: 'amber' },
+  harshVoice: { artwork: 'RoseAmongThorns', tint: 'rose' },
+  enoughForToday: { artwork: 'SoupUnderLamp', tint: 'rose' },
+  littleAtATime: { artwork: 'WindowAjar', tint: 'violet' },
+  moreHelp: { artwork: 'StakedSapling', tint: 'violet' },
 
-type Illustration = readonly [
-  artwork: ComponentType,
-  defaultTint: TintName | 'night',
-  lighting?: 'alwaysDusk',
-];
+  welcome: { artwork: 'LakesideLinden', tint: 'teal' },
+  emptyJournal: { artwork: 'OpenJournal', tint: 'teal' },
+  emptyThoughts: { artwork: 'StillPond', tint: 'sky' },
+  emptyValues: { artwork: 'SeedlingOnSill', tint: 'amber' },
+  emptyHistory: { artwork: 'OpenGate', tint: 'teal' },
+  emptyFavorites: { artwork: 'RibbonedBooks', tint: 'rose' },
+  locked: { artwork: 'ClaspedJournal', tint: 'teal' },
+  error: { artwork: 'LooseYarn', tint: 'peach' },
+  backup: { artwork: 'KeepsakeBox', tint: 'sky' },
+} as const satisfies Record<string, SceneDeclaration & { artwork: keyof typeof artworks }>;
 
-export const ILLUSTRATIONS: Record<IllustrationId, Illustration> = {
-  L1: [RootedLinden, 'teal'],
-  L2: [LeavesOnStream, 'sky'],
-  L3: [WateredSeedlings, 'amber'],
-  L4: [ArmchairAndBlanket, 'rose'],
-  L5: [WideSky, 'violet'],
+type ScreenSceneId = keyof typeof SCREEN_SCENES;
 
-  griefFloodsIn: [LighthouseInSwell, 'teal'],
-  thoughtsThatCircle: [Eddy, 'sky'],
-  grievingAndLiving: [RainAndSun, 'amber'],
-  harshVoice: [RoseAmongThorns, 'rose'],
-  enoughForToday: [SoupUnderLamp, 'rose'],
-  littleAtATime: [WindowAjar, 'violet'],
-  moreHelp: [StakedSapling, 'violet'],
+export type IllustrationId = SceneId | ScreenSceneId;
 
-  suicidalThoughts: [TelephoneByLamp, 'teal'],
-  askingADoctor: [FacingChairs, 'sky'],
-  firstWeeks: [FlowersAndCards, 'violet'],
-  sleepAndEating: [BreakfastTray, 'peach'],
-  paperworkAndScams: [FilesAndGlasses, 'sky'],
-  talkingWithChildren: [BootsInHall, 'amber'],
-  loneliness: [TwoCottages, 'violet'],
-  helpFromOthers: [BasketAtDoor, 'peach'],
+function isScreenSceneId(id: IllustrationId): id is ScreenSceneId {
+  return id in SCREEN_SCENES;
+}
 
-  awakeAtNight: [BedsideLamp, 'teal', 'alwaysDusk'],
-  waveInPublic: [QuietStreet, 'teal'],
-  imagesOfDeath: [CurtainsDrawnBack, 'teal'],
-  emptyHouse: [RadioOnShelf, 'teal'],
-  askingWhy: [HeronInMist, 'sky'],
-  paperwork: [OneOpenEnvelope, 'sky'],
-  hurtfulRemarks: [UmbrellaOverFlower, 'sky'],
-  anniversaries: [MarkedCalendar, 'amber'],
-  belongings: [CoatAndRing, 'amber'],
-  parentingAlone: [ShelteredSapling, 'amber'],
-  leftOut: [BirdsOnBranch, 'amber'],
-  relief: [ClearingRain, 'rose'],
-  someoneNew: [FirstBlossom, 'rose'],
-  partnersJob: [ToolboxAndManual, 'rose'],
-  sharingNews: [TwoCups, 'violet'],
-  yearsLater: [AutumnReflection, 'violet'],
-
-  restingBody: [MoonlitBed, 'night'],
-  eveningWalk: [LamplitLane, 'night'],
-  companyUntilMorning: [CatAtWindow, 'night'],
-  fiveSenses: [PearAndTea, 'teal'],
-  shortBodyScan: [FeetUp, 'teal'],
-
-  welcome: [LakesideLinden, 'teal'],
-  emptyJournal: [OpenJournal, 'teal'],
-  emptyThoughts: [StillPond, 'sky'],
-  emptyValues: [SeedlingOnSill, 'amber'],
-  emptyHistory: [OpenGate, 'teal'],
-  emptyFavorites: [RibbonedBooks, 'rose'],
-  locked: [ClaspedJournal, 'teal'],
-  error: [LooseYarn, 'peach'],
-  backup: [KeepsakeBox, 'sky'],
-};
+export function getIllustration(id: IllustrationId): SceneDeclaration & { Artwork: ComponentType } {
+  const scene = isScreenSceneId(id) ? SCREEN_SCENES[id] : getDeclaredScene(id);
+  const artworksByName: Record<string, ComponentType> = artworks;
+  const Artwork = artworksByName[scene.artwork];
+  if (!Artwork) throw new Error(`Unknown artwork "${scene.artwork}" in the scene of ${id}`);
+  return { ...scene, Artwork };
+}

@@ -16,7 +16,7 @@ function ReadingPage({ reading }: { reading: Reading }) {
       </AppText>
       <GuideScene sceneId={reading.id} />
       {listenButton}
-      <Paragraphs template={reading.body} />
+      <Paragraphs template={reading.loadDetails().body} />
       {reading.category === 'safety' && (
         <AppButton
           label="Open Help now"

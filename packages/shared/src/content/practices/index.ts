@@ -1,34 +1,27 @@
-import type {
-  CalmPractice,
-  HardMoment,
-  NarrationScript,
-  NightPractice,
-  Practice,
-  PracticeId,
-} from '../types';
-import { FIVE_SENSES, FIVE_SENSES_SCRIPT } from './calm/fiveSenses';
-import { SHORT_BODY_SCAN, SHORT_BODY_SCAN_SCRIPT } from './calm/shortBodyScan';
-import { ANNIVERSARIES, ANNIVERSARIES_SCRIPT } from './hardMoments/anniversaries';
-import { ASKING_WHY, ASKING_WHY_SCRIPT } from './hardMoments/askingWhy';
-import { AWAKE_AT_NIGHT, AWAKE_AT_NIGHT_SCRIPT } from './hardMoments/awakeAtNight';
-import { BELONGINGS, BELONGINGS_SCRIPT } from './hardMoments/belongings';
-import { EMPTY_HOUSE, EMPTY_HOUSE_SCRIPT } from './hardMoments/emptyHouse';
-import { HURTFUL_REMARKS, HURTFUL_REMARKS_SCRIPT } from './hardMoments/hurtfulRemarks';
-import { IMAGES_OF_DEATH, IMAGES_OF_DEATH_SCRIPT } from './hardMoments/imagesOfDeath';
-import { LEFT_OUT, LEFT_OUT_SCRIPT } from './hardMoments/leftOut';
-import { PAPERWORK, PAPERWORK_SCRIPT } from './hardMoments/paperwork';
-import { PARENTING_ALONE, PARENTING_ALONE_SCRIPT } from './hardMoments/parentingAlone';
-import { PARTNERS_JOB, PARTNERS_JOB_SCRIPT } from './hardMoments/partnersJob';
-import { RELIEF, RELIEF_SCRIPT } from './hardMoments/relief';
-import { SHARING_NEWS, SHARING_NEWS_SCRIPT } from './hardMoments/sharingNews';
-import { SOMEONE_NEW, SOMEONE_NEW_SCRIPT } from './hardMoments/someoneNew';
-import { WAVE_IN_PUBLIC, WAVE_IN_PUBLIC_SCRIPT } from './hardMoments/waveInPublic';
-import { YEARS_LATER, YEARS_LATER_SCRIPT } from './hardMoments/yearsLater';
-import { COMPANY_UNTIL_MORNING, COMPANY_UNTIL_MORNING_SCRIPT } from './nights/companyUntilMorning';
-import { EVENING_WALK, EVENING_WALK_SCRIPT } from './nights/eveningWalk';
-import { RESTING_BODY, RESTING_BODY_SCRIPT } from './nights/restingBody';
+import type { CalmPracticeOf, HardMomentOf, NightPracticeOf } from '../declarations';
+import { FIVE_SENSES } from './calm/fiveSenses';
+import { SHORT_BODY_SCAN } from './calm/shortBodyScan';
+import { ANNIVERSARIES } from './hardMoments/anniversaries';
+import { ASKING_WHY } from './hardMoments/askingWhy';
+import { AWAKE_AT_NIGHT } from './hardMoments/awakeAtNight';
+import { BELONGINGS } from './hardMoments/belongings';
+import { EMPTY_HOUSE } from './hardMoments/emptyHouse';
+import { HURTFUL_REMARKS } from './hardMoments/hurtfulRemarks';
+import { IMAGES_OF_DEATH } from './hardMoments/imagesOfDeath';
+import { LEFT_OUT } from './hardMoments/leftOut';
+import { PAPERWORK } from './hardMoments/paperwork';
+import { PARENTING_ALONE } from './hardMoments/parentingAlone';
+import { PARTNERS_JOB } from './hardMoments/partnersJob';
+import { RELIEF } from './hardMoments/relief';
+import { SHARING_NEWS } from './hardMoments/sharingNews';
+import { SOMEONE_NEW } from './hardMoments/someoneNew';
+import { WAVE_IN_PUBLIC } from './hardMoments/waveInPublic';
+import { YEARS_LATER } from './hardMoments/yearsLater';
+import { COMPANY_UNTIL_MORNING } from './nights/companyUntilMorning';
+import { EVENING_WALK } from './nights/eveningWalk';
+import { RESTING_BODY } from './nights/restingBody';
 
-export const HARD_MOMENTS: readonly HardMoment[] = [
+export const HARD_MOMENTS = [
   AWAKE_AT_NIGHT,
   WAVE_IN_PUBLIC,
   IMAGES_OF_DEATH,
@@ -45,64 +38,33 @@ export const HARD_MOMENTS: readonly HardMoment[] = [
   PARTNERS_JOB,
   SHARING_NEWS,
   YEARS_LATER,
+] as const;
+
+export const NIGHT_PRACTICES = [RESTING_BODY, EVENING_WALK, COMPANY_UNTIL_MORNING] as const;
+
+export const CALM_PRACTICES = [FIVE_SENSES, SHORT_BODY_SCAN] as const;
+
+export type CalmPracticeId = (typeof CALM_PRACTICES)[number]['id'];
+
+export type HardMoment = HardMomentOf<(typeof HARD_MOMENTS)[number]['id']>;
+
+export type NightPractice = NightPracticeOf<(typeof NIGHT_PRACTICES)[number]['id']>;
+
+export type CalmPractice = CalmPracticeOf<CalmPracticeId>;
+
+/** A guided recording outside the lessons. */
+export type Practice = HardMoment | NightPractice | CalmPractice;
+
+export type PracticeId = Practice['id'];
+
+export const PRACTICES: readonly Practice[] = [
+  ...CALM_PRACTICES,
+  ...HARD_MOMENTS,
+  ...NIGHT_PRACTICES,
 ];
-
-export const NIGHT_PRACTICES: readonly NightPractice[] = [
-  RESTING_BODY,
-  EVENING_WALK,
-  COMPANY_UNTIL_MORNING,
-];
-
-export const CALM_PRACTICES: readonly CalmPractice[] = [FIVE_SENSES, SHORT_BODY_SCAN];
-
-export const PRACTICE_SCRIPTS: readonly NarrationScript[] = [
-  AWAKE_AT_NIGHT_SCRIPT,
-  WAVE_IN_PUBLIC_SCRIPT,
-  IMAGES_OF_DEATH_SCRIPT,
-  EMPTY_HOUSE_SCRIPT,
-  ASKING_WHY_SCRIPT,
-  PAPERWORK_SCRIPT,
-  HURTFUL_REMARKS_SCRIPT,
-  ANNIVERSARIES_SCRIPT,
-  BELONGINGS_SCRIPT,
-  PARENTING_ALONE_SCRIPT,
-  LEFT_OUT_SCRIPT,
-  RELIEF_SCRIPT,
-  SOMEONE_NEW_SCRIPT,
-  PARTNERS_JOB_SCRIPT,
-  SHARING_NEWS_SCRIPT,
-  YEARS_LATER_SCRIPT,
-  RESTING_BODY_SCRIPT,
-  EVENING_WALK_SCRIPT,
-  COMPANY_UNTIL_MORNING_SCRIPT,
-  FIVE_SENSES_SCRIPT,
-  SHORT_BODY_SCAN_SCRIPT,
-];
-
-const PRACTICES_BY_ID: Record<PracticeId, Practice> = {
-  awakeAtNight: AWAKE_AT_NIGHT,
-  waveInPublic: WAVE_IN_PUBLIC,
-  imagesOfDeath: IMAGES_OF_DEATH,
-  emptyHouse: EMPTY_HOUSE,
-  askingWhy: ASKING_WHY,
-  paperwork: PAPERWORK,
-  hurtfulRemarks: HURTFUL_REMARKS,
-  anniversaries: ANNIVERSARIES,
-  belongings: BELONGINGS,
-  parentingAlone: PARENTING_ALONE,
-  leftOut: LEFT_OUT,
-  relief: RELIEF,
-  someoneNew: SOMEONE_NEW,
-  partnersJob: PARTNERS_JOB,
-  sharingNews: SHARING_NEWS,
-  yearsLater: YEARS_LATER,
-  restingBody: RESTING_BODY,
-  eveningWalk: EVENING_WALK,
-  companyUntilMorning: COMPANY_UNTIL_MORNING,
-  fiveSenses: FIVE_SENSES,
-  shortBodyScan: SHORT_BODY_SCAN,
-};
 
 export function getPractice(id: PracticeId): Practice {
-  return PRACTICES_BY_ID[id];
+  const practice = PRACTICES.find((candidate) => candidate.id === id);
+  if (!practice) throw new Error(`Unknown practice id: ${id}`);
+  return practice;
 }

@@ -1,13 +1,17 @@
-import type { Reading } from '../types';
+import { ANY_MONTH, defineReading } from '../declarations';
 
-export const PRACTICAL_READINGS: readonly Reading[] = [
-  {
+export const PRACTICAL_READINGS = [
+  defineReading({
     id: 'firstWeeks',
     category: 'practical',
     title: 'The first weeks',
     summary: 'What needs doing, and what can wait.',
     audioAsset: 'reading_first_weeks',
-    body: `There may be flowers in every jug, and {partner}'s shoes still by the door. People keep asking you to decide things. None of it seems real.
+    scene: { artwork: 'FlowersAndCards', tint: 'violet' },
+    topicIds: ['earlyDays'],
+    suitableMonths: { from: 0, until: 2 },
+    loadDetails: () => ({
+      body: `There may be flowers in every jug, and {partner}'s shoes still by the door. People keep asking you to decide things. None of it seems real.
 
 Shock makes it hard to hold a thought. Keep one notebook for who called and what they said. Let someone else pass on the news.
 
@@ -20,14 +24,26 @@ Give the small jobs to people who offer. They can fetch milk, walk the dog, or t
 Grief is a strain on the body, most of all now. Call your emergency number for chest pain, fainting or a real struggle to breathe. Do the same for a drooping face, sudden weakness or slurred speech.
 
 Beyond that, eat a little and rest when you can. Getting to the evening is a full day's work.`,
-  },
-  {
+      nextIds: ['paperworkAndScams', 'helpFromOthers', 'fiveSenses'],
+      searchTerms: `
+        he just died, died yesterday, died today, died last week, few days ago, two weeks ago,
+        just lost my husband, newly widowed, recently bereaved, new widow, what do i do now,
+        what to do first, where do i start, who to notify, checklist, funeral,
+        arranging the funeral, after the funeral, undertaker, funeral home, register the death,
+        visitors, in shock, early days, leftover medicines`,
+    }),
+  }),
+  defineReading({
     id: 'sleepAndEating',
     category: 'practical',
     title: 'Sleep and eating',
     summary: 'For when the bed is too wide and the table too quiet.',
     audioAsset: 'reading_sleep_and_eating',
-    body: `The bed and the table may be where you miss {partner} most. No wonder it is hard to sleep and eat.
+    scene: { artwork: 'BreakfastTray', tint: 'peach' },
+    topicIds: ['sleepAndHealth', 'earlyDays'],
+    suitableMonths: ANY_MONTH,
+    loadDetails: () => ({
+      body: `The bed and the table may be where you miss {partner} most. No wonder it is hard to sleep and eat.
 
 You can change things. Some widows lay a pillow down the empty side of the bed. Some swap sides, or sleep in another room for a while. A low voice on the radio can take the edge off the quiet.
 
@@ -38,14 +54,26 @@ Food may taste of nothing. It can help to eat by the clock, a little at a time. 
 You don't have to sit at the table. A tray is fine. So is eating with a friend on the phone.
 
 If your clothes are getting loose, or the bad nights go on, please tell a doctor. Ask before you take anything for sleep.`,
-  },
-  {
+      nextIds: ['nights', 'awakeAtNight', 'askingADoctor'],
+      searchTerms: `
+        cant sleep, not sleeping, insomnia, sleeping too much, empty bed, his side of the bed,
+        sleeping alone, cant sleep in our bed, sleeping on the sofa, couch, sleeping pills,
+        cant eat, not eating, no appetite, not hungry, off my food, forget to eat, losing weight,
+        weight gain, comfort eating, overeating, cooking for one, cant be bothered to cook,
+        eating alone, meals, dinner, living on toast`,
+    }),
+  }),
+  defineReading({
     id: 'paperworkAndScams',
     category: 'practical',
     title: 'Paperwork and scams',
     summary: 'One envelope at a time, and no one gets to rush you.',
     audioAsset: 'reading_paperwork_and_scams',
-    body: `Letters keep coming for {partner}. You wait on hold, then have to tell one more stranger about the death. A box on a form asks if you are single.
+    scene: { artwork: 'FilesAndGlasses', tint: 'sky' },
+    topicIds: ['moneyHomeAndWork', 'earlyDays'],
+    suitableMonths: { from: 0, until: 18 },
+    loadDetails: () => ({
+      body: `Letters keep coming for {partner}. You wait on hold, then have to tell one more stranger about the death. A box on a form asks if you are single.
 
 It is fine to do this in small doses. Keep all the papers in one place. Open them with a friend, and pick out any with a due date. One call may be enough for a day.
 
@@ -58,14 +86,29 @@ Be wary of anyone who wants you to hurry or keep a secret. Never give a caller y
 If you have been tricked, tell your bank right away. It happens to sharp people too.
 
 Before you sign something or pay a debt, you can ask a trained adviser. Ask soon if your home is at risk. There may be free help near you.`,
-  },
-  {
+      nextIds: ['paperwork', 'partnersJob', 'helpFromOthers'],
+      searchTerms: `
+        bank, bank account, joint account, account frozen, close his accounts, credit card,
+        his debts, loan, pension, widows pension, benefits, survivor benefits,
+        bereavement payment, social security, centrelink, superannuation, cpp, winz, kiwisaver,
+        sassa, dwp, provident fund, life insurance, claim, probate, estate, executor, the will,
+        solicitor, lawyer, death certificate, tax, forms, bills, utilities, cancel his phone,
+        money, financial advice, scam, scammed, scammer, fraud, conned, suspicious call,
+        man online asking for money`,
+    }),
+  }),
+  defineReading({
     id: 'talkingWithChildren',
     category: 'practical',
     title: 'Talking with children',
     summary: 'Plain, true words for any child in your life.',
     audioAsset: 'reading_talking_with_children',
-    body: `If there are children in your life, you may dread their questions. You don't need a speech. A few true words will do.
+    scene: { artwork: 'BootsInHall', tint: 'amber' },
+    topicIds: ['familyAndFriends'],
+    suitableMonths: ANY_MONTH,
+    circumstanceIds: ['children'],
+    loadDetails: () => ({
+      body: `If there are children in your life, you may dread their questions. You don't need a speech. A few true words will do.
 
 Say "died", even though it is hard. A young child who hears "lost" may want to go and look. One who hears "asleep" may fear bedtime. You could say, "When someone dies, their body stops working. They can't come back."
 
@@ -78,14 +121,27 @@ They can see you cry. You might say, "I am sad today. It is not your job to fix 
 A teenager may talk best in the car, or to someone else. Grown children have their own grief, and it may not look like yours.
 
 Let the school know. If a child stays withdrawn, see a doctor. If they talk of wanting to die, get help that day.`,
-  },
-  {
+      nextIds: ['parentingAlone', 'helpFromOthers'],
+      searchTerms: `
+        how do i tell the kids, what to say to my children, tell my son his dad died,
+        tell my daughter, explain death to a child, kids keep asking questions,
+        help my kids grieve, grieving child, kids miss their dad, crying in front of the kids,
+        grandchildren, grandkids, grandson, granddaughter, grandad, grandpa,
+        should children go to the funeral, school, 6 year old, 7 year old, 8 year old,
+        9 year old, 10 year old, 11 year old`,
+    }),
+  }),
+  defineReading({
     id: 'loneliness',
     category: 'practical',
     title: 'The lonely hours',
     summary: 'When there is no one to tell the small things to.',
     audioAsset: 'reading_loneliness',
-    body: `It looks like rain. The people next door have a new car. You would never ring a friend to say these things. You would just have said them to {partner}.
+    scene: { artwork: 'TwoCottages', tint: 'violet' },
+    topicIds: ['beingAlone'],
+    suitableMonths: { from: 1, until: Infinity },
+    loadDetails: () => ({
+      body: `It looks like rain. The people next door have a new car. You would never ring a friend to say these things. You would just have said them to {partner}.
 
 So you can be lonely in a full room. It may get worse after the cards stop coming, or when you are the odd one at a table of couples.
 
@@ -98,14 +154,26 @@ Light company counts too. It could be the library, or a shop where they know you
 Some days you will want to say no. You can add, "Please ask me again."
 
 And when you do go out, you could leave a lamp on to come home to.`,
-  },
-  {
+      nextIds: ['emptyHouse', 'sharingNews', 'helpFromOthers'],
+      searchTerms: `
+        lonely, loneliness, so lonely, lonesome, feel so alone, all alone, isolated,
+        no one to talk to, nobody calls, nobody visits, no one cares, no friends,
+        havent spoken to anyone in days, weekends are the worst, sundays, long evenings, bored,
+        fill the days, make new friends, meet people, meet other widows, support group,
+        bereavement group, company, companionship, dont want to go out`,
+    }),
+  }),
+  defineReading({
     id: 'helpFromOthers',
     category: 'practical',
     title: 'How others can help',
     summary: 'What to ask for, and words to show a friend.',
     audioAsset: 'reading_help_from_others',
-    body: `People ask what you need, and your mind goes blank. The one thing you want may be the one thing no one can bring.
+    scene: { artwork: 'BasketAtDoor', tint: 'peach' },
+    topicIds: ['familyAndFriends', 'earlyDays'],
+    suitableMonths: { from: 0, until: 12 },
+    loadDetails: () => ({
+      body: `People ask what you need, and your mind goes blank. The one thing you want may be the one thing no one can bring.
 
 It can help to keep a list by the kettle. Add jobs as you meet them, like the high light bulb or the form you can't face. When someone offers, let them pick one.
 
@@ -120,5 +188,13 @@ Ask if I want to talk about {partner}. You won't be reminding me. I have not for
 Offer one clear thing, on one clear day. Bring food in a dish you don't need back. If I don't reply, please try again.
 
 And put a note in your diary for six months from now, and for next year. I may need you even more by then."`,
-  },
+      nextIds: ['hurtfulRemarks', 'loneliness'],
+      searchTerms: `
+        how to ask for help, hate asking for help, accept help, let me know if you need anything,
+        people keep offering, tell friends what i need, friends dont know what to say,
+        explain to my family how i feel, nobody mentions him, no one says his name,
+        dont want to bother people, being a nuisance, need support, message for a friend,
+        neighbours, too many visitors, want to be left alone, pretending im fine`,
+    }),
+  }),
 ];

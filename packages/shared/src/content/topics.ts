@@ -1,0 +1,75 @@
+import type { SceneDeclaration } from './types';
+
+interface TopicDeclaration {
+  id: string;
+  title: string;
+  summary: string;
+  scene: SceneDeclaration;
+}
+
+export const TOPICS = [
+  {
+    id: 'isThisNormal',
+    title: 'Is this normal?',
+    summary: 'Straight answers to the things that are hard to ask.',
+    scene: { artwork: 'RainAndSun', tint: 'teal' },
+  },
+  {
+    id: 'earlyDays',
+    title: 'The early days',
+    summary: 'For when it has only just happened, or still feels that way.',
+    scene: { artwork: 'FlowersAndCards', tint: 'violet' },
+  },
+  {
+    id: 'sleepAndHealth',
+    title: 'Sleep and health',
+    summary: 'Grief happens to the body too.',
+    scene: { artwork: 'BedsideLamp', tint: 'sky', isAlwaysDusk: true },
+  },
+  {
+    id: 'anxietyAndDepression',
+    title: 'Anxiety and depression',
+    summary: 'For fear, panic and days with no light in them.',
+    scene: { artwork: 'LighthouseInSwell', tint: 'amber' },
+  },
+  {
+    id: 'beingAlone',
+    title: 'Loneliness',
+    summary: 'When the one you would talk to about this is the one who died.',
+    scene: { artwork: 'TwoCottages', tint: 'rose' },
+  },
+  {
+    id: 'guiltAndAnger',
+    title: 'Guilt and anger',
+    summary: 'For "if only" and "how could you".',
+    scene: { artwork: 'Eddy', tint: 'sky' },
+  },
+  {
+    id: 'moneyHomeAndWork',
+    title: 'Money, home and work',
+    summary: 'The jobs that two people once shared, one at a time.',
+    scene: { artwork: 'FilesAndGlasses', tint: 'teal' },
+  },
+  {
+    id: 'familyAndFriends',
+    title: 'Family and friends',
+    summary: 'What to say, what to ask for, and when to say no.',
+    scene: { artwork: 'BirdsOnBranch', tint: 'peach' },
+  },
+  {
+    id: 'memoriesAndYears',
+    title: 'Memories and years ahead',
+    summary: 'What you keep, the dates that come round, and who you are now.',
+    scene: { artwork: 'AutumnReflection', tint: 'amber' },
+  },
+  {
+    id: 'circumstances',
+    title: 'Your own situation',
+    summary: 'No two widows have the same story. Open only what fits yours.',
+    scene: { artwork: 'OpenGate', tint: 'violet' },
+  },
+] as const satisfies readonly TopicDeclaration[];
+
+export type Topic = (typeof TOPICS)[number];
+
+export type TopicId = Topic['id'];
