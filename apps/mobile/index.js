@@ -10,11 +10,13 @@ import { linkingDialer } from '@/services/dialer/linkingDialer';
 import { createNativeFileService } from '@/services/files/createNativeFileService';
 import { nativeHaptics } from '@/services/haptics/nativeHaptics';
 import { nativeKeepAwake } from '@/services/keepAwake/nativeKeepAwake';
+import { listenForUrls } from '@/services/links/listenForUrls';
 import { notifeeNotificationScheduler } from '@/services/notifications/notifeeNotificationScheduler';
 import { registerReminderRenewal } from '@/services/notifications/registerReminderRenewal';
 import { createNitroSqliteDriver } from '@/services/repository/nitroSqliteDriver';
 import { createSqlRepository } from '@/services/repository/sqlRepository';
 import { asyncStorageSettingsCache } from '@/services/settingsCache/asyncStorageSettingsCache';
+import { createUrlShortcuts } from '@/services/shortcuts/createUrlShortcuts';
 
 import { name as appName } from './app.json';
 
@@ -30,12 +32,19 @@ const services = {
   notifications: notifeeNotificationScheduler,
   repository: createSqlRepository(createNitroSqliteDriver()),
   settingsCache: asyncStorageSettingsCache,
+  shortcuts: createUrlShortcuts(),
 };
 
-function Root() {
+const urlListener = listenForUrls((url) => {
+  services.files.receiveUrl(url);
+  services.shortcuts.receiveUrl(url);
+});
+
+function Root({ launchUrl }) {
   useEffect(() => {
-    services.files.handleLaunch();
-  }, []);
+    urlListener.handleMount(launchUrl).then(services.files.deleteStaleFiles);
+    return urlListener.handleUnmount;
+  }, [launchUrl]);
 
   return <App services={services} />;
 }

@@ -11,7 +11,7 @@ import { LockGate } from '@/navigation/LockGate';
 import { MainStack } from '@/navigation/MainStack';
 import { RestrictedStack } from '@/navigation/RestrictedStack';
 import type { Services } from '@/services/Services';
-import { StoreProvider, useRecordStore, useServices } from '@/store';
+import { StoreProvider, useRecordStore } from '@/store';
 import { createStyleHook } from '@/theme';
 
 function LoadedApp() {
@@ -25,14 +25,13 @@ function LoadedApp() {
 
 function AppShell({ onErased }: { onErased: () => void }) {
   const styles = useStyles();
-  const { files } = useServices();
   const status = useRecordStore((state) => state.status);
   const load = useRecordStore((state) => state.load);
 
   useEffect(() => {
-    // A failed load is reported through status. A failed cleanup is repeated at the next launch.
-    void Promise.allSettled([load(), files.deleteSharedFiles()]);
-  }, [files, load]);
+    // A failed load is reported through status.
+    void Promise.allSettled([load()]);
+  }, [load]);
 
   useEffect(() => {
     if (status === 'erased') onErased();

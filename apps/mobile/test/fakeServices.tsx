@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { createUrlShortcuts } from '@/services/shortcuts/createUrlShortcuts';
+
 import { createFakeAudio } from './fakeAudio';
 import { createMemoryRepository } from './repository/memoryRepository';
 
@@ -21,7 +23,9 @@ function createFakeNotifications() {
 function createFakeFiles() {
   const listeners = new Set();
   return {
-    shareFile: jest.fn(async () => {}),
+    shareFile: jest.fn(async () => 'shared'),
+    shareText: jest.fn(async () => 'shared'),
+    setLockState: jest.fn(),
     deleteSharedFiles: jest.fn(async () => {}),
     subscribeToIncomingFiles(listener) {
       listeners.add(listener);
@@ -56,6 +60,7 @@ export function createFakeServices() {
     notifications: createFakeNotifications(),
     files: createFakeFiles(),
     settingsCache: createFakeSettingsCache(),
+    shortcuts: createUrlShortcuts(),
     DateTimePicker: FakeDateTimePicker,
     clipboard: { copyText: jest.fn() },
     haptics: { playCue: jest.fn() },

@@ -1,16 +1,31 @@
-import type { FileService } from '@/services/files/FileService';
+import { decodeBase64Text } from '@/services/files/base64Text';
+import type { FileService, OutgoingFile, ShareResult } from '@/services/files/FileService';
 
 const objectUrls: string[] = [];
 
-/** Sharing downloads the file, and dropping a file on the page opens it. */
+async function downloadFile({ name, mimeType, text }: OutgoingFile): Promise<ShareResult> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  objectUrls.push(link.href);
+  return 'shared';
+}
+
+function readBase64(file: File): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve((reader.result as string).split(',')[1] ?? '');
+    reader.onerror = () => reject(new Error(`Cannot read ${file.name}.`));
+    reader.readAsDataURL(file);
+  });
+}
+
+/** Sharing downloads the file or the text, and dropping a file on the page opens it. */
 export const browserFiles: FileService = {
-  async shareFile({ name, mimeType, text }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    link.download = name;
-    link.click();
-    objectUrls.push(link.href);
-  },
+  shareFile: downloadFile,
+  shareText: (text) => downloadFile({ name: 'message.txt', mimeType: 'text/plain', text }),
+  setLockState() {},
 
   async deleteSharedFiles() {
     for (const url of objectUrls.splice(0)) URL.revokeObjectURL(url);
@@ -25,7 +40,7 @@ export const browserFiles: FileService = {
       event.preventDefault();
       listener({
         getSizeBytes: async () => file.size,
-        readText: () => file.text(),
+        readText: async () => decodeBase64Text(await readBase64(file)),
         release: async () => {},
       });
     }

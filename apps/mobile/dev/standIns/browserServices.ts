@@ -1,7 +1,9 @@
+import { VIBRATION_PATTERNS } from '@/services/haptics/vibrationPatterns';
 import type { SqlDriver } from '@/services/repository/SqlDriver';
 import { createSqlRepository } from '@/services/repository/sqlRepository';
 import type { Services } from '@/services/Services';
 import type { CachedSettings } from '@/services/settingsCache/SettingsCache';
+import { createUrlShortcuts } from '@/services/shortcuts/createUrlShortcuts';
 
 import { createWorkerSqliteDriver } from '../database/workerSqliteDriver';
 import { deviceState } from '../deviceState';
@@ -31,9 +33,10 @@ export const browserServices: Services = {
   repository: createSqlRepository(injectFaults(createWorkerSqliteDriver())),
   audio: browserAudio,
   files: browserFiles,
+  shortcuts: createUrlShortcuts(),
   DateTimePicker: BrowserDateTimePicker,
   clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
-  haptics: { playCue: () => navigator.vibrate(40) },
+  haptics: { playCue: (cue) => navigator.vibrate(VIBRATION_PATTERNS[cue].flat()) },
   keepAwake: {
     setEnabled(isEnabled) {
       void wakeLock?.then((sentinel) => sentinel?.release());

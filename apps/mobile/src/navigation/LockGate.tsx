@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLockOnBackground } from '@/features/lock';
+import { useAutoLock } from '@/features/lock';
 import { AccessModeContext, useIsLocked } from '@/hooks';
 
 import { RestrictedStack } from './RestrictedStack';
@@ -9,7 +9,7 @@ import { RestrictedStack } from './RestrictedStack';
 /** While locked, hides its children without unmounting them, so that unsaved text survives. */
 export function LockGate({ children }: { children: ReactNode }) {
   const isLocked = useIsLocked();
-  useLockOnBackground();
+  useAutoLock();
 
   return (
     <>

@@ -1,11 +1,15 @@
 import { createStore } from 'zustand';
 
+import type { Shortcut } from '@/services/shortcuts/Shortcuts';
+
 /** State shared between screens that is never persisted. */
 export interface TransientState {
   /** Applies only while the profile's lockEnabled is true. */
   isAuthenticated: boolean;
   isSafetyBannerVisible: boolean;
   isNotificationPermissionDenied: boolean;
+  /** Waits here until a visible navigator opens it. */
+  pendingShortcut: Shortcut | null;
   update: (changes: Partial<Omit<TransientState, 'update'>>) => void;
 }
 
@@ -14,6 +18,7 @@ export function createTransientStore() {
     isAuthenticated: false,
     isSafetyBannerVisible: false,
     isNotificationPermissionDenied: false,
+    pendingShortcut: null,
     update: (changes) => set(changes),
   }));
 }

@@ -11,7 +11,7 @@ export const PLATFORMS = ['ios', 'android'] as const;
  */
 export function createDevice(os: string) {
   jest.resetModules();
-  const { AppState, DeviceEventEmitter, Linking, NativeModules, Platform } =
+  const { AppState, DeviceEventEmitter, Linking, NativeModules, Platform, Vibration } =
     jest.requireActual('react-native');
 
   Platform.OS = os;
@@ -25,7 +25,7 @@ export function createDevice(os: string) {
     biometrics: createBiometricsDouble(),
     clipboard: { setString: jest.fn() },
     fileSystem: createFileSystemDouble(os),
-    haptics: { trigger: jest.fn() },
+    haptics: { triggerPattern: jest.fn() },
     keepAwake: { activateKeepAwake: jest.fn(), deactivateKeepAwake: jest.fn() },
     linking: Linking,
     notifee: createNotifeeDouble(os),
@@ -35,6 +35,8 @@ export function createDevice(os: string) {
       open: jest.fn().mockResolvedValue({ success: true, message: '' }),
     },
     sound: createSoundDouble(os),
+    userDefaults: {},
+    vibration: Vibration,
 
     emitEvent(eventName: string, payload?: object) {
       DeviceEventEmitter.emit(eventName, payload);
@@ -53,6 +55,10 @@ export function createDevice(os: string) {
     RNHapticFeedback: device.haptics,
     RNShare: device.share,
     RNSound: { ...emitterMethods, ...device.sound.nativeModule },
+    SettingsManager: {
+      getConstants: () => ({ settings: { ...device.userDefaults } }),
+      setValues: (values) => Object.assign(device.userDefaults, values),
+    },
   });
 
   // These wrappers add no behavior of their own, so the whole package is replaced.

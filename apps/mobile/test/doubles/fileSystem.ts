@@ -1,3 +1,5 @@
+import { basename, dirname } from 'node:path/posix';
+
 export const CACHE_DIRECTORY = '/var/app/Caches';
 export const DOCUMENT_DIRECTORY = '/var/app/Documents';
 
@@ -23,6 +25,12 @@ export function createFileSystemDouble(os: string) {
     return content;
   }
 
+  function writeContent(path, content) {
+    if (!directories.has(dirname(path))) throw new Error(`ENOENT: ${path}`);
+    files.set(path, state.isDiskFull ? content.subarray(0, 1) : content);
+    if (state.isDiskFull) throw new Error(`ENOSPC: ${path}`);
+  }
+
   function encodeResult(content) {
     state.bytesRead += content.length;
     return content.toString('base64');
@@ -32,14 +40,25 @@ export function createFileSystemDouble(os: string) {
     RNFSCachesDirectoryPath: CACHE_DIRECTORY,
     RNFSDocumentDirectoryPath: DOCUMENT_DIRECTORY,
     RNFSLibraryDirectoryPath: '/var/app/Library',
+    RNFSFileTypeRegular: 0,
+    RNFSFileTypeDirectory: 1,
 
-    mkdir: async (path) => directories.add(path),
+    async mkdir(path) {
+      for (let current = path; current !== '/'; current = dirname(current))
+        directories.add(current);
+    },
     exists: async (path) => listTree(path).length > 0,
     readFile: async (path) => encodeResult(getContent(path)),
     readDir: async (directory) =>
       listTree(directory)
-        .filter((path) => files.has(path))
-        .map((path) => ({ path, name: path.split('/').at(-1) })),
+        .filter((path) => dirname(path) === directory)
+        .map((path) => ({ path, name: basename(path), type: files.has(path) ? 0 : 1 })),
+    writeFile: async (path, base64) => writeContent(path, Buffer.from(base64, 'base64')),
+    appendFile: async (path, base64) =>
+      writeContent(
+        path,
+        Buffer.concat([files.get(path) ?? Buffer.alloc(0), Buffer.from(base64, 'base64')])
+      ),
 
     async read(path, length, position) {
       if (os === 'ios') throw new Error('The iOS double does not implement read');
@@ -50,13 +69,6 @@ export function createFileSystemDouble(os: string) {
     async stat(path) {
       if (path.startsWith('content://')) throw new Error('File does not exist');
       return { size: getContent(path).length };
-    },
-    async writeFile(path, base64) {
-      if (!directories.has(path.slice(0, path.lastIndexOf('/'))))
-        throw new Error(`ENOENT: ${path}`);
-      const content = Buffer.from(base64, 'base64');
-      files.set(path, state.isDiskFull ? content.subarray(0, 1) : content);
-      if (state.isDiskFull) throw new Error(`ENOSPC: ${path}`);
     },
     async unlink(path) {
       const entries = listTree(path);

@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { AppButton, EmptyView, Page } from '@/components/ui';
 import { CalmNowButton } from '@/features/breathing';
-import { useAsyncAction } from '@/hooks';
+import { useAsyncAction, usePendingShortcut } from '@/hooks';
 import { useServices, useTransientStore } from '@/store';
 
 const FAILURE_MESSAGE = 'Linden could not be unlocked. Please try again.';
@@ -35,6 +35,7 @@ export function LockScreen() {
   const handleMount = useEffectEvent(() => unlockApp({ mayPrompt: false }));
   useEffect(() => handleMount(), []);
   useFocusEffect(exitOnHardwareBack);
+  usePendingShortcut();
 
   return (
     <Page

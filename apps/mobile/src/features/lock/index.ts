@@ -1,3 +1,3 @@
 export { LockScreen } from './LockScreen';
 export { LockSwitchRow } from './LockSwitchRow';
-export { useLockOnBackground } from './useLockOnBackground';
+export { useAutoLock } from './useAutoLock';

@@ -1,62 +1,36 @@
-import { Linking } from 'react-native';
-
+import { createEventBuffer } from '../links/createEventBuffer';
 import type { FileService, IncomingFile } from './FileService';
 import { createIncomingFile, deleteStaleInboxFiles } from './incomingFiles';
-import { deleteSharedFiles, shareFile } from './sharedFiles';
+import { deleteSharedFiles, expireSharedFiles, shareFile } from './sharedFiles';
+import { setLockState, shareText } from './shareSheet';
 
 interface NativeFileService extends FileService {
-  /**
-   * Reports the file that launched the app and deletes stale Inbox copies. Never rejects.
-   * Call it once per root view: on Android the runtime outlives its activity, and each activity
-   * has its own launch URL.
-   */
-  handleLaunch(): Promise<void>;
+  /** Ignores a URL that does not refer to a file. */
+  receiveUrl(url: string): void;
+  /** Call it at launch, after the launch URL is received. Never rejects. */
+  deleteStaleFiles(): Promise<void>;
 }
 
 export function createNativeFileService(): NativeFileService {
-  const listeners = new Set<(file: IncomingFile) => void>();
-  const pendingFiles: IncomingFile[] = [];
+  const incomingFiles = createEventBuffer<IncomingFile>();
   const receivedUrls: string[] = [];
-
-  function flushPendingFiles() {
-    if (listeners.size === 0) return;
-    for (const file of pendingFiles.splice(0)) {
-      for (const listener of listeners) listener(file);
-    }
-  }
-
-  function receiveUrl(url: string) {
-    const file = createIncomingFile(url);
-    if (!file) return;
-    receivedUrls.push(url);
-    pendingFiles.push(file);
-    flushPendingFiles();
-  }
-
-  Linking.addEventListener('url', ({ url }) => {
-    receiveUrl(url);
-  });
 
   return {
     shareFile,
+    shareText,
+    setLockState,
     deleteSharedFiles,
+    subscribeToIncomingFiles: incomingFiles.subscribe,
 
-    async handleLaunch() {
-      try {
-        const url = await Linking.getInitialURL();
-        if (url) receiveUrl(url);
-        await deleteStaleInboxFiles(receivedUrls);
-      } catch {
-        // Must not interrupt startup. The next launch repeats the cleanup.
-      }
+    receiveUrl(url) {
+      const file = createIncomingFile(url);
+      if (!file) return;
+      receivedUrls.push(url);
+      incomingFiles.emit(file);
     },
 
-    subscribeToIncomingFiles(listener) {
-      listeners.add(listener);
-      flushPendingFiles();
-      return () => {
-        listeners.delete(listener);
-      };
+    async deleteStaleFiles() {
+      await Promise.allSettled([deleteStaleInboxFiles(receivedUrls), expireSharedFiles()]);
     },
   };
 }

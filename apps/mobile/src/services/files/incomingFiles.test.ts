@@ -18,7 +18,7 @@ function loadService(os) {
   function openUrl(url) {
     const listener = jest.fn();
     service.subscribeToIncomingFiles(listener);
-    device.emitEvent('url', { url });
+    service.receiveUrl(url);
     return listener.mock.lastCall?.[0];
   }
 
@@ -43,11 +43,10 @@ describe.each(Object.entries(SOURCES))('on %s', (os, { path, url }) => {
     expect(device.fileSystem.state.bytesRead).toBeLessThanOrEqual(1);
   });
 
-  test('reports the launch file once across subscriptions', async () => {
-    const { device, service } = loadService(os);
+  test('reports the launch file once across subscriptions', () => {
+    const { service } = loadService(os);
     const listener = jest.fn();
-    device.linking.getInitialURL.mockResolvedValue(url);
-    await service.handleLaunch();
+    service.receiveUrl(url);
 
     const unsubscribe = service.subscribeToIncomingFiles(listener);
     unsubscribe();
@@ -56,10 +55,10 @@ describe.each(Object.entries(SOURCES))('on %s', (os, { path, url }) => {
   });
 
   test('holds a file that arrives between subscriptions for the next listener', () => {
-    const { device, service } = loadService(os);
+    const { service } = loadService(os);
     const unsubscribe = service.subscribeToIncomingFiles(jest.fn());
     unsubscribe();
-    device.emitEvent('url', { url });
+    service.receiveUrl(url);
 
     const listener = jest.fn();
     service.subscribeToIncomingFiles(listener);
@@ -75,6 +74,10 @@ describe.each(Object.entries(SOURCES))('on %s', (os, { path, url }) => {
   test('ignores a URL that is not a file', () => {
     expect(loadService(os).openUrl('tel:5550100')).toBeUndefined();
   });
+});
+
+test('Android ignores a file URL', () => {
+  expect(loadService('android').openUrl(`file://${INBOX_PATH}`)).toBeUndefined();
 });
 
 test('release deletes the iOS Inbox copy', async () => {
@@ -96,10 +99,10 @@ test('release keeps the Android original', async () => {
   expect(files.has(CONTENT_URI)).toBe(true);
 });
 
-test('handleLaunch deletes every iOS Inbox file except the launch file', async () => {
-  const { device, files, service } = loadService('ios');
+test('deleteStaleFiles deletes every iOS Inbox file except the launch file', async () => {
+  const { files, service } = loadService('ios');
   files.set(`${DOCUMENT_DIRECTORY}/Inbox/backup.json`, Buffer.from(TEXT));
-  device.linking.getInitialURL.mockResolvedValue(SOURCES.ios.url);
-  await service.handleLaunch();
+  service.receiveUrl(SOURCES.ios.url);
+  await service.deleteStaleFiles();
   expect([...files.keys()]).toEqual([INBOX_PATH]);
 });

@@ -4,6 +4,7 @@ import RNFS from 'react-native-fs';
 
 import { deleteIfExists } from './deleteIfExists';
 import type { IncomingFile } from './FileService';
+import { readTextFile } from './textFiles';
 
 const FILE_SCHEME = 'file://';
 /** iOS copies a file here before opening the app with it. */
@@ -33,7 +34,7 @@ async function getContentSizeBytes(uri: string): Promise<number> {
 function createContentFile(uri: string): IncomingFile {
   return {
     getSizeBytes: () => getContentSizeBytes(uri),
-    readText: () => RNFS.readFile(uri, 'utf8'),
+    readText: () => readTextFile(uri),
     // Android grants access to the original and makes no copy.
     release: () => Promise.resolve(),
   };
@@ -42,7 +43,7 @@ function createContentFile(uri: string): IncomingFile {
 function createLocalFile(path: string): IncomingFile {
   return {
     getSizeBytes: async () => (await RNFS.stat(path)).size,
-    readText: () => RNFS.readFile(path, 'utf8'),
+    readText: () => readTextFile(path),
     async release() {
       // Not startsWith: iOS prefixes the opened path with /private.
       if (path.includes(`${INBOX_DIRECTORY}/`)) await deleteIfExists(path);
@@ -52,9 +53,10 @@ function createLocalFile(path: string): IncomingFile {
 
 /** Returns null when `url` does not refer to a file. */
 export function createIncomingFile(url: string): IncomingFile | null {
-  if (url.startsWith('content://')) return createContentFile(url);
-  if (url.startsWith(FILE_SCHEME)) return createLocalFile(convertUrlToPath(url));
-  return null;
+  // On Android any app can send a file URL, and it could name one of this app's private files.
+  if (Platform.OS === 'android')
+    return url.startsWith('content://') ? createContentFile(url) : null;
+  return url.startsWith(FILE_SCHEME) ? createLocalFile(convertUrlToPath(url)) : null;
 }
 
 /** Deletes the copies that an earlier process left in the iOS Inbox. */

@@ -1,17 +1,32 @@
-import HapticFeedback, { HapticFeedbackTypes } from 'react-native-haptic-feedback';
+import { Platform, Vibration } from 'react-native';
+import HapticFeedback, { type HapticEvent } from 'react-native-haptic-feedback';
 
-import type { HapticCue, Haptics } from './Haptics';
+import type { Haptics } from './Haptics';
+import { VIBRATION_PATTERNS, type Pulse } from './vibrationPatterns';
 
-// Each cue is distinct, so that it can be followed with closed eyes.
-const FEEDBACK_TYPES: Record<HapticCue, HapticFeedbackTypes> = {
-  inhale: HapticFeedbackTypes.impactMedium,
-  exhale: HapticFeedbackTypes.impactLight,
-  finish: HapticFeedbackTypes.notificationSuccess,
-};
+/** Android 13 and later treat a short pattern as touch feedback, unless it lasts over a second. */
+const SILENT_PADDING: Pulse = [1000, 0];
+
+// Not the library, which marks every Android effect as touch feedback. Users can turn that off.
+function playOnAndroid(pulses: readonly Pulse[]) {
+  Vibration.vibrate([...pulses, SILENT_PADDING].flat());
+}
+
+// Not Vibration, whose iOS pulses all have one length.
+function playOnIos(pulses: readonly Pulse[]) {
+  const events: HapticEvent[] = [];
+  let endMs = 0;
+  for (const [delayMs, duration] of pulses) {
+    const time = endMs + delayMs;
+    events.push({ type: 'continuous', time, duration, intensity: 0.8, sharpness: 0.2 });
+    endMs = time + duration;
+  }
+  HapticFeedback.triggerPattern(events, { enableVibrateFallback: true });
+}
 
 export const nativeHaptics: Haptics = {
   playCue(cue) {
-    // The app has its own vibration setting. By default the library also obeys the ringer mode.
-    HapticFeedback.trigger(FEEDBACK_TYPES[cue], { ignoreAndroidSystemSettings: true });
+    const playPulses = Platform.OS === 'android' ? playOnAndroid : playOnIos;
+    playPulses(VIBRATION_PATTERNS[cue]);
   },
 };

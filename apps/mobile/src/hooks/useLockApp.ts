@@ -1,0 +1,25 @@
+import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import type { Shortcut } from '@/services/shortcuts/Shortcuts';
+import { useRecordStore, useTransientStore } from '@/store';
+
+/**
+ * Returns a function that locks the app at once, and opens shortcut above the lock screen.
+ * It does nothing while the lock is off.
+ */
+export function useLockApp(): (shortcut?: Shortcut) => void {
+  const isLockEnabled = useRecordStore(({ cache }) => cache.profile[0]?.lockEnabled ?? false);
+  const updateTransientState = useTransientStore((state) => state.update);
+
+  return useCallback(
+    (shortcut) => {
+      if (!isLockEnabled) return;
+      Keyboard.dismiss();
+      Toast.hide();
+      updateTransientState({ isAuthenticated: false, pendingShortcut: shortcut ?? null });
+    },
+    [isLockEnabled, updateTransientState]
+  );
+}
