@@ -1,0 +1,94 @@
+import { SAFETY_PLAN_PARTS } from '../content/crisisSupport';
+import type { Country } from '../countries';
+import {
+  SAFETY_PLAN_SECTIONS,
+  type CrisisContact,
+  type RecordChange,
+  type RecordLists,
+  type SafetyPlanItem,
+} from '../records';
+import { getDialString } from './phoneNumber';
+
+export type PlanEntry = Pick<SafetyPlanItem, 'text' | 'phone'>;
+
+type PlanRecords = Pick<RecordLists, 'crisisContact' | 'safetyPlanItem'>;
+
+function isSamePhone(first: string | null, second: string | null): boolean {
+  return getDialString(first ?? '') === getDialString(second ?? '');
+}
+
+function isSameText(first: string, second: string): boolean {
+  return first.toLowerCase() === second.toLowerCase();
+}
+
+export function isSamePlanEntry(first: PlanEntry, second: PlanEntry): boolean {
+  return isSameText(first.text, second.text) && isSamePhone(first.phone, second.phone);
+}
+
+export function formatPlanEntry({ text, phone }: PlanEntry): string {
+  return phone === null ? text : `${text}, ${phone}`;
+}
+
+/** An item belongs to the one contact with its number. The name decides when several share it. */
+function listContactItems(records: PlanRecords, contactId: string): SafetyPlanItem[] {
+  return records.safetyPlanItem.filter((item) => {
+    const contacts = records.crisisContact.filter(({ phone }) => isSamePhone(phone, item.phone));
+    const owners =
+      contacts.length > 1 ? contacts.filter(({ label }) => isSameText(label, item.text)) : contacts;
+    return owners.length === 1 && owners[0]?.id === contactId;
+  });
+}
+
+/** Saves the contact and updates its plan items, so that the plan never dials an old number. */
+export function createContactSaveChanges(
+  records: PlanRecords,
+  contact: CrisisContact
+): RecordChange[] {
+  const { id, label, phone, updatedAt } = contact;
+  const previousLabel = records.crisisContact.find((stored) => stored.id === id)?.label ?? '';
+  const itemChanges = listContactItems(records, id).map((item): RecordChange => {
+    const text = isSameText(item.text, previousLabel) ? label : item.text;
+    return {
+      operation: 'save',
+      type: 'safetyPlanItem',
+      record: { ...item, text, phone, updatedAt },
+    };
+  });
+  return [{ operation: 'save', type: 'crisisContact', record: contact }, ...itemChanges];
+}
+
+/** Deletes the contact and its plan items. */
+export function createContactDeleteChanges(
+  records: PlanRecords,
+  contactId: string
+): RecordChange[] {
+  const itemChanges = listContactItems(records, contactId).map(({ id }): RecordChange => ({
+    operation: 'delete',
+    type: 'safetyPlanItem',
+    id,
+  }));
+  return [{ operation: 'delete', type: 'crisisContact', id: contactId }, ...itemChanges];
+}
+
+/** Formats the plan as plain text, with the crisis numbers of country. Empty parts are omitted. */
+export function formatSafetyPlan(
+  items: readonly SafetyPlanItem[],
+  country: Country | undefined
+): string {
+  const parts = SAFETY_PLAN_SECTIONS.map((section) => ({
+    title: SAFETY_PLAN_PARTS[section].title,
+    lines: items.filter((item) => item.section === section).map(formatPlanEntry),
+  }));
+  if (country) {
+    const { crisisLine, emergency } = country;
+    const lines = [
+      `${crisisLine.name}, ${crisisLine.phone}`,
+      `Emergency services, ${emergency.phone}`,
+    ];
+    parts.push({ title: 'At any point', lines });
+  }
+  const paragraphs = parts
+    .filter(({ lines }) => lines.length > 0)
+    .map(({ title, lines }) => [title, ...lines].join('\n- '));
+  return ['My safety plan', ...paragraphs].join('\n\n');
+}
