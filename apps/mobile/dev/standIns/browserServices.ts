@@ -46,7 +46,7 @@ export const browserServices: Services = {
   dialer: {
     canCall: async () => !getState().removeDialer,
     openDialer: (phone) => openPhoneUrl(`tel:${phone}`),
-    openTextMessage: (phone) => openPhoneUrl(`sms:${phone}`),
+    openTextMessage: (phone, body) => openPhoneUrl(`sms:${phone}${body ? `?body=${body}` : ''}`),
   },
   deviceAuth: {
     isDeviceSecure: async () => !getState().removePasscode,

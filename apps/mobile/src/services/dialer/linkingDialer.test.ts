@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { linkingDialer } from './linkingDialer';
 
@@ -14,6 +14,17 @@ test.each([
 test('openTextMessage opens an sms URL', async () => {
   await linkingDialer.openTextMessage('555 0100');
   expect(Linking.openURL).toHaveBeenLastCalledWith('sms:5550100');
+});
+
+test.each([
+  ['ios', 'sms:5550100&body=Ring%20me%20%26%20Jo%3F'],
+  ['android', 'sms:5550100?body=Ring%20me%20%26%20Jo%3F'],
+])('openTextMessage encodes the body on %s', async (platform, expectedUrl) => {
+  const replacedPlatform = jest.replaceProperty(Platform, 'OS', platform);
+  await linkingDialer.openTextMessage('555 0100', 'Ring me & Jo?');
+  replacedPlatform.restore();
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
 
 test('openDialer rejects when openURL resolves to false', async () => {
