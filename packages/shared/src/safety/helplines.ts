@@ -1,6 +1,6 @@
 import type { Preferences } from '../records';
 
-export interface Helpline {
+interface Helpline {
   name: string;
   /** Digits, grouped with spaces for display. */
   phone: string;

@@ -1,7 +1,6 @@
 import {
   COUNTRY_HELPLINES,
   ELSEWHERE_GUIDANCE,
-  formatLocalDate,
   type Helpline,
   type Preferences,
 } from '@linden/shared';
@@ -23,19 +22,13 @@ import { PhoneRow } from './PhoneRow';
 const ELSEWHERE = { countryCode: 'other', countryName: 'Somewhere else' } as const;
 
 function HelplineRow({
-  helpline: { name, phone, acceptsText, note, source, checkedOn },
+  helpline: { name, phone, acceptsText = false, note },
 }: {
-  helpline: Helpline;
+  helpline: Pick<Helpline, 'name' | 'phone' | 'note'> & { acceptsText?: boolean };
 }) {
-  const [sourceHost] = source.split('/');
   return (
     <PhoneRow name={name} phone={phone} acceptsText={acceptsText}>
       {note !== undefined && <AppText>{note}</AppText>}
-      <AppText
-        variant="footnote"
-        color="textMuted"
-        maxScale={1.5}
-      >{`From ${sourceHost}, checked ${formatLocalDate(checkedOn)}`}</AppText>
     </PhoneRow>
   );
 }
