@@ -28,6 +28,8 @@ interface NarratedDeclaration<Id extends string, Details> extends PieceDeclarati
   scene: SceneDeclaration;
   /** Limits unprompted suggestions only. Find support lists every piece. */
   suitableMonths: MonthRange;
+  /** Never suggested unprompted, because it presumes something that the app does not ask. */
+  isOnRequestOnly?: boolean;
   /** The piece presumes that one or more of these apply. */
   circumstanceIds?: readonly CircumstanceId[];
   /** Shown first, with the choice to skip. */
@@ -45,7 +47,8 @@ interface ReadingDetails {
 }
 
 interface ReadingDeclaration<Id extends string> extends NarratedDeclaration<Id, ReadingDetails> {
-  category: 'safety' | 'practical' | 'isThisNormal' | 'circumstance';
+  /** Also lists the reading in Help now (`safety`) or in Practical readings. */
+  category?: 'safety' | 'practical';
 }
 
 type PracticeDeclaration<Id extends string> = NarratedDeclaration<

@@ -30,3 +30,9 @@ it.each([
     expected
   );
 });
+
+it('a piece with isOnRequestOnly is not suitable within its months', () => {
+  expect(
+    isPieceSuitable(getReading('findingASecret'), { monthCount: 6, circumstanceIds: [] })
+  ).toBe(false);
+});

@@ -18,5 +18,5 @@ export function isPieceSuitable(piece: Reading | Practice, situation: Situation)
       : monthCount >= from && monthCount < until;
   const suitsCircumstances =
     piece.circumstanceIds?.some((id) => circumstanceIds.includes(id)) ?? true;
-  return suitsMonth && suitsCircumstances;
+  return suitsMonth && suitsCircumstances && !piece.isOnRequestOnly;
 }

@@ -52,7 +52,13 @@ interface StepBase {
 
 export type Step = StepBase &
   (
-    | { type: 'read'; sceneId: LessonReadingId; audioAsset: string }
+    | {
+        type: 'read';
+        sceneId: LessonReadingId;
+        audioAsset: string;
+        /** Ids of the pieces offered after the body. */
+        nextIds?: readonly string[];
+      }
     | { type: 'audio'; audioAsset: string }
     | { type: 'breathing' }
     | { type: 'bodyScan'; audioAsset: string }
@@ -65,14 +71,6 @@ export type Step = StepBase &
 export type StepType = Step['type'];
 
 export type StepOfType<Type extends StepType> = Extract<Step, { type: Type }>;
-
-export interface Lesson {
-  id: LessonId;
-  order: number;
-  title: string;
-  summary: string;
-  steps: readonly Step[];
-}
 
 export interface JournalPromptTheme {
   title: string;

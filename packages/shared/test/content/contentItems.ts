@@ -57,7 +57,12 @@ function createHardMomentItem(moment: HardMoment): ContentItem {
 export const CONTENT_ITEMS: readonly ContentItem[] = [
   ...STEPS.map(createStepItem),
   ...HARD_MOMENTS.map(createHardMomentItem),
-  ...[...LESSONS, ...NIGHT_PRACTICES, ...CALM_PRACTICES].map(({ id, title, summary }) => ({
+  ...LESSONS.map(({ id, title, summary, closing }) => ({
+    id,
+    labels: [title, closing.skill.title],
+    prose: [summary, closing.words, closing.skill.text, closing.next.text],
+  })),
+  ...[...NIGHT_PRACTICES, ...CALM_PRACTICES].map(({ id, title, summary }) => ({
     id,
     labels: [title],
     prose: [summary],
@@ -67,6 +72,10 @@ export const CONTENT_ITEMS: readonly ContentItem[] = [
     labels: [reading.title],
     prose: [reading.summary, reading.contentWarning ?? '', reading.loadDetails().body],
   })),
+  ...READINGS.flatMap(({ id, loadDetails }) => {
+    const { message } = loadDetails();
+    return message ? { id: `${id} message`, labels: [message.label], prose: [message.text] } : [];
+  }),
   ...listNarrationScripts().map((script) => ({
     id: script.audioAsset,
     labels: [],

@@ -1,10 +1,12 @@
-import type { Lesson } from '../types';
+import type { Lesson } from './types';
 
 export const ACTING_ON_VALUES_LESSON: Lesson = {
+  kind: 'lesson',
   id: 'L3',
   order: 3,
   title: 'Acting on Your Values',
   summary: 'Find what still matters to you, and do one small thing for it.',
+  topicIds: ['memoriesAndYears'],
   steps: [
     {
       id: 'L3S1',
@@ -86,4 +88,22 @@ You can miss {partner} the whole time you are doing it.`,
         'What happened with the small thing you planned? Would you like to keep it, make it smaller, or set it aside?',
     },
   ],
+  closing: {
+    words:
+      'So much was decided without you. What you care about is still yours, and it fits into very small things.',
+    skill: {
+      title: 'One small thing',
+      text: 'Ask what matters to you today. Give it five minutes, whether or not you feel like it.',
+    },
+    next: {
+      text: 'Some days need more of a plan than others. When a hard date is coming, start from what matters to you.',
+      practiceId: 'anniversaries',
+    },
+  },
+  loadDetails: () => ({
+    searchTerms: `
+      purpose, meaning, no purpose, reason to get up, feel lost, no direction, rebuild my life,
+      start again, new life, move forward, how to move on, what now, future, goals, motivation,
+      hope`,
+  }),
 };

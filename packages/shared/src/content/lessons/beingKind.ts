@@ -1,10 +1,12 @@
-import type { Lesson } from '../types';
+import type { Lesson } from './types';
 
 export const BEING_KIND_LESSON: Lesson = {
+  kind: 'lesson',
   id: 'L4',
   order: 4,
   title: 'Being Kind',
   summary: 'Answer guilt and harsh words the way a good friend would.',
+  topicIds: ['guiltAndAnger'],
   steps: [
     {
       id: 'L4S1',
@@ -92,4 +94,23 @@ A letter comforts some people and upsets others. You can mark this step complete
       ],
     },
   ],
+  closing: {
+    words:
+      'The harsh voice has had years of practice, and the kind one has only just begun. It will sound stiff for a while. Keep giving it a turn.',
+    skill: {
+      title: 'Answer as a friend',
+      text: 'When you catch yourself being harsh, ask what you would tell a friend. Say that, with your own name in front.',
+    },
+    next: {
+      text: 'Guilt can be loudest just after a good moment. Here is a way to answer it, for whenever you need one.',
+      practiceId: 'someoneNew',
+    },
+  },
+  loadDetails: () => ({
+    searchTerms: `
+      be kind to myself, self compassion, self care, hard on myself, beating myself up, guilt,
+      feel guilty, survivor guilt, should have been me, regrets, bad wife,
+      wasnt a good enough wife, lost my patience with him, took him for granted, failure,
+      forgive myself`,
+  }),
 };

@@ -1,10 +1,12 @@
-import type { Lesson } from '../types';
+import type { Lesson } from './types';
 
 export const GROUNDING_LESSON: Lesson = {
+  kind: 'lesson',
   id: 'L1',
   order: 1,
   title: 'Grounding',
   summary: 'Find something solid to hold when grief floods in.',
+  topicIds: ['anxietyAndDepression'],
   steps: [
     {
       id: 'L1S1',
@@ -57,4 +59,21 @@ If you would rather leave your breath alone, stroke your arm up and down at the 
       body: 'Your body has been through all of this too. Take five minutes with it, from your feet to your face. Skip any part you like.',
     },
   ],
+  closing: {
+    words:
+      'Grief will flood in again, and it will not pick a good moment. But your feet and your hands go everywhere with you, so you will have what you need.',
+    skill: {
+      title: 'Steady yourself',
+      text: 'Press your feet down. Touch something. Name one thing you can see or hear.',
+    },
+    next: {
+      text: 'Try it once on an ordinary day, so that it is there on a bad one. Here it is for when you are out among people.',
+      practiceId: 'waveInPublic',
+    },
+  },
+  loadDetails: () => ({
+    searchTerms: `
+      grounding, ground myself, come back to the present, waves of grief, stages of grief,
+      what is grief, how to cope, coping skills`,
+  }),
 };

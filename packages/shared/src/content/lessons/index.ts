@@ -1,8 +1,9 @@
-import type { Lesson, LessonId, Step } from '../types';
+import type { LessonId, Step } from '../types';
 import { ACTING_ON_VALUES_LESSON } from './actingOnValues';
 import { BEING_KIND_LESSON } from './beingKind';
 import { GROUNDING_LESSON } from './grounding';
 import { MAKING_ROOM_LESSON } from './makingRoom';
+import type { Lesson } from './types';
 import { UNHOOKING_LESSON } from './unhooking';
 
 export const LESSONS: readonly Lesson[] = [

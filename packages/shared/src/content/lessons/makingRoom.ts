@@ -1,10 +1,12 @@
-import type { Lesson } from '../types';
+import type { Lesson } from './types';
 
 export const MAKING_ROOM_LESSON: Lesson = {
+  kind: 'lesson',
   id: 'L5',
   order: 5,
   title: 'Making Room',
   summary: 'Let sadness, anger or fear be here, a little at a time.',
+  topicIds: ['guiltAndAnger'],
   steps: [
     {
       id: 'L5S1',
@@ -41,9 +43,8 @@ Some signs in your body must not wait. Call your emergency number for chest pain
       order: 3,
       type: 'journal',
       title: 'Both can be true',
-      body: 'You can miss {partner} and be furious. You can dread the quiet and like having the bed to yourself. Neither feeling has to win. If you feel nothing much, you could write about that.',
-      prompt:
-        'What two things are both true for you today? You could try "I feel... and I also feel..."',
+      body: 'You can miss {partner} and be furious. You can dread the quiet and like having the bed to yourself. Neither feeling has to win. If you feel nothing much, write about that.',
+      prompt: 'What two things are both true for you today? Try "I feel... and I also feel..."',
     },
     {
       id: 'L5S4',
@@ -68,16 +69,17 @@ Some signs in your body must not wait. Call your emergency number for chest pain
       lessonId: 'L5',
       order: 6,
       type: 'read',
-      title: 'When more help would help',
+      title: 'When to see a doctor',
       sceneId: 'moreHelp',
       audioAsset: 'reading_more_help',
+      nextIds: ['askingADoctor', 'prolongedGrief'],
       body: `A birthday can knock you flat, years on. You may think you hear {partner} in the next room. Both are common in grief.
 
 Some things need more than an app can give. Please see a doctor if you can't eat, can't sleep, or can't care for those who rely on you. Go if you are leaning on drink or pills. Go if the death keeps coming back as though it were happening now, or if you feel hopeless. It is never too soon.
 
 After six months to a year, longing may still stop you on most days. If that goes beyond what is usual in your faith or culture, ask a doctor about prolonged grief. There is a kind of talking therapy made just for this.
 
-You don't need the right words. You could say, "My partner died, and I am not coping." Then tell them what yesterday was like.
+You don't need the right words. Start with, "My partner died, and I am not coping." Then tell them what yesterday was like.
 
 If you have thoughts of ending your life, please tell someone today. You can tap Help now to find a crisis line. If you might act on those thoughts, call your emergency number.`,
     },
@@ -87,9 +89,26 @@ If you have thoughts of ending your life, please tell someone today. You can tap
       order: 7,
       type: 'journal',
       title: 'For the next hard day',
-      body: 'The lessons end here, and no one expects your grief to. On a hard day it can be tough to think what helps. Leave yourself a note, the kind you might prop against the kettle.',
+      body: 'The lessons end here, and no one expects your grief to. On a hard day it can be tough to think what helps. Leave yourself a note, the kind you would leave for someone you love.',
       prompt:
         'Write a note for your next hard day. What can you try first? Who can you call? What will you need to hear?',
     },
   ],
+  closing: {
+    words:
+      'You let a feeling come near, and you came back from it. Resting was part of that. You get to choose when, and for how long.',
+    skill: {
+      title: 'A little at a time',
+      text: 'Name the feeling. Stay with it for a few breaths. Then go back to something solid.',
+    },
+    next: {
+      text: 'Nothing here has to be finished. Any step can be done again, and it will be different each time. This is for the small, daily kind of missing.',
+      practiceId: 'sharingNews',
+    },
+  },
+  loadDetails: () => ({
+    searchTerms: `
+      sadness, feelings, emotions, avoiding my feelings, keeping busy, pushing it down,
+      mood swings, up and down, rollercoaster, acceptance, break from grief`,
+  }),
 };

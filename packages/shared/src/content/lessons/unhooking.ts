@@ -1,10 +1,12 @@
-import type { Lesson } from '../types';
+import type { Lesson } from './types';
 
 export const UNHOOKING_LESSON: Lesson = {
+  kind: 'lesson',
   id: 'L2',
   order: 2,
   title: 'Unhooking',
   summary: 'Step back a little from "if only" and "what if".',
+  topicIds: ['guiltAndAnger'],
   steps: [
     {
       id: 'L2S1',
@@ -78,4 +80,21 @@ If it is about debt, losing your home or someone hurting you, please tell a pers
         'When does that thought tend to find you? Next time, what could you turn to, or who could you call?',
     },
   ],
+  closing: {
+    words:
+      'You have looked straight at some of your hardest thoughts, which takes nerve. They will call again. You know their knock now.',
+    skill: {
+      title: 'Name the thought',
+      text: 'Say, "There is that thought again." Then go back to whatever is in your hands.',
+    },
+    next: {
+      text: "Other people's words can hook you just as your own do. The same skill works on them.",
+      practiceId: 'hurtfulRemarks',
+    },
+  },
+  loadDetails: () => ({
+    searchTerms: `
+      unhooking, if only, what ifs, overthinking, ruminating, negative thoughts,
+      thoughts going round and round, blame myself`,
+  }),
 };

@@ -104,7 +104,7 @@ Before you sign something or pay a debt, you can ask a trained adviser. Ask soon
     summary: 'Plain, true words for any child in your life.',
     audioAsset: 'reading_talking_with_children',
     scene: { artwork: 'BootsInHall', tint: 'amber' },
-    topicIds: ['familyAndFriends'],
+    topicIds: ['circumstances', 'familyAndFriends'],
     suitableMonths: ANY_MONTH,
     circumstanceIds: ['children'],
     loadDetails: () => ({
@@ -173,21 +173,27 @@ And when you do go out, you could leave a lamp on to come home to.`,
     topicIds: ['familyAndFriends', 'earlyDays'],
     suitableMonths: { from: 0, until: 12 },
     loadDetails: () => ({
-      body: `People ask what you need, and your mind goes blank. The one thing you want may be the one thing no one can bring.
+      body: `People ask what you need, and your mind goes blank. The one thing you want is the one thing no one can bring.
 
-It can help to keep a list by the kettle. Add jobs as you meet them, like the high light bulb or the form you can't face. When someone offers, let them pick one.
+So keep a list where you will see it. Add jobs as you meet them, like the high light bulb or the form you can't face. When someone offers, let them pick one.
 
 You can turn help down, too. No one gets to clear out {partner}'s things unless you say so.
 
-If asking is too hard, you could show a friend these words.
+Friends are good at different things. One can sit with you while you cry. Another would run a mile from that, but will gladly spend a morning on hold to the bank. Ask each for what they have.
 
-"Please don't stay away because you don't know what to say. I don't know either. You don't need to find a bright side.
+Some will stay away. Most often they are scared of saying the wrong thing, and then ashamed of having left it so long. A line from you can bring them back.
+
+It is unfair that you have to teach people, on top of everything else. So the words are on this page, ready to show or send.`,
+      message: {
+        label: 'Words for a friend',
+        text: `Please don't stay away because you don't know what to say. I don't know either. You don't need to find a bright side.
 
 Ask if I want to talk about {partner}. You won't be reminding me. I have not forgotten. If I cry, you did nothing wrong.
 
 Offer one clear thing, on one clear day. Bring food in a dish you don't need back. If I don't reply, please try again.
 
-And put a note in your diary for six months from now, and for next year. I may need you even more by then."`,
+And put a note in your diary for six months from now, and for next year. I may need you even more by then.`,
+      },
       nextIds: ['hurtfulRemarks', 'loneliness'],
       searchTerms: `
         how to ask for help, hate asking for help, accept help, let me know if you need anything,

@@ -28,15 +28,15 @@ export const ANNIVERSARIES = defineHardMoment({
       how to mark the day`,
     segments: [
       {
-        text: 'There is a date on your mind. It may be days away, or it may be here already. Sometimes the weather or the light tells you, before the calendar does.',
+        text: 'There is a date on your mind, still to come or already here. Sometimes the weather or the light tells you, before the calendar does.',
         pauseSec: 5,
       },
       {
-        text: 'To most people it may be just a day, or even a happy one. You know what else it is. Say to yourself what this date is, for you.',
+        text: 'To most people it is just a day, or even a happy one. You know what else it is. Say to yourself what this date is, for you.',
         pauseSec: 10,
       },
       {
-        text: 'Other people may have ideas about how you will spend it. Put those to one side for a moment, along with whatever you have done before.',
+        text: 'Other people will have ideas about how you are to spend it. Put those to one side for a moment, along with whatever you have done before.',
         pauseSec: 4,
       },
       {
@@ -44,7 +44,7 @@ export const ANNIVERSARIES = defineHardMoment({
         pauseSec: 13,
       },
       {
-        text: "Think of one small thing that would fit. You might cook a certain meal, or say your partner's name to someone. You might go somewhere that holds no memories at all.",
+        text: "Think of one small thing that would fit. Some people cook a certain meal, or say their partner's name to a friend. Some go somewhere that holds no memories at all.",
         pauseSec: 13,
       },
       {
@@ -52,7 +52,7 @@ export const ANNIVERSARIES = defineHardMoment({
         pauseSec: 6,
       },
       {
-        text: 'Now think about which part of the day may be hardest. Is it waking up, or a mealtime, or the evening?',
+        text: 'Now think about which part of the day will be hardest. Is it waking up, or a mealtime, or the evening?',
         pauseSec: 10,
       },
       {
@@ -60,7 +60,7 @@ export const ANNIVERSARIES = defineHardMoment({
         pauseSec: 12,
       },
       {
-        text: 'They may not know the date unless you tell them. You could say: that day is a hard one for me, and I would like some company. Then add: I might cancel, even on the morning.',
+        text: 'People forget dates, so they will need telling. Here is one way: that day is a hard one for me, and I would like some company. Then add: I might cancel, even on the morning.',
         pauseSec: 5,
       },
       {
@@ -68,11 +68,11 @@ export const ANNIVERSARIES = defineHardMoment({
         pauseSec: 8,
       },
       {
-        text: 'The day may hurt more than you expect. It may pass with hardly any feeling. Neither one is a measure of your life together.',
+        text: 'The day can hurt more than you expect, or pass with hardly any feeling. Neither one is a measure of your life together.',
         pauseSec: 6,
       },
       {
-        text: 'That is enough planning. Feel the seat under you, and notice how the light falls in the room. This hour is the only one you are in.',
+        text: 'That is enough planning. Leave that day where it is, and find out what the weather is doing on this one. This hour is the only one you are in.',
         pauseSec: 3,
       },
     ],

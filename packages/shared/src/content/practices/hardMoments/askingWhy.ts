@@ -7,7 +7,7 @@ export const ASKING_WHY = defineHardMoment({
   summary: 'For the question that will not stop after a suicide or sudden death.',
   audioAsset: 'moment_asking_why',
   scene: { artwork: 'HeronInMist', tint: 'sky' },
-  topicIds: ['guiltAndAnger'],
+  topicIds: ['circumstances', 'guiltAndAnger'],
   suitableMonths: ANY_MONTH,
   circumstanceIds: ['suicide', 'suddenDeath'],
   contentWarning:
@@ -33,7 +33,7 @@ export const ASKING_WHY = defineHardMoment({
         pauseSec: 5,
       },
       {
-        text: 'Your partner died, and you have been left asking why. Of course you ask. You may have asked so many times that you are worn out.',
+        text: 'Your partner died, and you have been left asking why. Of course you ask. It is tiring work, and it never lets you clock off.',
         pauseSec: 6,
       },
       {
@@ -49,19 +49,19 @@ export const ASKING_WHY = defineHardMoment({
         pauseSec: 8,
       },
       {
-        text: 'It may bring others along, the ones that begin with what if, or if only. You can name those the same way: here is my mind, searching again.',
+        text: 'It brings others along, the ones that begin with what if, or if only. You can name those the same way: here is my mind, searching again.',
         pauseSec: 9,
       },
       {
-        text: 'You may feel a pull to go back and check one more time. While it pulls, find out what is under your hand. Is it rough or smooth, and where is its edge?',
+        text: 'There will be a pull to go back and check one more time. While it pulls, find out what is under your hand. Is it rough or smooth, and where is its edge?',
         pauseSec: 11,
       },
       {
-        text: 'The question is still there, and so is your hand. You can come back to asking whenever you choose. A break does not mean you have stopped caring.',
+        text: 'For those few seconds, you were not searching. The question will keep, and you can pick it up again whenever you choose. A break does not mean you have stopped caring.',
         pauseSec: 7,
       },
       {
-        text: 'Other people may ask you why, and some of them may be children. You are allowed to say: I do not know, and I wonder too.',
+        text: 'Other people will ask you why, perhaps even children. You are allowed to say: I do not know, and I wonder too.',
         pauseSec: 10,
       },
       {
@@ -73,7 +73,7 @@ export const ASKING_WHY = defineHardMoment({
         pauseSec: 4,
       },
       {
-        text: 'Now look up, and find the door and the light in this room. If you have thoughts of ending your own life, please tell someone straight away. The Help now button has crisis and emergency numbers, and you can call just as you are.',
+        text: 'Now lift your hand, and look for where the light is coming from. If you have thoughts of ending your own life, please tell someone straight away. The Help now button has crisis and emergency numbers, and you can call just as you are.',
         pauseSec: 3,
       },
     ],

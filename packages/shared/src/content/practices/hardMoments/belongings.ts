@@ -46,7 +46,7 @@ export const BELONGINGS = defineHardMoment({
         pauseSec: 6,
       },
       {
-        text: 'There are three things you could do with it. We will try each one, only in thought, and you can see how it sits with you.',
+        text: 'There are three things that can happen to it. We will try each one, only in thought, and you can see how it sits with you.',
         pauseSec: 3,
       },
       {
@@ -70,7 +70,7 @@ export const BELONGINGS = defineHardMoment({
         pauseSec: 5,
       },
       {
-        text: 'Set the thing down now, or leave it where it is. Touch something else nearby, something with no story at all. Then look up, and let the whole room come back into view.',
+        text: 'Set the thing down now, or leave it where it is. Touch something else nearby, something with no story at all. A spoon will do, or a light switch.',
         pauseSec: 3,
       },
     ],

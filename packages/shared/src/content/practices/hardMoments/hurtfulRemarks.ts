@@ -27,7 +27,7 @@ export const HURTFUL_REMARKS = defineHardMoment({
       sick of being asked how are you`,
     segments: [
       {
-        text: 'It probably took them five seconds to say. You may have been hearing it ever since, while you wash up, or while you try to sleep.',
+        text: 'It probably took them five seconds to say. You have been hearing it ever since, while you wash up, or while you try to sleep.',
         pauseSec: 4,
       },
       {
@@ -39,7 +39,7 @@ export const HURTFUL_REMARKS = defineHardMoment({
         pauseSec: 6,
       },
       {
-        text: 'The next time it begins, see if you can catch it. You might say to yourself: this is the replay.',
+        text: 'The next time it begins, see if you can catch it. Tell yourself: this is the replay.',
         pauseSec: 9,
       },
       {
@@ -51,15 +51,15 @@ export const HURTFUL_REMARKS = defineHardMoment({
         pauseSec: 3,
       },
       {
-        text: 'Here are three to try on. For a clumsy remark, you could say: that is hard for me to hear.',
+        text: 'Here are three to try on. The first is for a clumsy remark: that is hard for me to hear.',
         pauseSec: 8,
       },
       {
-        text: 'For a prying question, you could say: I am not going to talk about that.',
+        text: 'The second is for a prying question: I am not going to talk about that.',
         pauseSec: 8,
       },
       {
-        text: 'For someone who keeps pushing, you could say: I will decide that in my own time.',
+        text: 'The third is for someone who keeps pushing: I will decide that in my own time.',
         pauseSec: 8,
       },
       {
@@ -75,7 +75,7 @@ export const HURTFUL_REMARKS = defineHardMoment({
         pauseSec: 5,
       },
       {
-        text: 'Let your jaw loosen, now that it has had its say. Look at what is in front of you in this room. What were you doing before the replay began?',
+        text: 'Let your jaw loosen, now that it has had its say. Look at what is right in front of you. What were you doing before the replay began?',
         pauseSec: 4,
       },
     ],

@@ -38,7 +38,7 @@ export const LEFT_OUT = defineHardMoment({
         pauseSec: 8,
       },
       {
-        text: 'Other people may not know what the two of you were to each other. Some may not want to know. But you were there, on all the ordinary days that nobody else saw.',
+        text: 'Other people do not know all that the two of you were to each other. Some do not want to know. But you were there, on all the ordinary days that nobody else saw.',
         pauseSec: 6,
       },
       {
@@ -50,11 +50,11 @@ export const LEFT_OUT = defineHardMoment({
         pauseSec: 5,
       },
       {
-        text: 'After a hurt like this, it is tempting to stop answering anyone. Before you decide, think about what you prize in a friend. It may be loyalty, or plain speaking, or being easy to sit with.',
+        text: 'After a hurt like this, it is tempting to stop answering anyone. Before you decide, think about what you prize in a friend. Is it loyalty, or plain speaking, or being easy to sit with?',
         pauseSec: 9,
       },
       {
-        text: 'Who has shown you even a little of that? It may not be who you expected. Sometimes it is a neighbour, or someone from long ago, or another widow you hardly know.',
+        text: 'Who has shown you even a little of that? It is seldom who you expected. Sometimes it is a neighbour, or someone from long ago, or another widow you hardly know.',
         pauseSec: 12,
       },
       {
@@ -70,7 +70,7 @@ export const LEFT_OUT = defineHardMoment({
         pauseSec: 6,
       },
       {
-        text: 'For now, feel your back against the seat. Look to the left of you, and then to the right. Notice the space that you take up in this room.',
+        text: 'For now, feel your back against the seat. Look to the left of you, and then to the right. The place in the middle is taken, and it is yours.',
         pauseSec: 3,
       },
     ],

@@ -25,11 +25,11 @@ export const PAPERWORK = defineHardMoment({
       mortgage, rent, bank, tax, budget, putting it off`,
     segments: [
       {
-        text: 'Somewhere near you there may be a pile of letters, or a list of messages you have not opened. We are not going to deal with the pile. We are going to look at one.',
+        text: 'Somewhere near you there is a pile of letters, or a list of messages you have not opened. We are not going to deal with the pile. We are going to look at one.',
         pauseSec: 3,
       },
       {
-        text: 'Before you touch it, listen to what your mind says is inside. It might say: there will not be enough. It might say: I will get this wrong.',
+        text: 'Before you touch it, listen to what your mind says is inside. Does it say that there will not be enough? Does it say that you will get this wrong?',
         pauseSec: 7,
       },
       {
@@ -61,7 +61,7 @@ export const PAPERWORK = defineHardMoment({
         pauseSec: 11,
       },
       {
-        text: "You may have just seen your partner's name in cold print. Take a moment. If the fear has spoken up again, call it by its label, and feel your feet.",
+        text: "If you have just seen your partner's name in cold print, take a moment. If the fear has spoken up again, call it by its label, and feel your feet.",
         pauseSec: 8,
       },
       {
@@ -73,7 +73,7 @@ export const PAPERWORK = defineHardMoment({
         pauseSec: 4,
       },
       {
-        text: 'Put the letter down, and take your hands off it. Stretch your fingers. Look across the room, at something that needs no reply.',
+        text: 'Put the letter down, and take your hands off it. Stretch your fingers. Rest your eyes on something that needs no reply.',
         pauseSec: 3,
       },
     ],

@@ -7,7 +7,7 @@ export const PARENTING_ALONE = defineHardMoment({
   summary: 'One honest sentence for your child, and one adult for you.',
   audioAsset: 'moment_parenting_alone',
   scene: { artwork: 'ShelteredSapling', tint: 'amber' },
-  topicIds: ['familyAndFriends'],
+  topicIds: ['circumstances', 'familyAndFriends'],
   suitableMonths: ANY_MONTH,
   circumstanceIds: ['children'],
   recognition:
@@ -28,7 +28,7 @@ export const PARENTING_ALONE = defineHardMoment({
       strong for the kids, pregnant`,
     segments: [
       {
-        text: 'You may have only a few minutes, and you may be spending them behind the bathroom door. If you get called away, that is all right. Lean on something while you can.',
+        text: 'You have a few minutes, even if you are spending them behind the bathroom door. If you get called away, that is all right. Lean on something while you can.',
         pauseSec: 6,
       },
       {
@@ -36,7 +36,7 @@ export const PARENTING_ALONE = defineHardMoment({
         pauseSec: 10,
       },
       {
-        text: 'Bring your child to mind. If you have more than one, start with whoever worries you most today. They may be clinging, or slamming doors, or acting as if nothing has happened.',
+        text: 'Bring your child to mind. If you have more than one, start with whoever worries you most today. Are they clinging, or slamming doors, or acting as if nothing has happened?',
         pauseSec: 8,
       },
       {
@@ -44,7 +44,7 @@ export const PARENTING_ALONE = defineHardMoment({
         pauseSec: 9,
       },
       {
-        text: 'Now look for one true sentence that goes with that word. It might be: I am sad today, and it is not your job to fix it. It might be: you can ask me anything, and I will say if I do not know.',
+        text: 'Now look for one true sentence that goes with that word. Here is one: I am sad today, and it is not your job to fix it. Here is another: you can ask me anything, and I will say if I do not know.',
         pauseSec: 4,
       },
       {
@@ -72,7 +72,7 @@ export const PARENTING_ALONE = defineHardMoment({
         pauseSec: 4,
       },
       {
-        text: 'Before you go back, feel whatever you are leaning on. Look around the room, and listen to what is going on beyond it. Take a few more seconds that are only yours.',
+        text: 'Before you go back, feel whatever you are leaning on. Listen to what is going on out there without you. If it can wait, take a few more seconds that are only yours.',
         pauseSec: 4,
       },
     ],

@@ -30,11 +30,11 @@ export const PARTNERS_JOB = defineHardMoment({
         pauseSec: 5,
       },
       {
-        text: 'You may have got through far bigger things than this, and then been undone by a light bulb. That is not silly. This job had a person, and that person has died.',
+        text: 'A woman can get through a whole funeral, and then be undone by a light bulb. That is not silly. This job had a person, and that person has died.',
         pauseSec: 7,
       },
       {
-        text: 'You might be sad, or you might be furious at being left with it. If there is something you want to say about that, go ahead. It does not have to be polite.',
+        text: 'Are you sad, or are you furious at being left with it? If there is something you want to say about that, go ahead. It does not have to be polite.',
         pauseSec: 10,
       },
       {
@@ -66,7 +66,7 @@ export const PARTNERS_JOB = defineHardMoment({
         pauseSec: 11,
       },
       {
-        text: 'Asking counts as a step. You could say: I have never done this, so please show me slowly. You could also hand the job to someone else, and never learn it at all.',
+        text: 'Asking counts as a step. Tell someone: I have never done this, so please show me slowly. Or hand the job to someone else, and never learn it at all.',
         pauseSec: 4,
       },
       {
@@ -74,7 +74,7 @@ export const PARTNERS_JOB = defineHardMoment({
         pauseSec: 8,
       },
       {
-        text: 'Now look around the room, at all that is not this job. Feel your feet on the floor. You can have another go, or you can have something to drink first.',
+        text: 'Now turn your back on the job, and find three things near you that are working perfectly well. You can have another go, or you can have something to drink first.',
         pauseSec: 3,
       },
     ],

@@ -7,7 +7,7 @@ export const RELIEF = defineHardMoment({
   summary: 'For when the caring was long, or life together was hard.',
   audioAsset: 'moment_relief',
   scene: { artwork: 'ClearingRain', tint: 'rose' },
-  topicIds: ['guiltAndAnger'],
+  topicIds: ['circumstances', 'guiltAndAnger'],
   suitableMonths: ANY_MONTH,
   circumstanceIds: ['longIllness'],
   recognition:
@@ -59,7 +59,7 @@ export const RELIEF = defineHardMoment({
         pauseSec: 13,
       },
       {
-        text: 'It may have been sleep, or friends, or work, or your own opinions. Choose one, and give it its name.',
+        text: 'Was it sleep, or friends, or work, or your own opinions? Choose one, and give it its name.',
         pauseSec: 9,
       },
       {
@@ -67,11 +67,11 @@ export const RELIEF = defineHardMoment({
         pauseSec: 11,
       },
       {
-        text: 'You may miss your partner badly, and still not want those days back. You may not miss much at all. If those years still frighten you or weigh on you, a doctor or counsellor is someone you can tell.',
+        text: 'Some people miss their partner badly, and still do not want those days back. Some do not miss much at all. If those years still frighten you or weigh on you, a doctor or counsellor is someone you can tell.',
         pauseSec: 5,
       },
       {
-        text: 'Let your hands come apart. Listen to the room as it is today, and find one thing in it that you like. You can sit a little longer before you get up.',
+        text: 'Let your hands come apart. Listen for one sound around you that needs nothing done about it. Leave it to carry on, while you stay sitting down.',
         pauseSec: 3,
       },
     ],

@@ -34,7 +34,7 @@ export const SHARING_NEWS = defineHardMoment({
         pauseSec: 4,
       },
       {
-        text: 'You may usually hurry past this moment. If you are willing, we will stop in it for a little while. Keep one hand on something firm, so that you have a place to come back to.',
+        text: 'Most of the time, you hurry past this moment. If you are willing, we will stop in it for a little while. Keep one hand on something firm, so that you have a place to come back to.',
         pauseSec: 6,
       },
       {
@@ -50,7 +50,7 @@ export const SHARING_NEWS = defineHardMoment({
         pauseSec: 6,
       },
       {
-        text: 'And there is still the news itself. It may be something big. It may only be what the neighbours have done now, which nobody else would see the point of.',
+        text: 'And there is still the news itself. Perhaps it is big. Perhaps it is only what the neighbours have done now, which nobody else would see the point of.',
         pauseSec: 4,
       },
       {
@@ -62,15 +62,15 @@ export const SHARING_NEWS = defineHardMoment({
         pauseSec: 12,
       },
       {
-        text: 'Check on the ache again. It may have shifted, or it may be just the same. The news was worth telling either way.',
+        text: 'Check on the ache again. Has it shifted, or is it just the same? The news was worth telling either way.',
         pauseSec: 7,
       },
       {
-        text: 'Afterwards you could write it down, so that it is kept somewhere. You might tell another person too, even though you will have to explain who everyone is.',
+        text: 'Write it down afterwards, if you want it kept somewhere. Or tell another person, even though you will have to explain who everyone is.',
         pauseSec: 4,
       },
       {
-        text: 'Now feel the firm thing under your hand. Lift your head, and see what is going on in the room. Find one small thing that you had not noticed today.',
+        text: 'Now feel the firm thing under your hand. Lift your head, and see what has been going on around you. Find one small thing that has changed since we began.',
         pauseSec: 5,
       },
     ],

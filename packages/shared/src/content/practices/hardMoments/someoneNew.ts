@@ -55,7 +55,7 @@ export const SOMEONE_NEW = defineHardMoment({
         pauseSec: 11,
       },
       {
-        text: 'You might tell her that you have missed her laugh. You might say that skin gets lonely, and that there is no shame in it. You might only say: tell me more.',
+        text: 'Perhaps you tell her that you have missed her laugh. Perhaps you say that skin gets lonely, and that there is no shame in it. Or you just say: tell me more.',
         pauseSec: 5,
       },
       {
@@ -63,7 +63,7 @@ export const SOMEONE_NEW = defineHardMoment({
         pauseSec: 12,
       },
       {
-        text: 'You may not believe them yet. The guilt may have more to say, and sadness may come too. You can enjoy an evening and still cry on the way home.',
+        text: 'You may not believe them yet. Guilt likes to have the last word, and sadness often comes too. You can enjoy an evening and still cry on the way home.',
         pauseSec: 7,
       },
       {
@@ -75,7 +75,7 @@ export const SOMEONE_NEW = defineHardMoment({
         pauseSec: 11,
       },
       {
-        text: 'Now leave that table, and come back to where you really are. Feel the air on your face. Look around the room for a colour that pleases you.',
+        text: 'Now leave that table, and come back to where you really are. Feel the air on your face. Find a colour that pleases you, and look at it for as long as you like.',
         pauseSec: 4,
       },
     ],

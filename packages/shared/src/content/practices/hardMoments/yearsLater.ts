@@ -25,7 +25,7 @@ export const YEARS_LATER = defineHardMoment({
       long time ago`,
     segments: [
       {
-        text: 'It has been a long time, and here it is again. It may have come with a smell, or a wedding, or a birthday your partner never reached. It may have given no reason.',
+        text: 'It has been a long time, and here it is again. It can come with a smell, or a wedding, or a birthday your partner never reached. Often it gives no reason.',
         pauseSec: 5,
       },
       {
@@ -41,7 +41,7 @@ export const YEARS_LATER = defineHardMoment({
         pauseSec: 11,
       },
       {
-        text: 'Notice where it sits in your body. You may know the place well.',
+        text: 'Notice where it sits in your body. You know the way there by now.',
         pauseSec: 12,
       },
       {
@@ -49,7 +49,7 @@ export const YEARS_LATER = defineHardMoment({
         pauseSec: 13,
       },
       {
-        text: 'See what it is about today. It might be your partner, or the person you were then. It might be the years you thought you would have.',
+        text: 'See what it is about today. Is it your partner, or the person you were then? Is it the years you thought you would have?',
         pauseSec: 15,
       },
       {
@@ -73,7 +73,7 @@ export const YEARS_LATER = defineHardMoment({
         pauseSec: 4,
       },
       {
-        text: 'Now look around the room for something that has come into your life lately. Notice its colour and its shape. It is here in today, along with you.',
+        text: 'Now find something near you that has come into your life lately. Pick it up if you can, and remember how you came by it.',
         pauseSec: 3,
       },
     ],

@@ -17,7 +17,7 @@ export const GROUNDING_SCRIPTS: readonly NarrationScript[] = [
         pauseSec: 7,
       },
       {
-        text: 'You could give it a few plain words. You might say, this is grief, and it is here today.',
+        text: 'Give it a few plain words, if you can. It is enough to say, this is grief, and it is here today.',
         pauseSec: 6,
       },
       {
@@ -29,7 +29,7 @@ export const GROUNDING_SCRIPTS: readonly NarrationScript[] = [
         pauseSec: 8,
       },
       {
-        text: 'The feeling may be just as strong as it was. That is all right. The feeling is here, and so is the cloth in your hand.',
+        text: 'The feeling may be just as strong as it was. That is all right. You are only giving yourself something to hold on to while it lasts.',
         pauseSec: 7,
       },
       {
@@ -54,7 +54,7 @@ export const GROUNDING_SCRIPTS: readonly NarrationScript[] = [
     audioAsset: 'lesson_what_holds_you_up',
     segments: [
       {
-        text: 'Your body has been through all of this with you. It has answered the door, and signed the forms, and got through the nights. It may be more tired than anyone knows.',
+        text: 'Your body has been through all of this with you. It has answered the door, and signed the forms, and got through the nights. It is more tired than anyone around you knows.',
         pauseSec: 3,
       },
       {
@@ -72,7 +72,7 @@ export const GROUNDING_SCRIPTS: readonly NarrationScript[] = [
       },
       {
         region: 'feet',
-        text: 'They have nowhere to take you just now. Whatever is under them can have their weight.',
+        text: 'They have nowhere to take you just now. Let them rest where they are, like shoes left by the door.',
         pauseSec: 10,
       },
       {
@@ -87,17 +87,17 @@ export const GROUNDING_SCRIPTS: readonly NarrationScript[] = [
       },
       {
         region: 'back',
-        text: 'Next, bring your attention to your back. You may be carrying things now that two people once shared.',
+        text: 'Next, bring your attention to your back. You are carrying things now that two people once shared.',
         pauseSec: 6,
       },
       {
         region: 'back',
-        text: 'See if there is something behind you to lean on. You might give it a little more of your weight, and feel how it stays put.',
+        text: 'See if there is something behind you to lean on. If there is, give it a little more of your weight, and feel how it stays put.',
         pauseSec: 12,
       },
       {
         region: 'hands',
-        text: 'Now come to your hands. They may miss another hand, or they may just be tired from all there has been to do.',
+        text: 'Now come to your hands. Do they miss another hand, or are they just tired from all there has been to do?',
         pauseSec: 6,
       },
       {
@@ -112,7 +112,7 @@ export const GROUNDING_SCRIPTS: readonly NarrationScript[] = [
       },
       {
         region: 'shoulders',
-        text: 'You could lift them a tiny bit, and then let them drop. Wherever they stop is far enough.',
+        text: 'Try lifting them a tiny bit, and then let them drop. Wherever they stop is far enough.',
         pauseSec: 10,
       },
       {

@@ -25,7 +25,7 @@ export const UNHOOKING_SCRIPTS: readonly NarrationScript[] = [
         pauseSec: 4,
       },
       {
-        text: 'You could greet it like a neighbour whose knock you know. You might say, there is that thought again.',
+        text: 'Try greeting it like a neighbour whose knock you know. Say to yourself, there is that thought again.',
         pauseSec: 6,
       },
       {
@@ -41,11 +41,11 @@ export const UNHOOKING_SCRIPTS: readonly NarrationScript[] = [
         pauseSec: 14,
       },
       {
-        text: 'You may have to do this many times a day. Coming back is the whole skill.',
+        text: 'Expect to do this a great many times a day. Coming back is the whole skill.',
         pauseSec: 3,
       },
       {
-        text: 'Now notice the room around you. Whatever you were doing before this, you can pick it up where you left off.',
+        text: 'Now take your hand away, and look up. Whatever you were doing before this, you can pick it up where you left off.',
         pauseSec: 3,
       },
     ],
