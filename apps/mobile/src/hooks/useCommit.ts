@@ -1,20 +1,30 @@
-import { mentionsSelfHarm, type RecordChange } from '@linden/shared';
+import {
+  getRecordKey,
+  isCachedType,
+  listWriting,
+  mentionsSelfHarm,
+  type RecordChange,
+} from '@linden/shared';
 import { useCallback } from 'react';
 
-import { useRecordStore, useTransientStore, type ChangeFactory } from '@/store';
+import { useRecordStore, useTransientStore, type ChangeFactory, type RecordCache } from '@/store';
 
 type ChangeSource = readonly RecordChange[] | ChangeFactory;
 
-function getFreeText(change: RecordChange): string {
-  if (change.operation === 'delete') return '';
-  if ('text' in change.record) return change.record.text ?? '';
-  if ('note' in change.record) return change.record.note ?? '';
-  return '';
+/** Omits text that a cached record already had, so that changing a setting raises no old banner. */
+function listNewWriting(change: RecordChange, cache: RecordCache): string[] {
+  if (change.operation === 'delete') return [];
+  const { type, record } = change;
+  const key = getRecordKey(type, record);
+  const previous =
+    isCachedType(type) && cache[type].find((item) => getRecordKey(type, item) === key);
+  const previousTexts = previous ? listWriting(type, previous) : [];
+  return listWriting(type, record).filter((text) => !previousTexts.includes(text));
 }
 
 /**
- * Returns the function through which screens write. It also runs the phrase check on the text,
- * so that the safety banner outlives a form that closes on save.
+ * Returns the function through which screens write. It also runs the phrase check on each
+ * declared writing field, so that the safety banner outlives a form that closes on save.
  */
 export function useCommit(): (source: ChangeSource) => Promise<void> {
   const commit = useRecordStore((state) => state.commit);
@@ -24,7 +34,8 @@ export function useCommit(): (source: ChangeSource) => Promise<void> {
     (source) =>
       commit(async (cache) => {
         const changes = typeof source === 'function' ? await source(cache) : source;
-        if (changes.map(getFreeText).some((text) => text !== '' && mentionsSelfHarm(text))) {
+        const texts = changes.flatMap((change) => listNewWriting(change, cache));
+        if (texts.some((text) => mentionsSelfHarm(text))) {
           updateTransientState({ isSafetyBannerVisible: true });
         }
         return changes;

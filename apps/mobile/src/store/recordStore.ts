@@ -1,31 +1,29 @@
 import {
-  getRecordId,
+  applyChangeToTables,
+  getRecordKey,
+  isCachedType,
+  listAffectedTypes,
+  listSettingResets,
   parseRecord,
+  RECORD_TYPES,
+  type CachedRecordType,
   type RecordChange,
   type RecordLists,
+  type RecordSave,
+  type RecordTables,
   type RecordType,
 } from '@linden/shared';
 import { createStore } from 'zustand';
 
 import type { Repository } from '@/services/repository/Repository';
 
-/** The record types held in memory. Types that grow with use are queried on demand instead. */
-const EMPTY_CACHE = {
-  profile: [],
-  preferences: [],
-  reminderSetting: [],
-  stepProgress: [],
-  stepDraft: [],
-  value: [],
-  crisisContact: [],
-  safetyPlanItem: [],
-  lossDetails: [],
-  importantDate: [],
-  favoritePractice: [],
-} satisfies Partial<RecordLists>;
-
-export type CachedRecordType = keyof typeof EMPTY_CACHE;
+export type { CachedRecordType };
 export type RecordCache = Pick<RecordLists, CachedRecordType>;
+
+const CACHED_TYPES = RECORD_TYPES.filter(isCachedType);
+const EMPTY_CACHE = Object.fromEntries<unknown>(
+  CACHED_TYPES.map((type) => [type, []])
+) as RecordCache;
 
 /** Called when its turn in the write queue comes, so cache reflects every earlier write. */
 export type ChangeFactory = (
@@ -45,28 +43,27 @@ export interface RecordState {
   eraseAll: (eraseExternalData: () => Promise<unknown>) => Promise<void>;
 }
 
-function isCachedType(type: RecordType): type is CachedRecordType {
-  return type in EMPTY_CACHE;
-}
-
 async function readCache(repository: Repository): Promise<RecordCache> {
-  const types = Object.keys(EMPTY_CACHE) as CachedRecordType[];
   const entries = await Promise.all(
-    types.map(async (type) => [type, await repository[type].list()])
+    CACHED_TYPES.map(async (type) => [type, await repository[type].list()])
   );
   return Object.fromEntries(entries) as RecordCache;
 }
 
-function applyChange(cache: RecordCache, change: RecordChange): RecordCache {
-  if (!isCachedType(change.type)) return cache;
+function normalizeChange(change: RecordChange): RecordChange {
+  if (change.operation === 'delete' || !isCachedType(change.type)) return change;
+  return { ...change, record: parseRecord(change.type, change.record) } as RecordSave;
+}
 
-  const recordsById = new Map(cache[change.type].map((record) => [getRecordId(record), record]));
-  if (change.operation === 'save') {
-    recordsById.set(getRecordId(change.record), parseRecord(change.type, change.record));
-  } else {
-    recordsById.delete(change.id);
+/** The list of a type that the changes do not affect keeps its identity. */
+function updateCache(cache: RecordCache, changes: readonly RecordChange[]): RecordCache {
+  const tables: RecordTables = {};
+  for (const type of listAffectedTypes(changes).filter(isCachedType)) {
+    tables[type] = new Map(cache[type].map((record) => [getRecordKey(type, record), record]));
   }
-  return { ...cache, [change.type]: [...recordsById.values()] };
+  for (const change of changes) applyChangeToTables(tables, normalizeChange(change));
+  const lists = Object.entries(tables).map(([type, table]) => [type, [...table.values()]] as const);
+  return { ...cache, ...Object.fromEntries(lists) };
 }
 
 export function createRecordStore(repository: Repository) {
@@ -103,11 +100,12 @@ export function createRecordStore(repository: Repository) {
 
         const changes = await createChanges(cache);
         if (changes.length === 0) return;
-        await repository.applyChanges(changes);
+        const settingResets = changes.flatMap((change) => listSettingResets(change, cache));
+        await repository.applyChanges([...changes, ...settingResets]);
 
         const revisions = { ...get().revisions };
-        for (const { type } of changes) revisions[type] = (revisions[type] ?? 0) + 1;
-        set({ cache: changes.reduce(applyChange, cache), revisions });
+        for (const type of listAffectedTypes(changes)) revisions[type] = (revisions[type] ?? 0) + 1;
+        set({ cache: updateCache(cache, changes), revisions });
       }),
 
     eraseAll: (eraseExternalData) =>

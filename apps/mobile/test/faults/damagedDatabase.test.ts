@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { buildRecord, buildSaveChanges, FIXTURE_RECORD_LISTS } from '@test/fixtures/records';
 
 import { SCHEMA_VERSION } from '@/services/repository/migrations';
-import { NewerDatabaseError } from '@/services/repository/Repository';
+import { NewerDatabaseError, UnreadableRecordError } from '@/services/repository/Repository';
 
 import { createTemporaryDatabase } from './temporaryDatabase';
 
@@ -77,7 +77,7 @@ describe('invalid rows between valid rows', () => {
     await connection.driver.batch([
       { sql: "UPDATE checkIn SET mood = 9 WHERE id IN ('a', 'd', 'e', 'f')" },
       { sql: "UPDATE checkIn SET tags = '[' WHERE id = 'g'" },
-      { sql: "UPDATE journalSummary SET localDate = '' WHERE id NOT IN ('b', 'h')" },
+      { sql: "UPDATE journalEntry SET updatedAt = '' WHERE id NOT IN ('b', 'h')" },
     ]);
   });
 
@@ -85,8 +85,8 @@ describe('invalid rows between valid rows', () => {
     expect(getIds(await repository.checkIn.list())).toEqual(['b', 'c', 'h']);
   });
 
-  test('are read as absent by id', async () => {
-    expect(await repository.checkIn.get('g')).toBeNull();
+  test('reject a read by id', async () => {
+    await expect(repository.checkIn.get('g')).rejects.toThrow(UnreadableRecordError);
   });
 
   test('neither shorten a page nor end paging early', async () => {

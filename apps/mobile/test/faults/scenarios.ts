@@ -28,7 +28,8 @@ const saveEntry = (entry) => (repository) => repository.journalEntry.save(entry)
 
 const restoreBackup: Transaction = async (repository) => {
   const incoming = { ...FIXTURE_RECORD_LISTS, journalEntry: buildEntries('backup', 20) };
-  await repository.applyChanges(mergeBackup(await listAllRecords(repository), incoming));
+  const { changes } = await mergeBackup(await listAllRecords(repository), incoming, new Date());
+  await repository.importChanges(changes);
 };
 
 export const SCENARIOS: Record<string, Scenario> = {

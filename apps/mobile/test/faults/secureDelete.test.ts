@@ -63,6 +63,7 @@ test('after deletes, the file contains the text of the remaining entries only', 
       await repository.applyChanges(
         deletedIds.map((id) => ({ operation: 'delete', type: 'journalEntry', id }))
       );
+      await repository.compact();
       expect(findIdsInBytes(database)).toEqual(
         new Set(ids.filter((id) => !deletedIds.includes(id)))
       );

@@ -2,6 +2,7 @@
 import {
   foldForSearch,
   getFieldError,
+  listSearchTerms,
   mergeBackup,
   normalizeText,
   parseBackup,
@@ -45,7 +46,7 @@ const anyTexts = fc.array(anyText, { minLength: 30 });
 async function saveTexts(texts) {
   const database = createTemporaryDatabase();
   const journalEntry = texts.map((text, index) =>
-    buildRecord('journalEntry', { id: String(index).padStart(4, '0'), text })
+    buildRecord('journalEntry', { id: String(index).padStart(4, '0'), text, prompt: null })
   );
   await database.connect().repository.applyChanges(buildSaveChanges({ journalEntry }));
   return database.connect().repository;
@@ -77,7 +78,9 @@ test('a search for any part of a text returns the same entries as a linear scan'
           const characters = [...text];
           const searchText = characters.splice(offset % characters.length, length).join('');
           const expectedItems = foldedEntries
-            .filter(({ foldedText }) => foldedText.includes(foldForSearch(searchText)))
+            .filter(({ foldedText }) =>
+              listSearchTerms(searchText).every((term) => foldedText.includes(term))
+            )
             .map(({ id }) => ({ id }));
           const page = await repository.listJournalPage({ cursor: null, limit: 1000 }, searchText);
           expect(expectedItems).not.toEqual([]);
@@ -95,9 +98,14 @@ test('any text survives a backup and a restore', () =>
       const fileBytes = Buffer.from(
         serializeBackup({ createdAt: '2026-06-01T12:00:00.000Z', records }).text
       );
-      const { backup } = parseBackup(fileBytes.toString());
+      const { backup } = await parseBackup(fileBytes.toString());
       const { repository } = createTemporaryDatabase().connect();
-      await repository.applyChanges(mergeBackup(await listAllRecords(repository), backup.records));
+      const { changes } = await mergeBackup(
+        await listAllRecords(repository),
+        backup.records,
+        new Date()
+      );
+      await repository.importChanges(changes);
       expect(await listTexts(repository)).toEqual(texts.map(normalizeText));
     }),
     PROPERTY_OPTIONS

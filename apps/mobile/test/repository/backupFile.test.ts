@@ -1,18 +1,22 @@
 import {
   BACKUP_VERSION,
-  countRecords,
   MAX_BACKUP_BYTES,
   parseBackup,
+  recordSchemas,
   serializeBackup,
+  summarizeRecords,
 } from '@linden/shared';
-import { buildRecord, buildRecordLists, FIXTURE_RECORD_LISTS } from '@test/fixtures/records';
+import { buildRecord, buildRecordLists, FIXTURE_BACKUP_LISTS } from '@test/fixtures/records';
+import fc from 'fast-check';
 
 const createdAt = '2026-06-01T12:00:00.000Z';
-const backup = { createdAt, records: FIXTURE_RECORD_LISTS };
+const backup = { createdAt, records: FIXTURE_BACKUP_LISTS };
 const { text: backupText } = serializeBackup(backup);
 const backupJson = JSON.parse(backupText);
 
 const stringifyWith = (overrides) => JSON.stringify({ ...backupJson, ...overrides });
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('parseBackup', () => {
   test.each([
@@ -21,20 +25,22 @@ describe('parseBackup', () => {
     ['tab indentation', JSON.stringify(backupJson, null, '\t')],
     ['CRLF line endings', `${JSON.stringify(backupJson, null, 2)}\n`.replaceAll('\n', '\r\n')],
     ['reordered keys', JSON.stringify(Object.fromEntries(Object.entries(backupJson).reverse()))],
-  ])('reads every record from a file with %s', (_description, text) => {
-    expect(parseBackup(text)).toEqual({ ok: true, backup });
+  ])('reads every record from a file with %s', async (_description, text) => {
+    expect(await parseBackup(text)).toEqual({ ok: true, backup, unreadableCount: 0 });
   });
 
-  test('reads a missing record list as empty', () => {
-    expect(parseBackup(stringifyWith({ records: {} })).backup.records).toEqual(buildRecordLists());
+  test('reads a missing record list as empty', async () => {
+    const result = await parseBackup(stringifyWith({ records: {} }));
+    expect(result.backup.records).toEqual(buildRecordLists());
   });
 
-  test('refuses a file truncated at any offset', () => {
-    const causes = Array.from(
-      { length: backupText.length },
-      (_, length) => parseBackup(backupText.slice(0, length)).cause
+  test('refuses a file truncated at any offset', async () => {
+    const results = await Promise.all(
+      Array.from({ length: backupText.length }, (_, length) =>
+        parseBackup(backupText.slice(0, length))
+      )
     );
-    expect(new Set(causes)).toEqual(new Set(['truncated']));
+    expect(new Set(results.map(({ cause }) => cause))).toEqual(new Set(['truncated']));
   });
 
   test.each([
@@ -45,64 +51,98 @@ describe('parseBackup', () => {
     '{}',
     '{"format":"other","version":1}',
     '{"a":',
-  ])('refuses %j as foreign', (text) => {
-    expect(parseBackup(text)).toEqual({ ok: false, cause: 'foreign' });
+  ])('refuses %j as foreign', async (text) => {
+    expect(await parseBackup(text)).toEqual({ ok: false, cause: 'foreign' });
   });
 
-  test('refuses a newer version before validating its records', () => {
+  test('refuses a newer version before validating its records', async () => {
     const text = stringifyWith({ version: BACKUP_VERSION + 1, records: 'changed' });
-    expect(parseBackup(text)).toEqual({ ok: false, cause: 'newerVersion' });
+    expect(await parseBackup(text)).toEqual({ ok: false, cause: 'newerVersion' });
   });
 
-  test('refuses a file over the size limit', () => {
-    expect(parseBackup(backupText.padEnd(MAX_BACKUP_BYTES + 1)).cause).toBe('tooLarge');
+  test('refuses a file over the size limit', async () => {
+    expect((await parseBackup(backupText.padEnd(MAX_BACKUP_BYTES + 1))).cause).toBe('tooLarge');
   });
 
   test.each([
-    ['an out-of-range field', { checkIn: [buildRecord('checkIn', { mood: 6 })] }],
-    ['a null record', { checkIn: [null] }],
-    ['a list that is not an array', { value: 'Family' }],
-    ['a duplicate id', { value: [buildRecord('value'), buildRecord('value')] }],
-    ['an action without its value', { action: [buildRecord('action')] }],
-    ['an unknown record type', { photograph: [] }],
-    ['no records', undefined],
-  ])('refuses a file with %s', (_description, records) => {
-    expect(parseBackup(stringifyWith({ records }))).toEqual({ ok: false, cause: 'invalidRecord' });
-  });
-});
-
-describe('serializeBackup', () => {
-  test('applies the size limit to UTF-8 bytes, not characters', () => {
-    const text = '語'.repeat(10_000);
-    const journalEntry = Array.from({ length: 3400 }, (_, index) =>
-      buildRecord('journalEntry', { id: `entry-${index}`, text })
-    );
-    const result = serializeBackup({ createdAt, records: buildRecordLists({ journalEntry }) });
-    expect(result.cause).toBe('tooLarge');
+    ['a list that is not an array', stringifyWith({ records: { value: 'Family' } })],
+    ['no records', stringifyWith({ records: undefined })],
+    ['no readable record', stringifyWith({ records: { checkIn: [{}] } })],
+    ['UTF-16 text', Buffer.from(stringifyWith({ records: {} }), 'utf16le').toString()],
+  ])('refuses a file with %s as altered', async (_description, text) => {
+    expect(await parseBackup(text)).toEqual({ ok: false, cause: 'altered' });
   });
 
-  test('produces a restorable file when an action has no value', () => {
-    const { text } = serializeBackup({
-      createdAt,
-      records: { ...FIXTURE_RECORD_LISTS, value: [] },
+  test('refuses a million empty records without validating one', async () => {
+    const validate = jest.spyOn(recordSchemas.checkIn, 'safeParse');
+    const records = { ...backupJson.records, checkIn: Array(1_000_000).fill({}) };
+    expect((await parseBackup(stringifyWith({ records }))).cause).toBe('altered');
+    expect(validate).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['an out-of-range field', 'checkIn', buildRecord('checkIn', { id: 'other', mood: 6 })],
+    ['null', 'checkIn', null],
+    ['a duplicate id', 'value', buildRecord('value')],
+    ['an unknown type', 'photograph', { id: 'a' }],
+  ])('counts a record with %s and reads the rest', async (_description, type, record) => {
+    const records = { ...backup.records, [type]: [record, ...(backup.records[type] ?? [])] };
+    expect(await parseBackup(stringifyWith({ records }))).toEqual({
+      ok: true,
+      backup,
+      unreadableCount: 1,
     });
-    expect(parseBackup(text).ok).toBe(true);
   });
 
-  test('throws for an invalid record', () => {
-    const records = buildRecordLists({ checkIn: [buildRecord('checkIn', { mood: 6 })] });
-    expect(() => serializeBackup({ createdAt, records })).toThrow(/mood/);
+  test('keeps the actions of an unreadable value under a placeholder', async () => {
+    const records = {
+      value: [buildRecord('value', { label: '' })],
+      action: [buildRecord('action')],
+    };
+    expect(await parseBackup(stringifyWith({ records }))).toMatchObject({
+      backup: {
+        records: { value: [{ label: 'Other actions' }], action: [{ text: 'Call my sister' }] },
+      },
+      unreadableCount: 1,
+    });
   });
+
+  test.each([1, BACKUP_VERSION])('reads a valid record beside any JSON in version %i', (version) =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.dictionary(
+          fc.constantFrom('stepDraft', ...Object.keys(backup.records)),
+          fc.array(fc.jsonValue(), { maxLength: 2 })
+        ),
+        async (lists) => {
+          const { favoritePractice } = backup.records;
+          const text = stringifyWith({ version, records: { ...lists, favoritePractice } });
+          const result = await parseBackup(text.padEnd(10_000));
+          expect(result.backup.records.favoritePractice).toEqual(favoritePractice);
+        }
+      ),
+      { seed: 1, numRuns: 50 }
+    )
+  );
 });
 
-test('countRecords counts each type and the completed steps', () => {
+test('serializeBackup applies the size limit to UTF-8 bytes, not characters', () => {
+  const text = '語'.repeat(10_000);
+  const journalEntry = Array.from({ length: 3400 }, (_, index) =>
+    buildRecord('journalEntry', { id: `entry-${index}`, text })
+  );
+  const result = serializeBackup({ createdAt, records: buildRecordLists({ journalEntry }) });
+  expect(result.cause).toBe('tooLarge');
+});
+
+test('summarizeRecords names each type that has counted records', () => {
   const stepProgress = [
     buildRecord('stepProgress', { stepId: 'a', status: 'complete' }),
     buildRecord('stepProgress', { stepId: 'b', status: 'inProgress' }),
   ];
-  expect(countRecords(buildRecordLists({ stepProgress }))).toMatchObject({
-    journalEntry: 0,
-    stepProgress: 2,
-    completedStep: 1,
-  });
+  const checkIn = Array(1200).fill(buildRecord('checkIn'));
+  expect(summarizeRecords(buildRecordLists({ stepProgress, checkIn }))).toEqual([
+    '1,200 check-ins',
+    '1 finished step',
+  ]);
 });

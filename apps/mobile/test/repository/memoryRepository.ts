@@ -1,130 +1,151 @@
 import {
-  foldForSearch,
-  getRecordId,
+  applyChangeToTables,
+  createRecordLists,
+  getDeclaration,
+  listSearchTerms,
   parseRecord,
+  RECORD_REFERENCES,
   RECORD_TYPES,
-  type RecordChange,
-  type RecordMap,
-  type RecordType,
 } from '@linden/shared';
 
-import type {
-  Page,
-  PageRequest,
-  RecordCollection,
-  RecordCollections,
-  Repository,
-} from '@/services/repository/Repository';
+import { foldEntry } from '@/services/repository/journalSearch';
+import type { Repository } from '@/services/repository/Repository';
+import { encodeValue } from '@/services/repository/rows';
 import { summarizeJournalEntry } from '@/services/repository/summarizeJournalEntry';
-import { RECORD_TABLES } from '@/services/repository/tables';
 
-type Tables = { [Type in RecordType]: Map<string, RecordMap[Type]> };
+const BOUND_TESTS = {
+  min: (value, bound) => value !== null && value >= bound,
+  max: (value, bound) => value !== null && value <= bound,
+  not: (value, bound) => value !== bound,
+};
 
-function copyTables(source?: Tables): Tables {
-  return Object.fromEntries(
-    RECORD_TYPES.map((type) => [type, new Map<string, unknown>(source?.[type])])
-  ) as Tables;
+function matchesFilter(record, filter = {}) {
+  return Object.entries(filter).every(([field, expected]) =>
+    typeof expected === 'object' && expected !== null
+      ? Object.entries(expected).every(([name, bound]) => BOUND_TESTS[name](record[field], bound))
+      : record[field] === expected
+  );
 }
 
-function getSortKey<Type extends RecordType>(type: Type, record: RecordMap[Type]): string {
-  return `${String(record[RECORD_TABLES[type].sortColumn])} ${getRecordId(record)}`;
-}
-
-function saveRecord<Type extends RecordType>(tables: Tables, type: Type, input: RecordMap[Type]) {
-  const record = parseRecord(type, input);
-  tables[type].set(getRecordId(record), record);
-}
-
-function applyChange(tables: Tables, change: RecordChange) {
-  if (change.operation === 'save') {
-    if (change.type === 'action' && !tables.value.has(change.record.valueId)) {
-      throw new Error(`FOREIGN KEY constraint failed: valueId ${change.record.valueId}`);
-    }
-    saveRecord(tables, change.type, change.record);
-    return;
+/** Compares two lists of field values as SQLite compares rows, with null first. */
+function compareValues(leftValues, rightValues) {
+  for (const [index, leftValue] of leftValues.entries()) {
+    const [left, right] = [leftValue, rightValues[index]].map(encodeValue);
+    if (left !== right) return left === null || (right !== null && left < right) ? -1 : 1;
   }
-  tables[change.type].delete(change.id);
-  if (change.type === 'value') {
-    for (const action of tables.action.values()) {
-      if (action.valueId === change.id) tables.action.delete(action.id);
+  return 0;
+}
+
+function getSortValues(type, record) {
+  const { order, key } = getDeclaration(type);
+  return [...order, key].map((field) => record[field]);
+}
+
+function copyTables(source) {
+  return Object.fromEntries(RECORD_TYPES.map((type) => [type, new Map(source?.[type])]));
+}
+
+function validateSave(tables, { type, record }) {
+  for (const { childType, field, parentType, onDelete } of RECORD_REFERENCES) {
+    if (childType !== type || onDelete === 'ignore' || record[field] === null) continue;
+    if (!tables[parentType].has(record[field])) {
+      throw new Error(`FOREIGN KEY constraint failed: ${field} ${record[field]}`);
     }
   }
+  return { operation: 'save', type, record: parseRecord(type, record) };
 }
 
 /** Reads return copies, as SQLite does, so a caller cannot mutate a stored record. */
 export function createMemoryRepository(): Repository {
   let tables = copyTables();
 
-  async function applyChanges(changes: readonly RecordChange[]) {
+  async function applyChanges(changes) {
     const uncommittedTables = copyTables(tables);
-    for (const change of changes) applyChange(uncommittedTables, change);
+    for (const change of changes) {
+      applyChangeToTables(
+        uncommittedTables,
+        change.operation === 'save' ? validateSave(uncommittedTables, change) : change
+      );
+    }
     tables = uncommittedTables;
   }
 
-  function listRecords<Type extends RecordType>(type: Type): RecordMap[Type][] {
+  function listRecords(type, filter) {
     return [...tables[type].values()]
+      .filter((record) => matchesFilter(record, filter))
       .map((record) => parseRecord(type, record))
-      .sort((left, right) => (getSortKey(type, left) < getSortKey(type, right) ? -1 : 1));
+      .sort((left, right) => compareValues(getSortValues(type, left), getSortValues(type, right)));
   }
 
-  function listPage<Type extends RecordType>(
-    type: Type,
-    { cursor, limit }: PageRequest,
-    predicate: (record: RecordMap[Type]) => boolean = () => true
-  ): Page<RecordMap[Type]> {
-    const remainingRecords = listRecords(type)
+  function selectPage(type, records, { cursor, limit }) {
+    const remainingRecords = records
       .reverse()
-      .filter((record) => cursor === null || getSortKey(type, record) < cursor)
-      .filter(predicate);
+      .filter(
+        (record) => !cursor || compareValues(getSortValues(type, record), JSON.parse(cursor)) < 0
+      );
     const items = remainingRecords.slice(0, limit);
-    const lastItem = items.at(-1);
-    const hasNextPage = lastItem && remainingRecords.length > limit;
-    return { items, nextCursor: hasNextPage ? getSortKey(type, lastItem) : null };
-  }
-
-  function createCollection<Type extends RecordType>(
-    type: Type
-  ): RecordCollection<RecordMap[Type]> {
+    const hasNextPage = remainingRecords.length > limit;
     return {
-      list: async () => listRecords(type),
-      get: async (id) => (tables[type].has(id) ? parseRecord(type, tables[type].get(id)) : null),
-      save: (record) => applyChanges([{ operation: 'save', type, record } as RecordChange]),
-      delete: (id) => applyChanges([{ operation: 'delete', type, id }]),
-      eraseAll: () =>
-        applyChanges([...tables[type].keys()].map((id) => ({ operation: 'delete', type, id }))),
+      items,
+      nextCursor: hasNextPage ? JSON.stringify(getSortValues(type, items.at(-1))) : null,
     };
   }
 
-  const collections = Object.fromEntries(
-    RECORD_TYPES.map((type) => [type, createCollection(type)])
-  ) as RecordCollections;
+  function countByFields(records, fields) {
+    const counts = new Map();
+    const valueLists = records.map((record) => fields.map((field) => record[field]));
+    for (const values of valueLists.sort(compareValues)) {
+      const groupKey = JSON.stringify(fields.map((field, index) => [field, values[index]]));
+      counts.set(groupKey, (counts.get(groupKey) ?? 0) + 1);
+    }
+    return [...counts].map(([groupKey, count]) => ({
+      ...Object.fromEntries(JSON.parse(groupKey)),
+      count,
+    }));
+  }
+
+  const createCollection = (type) => ({
+    list: async (filter) => listRecords(type, filter),
+    listPage: async (request, filter) => selectPage(type, listRecords(type, filter), request),
+    count: async (filter, maxCount = Infinity) =>
+      Math.min(listRecords(type, filter).length, maxCount),
+    countBy: async (fields, filter) => countByFields(listRecords(type, filter), fields),
+    get: async (id) => (tables[type].has(id) ? parseRecord(type, tables[type].get(id)) : null),
+    save: (record) => applyChanges([{ operation: 'save', type, record }]),
+    delete: (id) => applyChanges([{ operation: 'delete', type, id }]),
+    eraseAll: () =>
+      applyChanges([...tables[type].keys()].map((id) => ({ operation: 'delete', type, id }))),
+  });
 
   return {
-    ...collections,
-    open: () => Promise.resolve(),
+    ...Object.fromEntries(RECORD_TYPES.map((type) => [type, createCollection(type)])),
+    open: async () => {},
     applyChanges,
+    importChanges: applyChanges,
+    readSnapshot: async (types) => ({
+      records: createRecordLists(
+        Object.fromEntries(types.map((type) => [type, listRecords(type)]))
+      ),
+      invalidRows: [],
+    }),
+    compact: async () => {},
     async eraseAll() {
       tables = copyTables();
     },
-    async listJournalPage(request, searchText) {
-      const page = listPage('journalEntry', request, (entry) =>
-        foldForSearch(entry.text).includes(foldForSearch(searchText))
+    async listJournalPage(request, searchText, filter) {
+      const terms = listSearchTerms(searchText);
+      const entries = listRecords('journalEntry', filter).filter((entry) =>
+        terms.every((term) => foldEntry(entry).includes(term))
       );
-      return { ...page, items: page.items.map(summarizeJournalEntry) };
+      const page = selectPage('journalEntry', entries, request);
+      return { ...page, items: page.items.map((entry) => summarizeJournalEntry(entry, terms)) };
     },
-    listThoughtNotePage: async (request) => listPage('thoughtNote', request),
-    listCheckInPage: async (request) => listPage('checkIn', request),
-    listExerciseSessionPage: async (request) => listPage('exerciseSession', request),
+    listThoughtNotePage: (request) => createCollection('thoughtNote').listPage(request),
+    listCheckInPage: (request) => createCollection('checkIn').listPage(request),
+    listExerciseSessionPage: (request) => createCollection('exerciseSession').listPage(request),
     listMoodsBetween: async (startDate, endDate) =>
-      listRecords('checkIn')
-        .filter(({ localDate }) => localDate >= startDate && localDate <= endDate)
+      listRecords('checkIn', { localDate: { min: startDate, max: endDate } })
         .map(({ localDate, mood }) => ({ localDate, mood }))
-        .sort(
-          (left, right) => left.localDate.localeCompare(right.localDate) || left.mood - right.mood
-        ),
-    async countJournalEntriesSince(timestamp, maxCount) {
-      const entries = listRecords('journalEntry').filter(({ createdAt }) => createdAt > timestamp);
-      return Math.min(entries.length, maxCount);
-    },
+        .sort((left, right) => compareValues(Object.values(left), Object.values(right))),
   };
 }

@@ -1,11 +1,11 @@
 /** @jest-environment ./test/repository/sqliteEnvironment.js */
-import { getValueLabelKey, mergeBackup, RECORD_TYPES } from '@linden/shared';
+import { getValueLabelKey, mergeBackup } from '@linden/shared';
 import {
   buildRecord,
   buildRecordLists,
   buildSaveChanges,
+  FIXTURE_BACKUP_LISTS,
   FIXTURE_RECORD_LISTS,
-  FIXTURE_RECORDS,
 } from '@test/fixtures/records';
 import fc from 'fast-check';
 
@@ -14,6 +14,7 @@ import { createSqlRepository } from '@/services/repository/sqlRepository';
 
 import { createNodeSqliteDriver } from './nodeSqliteDriver';
 
+const NOW = new Date('2026-07-01T12:00:00.000Z');
 const OLDER = '2026-06-01T12:00:00.000Z';
 const NEWER = '2026-06-02T12:00:00.000Z';
 
@@ -22,14 +23,17 @@ async function restoreRecords(stored, incoming) {
   const driver = createNodeSqliteDriver();
   const repository = createSqlRepository(driver);
   await repository.applyChanges(buildSaveChanges(stored));
-  await repository.applyChanges(
-    mergeBackup(await listAllRecords(repository), buildRecordLists(incoming))
+  const { changes } = await mergeBackup(
+    await listAllRecords(repository),
+    buildRecordLists(incoming),
+    NOW
   );
+  await repository.importChanges(changes);
   return listAllRecords(repository).finally(driver.close);
 }
 
 test('restores every record unchanged into an empty database', async () => {
-  expect(await restoreRecords({}, FIXTURE_RECORD_LISTS)).toEqual(FIXTURE_RECORD_LISTS);
+  expect(await restoreRecords({}, FIXTURE_RECORD_LISTS)).toEqual(FIXTURE_BACKUP_LISTS);
 });
 
 test('holds each entry once after the same backup is restored twice', async () => {
@@ -39,9 +43,15 @@ test('holds each entry once after the same backup is restored twice', async () =
   expect(secondResult.journalEntry).toEqual([a, b, c]);
 });
 
-const editableTypes = RECORD_TYPES.filter(
-  (type) => 'updatedAt' in FIXTURE_RECORDS[type] && type !== 'profile' && type !== 'stepProgress'
-);
+const editableTypes = [
+  'journalEntry',
+  'checkIn',
+  'value',
+  'action',
+  'crisisContact',
+  'safetyPlanItem',
+  'importantDate',
+];
 
 describe.each(editableTypes)('%s', (type) => {
   const buildLists = (updatedAt) => ({
@@ -60,10 +70,10 @@ describe.each(editableTypes)('%s', (type) => {
 
 test('keeps the stored record when timestamps are equal', async () => {
   const [stored, incoming] = ['Stored', 'Incoming'].map((text) =>
-    buildRecord('journalEntry', { text })
+    buildRecord('checkIn', { note: text })
   );
-  const result = await restoreRecords({ journalEntry: [stored] }, { journalEntry: [incoming] });
-  expect(result.journalEntry).toEqual([stored]);
+  const result = await restoreRecords({ checkIn: [stored] }, { checkIn: [incoming] });
+  expect(result.checkIn).toEqual([stored]);
 });
 
 test('keeps the stored profile even when it is older', async () => {
@@ -148,14 +158,14 @@ describe('any two sets of values and actions', () => {
   const assertForAnyRestore = (assertResult) =>
     fc.assert(
       fc.asyncProperty(anyLists, anyLists, async (stored, incoming) => {
-        assertResult({ stored, incoming, result: await restoreRecords(stored, incoming) });
+        await assertResult({ stored, incoming, result: await restoreRecords(stored, incoming) });
       }),
       { seed: 1 }
     );
 
   test('merge idempotently', () =>
-    assertForAnyRestore(({ incoming, result }) => {
-      expect(mergeBackup(result, incoming)).toEqual([]);
+    assertForAnyRestore(async ({ incoming, result }) => {
+      expect((await mergeBackup(result, incoming, NOW)).changes).toEqual([]);
     }));
 
   test('merge without losing an action', () =>

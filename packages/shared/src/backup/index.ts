@@ -1,7 +1,13 @@
-export * from './countRecords';
-export { BACKUP_MIME_TYPE, BACKUP_VERSION, getBackupFileName, MAX_BACKUP_BYTES } from './format';
+export {
+  BACKUP_MIME_TYPE,
+  BACKUP_TYPES,
+  BACKUP_VERSION,
+  getBackupFileName,
+  MAX_BACKUP_BYTES,
+} from './format';
 export type { Backup } from './format';
 export * from './mergeBackup';
 export * from './parseBackup';
+export * from './readRecordLists';
 export * from './serializeBackup';
-export * from './valueLabelKey';
+export * from './summarizeRecords';

@@ -1,119 +1,132 @@
 import {
-  getRecordId,
+  createSliceReporter,
+  forEachSlice,
+  getDeclaration,
+  getRecordKey,
+  getSettingResetId,
+  RECORD_REFERENCES,
   RECORD_TYPES,
+  type AnyRecord,
   type RecordChange,
   type RecordLists,
-  type RecordMap,
   type RecordSave,
   type RecordType,
-  type Value,
+  type SliceReporter,
 } from '../records';
-import { getValueLabelKey } from './valueLabelKey';
+import { areValuesEqual, type MergeContext } from '../records/mergeRules';
 
-type ReplacementRule<StoredRecord> = (stored: StoredRecord, incoming: StoredRecord) => boolean;
+/** The state of one record type's merge. Each map is by record key. */
+interface TypeMerge {
+  type: RecordType;
+  stored: Map<string, AnyRecord>;
+  saves: Map<string, AnyRecord>;
+  /** The keys in saves under which a conflicting record is kept beside the stored one. */
+  copyKeys: string[];
+  /** Maps the key of a duplicate to the key of the stored record that replaces it. */
+  replacementKeys: Map<string, string>;
+}
 
-const neverReplace = () => false;
+function mergeRecord(merge: TypeMerge, incoming: AnyRecord, context: MergeContext): void {
+  const { type, stored, saves } = merge;
+  const { backup } = getDeclaration(type);
+  if (!backup) return;
 
-const replaceIfNewer: ReplacementRule<{ updatedAt: string }> = (stored, incoming) =>
-  incoming.updatedAt > stored.updatedAt;
-
-const replaceIfFurther: ReplacementRule<RecordMap['stepProgress']> = (stored, incoming) => {
-  if (stored.status !== 'complete') {
-    return incoming.status === 'complete' || replaceIfNewer(stored, incoming);
+  const storedRecord = stored.get(getRecordKey(type, incoming));
+  const result = storedRecord ? backup.merge(storedRecord, incoming, context) : incoming;
+  if (Array.isArray(result)) {
+    const [, copy] = result;
+    const copyKey = getRecordKey(type, copy);
+    if (stored.has(copyKey)) return;
+    saves.set(copyKey, copy);
+    merge.copyKeys.push(copyKey);
+  } else if (!storedRecord || !areValuesEqual(result, storedRecord)) {
+    saves.set(getRecordKey(type, result), result);
   }
-  return (
-    incoming.status === 'complete' && (incoming.completedAt ?? '') > (stored.completedAt ?? '')
-  );
-};
+}
 
-/** Decides whether a record from the backup replaces the stored record that has its id. */
-const REPLACEMENT_RULES: { [Type in RecordType]: ReplacementRule<RecordMap[Type]> } = {
-  profile: neverReplace,
-  preferences: replaceIfNewer,
-  reminderSetting: replaceIfNewer,
-  stepProgress: replaceIfFurther,
-  stepDraft: replaceIfNewer,
-  journalEntry: replaceIfNewer,
-  thoughtNote: neverReplace,
-  value: replaceIfNewer,
-  action: replaceIfNewer,
-  exerciseSession: replaceIfNewer,
-  checkIn: replaceIfNewer,
-  crisisContact: replaceIfNewer,
-  safetyPlanItem: replaceIfNewer,
-  lossDetails: replaceIfNewer,
-  importantDate: replaceIfNewer,
-  favoritePractice: neverReplace,
-};
+/** Points references to a duplicate at the record that replaces it. */
+function redirectReferences({ type, stored, saves }: TypeMerge, earlierMerges: TypeMerge[]): void {
+  for (const { childType, field, parentType } of RECORD_REFERENCES) {
+    const replacementKeys = earlierMerges.find(
+      (merge) => merge.type === parentType
+    )?.replacementKeys;
+    if (childType !== type || !replacementKeys?.size) continue;
+    for (const [key, record] of new Map([...stored, ...saves])) {
+      const parentKey = replacementKeys.get(record[field] as string);
+      if (parentKey) saves.set(key, { ...record, [field]: parentKey });
+    }
+  }
+}
 
-/** Returns the stored records that stay, as the same objects, followed by those from the backup. */
-function mergeById<Type extends RecordType>(
-  type: Type,
-  stored: RecordLists,
-  incoming: RecordLists
-): RecordMap[Type][] {
-  const keptById = new Map(stored[type].map((record) => [getRecordId(record), record]));
-  const acceptedRecords = incoming[type].filter((record) => {
-    const storedRecord = keptById.get(getRecordId(record));
-    return !storedRecord || REPLACEMENT_RULES[type](storedRecord, record);
+async function removeDuplicates(merge: TypeMerge, reportSlice: SliceReporter): Promise<void> {
+  const { type, stored, saves, replacementKeys } = merge;
+  const getIdentity = getDeclaration(type).backup?.getIdentity;
+  if (!getIdentity || stored.size === 0 || saves.size === 0) return;
+
+  const storedKeysByIdentity = new Map<string, string>();
+  await forEachSlice([...stored], reportSlice, (entries) => {
+    for (const [key, record] of entries) {
+      if (!saves.has(key)) storedKeysByIdentity.set(getIdentity(record), key);
+    }
   });
-  for (const record of acceptedRecords) keptById.delete(getRecordId(record));
-  return [...keptById.values(), ...acceptedRecords];
+  await forEachSlice([...saves], reportSlice, (entries) => {
+    for (const [key, record] of entries) {
+      const storedKey = storedKeysByIdentity.get(getIdentity(record));
+      if (storedKey === undefined) continue;
+      saves.delete(key);
+      replacementKeys.set(key, storedKey);
+    }
+  });
 }
 
-/** Maps the id of each value that repeats a label to the id of the first value with that label. */
-function mapDuplicateValueIds(values: Value[]): Map<string, string> {
-  const firstIdsByLabel = new Map<string, string>();
-  const replacementIds = new Map<string, string>();
-  for (const { id, label } of values) {
-    const labelKey = getValueLabelKey(label);
-    const firstId = firstIdsByLabel.get(labelKey);
-    if (firstId) replacementIds.set(id, firstId);
-    else firstIdsByLabel.set(labelKey, id);
-  }
-  return replacementIds;
+function listSaves({ type, saves }: TypeMerge): RecordChange[] {
+  return [...saves.values()].map((record) => ({ operation: 'save', type, record }) as RecordSave);
 }
 
-function deduplicateValues(records: RecordLists): RecordLists {
-  const replacementIds = mapDuplicateValueIds(records.value);
-  return {
-    ...records,
-    value: records.value.filter(({ id }) => !replacementIds.has(id)),
-    action: records.action.map((action) => {
-      const valueId = replacementIds.get(action.valueId);
-      return valueId ? { ...action, valueId } : action;
-    }),
-    stepDraft: records.stepDraft.map((draft) => {
-      const recordId = draft.recordId && replacementIds.get(draft.recordId);
-      return recordId ? { ...draft, recordId } : draft;
-    }),
-  };
-}
-
-function listSaves(type: RecordType, stored: RecordLists, merged: RecordLists): RecordSave[] {
-  const unchangedRecords = new Set<object>(stored[type]);
-  return merged[type]
-    .filter((record) => !unchangedRecords.has(record))
-    .map((record) => ({ operation: 'save', type, record }) as RecordSave);
+/** A stored record is a duplicate when the backup changed it into one. */
+function listDeletes({ type, stored, replacementKeys }: TypeMerge): RecordChange[] {
+  return [...replacementKeys.keys()]
+    .filter((key) => stored.has(key))
+    .map((id) => ({ operation: 'delete', type, id }));
 }
 
 /**
- * Returns the changes that restore incoming on top of stored, for one applyChanges call.
- * The result is empty when the backup adds nothing.
+ * Returns the changes that restore incoming on top of stored: none when the backup adds nothing.
+ * conflictCount is the number of records that are kept in two versions.
  */
-export function mergeBackup(stored: RecordLists, incoming: RecordLists): RecordChange[] {
-  const merged = deduplicateValues(
-    Object.fromEntries(
-      RECORD_TYPES.map((type) => [type, mergeById(type, stored, incoming)])
-    ) as RecordLists
-  );
-  const mergedValueIds = new Set(merged.value.map(getRecordId));
-  return [
-    // RECORD_TYPES lists value before action, as the foreign key requires.
-    ...RECORD_TYPES.flatMap((type) => listSaves(type, stored, merged)),
-    // Deletes come last, after their actions have moved to the remaining value.
-    ...stored.value
-      .filter(({ id }) => !mergedValueIds.has(id))
-      .map(({ id }): RecordChange => ({ operation: 'delete', type: 'value', id })),
-  ];
+export async function mergeBackup(
+  stored: RecordLists,
+  incoming: RecordLists,
+  now: Date
+): Promise<{ changes: RecordChange[]; conflictCount: number }> {
+  const resetIds = new Set(stored.settingReset.map(({ id }) => id));
+  const reportSlice = createSliceReporter();
+  const merges: TypeMerge[] = [];
+
+  for (const type of RECORD_TYPES) {
+    const context: MergeContext = {
+      now: now.toISOString(),
+      wasReset: (field) => resetIds.has(getSettingResetId(type, field)),
+    };
+    const merge: TypeMerge = {
+      type,
+      stored: new Map(stored[type].map((record) => [getRecordKey(type, record), record])),
+      saves: new Map(),
+      copyKeys: [],
+      replacementKeys: new Map(),
+    };
+    await forEachSlice<AnyRecord>(incoming[type], reportSlice, (records) => {
+      for (const record of records) mergeRecord(merge, record, context);
+    });
+    redirectReferences(merge, merges);
+    await removeDuplicates(merge, reportSlice);
+    merges.push(merge);
+  }
+
+  return {
+    // Deletes come last, after the records that referred to them have been redirected.
+    changes: [...merges.flatMap(listSaves), ...merges.flatMap(listDeletes)],
+    conflictCount: merges.flatMap(({ copyKeys, saves }) => copyKeys.filter((key) => saves.has(key)))
+      .length,
+  };
 }

@@ -1,20 +1,28 @@
-import { backupSchema, listLinkedActions } from './backupSchema';
+import { getDeclaration, type AnyRecord, type RawRecordLists, type RecordType } from '../records';
 import { exceedsUtf8Size } from './exceedsUtf8Size';
-import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES } from './format';
+import { BACKUP_FORMAT, BACKUP_TYPES, BACKUP_VERSION, MAX_BACKUP_BYTES } from './format';
 
 type SerializeBackupResult = { ok: true; text: string } | { ok: false; cause: 'tooLarge' };
 
-/**
- * Applies the checks of parseBackup, so the text is always restorable.
- * Throws a ZodError for an invalid record, which a repository never returns.
- */
-export function serializeBackup({ createdAt, records }: Backup): SerializeBackupResult {
-  const backup = backupSchema.parse({
-    createdAt,
-    // A repository omits an invalid value row but still lists its actions.
-    records: { ...records, action: listLinkedActions(records) },
+function listIncludedRecords(type: RecordType, lists: RawRecordLists): unknown[] {
+  const records = (lists[type] ?? []) as AnyRecord[];
+  const isExcluded = getDeclaration(type).backup?.isExcluded;
+  return isExcluded ? records.filter((record) => !isExcluded(record)) : records;
+}
+
+/** Does not validate: the repository has, and parseBackup accepts a file with invalid records. */
+export function serializeBackup(backup: {
+  createdAt: string;
+  records: RawRecordLists;
+}): SerializeBackupResult {
+  const text = JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAt: backup.createdAt,
+    records: Object.fromEntries(
+      BACKUP_TYPES.map((type) => [type, listIncludedRecords(type, backup.records)])
+    ),
   });
-  const text = JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup });
   return exceedsUtf8Size(text, MAX_BACKUP_BYTES)
     ? { ok: false, cause: 'tooLarge' }
     : { ok: true, text };

@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
 
+import { normalizePhoneNumber } from '../rules/phoneNumber';
+
 /** Maximum lengths in UTF-16 code units, as String.length counts them. */
 export const MAX_LENGTH = {
   nickname: 30,
@@ -20,23 +22,11 @@ const MIN_PHONE_DIGITS = 3;
 
 /** The SQLite binding truncates text at NUL, and UTF-8 cannot encode a lone surrogate. */
 export function normalizeText(text: string): string {
-  return text.replaceAll('\0', '').replace(/\r\n?/g, '\n').toWellFormed();
+  return text.replaceAll('\0', '').replaceAll('\r\n', '\n').replaceAll('\r', '\n').toWellFormed();
 }
 
 function normalizeLine(text: string): string {
   return normalizeText(text).replace(/\s+/g, ' ').trim().normalize('NFC');
-}
-
-function normalizePhone(text: string): string {
-  return normalizeLine(
-    text
-      .normalize('NFKC')
-      .replace(/\p{Cf}/gu, '')
-      .replace(/[\p{Pd}\u2212]/gu, '-')
-      // In "+44 (0)20 ...", the trunk prefix is not dialled.
-      .replace(/(\+\d{1,3})\s*\(0\)/, '$1 ')
-      .replace(/[()[\].]/g, ' ')
-  );
 }
 
 /** True when text has only whitespace and invisible format characters. */
@@ -92,7 +82,7 @@ export const fieldSchemas = {
   dateLabel: requireText(labelSchema, 'Please give this date a name.'),
   phone: z
     .string()
-    .transform(normalizePhone)
+    .transform(normalizePhoneNumber)
     .refine(
       (phone) => /^[\d+ -]*$/.test(phone),
       'A phone number can have only digits, spaces, + and -.'

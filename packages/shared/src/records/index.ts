@@ -1,5 +1,13 @@
+export { SINGLETON_ID } from './commonFields';
+export * from './declarations';
+export type { ColumnType, FieldName, SettingFields } from './declareRecord';
 export * from './fields';
 export * from './identity';
-export * from './parseRecord';
-export * from './schemas';
+export * from './recordTables';
+export * from './registry';
+export * from './settingResets';
+export * from './slices';
 export type * from './types';
+export * from './upgrades';
+export * from './valueLabelKey';
+export * from './writing';

@@ -1,6 +1,5 @@
-import { getValueLabelKey } from '../backup';
 import { VALUE_LABELS } from '../content';
-import { createRecordId, type Value } from '../records';
+import { createRecordId, getValueLabelKey, type Value } from '../records';
 
 function areLabelsEqual(firstLabel: string, secondLabel: string): boolean {
   return getValueLabelKey(firstLabel) === getValueLabelKey(secondLabel);

@@ -16,8 +16,8 @@ export function BackupOffer() {
 
   const queryIsDue = useCallback(
     async (repository: Repository) => {
-      const newEntryCount = await repository.countJournalEntriesSince(
-        backupPromptedAt ?? EARLIEST_TIMESTAMP,
+      const newEntryCount = await repository.journalEntry.count(
+        { createdAt: { min: backupPromptedAt ?? EARLIEST_TIMESTAMP } },
         BACKUP_OFFER_ENTRY_COUNT
       );
       return isBackupOfferDue(newEntryCount, backupPromptedAt, new Date());

@@ -12,7 +12,7 @@ const REFUSAL_MESSAGES: Record<BackupRefusalCause | 'unreadable', string> = {
   foreign: 'This is not a Linden backup. Look for a file whose name starts with "linden-backup".',
   newerVersion: 'This backup is from a newer Linden. Update Linden, then open the file again.',
   tooLarge: 'This file is over 100 MB, which is too large to be a Linden backup.',
-  invalidRecord: 'This backup has been changed or damaged. Try another copy, or save a new one.',
+  altered: 'This backup has been changed or damaged. Try another copy, or save a new one.',
   unreadable: 'This file could not be read. Save it to this phone, then open it again.',
 };
 

@@ -21,7 +21,10 @@ export function useRestore() {
   const restoreBackup = useAsyncAction(async ({ records }: Backup) => {
     setStatus('restoring');
     try {
-      await commit(async () => mergeBackup(await listAllRecords(repository), records));
+      await commit(
+        async () =>
+          (await mergeBackup(await listAllRecords(repository), records, new Date())).changes
+      );
       setStatus('restored');
     } catch (error) {
       setStatus('idle');

@@ -1,24 +1,18 @@
 import type {
   CheckIn,
+  ExcerptPart,
   ExerciseSession,
+  FieldName,
   JournalEntry,
   LocalDate,
+  ProgressListener,
   RecordChange,
+  RecordLists,
   RecordMap,
   RecordType,
   ThoughtNote,
+  AnyRecord,
 } from '@linden/shared';
-
-export interface RecordCollection<StoredRecord> {
-  /** Returns every valid record, oldest first. */
-  list(): Promise<StoredRecord[]>;
-  get(id: string): Promise<StoredRecord | null>;
-  /** Validates the record, then inserts or updates it. Resolves once the write is durable. */
-  save(record: StoredRecord): Promise<void>;
-  /** Deleting a value also deletes its actions. */
-  delete(id: string): Promise<void>;
-  eraseAll(): Promise<void>;
-}
 
 export interface PageRequest {
   /** The previous page's nextCursor, or null for the first page. */
@@ -32,13 +26,50 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export type JournalEntrySummary = Pick<
-  JournalEntry,
-  'id' | 'prompt' | 'localDate' | 'createdAt'
-> & {
+/** min and max are inclusive, and never match null. */
+export interface FieldBounds<Value> {
+  min?: NonNullable<Value>;
+  max?: NonNullable<Value>;
+  not?: Value;
+}
+
+/** A record matches when each listed field equals its value or is within its bounds. */
+export type RecordFilter<Item> = {
+  [Field in keyof Item]?: Exclude<Item[Field], object> | FieldBounds<Exclude<Item[Field], object>>;
+};
+
+export interface RecordCollection<Item> {
+  /** Returns the matching valid records, oldest first. */
+  list(filter?: RecordFilter<Item>): Promise<Item[]>;
+  listPage(request: PageRequest, filter?: RecordFilter<Item>): Promise<Page<Item>>;
+  /** Stops counting at maxCount. */
+  count(filter?: RecordFilter<Item>, maxCount?: number): Promise<number>;
+  /** Counts the matching records for each combination of the fields' values, in ascending order. */
+  countBy<Field extends FieldName<Item>>(
+    fields: readonly Field[],
+    filter?: RecordFilter<Item>
+  ): Promise<(Pick<Item, Field> & { count: number })[]>;
+  /** Rejects with UnreadableRecordError when the stored row is invalid. */
+  get(id: string): Promise<Item | null>;
+  /** Validates the record, then inserts or updates it. Resolves once the write is durable. */
+  save(record: Item): Promise<void>;
+  /** Also applies the onDelete rule of each reference to the record. */
+  delete(id: string): Promise<void>;
+  eraseAll(): Promise<void>;
+}
+
+export type JournalEntrySummary = Omit<JournalEntry, 'text'> & {
   /** The first non-blank line, shortened for a list row. */
   firstLine: string;
+  /** The text around the first match. Null without a search, or when only the prompt matches. */
+  excerpt: ExcerptPart[] | null;
 };
+
+export interface Snapshot {
+  /** Oldest first. Types that were not requested are empty. */
+  records: RecordLists;
+  invalidRows: { type: RecordType; fields: AnyRecord }[];
+}
 
 export type RecordCollections = { [Type in RecordType]: RecordCollection<RecordMap[Type]> };
 
@@ -47,21 +78,34 @@ export interface Repository extends RecordCollections {
   open(): Promise<void>;
   /** Applies all changes in one transaction. */
   applyChanges(changes: readonly RecordChange[]): Promise<void>;
+  /** Like applyChanges, but in slices, and only for records that are already validated. */
+  importChanges(changes: readonly RecordChange[], onProgress?: ProgressListener): Promise<void>;
+  /** Reads every row of the types in slices, with no write in between. */
+  readSnapshot(types: readonly RecordType[], onProgress?: ProgressListener): Promise<Snapshot>;
+  /** Clears deleted and edited-out text from the database file. Does nothing when there is none. */
+  compact(): Promise<void>;
   /** Deletes every record of every type and leaves none of it in the database file. */
   eraseAll(): Promise<void>;
-  /** A blank searchText matches every entry. */
-  listJournalPage(request: PageRequest, searchText: string): Promise<Page<JournalEntrySummary>>;
+  /** Lists the entries whose text and prompt together contain every word of searchText. */
+  listJournalPage(
+    request: PageRequest,
+    searchText: string,
+    filter?: RecordFilter<JournalEntry>
+  ): Promise<Page<JournalEntrySummary>>;
+  /** @deprecated Use thoughtNote.listPage. */
   listThoughtNotePage(request: PageRequest): Promise<Page<ThoughtNote>>;
+  /** @deprecated Use checkIn.listPage. */
   listCheckInPage(request: PageRequest): Promise<Page<CheckIn>>;
+  /** @deprecated Use exerciseSession.listPage. */
   listExerciseSessionPage(request: PageRequest): Promise<Page<ExerciseSession>>;
   /** Both dates are inclusive. */
   listMoodsBetween(
     startDate: LocalDate,
     endDate: LocalDate
   ): Promise<Pick<CheckIn, 'localDate' | 'mood'>[]>;
-  /** Counts entries created after the timestamp, stopping at maxCount. */
-  countJournalEntriesSince(timestamp: string, maxCount: number): Promise<number>;
 }
 
 /** Thrown by open() when a newer release of the app wrote the database. */
 export class NewerDatabaseError extends Error {}
+
+export class UnreadableRecordError extends Error {}

@@ -12,8 +12,10 @@ export interface SqlStatement {
  * One SQLite connection. It connects on first use, and again after a failed attempt.
  * Calls execute in the order in which they were made.
  */
-export interface SqlDriver {
+export interface SqlConnection {
   query(statement: SqlStatement): Promise<SqlRow[]>;
   /** Executes the statements in one transaction, and rolls back if any fails. */
   batch(statements: readonly SqlStatement[]): Promise<void>;
 }
+
+export type SqlDriver = SqlConnection;

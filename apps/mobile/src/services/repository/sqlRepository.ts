@@ -1,80 +1,73 @@
-import { RECORD_TYPES, type RecordMap, type RecordSave, type RecordType } from '@linden/shared';
-
-import { memoizeUntilRejected } from './memoizeUntilRejected';
-import { migrateDatabase } from './migrations';
-import { queryPage } from './queryPage';
-import type { RecordCollection, RecordCollections, Repository } from './Repository';
-import { buildSearchConditions } from './searchIndex';
-import type { SqlDriver } from './SqlDriver';
 import {
-  buildSelectSql,
-  decodeRow,
-  decodeValidRows,
-  JOURNAL_SUMMARY_TABLE,
-  RECORD_TABLES,
-} from './tables';
-import { applyChanges, eraseRecords } from './writes';
+  listSearchTerms,
+  RECORD_TYPES,
+  type AnyRecord,
+  type RecordSave,
+  type RecordType,
+} from '@linden/shared';
 
-/** Per-connection settings. None of them writes to the file. */
-const CONNECTION_PRAGMAS = [
-  'PRAGMA foreign_keys = ON',
-  'PRAGMA secure_delete = ON',
-  // Also syncs the directory after the journal is deleted, so a commit survives power loss.
-  'PRAGMA synchronous = EXTRA',
-  // Keeps text out of temporary files, for which Android has no default directory.
-  'PRAGMA temp_store = MEMORY',
-];
+import { compactIfRequested } from './compaction';
+import { buildFilterConditions } from './conditions';
+import { createDatabase } from './database';
+import { buildSearchConditions } from './journalSearch';
+import {
+  countRows,
+  countRowsByFields,
+  getRecord,
+  listRecordPage,
+  listRecords,
+  readSnapshot,
+} from './reads';
+import type { RecordCollection, RecordCollections, Repository } from './Repository';
+import type { SqlConnection, SqlDriver } from './SqlDriver';
+import { summarizeJournalEntry } from './summarizeJournalEntry';
+import { applyChanges, eraseTable, importChanges } from './writes';
 
-function createCollection<Type extends RecordType>(
-  database: SqlDriver,
-  type: Type
-): RecordCollection<RecordMap[Type]> {
-  const table = RECORD_TABLES[type];
-  const selectSql = buildSelectSql(table);
+function createCollection(database: SqlConnection, type: RecordType): RecordCollection<AnyRecord> {
   return {
-    async list() {
-      const sql = `${selectSql} ORDER BY ${table.sortColumn}, ${table.keyColumn}`;
-      return decodeValidRows(table.schema, await database.query({ sql }));
-    },
-    async get(id) {
-      const sql = `${selectSql} WHERE ${table.keyColumn} = ?`;
-      const [row] = await database.query({ sql, params: [id] });
-      return row ? decodeRow(table.schema, row) : null;
-    },
+    list: (filter) => listRecords(database, type, buildFilterConditions(filter)),
+    listPage: (request, filter) =>
+      listRecordPage(database, type, request, buildFilterConditions(filter)),
+    count: (filter, maxCount) => countRows(database, type, buildFilterConditions(filter), maxCount),
+    countBy: (fields, filter) =>
+      countRowsByFields(database, type, fields, buildFilterConditions(filter)) as Promise<never[]>,
+    get: (id) => getRecord(database, type, id),
     save: (record) => applyChanges(database, [{ operation: 'save', type, record } as RecordSave]),
     delete: (id) => applyChanges(database, [{ operation: 'delete', type, id }]),
-    eraseAll: () => eraseRecords(database, [type]),
+    eraseAll: () => eraseTable(database, type),
   };
 }
 
 export function createSqlRepository(driver: SqlDriver): Repository {
-  const open = memoizeUntilRejected(async () => {
-    await Promise.all(CONNECTION_PRAGMAS.map((sql) => driver.query({ sql })));
-    await migrateDatabase(driver);
-  });
-
-  // Every statement waits for open(), so none reaches a database that failed its version check.
-  const database: SqlDriver = {
-    query: (statement) => open().then(() => driver.query(statement)),
-    batch: (statements) => open().then(() => driver.batch(statements)),
-  };
-
+  const database = createDatabase(driver);
   const collections = Object.fromEntries(
     RECORD_TYPES.map((type) => [type, createCollection(database, type)])
-  ) as RecordCollections;
+  ) as unknown as RecordCollections;
 
   return {
     ...collections,
-    open,
+    open: database.open,
     applyChanges: (changes) => applyChanges(database, changes),
-    eraseAll: () => eraseRecords(database, RECORD_TYPES),
+    importChanges: (changes, onProgress) =>
+      database.runExclusive((connection) => importChanges(connection, changes, onProgress)),
+    readSnapshot: (types, onProgress) =>
+      database.runExclusive((connection) => readSnapshot(connection, types, onProgress)),
+    compact: () => database.runExclusive(compactIfRequested),
+    eraseAll: () =>
+      database.runExclusive(async (connection) => {
+        await connection.batch(RECORD_TYPES.map((type) => ({ sql: `DELETE FROM "${type}"` })));
+        await connection.query({ sql: 'VACUUM' });
+      }),
 
-    listJournalPage: (request, searchText) =>
-      queryPage(database, JOURNAL_SUMMARY_TABLE, request, buildSearchConditions(searchText)),
-    listThoughtNotePage: (request) => queryPage(database, RECORD_TABLES.thoughtNote, request),
-    listCheckInPage: (request) => queryPage(database, RECORD_TABLES.checkIn, request),
-    listExerciseSessionPage: (request) =>
-      queryPage(database, RECORD_TABLES.exerciseSession, request),
+    async listJournalPage(request, searchText, filter) {
+      const terms = listSearchTerms(searchText);
+      const conditions = [...buildFilterConditions(filter), ...buildSearchConditions(terms)];
+      const page = await listRecordPage(database, 'journalEntry', request, conditions);
+      return { ...page, items: page.items.map((entry) => summarizeJournalEntry(entry, terms)) };
+    },
+    listThoughtNotePage: (request) => collections.thoughtNote.listPage(request),
+    listCheckInPage: (request) => collections.checkIn.listPage(request),
+    listExerciseSessionPage: (request) => collections.exerciseSession.listPage(request),
 
     async listMoodsBetween(startDate, endDate) {
       const rows = await database.query({
@@ -85,14 +78,6 @@ export function createSqlRepository(driver: SqlDriver): Repository {
         params: [startDate, endDate],
       });
       return rows.map((row) => ({ localDate: String(row.localDate), mood: Number(row.mood) }));
-    },
-
-    async countJournalEntriesSince(timestamp, maxCount) {
-      const [row] = await database.query({
-        sql: 'SELECT count(*) AS entryCount FROM (SELECT 1 FROM journalSummary WHERE createdAt > ? LIMIT ?)',
-        params: [timestamp, maxCount],
-      });
-      return Number(row?.entryCount);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { JournalEntry } from '@linden/shared';
+import { createSearchExcerpt, type JournalEntry } from '@linden/shared';
 
 import type { JournalEntrySummary } from './Repository';
 
@@ -12,7 +12,10 @@ function getFirstLine(text: string): string {
   return `${truncatedLine.trimEnd()}…`;
 }
 
-export function summarizeJournalEntry(entry: JournalEntry): JournalEntrySummary {
-  const { id, prompt, localDate, createdAt, text } = entry;
-  return { id, prompt, localDate, createdAt, firstLine: getFirstLine(text) };
+export function summarizeJournalEntry(
+  { text, ...fields }: JournalEntry,
+  searchTerms: readonly string[]
+): JournalEntrySummary {
+  const excerpt = searchTerms.length === 0 ? null : createSearchExcerpt(text, searchTerms);
+  return { ...fields, firstLine: getFirstLine(text), excerpt };
 }

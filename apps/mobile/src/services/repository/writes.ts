@@ -1,61 +1,75 @@
-import { parseRecord, type RecordChange, type RecordMap, type RecordType } from '@linden/shared';
+import {
+  createSliceReporter,
+  forEachSlice,
+  getDeclaration,
+  getRecordKey,
+  parseRecord,
+  type AnyRecord,
+  type ProgressListener,
+  type RecordChange,
+  type RecordType,
+} from '@linden/shared';
 
-import { buildSearchColumns } from './searchIndex';
-import type { SqlDriver, SqlStatement } from './SqlDriver';
-import { summarizeJournalEntry } from './summarizeJournalEntry';
-import { buildUpsert, JOURNAL_SUMMARY_TABLE, RECORD_TABLES } from './tables';
+import { buildCompactionRequest, REQUEST_COMPACTION_SQL } from './compaction';
+import { buildSearchUpsert } from './journalSearch';
+import { buildUpsert, listColumns } from './rows';
+import type { SqlConnection, SqlStatement } from './SqlDriver';
+import { runTransaction } from './transaction';
 
-/** Deleted routinely from small tables, so a delete does not justify rewriting the file. */
-const TYPES_WITHOUT_VACUUM: readonly RecordType[] = ['stepDraft', 'favoritePractice'];
-
-function buildSaveStatements<Type extends RecordType>(
-  type: Type,
-  record: RecordMap[Type]
-): SqlStatement[] {
-  if (type !== 'journalEntry') return [buildUpsert(RECORD_TABLES[type], parseRecord(type, record))];
-  const entry = parseRecord('journalEntry', record);
-  const summaryRow = { ...summarizeJournalEntry(entry), ...buildSearchColumns(entry.text) };
-  return [
-    buildUpsert(RECORD_TABLES.journalEntry, entry),
-    buildUpsert(JOURNAL_SUMMARY_TABLE, summaryRow),
-  ];
-}
-
-function buildDeleteStatement(type: RecordType, id: string): SqlStatement {
-  const { name, keyColumn } = RECORD_TABLES[type];
-  return { sql: `DELETE FROM ${name} WHERE ${keyColumn} = ?`, params: [id] };
+function buildSaveStatements(type: RecordType, records: readonly AnyRecord[]): SqlStatement[] {
+  const upsert = buildUpsert(type, listColumns(type), records);
+  return type === 'journalEntry' ? [upsert, buildSearchUpsert(records)] : [upsert];
 }
 
 function buildChangeStatements(change: RecordChange): SqlStatement[] {
-  return change.operation === 'save'
-    ? buildSaveStatements(change.type, change.record)
-    : [buildDeleteStatement(change.type, change.id)];
-}
-
-/**
- * secure_delete overwrites a deleted row, but not a stale copy that an earlier B-tree rebalance
- * left in the unused part of a page. VACUUM removes those copies.
- */
-async function vacuumDatabase(driver: SqlDriver): Promise<void> {
-  try {
-    await driver.query({ sql: 'VACUUM' });
-  } catch {
-    // VACUUM needs free disk space. The delete is already committed, so it must not report failure.
+  const { type } = change;
+  if (change.operation === 'delete') {
+    return [
+      ...buildCompactionRequest(type, change.id, null),
+      { sql: `DELETE FROM "${type}" WHERE "${getDeclaration(type).key}" = ?`, params: [change.id] },
+    ];
   }
+  const record = parseRecord(type, change.record);
+  return [
+    ...buildCompactionRequest(type, getRecordKey(type, record), record),
+    ...buildSaveStatements(type, [record]),
+  ];
 }
 
 export async function applyChanges(
-  driver: SqlDriver,
+  connection: SqlConnection,
   changes: readonly RecordChange[]
 ): Promise<void> {
-  await driver.batch(changes.flatMap(buildChangeStatements));
-  const needsVacuum = changes.some(
-    ({ operation, type }) => operation === 'delete' && !TYPES_WITHOUT_VACUUM.includes(type)
-  );
-  if (needsVacuum) await vacuumDatabase(driver);
+  await connection.batch(changes.flatMap(buildChangeStatements));
 }
 
-export async function eraseRecords(driver: SqlDriver, types: readonly RecordType[]): Promise<void> {
-  await driver.batch(types.map((type) => ({ sql: `DELETE FROM ${RECORD_TABLES[type].name}` })));
-  await vacuumDatabase(driver);
+/** Joins consecutive saves of one type in one statement, and does not validate them. */
+function buildBulkStatements(changes: readonly RecordChange[]): SqlStatement[] {
+  const records: AnyRecord[] = [];
+  return changes.flatMap((change, index) => {
+    if (change.operation === 'delete') return buildChangeStatements(change);
+    records.push(change.record);
+    const nextChange = changes[index + 1];
+    const isRunOpen = nextChange?.operation === 'save' && nextChange.type === change.type;
+    return isRunOpen ? [] : buildSaveStatements(change.type, records.splice(0));
+  });
+}
+
+/** The caller must exclude other statements. */
+export function importChanges(
+  connection: SqlConnection,
+  changes: readonly RecordChange[],
+  onProgress?: ProgressListener
+): Promise<void> {
+  return runTransaction(connection, async () => {
+    await forEachSlice(changes, createSliceReporter(changes.length, onProgress), async (slice) => {
+      for (const statement of buildBulkStatements(slice)) await connection.query(statement);
+    });
+    // An imported record can replace one with other text.
+    await connection.query({ sql: REQUEST_COMPACTION_SQL });
+  });
+}
+
+export function eraseTable(connection: SqlConnection, type: RecordType): Promise<void> {
+  return connection.batch([{ sql: REQUEST_COMPACTION_SQL }, { sql: `DELETE FROM "${type}"` }]);
 }

@@ -1,4 +1,6 @@
-export const INITIAL_SCHEMA = [
+import type { Migration } from './Migration';
+
+const SCHEMA = [
   `CREATE TABLE profile (
     id TEXT PRIMARY KEY,
     nickname TEXT,
@@ -165,3 +167,7 @@ export const INITIAL_SCHEMA = [
     createdAt TEXT NOT NULL
   ) STRICT`,
 ];
+
+export const migrateToVersion1: Migration = async (connection) => {
+  for (const sql of SCHEMA) await connection.query({ sql });
+};

@@ -1,0 +1,13 @@
+import type { SliceReporter } from '@linden/shared';
+
+import type { SqlConnection } from '../SqlDriver';
+
+/** Runs inside a transaction, with foreign keys off. */
+export type Migration = (connection: SqlConnection, reportSlice: SliceReporter) => Promise<void>;
+
+export interface TableDefinition {
+  /** The column definitions of a STRICT table. */
+  columns: string;
+  /** By index name, what follows `CREATE INDEX name ON table`. */
+  indexes?: Record<string, string>;
+}

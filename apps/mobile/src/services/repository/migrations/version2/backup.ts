@@ -1,0 +1,3 @@
+export const backupTables = {
+  settingReset: { columns: 'id TEXT PRIMARY KEY, createdAt TEXT NOT NULL' },
+};

@@ -1,0 +1,13 @@
+export const checkInTables = {
+  checkIn: {
+    columns: `
+      id TEXT PRIMARY KEY,
+      mood INTEGER NOT NULL,
+      tags TEXT NOT NULL,
+      note TEXT,
+      localDate TEXT NOT NULL,
+      at TEXT NOT NULL,
+      updatedAt TEXT NOT NULL`,
+    indexes: { checkInByOrder: '(localDate, at, id)', checkInMoodByDate: '(localDate, mood)' },
+  },
+};

@@ -1,0 +1,25 @@
+import { VERSION_2_UPGRADE } from '@linden/shared';
+
+import { buildSearchUpsert } from '../../journalSearch';
+import type { Migration } from '../Migration';
+import { forEachRowSlice, rebuildTables } from '../rebuildTables';
+import { VERSION_2_TABLES } from './tables';
+
+const INTERNAL_SCHEMA = [
+  `CREATE TABLE journalSearch (
+    id TEXT PRIMARY KEY REFERENCES journalEntry (id) ON DELETE CASCADE,
+    foldedText TEXT NOT NULL
+  ) STRICT`,
+  'CREATE TABLE compactionRequest (id INTEGER PRIMARY KEY) STRICT',
+  // Version 1 did not clear edited-out text. A new database has no profile, and needs no request.
+  'INSERT INTO compactionRequest SELECT 1 FROM profile LIMIT 1',
+];
+
+export const migrateToVersion2: Migration = async (connection, reportSlice) => {
+  await connection.query({ sql: 'DROP TABLE journalSummary' });
+  await rebuildTables(connection, VERSION_2_TABLES, VERSION_2_UPGRADE, reportSlice);
+  for (const sql of INTERNAL_SCHEMA) await connection.query({ sql });
+  await forEachRowSlice(connection, 'journalEntry', reportSlice, (rows) =>
+    connection.query(buildSearchUpsert(rows))
+  );
+};

@@ -1,0 +1,17 @@
+export const journalTables = {
+  journalEntry: {
+    // text is last, so that reading another column never follows its overflow pages.
+    columns: `
+      id TEXT PRIMARY KEY,
+      stepId TEXT,
+      prompt TEXT,
+      localDate TEXT NOT NULL,
+      createdAt TEXT NOT NULL,
+      updatedAt TEXT NOT NULL,
+      text TEXT NOT NULL`,
+    indexes: {
+      journalEntryByOrder: '(localDate, createdAt, id)',
+      journalEntryByStep: '(stepId, localDate, createdAt, id) WHERE stepId IS NOT NULL',
+    },
+  },
+};

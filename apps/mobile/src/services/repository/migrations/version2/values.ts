@@ -1,0 +1,18 @@
+export const valueTables = {
+  action: {
+    columns: `
+      id TEXT PRIMARY KEY,
+      valueId TEXT NOT NULL REFERENCES value (id) ON DELETE CASCADE,
+      text TEXT NOT NULL,
+      dueDate TEXT,
+      status TEXT NOT NULL,
+      doneAt TEXT,
+      createdAt TEXT NOT NULL,
+      updatedAt TEXT NOT NULL`,
+    indexes: {
+      actionByOrder: '(createdAt, id)',
+      actionByValue: '(valueId, status, createdAt, id)',
+      actionByDueDate: '(status, dueDate)',
+    },
+  },
+};

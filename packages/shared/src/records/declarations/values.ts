@@ -1,0 +1,52 @@
+import { z } from 'zod/v3';
+
+import { id, localDate, timestamp } from '../commonFields';
+import { declareRecord } from '../declareRecord';
+import { fieldSchemas } from '../fields';
+import { keepNewer } from '../mergeRules';
+import { getValueLabelKey } from '../valueLabelKey';
+
+export const valueRecords = {
+  value: declareRecord({
+    schema: z.object({
+      id,
+      label: fieldSchemas.valueLabel,
+      isCustom: z.boolean(),
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    }),
+    key: 'id',
+    order: ['createdAt'],
+    columnTypes: { isCustom: 'boolean' },
+    isCached: true,
+    writingFields: ['label'],
+    backup: {
+      merge: keepNewer,
+      getIdentity: ({ label }) => getValueLabelKey(label),
+      summary: { singular: 'value', plural: 'values' },
+    },
+  }),
+
+  action: declareRecord({
+    schema: z.object({
+      id,
+      valueId: id,
+      text: fieldSchemas.actionText,
+      dueDate: localDate.nullable(),
+      status: z.enum(['planned', 'done', 'dropped']),
+      doneAt: timestamp.nullable(),
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    }),
+    key: 'id',
+    order: ['createdAt'],
+    columnTypes: {},
+    isCached: false,
+    writingFields: ['text'],
+    references: { valueId: { type: 'value', onDelete: 'cascade' } },
+    backup: { merge: keepNewer, summary: { singular: 'action', plural: 'actions' } },
+  }),
+};
+
+export type Value = z.infer<typeof valueRecords.value.schema>;
+export type Action = z.infer<typeof valueRecords.action.schema>;

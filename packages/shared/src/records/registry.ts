@@ -1,0 +1,54 @@
+import { declarations } from './declarations';
+import type { RecordDeclaration, Reference } from './declareRecord';
+import type { AnyRecord, CachedRecordType, RecordLists, RecordMap, RecordType } from './types';
+
+export const RECORD_TYPES = Object.keys(declarations) as RecordType[];
+
+export function getDeclaration(type: RecordType): RecordDeclaration<AnyRecord> {
+  return declarations[type] as unknown as RecordDeclaration<AnyRecord>;
+}
+
+export function isCachedType(type: RecordType): type is CachedRecordType {
+  return declarations[type].isCached;
+}
+
+export const recordSchemas = Object.fromEntries(
+  RECORD_TYPES.map((type) => [type, declarations[type].schema])
+) as { [Type in RecordType]: (typeof declarations)[Type]['schema'] };
+
+export function getRecordKey(type: RecordType, record: AnyRecord): string {
+  return record[declarations[type].key] as string;
+}
+
+/** Returns the normalized record, or throws a ZodError. */
+export function parseRecord<Type extends RecordType>(type: Type, input: unknown): RecordMap[Type] {
+  return getDeclaration(type).schema.parse(input) as RecordMap[Type];
+}
+
+/** Returns the normalized record, or null when input is invalid. */
+export function tryParseRecord<Type extends RecordType>(
+  type: Type,
+  input: unknown
+): RecordMap[Type] | null {
+  return (getDeclaration(type).schema.safeParse(input).data ?? null) as RecordMap[Type] | null;
+}
+
+/** Types that are not in lists are empty. */
+export function createRecordLists(lists: Partial<RecordLists> = {}): RecordLists {
+  return Object.fromEntries(RECORD_TYPES.map((type) => [type, lists[type] ?? []])) as RecordLists;
+}
+
+interface RecordReference extends Pick<Reference, 'onDelete'> {
+  childType: RecordType;
+  field: string;
+  parentType: RecordType;
+}
+
+export const RECORD_REFERENCES = RECORD_TYPES.flatMap((childType) =>
+  Object.entries(getDeclaration(childType).references ?? {}).map(
+    ([field, reference]): RecordReference => {
+      const { type, onDelete } = reference as Reference;
+      return { childType, field, parentType: type as RecordType, onDelete };
+    }
+  )
+);

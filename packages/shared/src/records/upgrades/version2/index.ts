@@ -1,0 +1,12 @@
+import type { RecordType } from '../../types';
+import type { Version1Type } from '../version1';
+import type { AllConversions } from './convertFrom';
+import { journalConversions } from './journal';
+
+export const VERSION_2_CONVERSIONS = {
+  ...journalConversions,
+} satisfies AllConversions;
+
+/** The types that need a table definition: those that are new or converted. */
+export type TypeRebuiltInVersion2 =
+  Exclude<RecordType, Version1Type> | (keyof typeof VERSION_2_CONVERSIONS & RecordType);
