@@ -7,6 +7,7 @@ import { createSampleData, createSampleHistory } from './sampleData';
 import { browserServices } from './standIns/browserServices';
 
 const TOGGLES = [
+  { key: 'isKeyboardOpen', label: 'Open the keyboard' },
   { key: 'denyNotifications', label: 'Deny notifications' },
   { key: 'removeDialer', label: 'Remove the dialer' },
   { key: 'removePasscode', label: 'Remove the passcode' },

@@ -4,6 +4,7 @@ import type { WeeklyNotification } from '@/services/notifications/NotificationSc
 
 /** The simulated device, which the stand-ins read and the developer panel edits. */
 export const deviceState = createStore(() => ({
+  isKeyboardOpen: false,
   denyNotifications: false,
   removeDialer: false,
   removePasscode: false,

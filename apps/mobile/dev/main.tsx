@@ -7,6 +7,7 @@ import { App } from '@/App';
 
 import { DeveloperPanel } from './DeveloperPanel';
 import { deviceState } from './deviceState';
+import { SimulatedScreen } from './SimulatedScreen';
 import { browserServices } from './standIns/browserServices';
 import './preview.css';
 
@@ -19,6 +20,14 @@ enableScreens();
 
 const appRoot = createRootById('app');
 
+function renderApp() {
+  appRoot.render(
+    <SimulatedScreen>
+      <App services={browserServices} />
+    </SimulatedScreen>
+  );
+}
+
 /** Restarts the app on an erased database plus changes, without the cost of a page load. */
 async function resetApp(changes: RecordChange[], deviceOverrides: object = {}) {
   flushSync(() => appRoot.render(null));
@@ -29,7 +38,7 @@ async function resetApp(changes: RecordChange[], deviceOverrides: object = {}) {
   await browserServices.repository.eraseAll();
   await browserServices.repository.applyChanges(changes);
   deviceState.setState(deviceOverrides);
-  appRoot.render(<App services={browserServices} />);
+  renderApp();
 }
 
 // For the browser console, the browser tests and the benchmark.
@@ -42,7 +51,7 @@ const secondTabNotice = setTimeout(() => {
 // Only one tab can open the database, so each tab holds this lock until it closes.
 void navigator.locks.request('linden-database', () => {
   clearTimeout(secondTabNotice);
-  appRoot.render(<App services={browserServices} />);
+  renderApp();
   createRootById('panel').render(<DeveloperPanel />);
   return new Promise(() => {});
 });

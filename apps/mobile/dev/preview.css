@@ -37,6 +37,37 @@ body {
   font-size: 18px;
 }
 
+#status-bar,
+#home-bar {
+  position: absolute;
+  inset-inline: 0;
+  pointer-events: none;
+}
+
+#home-bar {
+  bottom: 0;
+}
+
+#home-bar::after {
+  content: '';
+  position: absolute;
+  inset: auto 33% 8px;
+  height: 5px;
+  border-radius: 3px;
+  background: #8888;
+}
+
+/* A phone's keyboard with its row of suggestions. */
+#keyboard {
+  flex: 0 0 40%;
+  background: #555a63;
+}
+
+/* A phone's keyboard covers the tab bar. */
+#app:has(> #keyboard) div:has(> [role='tablist']) {
+  display: none;
+}
+
 #panel {
   display: none;
   position: fixed;

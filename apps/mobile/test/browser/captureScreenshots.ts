@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { scenarioTest as test } from './fixtures';
+import { setDeviceState } from './previewDriver';
 import { openScenario, SCENARIOS, VARIANTS } from './scenarios';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../../output/screenshots');
@@ -23,6 +24,7 @@ for (const scenario of SCENARIOS) {
       await page.waitForTimeout(ANIMATION_WAIT_MS);
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
 
+      await setDeviceState(page, { isKeyboardOpen: false });
       const { width, height } = variant.viewport;
       const fullHeight = Math.min(
         MAX_HEIGHT,

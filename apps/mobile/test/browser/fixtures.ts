@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { installClock } from './clock';
 import { launchApp } from './previewDriver';
 
 /** Runs the test, and fails it if the page throws, logs an error or requests another origin. */
@@ -20,7 +21,33 @@ async function runMonitoredTest(page, baseURL, runTest) {
   expect(problems).toEqual([]);
 }
 
+/**
+ * Runs in the page. A test clicks faster than any hand, so each click is stamped a second later
+ * than the last, and the app does not take it for a double tap.
+ */
+function spaceClickTimestamps() {
+  let offsetMs = 0;
+  window.clickSpacingMs = 1000;
+  window.addEventListener(
+    'click',
+    (event) => {
+      offsetMs += window.clickSpacingMs;
+      Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
+    },
+    { capture: true }
+  );
+}
+
+async function prepareContext(context) {
+  await installClock(context);
+  await context.addInitScript(spaceClickTimestamps);
+}
+
 export const test = baseTest.extend({
+  async context({ context }, runTest) {
+    await prepareContext(context);
+    await runTest(context);
+  },
   page: ({ page, baseURL }, runTest) => runMonitoredTest(page, baseURL, runTest),
 });
 
@@ -30,6 +57,7 @@ export const scenarioTest = baseTest.extend({
     async ({ browser }, runWorker, { project }) => {
       const { baseURL, hasTouch } = project.use;
       const context = await browser.newContext({ baseURL, hasTouch });
+      await prepareContext(context);
       const page = await context.newPage();
       await launchApp(page);
       await page.addScriptTag({ path: require.resolve('axe-core') });

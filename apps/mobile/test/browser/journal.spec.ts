@@ -3,11 +3,16 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
 import { test } from './fixtures';
-import { getControl, launchWithRecords, openStep, pressControls } from './previewDriver';
+import { expectInView } from './inView';
+import {
+  getControl,
+  launchWithRecords,
+  openKeyboard,
+  openStep,
+  pressControls,
+} from './previewDriver';
 
 const SMALL_SCREEN = { width: 320, height: 568 };
-// What a status bar and a keyboard with suggestions leave of it.
-const AREA_ABOVE_KEYBOARD = { width: 320, height: 295 };
 
 test('a journal entry survives a reload, is found by search and is exported', async ({ page }) => {
   await launchWithRecords(page);
@@ -42,10 +47,10 @@ for (const [screenName, openScreen] of Object.entries({
     await launchWithRecords(page, [], { textScale: 1.6 });
     await openScreen(page);
     await getControl(page, 'Your words').fill(`I want to die.${'\nAnother line.'.repeat(39)}`);
-    await page.setViewportSize(AREA_ABOVE_KEYBOARD);
+    await openKeyboard(page);
 
     for (const name of [/Find someone to talk to/, 'Your words', 'Save']) {
-      await expect(getControl(page, name)).toBeInViewport({ ratio: 1 });
+      await expectInView(getControl(page, name));
     }
   });
 }

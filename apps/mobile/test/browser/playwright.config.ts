@@ -2,7 +2,11 @@ import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
 
+import { DEFAULT_TIME, setProcessClock } from './clock';
 import { findChromium } from './findChromium';
+
+// Before any test file loads, so that the dates of its records agree with the browser's clock.
+setProcessClock(DEFAULT_TIME);
 
 const port = process.env.TEST_PORT ?? '5183';
 
@@ -16,6 +20,7 @@ export default defineConfig({
   reporter: 'dot',
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'sweep', testMatch: 'sweepScenarios.ts' },
     { name: 'screenshots', testMatch: 'captureScreenshots.ts' },
   ],
   use: {

@@ -50,6 +50,11 @@ export function setDeviceState(page, changes) {
   return page.evaluate((state) => window.preview.deviceState.setState(state), changes);
 }
 
+/** Takes the keyboard's height from the screen. */
+export function openKeyboard(page) {
+  return setDeviceState(page, { isKeyboardOpen: true });
+}
+
 export async function openStep(page, stepId) {
   const step = getStep(stepId);
   await pressControls(page, 'Lessons', new RegExp(`^Lesson ${getLesson(step.lessonId).order},`));

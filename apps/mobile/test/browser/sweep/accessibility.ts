@@ -1,8 +1,5 @@
 import { expect } from '@playwright/test';
 
-import { scenarioTest as test } from './fixtures';
-import { openScenario, SCENARIOS, VARIANTS } from './scenarios';
-
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 async function findAxeViolations(tags) {
@@ -37,15 +34,9 @@ function findHorizontalOverflow() {
     .map((element) => element.textContent.slice(0, 80));
 }
 
-for (const scenario of SCENARIOS) {
-  for (const variantName of ['light', 'smallDark']) {
-    test(`${scenario.name} is accessible (${variantName})`, async ({ page }) => {
-      await openScenario(page, scenario, VARIANTS[variantName]);
-
-      // Polling lets a sheet or toast finish its opening animation.
-      await expect.poll(() => page.evaluate(findSmallTargets)).toEqual([]);
-      await expect.poll(() => page.evaluate(findHorizontalOverflow)).toEqual([]);
-      await expect.poll(() => page.evaluate(findAxeViolations, WCAG_TAGS)).toEqual([]);
-    });
-  }
+export async function expectAccessible(page) {
+  // Polling lets a sheet or toast finish its opening animation.
+  await expect.poll(() => page.evaluate(findSmallTargets)).toEqual([]);
+  await expect.poll(() => page.evaluate(findHorizontalOverflow)).toEqual([]);
+  await expect.poll(() => page.evaluate(findAxeViolations, WCAG_TAGS)).toEqual([]);
 }
