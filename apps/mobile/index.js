@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppRegistry } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
 import { soundAudioService } from '@/services/audio/soundAudioService';
@@ -16,6 +17,7 @@ import { registerReminderRenewal } from '@/services/notifications/registerRemind
 import { createNitroSqliteDriver } from '@/services/repository/nitroSqliteDriver';
 import { createSqlRepository } from '@/services/repository/sqlRepository';
 import { asyncStorageSettingsCache } from '@/services/settingsCache/asyncStorageSettingsCache';
+import { nativeSystemAppearance } from '@/services/systemAppearance/nativeSystemAppearance';
 import { createUrlShortcuts } from '@/services/shortcuts/createUrlShortcuts';
 
 import { name as appName } from './app.json';
@@ -32,6 +34,7 @@ const services = {
   notifications: notifeeNotificationScheduler,
   repository: createSqlRepository(createNitroSqliteDriver()),
   settingsCache: asyncStorageSettingsCache,
+  systemAppearance: nativeSystemAppearance,
   shortcuts: createUrlShortcuts(),
 };
 
@@ -46,7 +49,11 @@ function Root({ launchUrl }) {
     return urlListener.handleUnmount;
   }, [launchUrl]);
 
-  return <App services={services} />;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
 }
 
 // Outside any component: Android delivers a reminder to a runtime that has no root view.

@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LeafMark } from '@/components/icons/LeafMark';
 import { ToastHost } from '@/components/ui';
@@ -51,19 +50,18 @@ function AppShell({ onErased }: { onErased: () => void }) {
   );
 }
 
+/** The entry point supplies the services, and the safe-area insets through their context. */
 export function App({ services }: { services: Services }) {
   // Remounting after Erase drops every store and every screen's state.
   const [eraseCount, setEraseCount] = useState(0);
   const handleErased = useCallback(() => setEraseCount((count) => count + 1), []);
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StoreProvider key={eraseCount} services={services}>
-        <ProfileTheme>
-          <AppShell onErased={handleErased} />
-        </ProfileTheme>
-      </StoreProvider>
-    </SafeAreaProvider>
+    <StoreProvider key={eraseCount} services={services}>
+      <ProfileTheme>
+        <AppShell onErased={handleErased} />
+      </ProfileTheme>
+    </StoreProvider>
   );
 }
 

@@ -64,6 +64,7 @@ export function createFakeServices() {
     DateTimePicker: FakeDateTimePicker,
     clipboard: { copyText: jest.fn() },
     haptics: { playCue: jest.fn() },
+    systemAppearance: { setColorScheme: jest.fn() },
     keepAwake: { setEnabled: jest.fn() },
     dialer: {
       canCall: jest.fn(async () => true),

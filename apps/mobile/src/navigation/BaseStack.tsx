@@ -6,9 +6,15 @@ import { PracticeScreen } from '@/features/guides';
 import { HelpNowScreen } from '@/features/help';
 import { ReadingScreen } from '@/features/library';
 import { CrashBoundary } from '@/features/recovery';
+import { usePendingShortcut } from '@/hooks';
 import { useAppTheme } from '@/theme';
 
 import { Stack } from './Stack';
+
+function ShortcutListener() {
+  usePendingShortcut();
+  return null;
+}
 
 export function ThemedNavigationContainer({ children }: { children: ReactNode }) {
   const { colors, isDark } = useAppTheme();
@@ -17,8 +23,9 @@ export function ThemedNavigationContainer({ children }: { children: ReactNode })
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
   }, [colors, isDark]);
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme}>
       {children}
+      <ShortcutListener />
     </NavigationContainer>
   );
 }

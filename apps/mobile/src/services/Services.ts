@@ -9,6 +9,7 @@ import type { KeepAwake } from './keepAwake/KeepAwake';
 import type { NotificationScheduler } from './notifications/NotificationScheduler';
 import type { Repository } from './repository/Repository';
 import type { SettingsCache } from './settingsCache/SettingsCache';
+import type { SystemAppearance } from './systemAppearance/SystemAppearance';
 import type { Shortcuts } from './shortcuts/Shortcuts';
 
 /** Everything the app needs from its platform. The entry point supplies the implementations. */
@@ -24,5 +25,6 @@ export interface Services {
   notifications: NotificationScheduler;
   repository: Repository;
   settingsCache: SettingsCache;
+  systemAppearance?: SystemAppearance;
   shortcuts: Shortcuts;
 }

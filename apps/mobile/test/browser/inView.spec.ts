@@ -37,6 +37,7 @@ test.describe('the in-view assertion', () => {
   });
 
   test('rejects an element that is partly scrolled away', async ({ page }) => {
+    await openKeyboard(page);
     const greeting = getText(page, /^Good morning/);
     await greeting.evaluate((element) => {
       element.scrollIntoView();

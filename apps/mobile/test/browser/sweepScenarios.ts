@@ -3,6 +3,7 @@ import { expectInView } from './inView';
 import { getControl, getText } from './previewDriver';
 import { openScenario, SCENARIOS, VARIANTS } from './scenarios';
 import { expectAccessible } from './sweep/accessibility';
+import { expectErrorInView, sweepTextFields } from './sweep/textFields';
 
 /** The width at which WCAG asks for no sideways scrolling. */
 const NARROWEST_VIEWPORT = { width: 320, height: 568 };
@@ -26,9 +27,13 @@ for (const scenario of SCENARIOS) {
     test(`${scenario.name} (${variantName})`, async ({ page }) => {
       await openScenario(page, scenario, VARIANTS[variantName]);
       await expectDeclaredInView(page, scenario);
+      await expectErrorInView(page);
 
       await page.setViewportSize(accessibilityViewport);
       await expectAccessible(page);
+
+      await page.setViewportSize(VARIANTS[variantName].viewport);
+      await sweepTextFields(page);
     });
   }
 }

@@ -15,6 +15,8 @@ interface AppButtonProps {
   variant?: ButtonEmphasis;
   icon?: GlyphName;
   disabled?: boolean;
+  /** Answers even the second tap of a double tap. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,6 +27,7 @@ export function AppButton({
   variant = 'primary',
   icon,
   disabled = false,
+  isRepeatable = false,
   style,
 }: AppButtonProps) {
   const { colors } = useAppTheme();
@@ -34,6 +37,7 @@ export function AppButton({
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
       disabled={disabled}
+      isRepeatable={isRepeatable}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >
       {icon && <Glyph name={icon} color={colors[foreground]} />}
@@ -62,5 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: gaps[8],
     borderRadius: radii.control,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,35 +1,86 @@
-import { TextInput, type TextInputProps } from 'react-native';
+import { useContext, useRef, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useAccessMode } from '@/hooks';
 import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { useScaledFont } from './AppText';
+import { ViewportHeightContext } from './reveal/PageScrollView';
+import { useRevealTarget } from './reveal/Reveal';
+import { useFieldPhraseCheck } from './useFieldPhraseCheck';
 
-interface BaseTextInputProps extends TextInputProps {
-  accessibilityLabel: string;
+const MULTILINE_MIN_HEIGHT = 124;
+
+/** A multiline input never outgrows the viewport. It scrolls its own text, following the cursor. */
+function useMultilineHeight(style: TextInputProps['style']) {
+  const viewportHeight = useContext(ViewportHeightContext);
+  const { minHeight } = StyleSheet.flatten([style]);
+  const preferredHeight = typeof minHeight === 'number' ? minHeight : MULTILINE_MIN_HEIGHT;
+  if (viewportHeight === Infinity) return { minHeight: preferredHeight };
+
+  const maxHeight = Math.max(layoutMetrics.controlHeight, viewportHeight - gaps[8]);
+  return { minHeight: Math.min(preferredHeight, maxHeight), maxHeight };
 }
 
-/** The styled input alone. Prefer TextField, which adds a label, a length limit and the phrase check. */
-export function BaseTextInput({ accessibilityLabel, style, ...inputProps }: BaseTextInputProps) {
+interface BaseTextInputProps extends Omit<TextInputProps, 'editable'> {
+  accessibilityLabel: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+/**
+ * The styled input alone. It runs the phrase check and stays in view while focused. Prefer
+ * TextField, which adds a label, a length limit and an error.
+ */
+export function BaseTextInput({
+  accessibilityLabel,
+  readOnly = false,
+  onChangeText,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: BaseTextInputProps) {
   const styles = useStyles();
   const isHidden = useAccessMode() === 'hidden';
   const { colors, isDark } = useAppTheme();
   const { fontStyle, maxFontSizeMultiplier } = useScaledFont('prose');
   // iOS misplaces the text of a single-line input that has a lineHeight.
   const { lineHeight, ...singleLineFont } = fontStyle;
+  const multilineHeight = useMultilineHeight(style);
+  const checkTypedText = useFieldPhraseCheck(inputProps.value);
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  useRevealTarget(inputRef, 'input', isFocused, inputProps.value);
+
   return (
     <TextInput
+      ref={inputRef}
       aria-label={accessibilityLabel}
       autoComplete="off"
-      editable={!isHidden}
+      // On a phone, readOnly overrides editable, so only one of the two is ever passed.
+      readOnly={readOnly || isHidden}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       placeholderTextColor={colors.textMuted}
+      onChangeText={(text) => {
+        checkTypedText(text);
+        onChangeText(text);
+      }}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
       style={[
         styles.input,
         singleLineFont,
         inputProps.multiline && [styles.multiline, { lineHeight }],
         style,
+        inputProps.multiline && multilineHeight,
       ]}
       {...inputProps}
     />
@@ -47,5 +98,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.field,
     color: colors.text,
   },
-  multiline: { minHeight: 124, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
 }));

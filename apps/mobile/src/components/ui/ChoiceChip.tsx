@@ -87,5 +87,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.primary,
     backgroundColor: colors.primaryContainer,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

@@ -9,6 +9,7 @@ import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/them
 import { GlyphButton } from './GlyphButton';
 import { HelpNowButton } from './HelpNowButton';
 import { ModalTitle } from './ModalTitle';
+import { RevealContext } from './reveal/Reveal';
 import { Row } from './Stack';
 import { ToastHost } from './ToastHost';
 
@@ -80,7 +81,13 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps) {
 export function ModalSheet({ isOpen, ...sheetProps }: SheetProps & { isOpen: boolean }) {
   // A native modal would otherwise stay above Help now and the lock screen.
   const isScreenVisible = useIsScreenVisible();
-  return isOpen && isScreenVisible ? <OpenSheet {...sheetProps} /> : null;
+  if (!isOpen || !isScreenVisible) return null;
+
+  return (
+    <RevealContext value={null}>
+      <OpenSheet {...sheetProps} />
+    </RevealContext>
+  );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({

@@ -6,6 +6,7 @@ import { useAnnouncement } from '@/hooks';
 import { useAppTheme, type TintName } from '@/theme';
 
 import { AppText } from './AppText';
+import { Reveal } from './reveal/Reveal';
 import { Row } from './Stack';
 import { Surface } from './Surface';
 
@@ -13,7 +14,7 @@ interface NoticeProps {
   icon: GlyphName;
   message: string;
   tintName?: TintName;
-  /** Set for a notice that appears in response to an action. */
+  /** Set for a notice that appears in response to an action. It is spoken, and scrolled to. */
   isAnnounced?: boolean;
   /** Buttons, shown below the message. */
   children?: ReactNode;
@@ -29,13 +30,15 @@ export function Notice({
   const { tints, isLargeText } = useAppTheme();
   useAnnouncement(isAnnounced ? message : null);
   return (
-    <Surface tintName={tintName}>
-      <Row style={styles.row}>
-        {!isLargeText && <Glyph name={icon} color={tints[tintName].foreground} />}
-        <AppText style={styles.message}>{message}</AppText>
-      </Row>
-      {children}
-    </Surface>
+    <Reveal isActive={isAnnounced} trigger={message}>
+      <Surface tintName={tintName}>
+        <Row style={styles.row}>
+          {!isLargeText && <Glyph name={icon} color={tints[tintName].foreground} />}
+          <AppText style={styles.message}>{message}</AppText>
+        </Row>
+        {children}
+      </Surface>
+    </Reveal>
   );
 }
 

@@ -1,17 +1,31 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useRef, type ReactNode, type RefObject } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, View, type ViewProps } from 'react-native';
+import { useContext, useReducer, useState, type ReactNode, type RefObject } from 'react';
+import {
+  KeyboardAvoidingView,
+  StatusBar,
+  View,
+  type LayoutChangeEvent,
+  type ScrollView,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsScreenVisible } from '@/hooks';
-import { useTransientStore } from '@/store';
 import { createStyleHook, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { PageHeader } from './PageHeader';
-import { SafetyBanner } from './SafetyBanner';
+import { PageSafetyBanner } from './PageSafetyBanner';
+import { PageScrollView } from './reveal/PageScrollView';
+import { RevealContext } from './reveal/Reveal';
+import { createRevealController } from './reveal/revealController';
 import { Column } from './Stack';
-import { useFocusedInputScroll } from './useFocusedInputScroll';
+import { PressListenerContext } from './Touchable';
+import { FlaggedFieldContext } from './useFieldPhraseCheck';
+import { CrampedPageContext } from './useIsPageCramped';
+
+/** Under this height, the header, banner and footer at full size leave under three lines of text. */
+const CRAMPED_FRAME_HEIGHT = 460;
 
 export function PageTitle({ title, subtitle }: { title: string; subtitle?: string | undefined }) {
   return (
@@ -21,24 +35,6 @@ export function PageTitle({ title, subtitle }: { title: string; subtitle?: strin
       </AppText>
       {subtitle !== undefined && <AppText color="textMuted">{subtitle}</AppText>}
     </Column>
-  );
-}
-
-/** Shown after a form that mentioned self-harm has closed. */
-function SavedTextSafetyBanner() {
-  const styles = useStyles();
-  const { isLargeText } = useAppTheme();
-  const isVisible = useTransientStore((state) => state.isSafetyBannerVisible);
-  const updateTransientState = useTransientStore((state) => state.update);
-  if (!isVisible) return null;
-
-  return (
-    <View style={[styles.column, styles.banner]}>
-      <SafetyBanner
-        isCompact={isLargeText}
-        onDismiss={() => updateTransientState({ isSafetyBannerVisible: false })}
-      />
-    </View>
   );
 }
 
@@ -55,19 +51,23 @@ interface PageProps {
   background?: 'page' | 'card';
   /** Set to false when the child scrolls itself. The child then sets its own padding and title. */
   isScrollable?: boolean;
+  /** @deprecated Use Reveal. */
   scrollRef?: RefObject<ScrollView | null> | undefined;
-  /** Reports the area above the keyboard, including the header and the footer. */
+  /** @deprecated Use useIsPageCramped. */
   onFrameLayout?: ViewProps['onLayout'];
-  /** Reports the visible area of the scrolling content. */
+  /** @deprecated Inputs fit the viewport by themselves. */
   onViewportLayout?: ViewProps['onLayout'];
-  /** Set on a screen that forms return to. The tabs always show it. */
+  /** @deprecated Ignored. */
   showsSafetyBanner?: boolean;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** The frame of every screen: insets, the header with Help now, and keyboard avoidance. */
+/**
+ * The frame of every screen: insets, the header with Help now, keyboard avoidance, the safety
+ * banner, and scrolling to whatever asks to be revealed.
+ */
 export function Page({
   title,
   subtitle,
@@ -77,15 +77,17 @@ export function Page({
   scrollRef,
   onFrameLayout,
   onViewportLayout,
-  showsSafetyBanner = false,
   footer,
   children,
 }: PageProps) {
   const styles = useStyles();
-  const { colors } = useAppTheme();
-  const fallbackScrollRef = useRef<ScrollView>(null);
-  const scrollViewRef = scrollRef ?? fallbackScrollRef;
-  const handleScroll = useFocusedInputScroll(scrollViewRef);
+  const { colors, isLargeText } = useAppTheme();
+  const [revealController] = useState(createRevealController);
+  const [isCramped, setIsCramped] = useState(false);
+  const [flaggedFieldCount, countFlaggedField] = useReducer(
+    (count: number, change: number) => count + change,
+    0
+  );
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -95,6 +97,28 @@ export function Page({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const pinnedStyle = [styles.column, styles.pinned];
+
+  function handleFrameLayout(event: LayoutChangeEvent) {
+    const { height } = event.nativeEvent.layout;
+    if (height > 0) setIsCramped(height < CRAMPED_FRAME_HEIGHT);
+    onFrameLayout?.(event);
+  }
+
+  const content = isScrollable ? (
+    <PageScrollView
+      ref={scrollRef}
+      // Lets a hardware keyboard scroll a page that has no controls.
+      tabIndex={0}
+      onLayout={onViewportLayout}
+      contentContainerStyle={[styles.column, styles.content]}
+    >
+      {title !== undefined && <PageTitle title={title} subtitle={subtitle} />}
+      {children}
+    </PageScrollView>
+  ) : (
+    <View style={[styles.column, styles.fill]}>{children}</View>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -103,30 +127,28 @@ export function Page({
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       <ThemedStatusBar />
-      <View style={[styles.fill, insetStyle]} onLayout={onFrameLayout}>
-        <PageHeader backLabel={backLabel} />
-        {isScrollable ? (
-          <ScrollView
-            ref={scrollViewRef}
-            onScroll={handleScroll}
-            // Lets a hardware keyboard scroll a page that has no controls.
-            tabIndex={0}
-            onLayout={onViewportLayout}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}
-          >
-            {title !== undefined && <PageTitle title={title} subtitle={subtitle} />}
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
-        )}
-        {(isTab || showsSafetyBanner) && <SavedTextSafetyBanner />}
-        {Boolean(footer) && (
-          <View style={styles.footerDivider}>
-            <View style={[styles.column, styles.footer]}>{footer}</View>
-          </View>
-        )}
+      <View style={[styles.fill, insetStyle]} onLayout={handleFrameLayout}>
+        <CrampedPageContext value={isCramped}>
+          <FlaggedFieldContext value={countFlaggedField}>
+            <PageHeader backLabel={backLabel} />
+            <RevealContext value={revealController}>{content}</RevealContext>
+            <PageSafetyBanner
+              hasFlaggedField={flaggedFieldCount > 0}
+              isCompact={isLargeText || isCramped}
+              style={[pinnedStyle, isCramped && styles.cramped]}
+            />
+            {Boolean(footer) && (
+              <View testID="page-footer" style={styles.footerDivider}>
+                <View style={[pinnedStyle, styles.footer, isCramped && styles.cramped]}>
+                  {/* An error that she has scrolled away from would make Save seem dead. */}
+                  <PressListenerContext value={revealController.revealErrors}>
+                    {footer}
+                  </PressListenerContext>
+                </View>
+              </View>
+            )}
+          </FlaggedFieldContext>
+        </CrampedPageContext>
       </View>
     </KeyboardAvoidingView>
   );
@@ -135,7 +157,7 @@ export function Page({
 const useStyles = createStyleHook(({ colors }) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: layoutMetrics.maxContentWidth, alignSelf: 'center' },
-  banner: { paddingHorizontal: layoutMetrics.gutter, paddingVertical: gaps[8] },
+  pinned: { paddingHorizontal: layoutMetrics.gutter, paddingVertical: gaps[8] },
   content: {
     flexGrow: 1,
     gap: gaps[20],
@@ -144,5 +166,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingBottom: gaps[24],
   },
   footerDivider: { borderTopWidth: 1, borderTopColor: colors.divider },
-  footer: { gap: gaps[8], paddingHorizontal: layoutMetrics.gutter, paddingVertical: gaps[12] },
+  footer: { gap: gaps[8], paddingVertical: gaps[12] },
+  cramped: { paddingVertical: gaps[4] },
 }));

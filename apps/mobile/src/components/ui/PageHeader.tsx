@@ -10,17 +10,19 @@ import { AppText } from './AppText';
 import { HEADER_MAX_SCALE, HelpNowButton } from './HelpNowButton';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
+import { useIsPageCramped } from './useIsPageCramped';
 
 export function PageHeader({ backLabel }: { backLabel: string }) {
   const { colors } = useAppTheme();
   const closeScreen = useCloseScreen();
+  const isCramped = useIsPageCramped();
   const route = useRoute();
   const hasBackButton = useNavigationState(
     (state) => state.type === 'stack' && state.routes[0]?.key !== route.key
   );
 
   return (
-    <Row style={styles.header}>
+    <Row style={[styles.header, isCramped && styles.crampedHeader]}>
       {hasBackButton ? (
         <Touchable accessibilityLabel={backLabel} onPress={closeScreen} style={styles.back}>
           <Glyph name="chevron-left" color={colors.primaryText} size={32} />
@@ -47,6 +49,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: layoutMetrics.gutter,
   },
+  crampedHeader: { height: layoutMetrics.controlHeight },
   back: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,7 @@ import { usePagedQuery, type PageLoader } from '@/hooks';
 import { layoutMetrics, gaps } from '@/theme';
 
 import { QueryErrorNotice } from './QueryErrorNotice';
+import { PageScrollView } from './reveal/PageScrollView';
 import { Column } from './Stack';
 
 // With the default, a new first row would be inserted above the viewport.
@@ -46,7 +47,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={PageScrollView}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={

@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { useAnnouncement } from '@/hooks';
+import { useAnnouncement, useOpenHelpNow } from '@/hooks';
 import { createStyleHook, radii, gaps } from '@/theme';
 
 import { AppText } from './AppText';
@@ -12,21 +10,21 @@ const MESSAGE = 'That sounds very heavy to carry alone.';
 const LINK_TEXT = 'Find someone to talk to';
 
 interface SafetyBannerProps {
-  onDismiss?: () => void;
-  /** Shows only the link, sized to share a row with a button. */
+  onDismiss?: (() => void) | undefined;
+  /** Shows only the link, on one line. */
   isCompact?: boolean;
 }
 
 export function SafetyBanner({ onDismiss, isCompact = false }: SafetyBannerProps) {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openHelpNow = useOpenHelpNow();
   useAnnouncement(`${MESSAGE} Help now has people you can talk to.`);
 
   return (
-    <Row gap={4} style={[styles.banner, isCompact && styles.compactBanner]}>
+    <Row gap={4} style={styles.banner}>
       <Touchable
         accessibilityLabel={`${MESSAGE} ${LINK_TEXT}`}
-        onPress={() => navigation.navigate('HelpNow')}
+        onPress={openHelpNow}
         style={[styles.link, isCompact && styles.compactLink]}
       >
         {!isCompact && <AppText maxScale={1.6}>{MESSAGE}</AppText>}
@@ -49,7 +47,6 @@ const useStyles = createStyleHook(({ tints }) => ({
     backgroundColor: tints.peach.background,
   },
   link: { flex: 1, paddingHorizontal: gaps[16], paddingVertical: gaps[12] },
-  compactBanner: { flex: 1 },
   compactLink: { justifyContent: 'center', paddingHorizontal: gaps[12], paddingVertical: 0 },
   linkText: { color: tints.peach.foreground, textDecorationLine: 'underline' },
 }));

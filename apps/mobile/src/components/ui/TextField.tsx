@@ -2,18 +2,16 @@ import { formatCount } from '@linden/shared';
 import { useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { useSelfHarmCheck } from '@/hooks';
 import { createStyleHook, layoutMetrics } from '@/theme';
 
 import { AppText } from './AppText';
 import { BaseTextInput } from './BaseTextInput';
 import { FieldError } from './FieldError';
-import { SafetyBanner } from './SafetyBanner';
 import { Column } from './Stack';
 
 const COUNTER_THRESHOLD = 0.8;
 
-interface TextFieldProps extends Omit<TextInputProps, 'accessibilityLabel'> {
+interface TextFieldProps extends Omit<TextInputProps, 'accessibilityLabel' | 'editable'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -22,7 +20,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'accessibilityLabel'> {
   onLimitExceeded?: (refusedText: string) => void;
   hint?: string;
   error?: string | null;
-  /** Set to false for text that is not prose, or when the screen places the banner itself. */
+  /** @deprecated Ignored. */
   showsSafetyBanner?: boolean;
   /** Grows to the height that the parent leaves. */
   fillsParent?: boolean;
@@ -36,14 +34,12 @@ export function TextField({
   onLimitExceeded,
   hint,
   error = null,
-  showsSafetyBanner = true,
   fillsParent = false,
   style,
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
   const [valueAtRefusal, setValueAtRefusal] = useState<string | null>(null);
-  const hasSelfHarmMention = useSelfHarmCheck(showsSafetyBanner ? value : '');
   const limitText = formatCount(maxLength);
   const message =
     valueAtRefusal === value
@@ -81,7 +77,6 @@ export function TextField({
         </AppText>
       )}
       <FieldError message={message} />
-      {hasSelfHarmMention && <SafetyBanner />}
     </Column>
   );
 }

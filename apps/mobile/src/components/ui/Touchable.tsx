@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { createContext, useContext, useRef, type ReactNode } from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
@@ -13,6 +13,9 @@ import { createStyleHook, layoutMetrics } from '@/theme';
 
 import { setLastPressedControl } from './focusHistory';
 import { isDoubleTap } from './isDoubleTap';
+
+/** Called after every press of a control inside the provider. */
+export const PressListenerContext = createContext(() => {});
 
 interface TouchableProps extends Pick<
   PressableProps,
@@ -38,12 +41,14 @@ export function Touchable({
   const styles = useStyles();
   // A hardware keyboard can still reach a control behind the lock screen.
   const isHidden = useAccessMode() === 'hidden';
+  const notifyPress = useContext(PressListenerContext);
   const controlRef = useRef<View>(null);
 
   function handlePress({ nativeEvent }: Partial<GestureResponderEvent> = {}) {
     if (isHidden || (!isRepeatable && nativeEvent && isDoubleTap(nativeEvent))) return;
     setLastPressedControl(controlRef);
     onPress();
+    notifyPress();
   }
 
   return (

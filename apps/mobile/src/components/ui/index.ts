@@ -18,13 +18,17 @@ export { PagedList } from './PagedList';
 export { Paragraphs } from './Paragraphs';
 export { ProgressTrack } from './ProgressTrack';
 export { QueryErrorNotice } from './QueryErrorNotice';
+export { PageScrollView } from './reveal/PageScrollView';
+export { Reveal } from './reveal/Reveal';
 export { RowGroup } from './RowGroup';
-export { SafetyBanner } from './SafetyBanner';
+/** @deprecated Page shows the banner. */
+export const SafetyBanner: (props: { isCompact?: boolean }) => null = () => null;
 export { Column, Row } from './Stack';
 export { Surface, TouchableSurface } from './Surface';
 export { TextField } from './TextField';
 export { TitledSection } from './TitledSection';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
+export { useIsPageCramped } from './useIsPageCramped';
 export { useRecordForm } from './useRecordForm';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

@@ -1,0 +1,91 @@
+import type { RefObject } from 'react';
+import type { HostInstance, ScrollView } from 'react-native';
+
+import { getRevealOffset, type Span } from './getRevealOffset';
+
+type Measurable = Pick<HostInstance, 'measureInWindow'>;
+
+// The method is public, but missing from React Native's type declarations.
+type ScrollViewHandle = ScrollView & { getInnerViewRef: () => Measurable | null };
+
+export interface RevealTarget {
+  elementRef: RefObject<Measurable | null>;
+  /**
+   * Every kind is revealed on request, and stays in view when the viewport shrinks. Once she has
+   * scrolled away, an input returns at the next resize, and an error at the next press in the footer.
+   */
+  kind: 'content' | 'error' | 'input';
+}
+
+function measureSpan(element: Measurable | null): Promise<Span> {
+  return new Promise((resolve) => {
+    if (element) element.measureInWindow((_x, top, _width, height) => resolve({ top, height }));
+    else resolve({ top: 0, height: 0 });
+  });
+}
+
+/** Keeps the targets of one scroll view in view. */
+export function createRevealController() {
+  /** Maps each target to the batch in which it was last requested. */
+  const targets = new Map<RevealTarget, number>();
+  let mountedScrollView: ScrollViewHandle | null = null;
+  let previousViewportHeight = 0;
+  let nextBatch = 0;
+  let isScheduled = false;
+
+  async function updateOffset() {
+    const scrollView = mountedScrollView;
+    const currentBatch = nextBatch++;
+    isScheduled = false;
+    if (!scrollView || targets.size === 0) return;
+
+    const [viewport, content, ...measured] = await Promise.all([
+      measureSpan(scrollView.getNativeScrollRef()),
+      measureSpan(scrollView.getInnerViewRef()),
+      ...Array.from(targets, async ([{ elementRef, kind }, batch]) => ({
+        ...(await measureSpan(elementRef.current)),
+        isRequired: batch === currentBatch || kind === 'input',
+        // A message outranks the input whose change caused it.
+        rank: kind === 'input' ? batch - 0.5 : batch,
+      })),
+    ]);
+    const startOffset = viewport.top - content.top;
+    const previousViewport = { top: startOffset, height: previousViewportHeight };
+    previousViewportHeight = viewport.height;
+
+    // When not all of them fit, the last one wins: the latest request, and in a batch the topmost.
+    const offset = measured
+      .filter(({ height }) => height > 0)
+      .map((span) => ({ ...span, top: span.top - content.top }))
+      .filter((span) => span.isRequired || getRevealOffset(previousViewport, span) === startOffset)
+      .sort((left, right) => left.rank - right.rank || right.top - left.top)
+      .reduce((top, span) => getRevealOffset({ top, height: viewport.height }, span), startOffset);
+    if (offset !== startOffset && scrollView === mountedScrollView)
+      scrollView.scrollTo({ y: offset, animated: false });
+  }
+
+  // Waiting a frame also lets the native view take its new content size, which bounds the offset.
+  function scheduleUpdate() {
+    if (isScheduled || targets.size === 0) return;
+    isScheduled = true;
+    requestAnimationFrame(() => void updateOffset());
+  }
+
+  function revealTarget(target: RevealTarget) {
+    targets.set(target, nextBatch);
+    scheduleUpdate();
+  }
+
+  return {
+    revealTarget,
+    releaseTarget: (target: RevealTarget) => void targets.delete(target),
+    revealErrors: () =>
+      [...targets.keys()].filter(({ kind }) => kind === 'error').forEach(revealTarget),
+    handleResize: scheduleUpdate,
+    setScrollView(instance: ScrollView | null) {
+      mountedScrollView = instance as ScrollViewHandle | null;
+    },
+  };
+}
+
+export type RevealController = ReturnType<typeof createRevealController>;
