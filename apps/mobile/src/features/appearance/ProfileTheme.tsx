@@ -1,10 +1,13 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useReducer, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 
-import { useProfile } from '@/hooks';
+import { useCurrentHour, useProfile } from '@/hooks';
 import type { CachedSettings } from '@/services/settingsCache/SettingsCache';
 import { useRecordStore, useServices } from '@/store';
-import { ThemeScope } from '@/theme';
+import { NightScreenContext, ThemeScope } from '@/theme';
+
+const NIGHT_START_HOUR = 22;
+const NIGHT_END_HOUR = 6;
 
 // The profile is the source of truth, so a failure of its mirror needs no handling.
 function ignoreError() {}
@@ -33,19 +36,32 @@ export function ProfileTheme({ children }: { children: ReactNode }) {
   const settings = useDisplaySettings();
   const systemPalette = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [systemReduceMotion, setSystemReduceMotion] = useState(false);
+  const [nightScreenCount, countNightScreen] = useReducer(
+    (count: number, change: number) => count + change,
+    0
+  );
+  const { systemAppearance } = useServices();
+  const { hour } = useCurrentHour();
+
+  const appearance = settings?.appearance ?? 'system';
+  const isNightTime = hour >= NIGHT_START_HOUR || hour < NIGHT_END_HOUR;
+  const isNight = nightScreenCount > 0 || (isNightTime && appearance !== 'light');
+  const dayPalette = appearance === 'system' ? systemPalette : appearance;
+  const colorScheme = isNight ? 'dark' : appearance;
 
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setSystemReduceMotion);
   }, []);
 
-  const appearance = settings?.appearance ?? 'system';
+  useEffect(() => systemAppearance?.setColorScheme(colorScheme), [systemAppearance, colorScheme]);
+
   return (
     <ThemeScope
-      paletteName={appearance === 'system' ? systemPalette : appearance}
+      paletteName={isNight ? 'night' : dayPalette}
       textScale={settings?.textScale ?? 1}
       reduceMotion={settings?.reduceMotion ?? systemReduceMotion}
     >
-      {children}
+      <NightScreenContext value={countNightScreen}>{children}</NightScreenContext>
     </ThemeScope>
   );
 }
