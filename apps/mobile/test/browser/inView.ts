@@ -41,6 +41,8 @@ export function findObstruction(element) {
   // The center, and the middle of each edge. Corners may be rounded.
   const { top, bottom, left, right } = bounds;
   const [centerX, centerY] = [(left + right) / 2, (top + bottom) / 2];
+  // An input's own buttons, such as Clear, are drawn over it.
+  const ownArea = element.matches('input') ? element.parentElement : element;
   const cover = [
     [centerX, centerY],
     [centerX, top + 2],
@@ -49,7 +51,7 @@ export function findObstruction(element) {
     [right - 2, centerY],
   ]
     .map(([x, y]) => document.elementFromPoint(x, y))
-    .find((topElement) => !element.contains(topElement));
+    .find((topElement) => !ownArea.contains(topElement));
   element.toggleAttribute('data-hit-test', false);
   hitTestStyle.remove();
   return cover ? `covered by "${cover.textContent.slice(0, 60)}"` : null;

@@ -131,7 +131,11 @@ export function Page({
         <CrampedPageContext value={isCramped}>
           <FlaggedFieldContext value={countFlaggedField}>
             <PageHeader backLabel={backLabel} />
-            <RevealContext value={revealController}>{content}</RevealContext>
+            <RevealContext value={revealController}>
+              <PressListenerContext value={revealController.handleContentPress}>
+                {content}
+              </PressListenerContext>
+            </RevealContext>
             <PageSafetyBanner
               hasFlaggedField={flaggedFieldCount > 0}
               isCompact={isLargeText || isCramped}
@@ -140,8 +144,7 @@ export function Page({
             {Boolean(footer) && (
               <View testID="page-footer" style={styles.footerDivider}>
                 <View style={[pinnedStyle, styles.footer, isCramped && styles.cramped]}>
-                  {/* An error that she has scrolled away from would make Save seem dead. */}
-                  <PressListenerContext value={revealController.revealErrors}>
+                  <PressListenerContext value={revealController.handleFooterPress}>
                     {footer}
                   </PressListenerContext>
                 </View>

@@ -32,6 +32,14 @@ export function createRevealController() {
   let previousViewportHeight = 0;
   let nextBatch = 0;
   let isScheduled = false;
+  /** True from a keystroke until the next press of a control. */
+  let isTyping = false;
+
+  /** The latest request ranks highest, except that only an error displaces the input she is typing in. */
+  function getRank(kind: RevealTarget['kind'], batch: number): number {
+    if (kind === 'content' && isTyping) return -1;
+    return kind === 'input' ? batch - 0.5 : batch;
+  }
 
   async function updateOffset() {
     const scrollView = mountedScrollView;
@@ -45,15 +53,14 @@ export function createRevealController() {
       ...Array.from(targets, async ([{ elementRef, kind }, batch]) => ({
         ...(await measureSpan(elementRef.current)),
         isRequired: batch === currentBatch || kind === 'input',
-        // A message outranks the input whose change caused it.
-        rank: kind === 'input' ? batch - 0.5 : batch,
+        rank: getRank(kind, batch),
       })),
     ]);
     const startOffset = viewport.top - content.top;
     const previousViewport = { top: startOffset, height: previousViewportHeight };
     previousViewportHeight = viewport.height;
 
-    // When not all of them fit, the last one wins: the latest request, and in a batch the topmost.
+    // When not all of them fit, the last one wins: the highest rank, and within it the topmost.
     const offset = measured
       .filter(({ height }) => height > 0)
       .map((span) => ({ ...span, top: span.top - content.top }))
@@ -72,6 +79,7 @@ export function createRevealController() {
   }
 
   function revealTarget(target: RevealTarget) {
+    if (target.kind === 'input') isTyping = true;
     targets.set(target, nextBatch);
     scheduleUpdate();
   }
@@ -79,8 +87,14 @@ export function createRevealController() {
   return {
     revealTarget,
     releaseTarget: (target: RevealTarget) => void targets.delete(target),
-    revealErrors: () =>
-      [...targets.keys()].filter(({ kind }) => kind === 'error').forEach(revealTarget),
+    handleContentPress: () => {
+      isTyping = false;
+    },
+    // An error that she has scrolled away from would make Save seem dead.
+    handleFooterPress: () => {
+      isTyping = false;
+      [...targets.keys()].filter(({ kind }) => kind === 'error').forEach(revealTarget);
+    },
     handleResize: scheduleUpdate,
     setScrollView(instance: ScrollView | null) {
       mountedScrollView = instance as ScrollViewHandle | null;
