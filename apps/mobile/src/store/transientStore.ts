@@ -10,6 +10,8 @@ export interface TransientState {
   isNotificationPermissionDenied: boolean;
   /** Waits here until a visible navigator opens it. */
   pendingShortcut: Shortcut | null;
+  /** A choice made while locked, or whose save has not succeeded. It overrides the stored one. */
+  unsavedCountryCode: string | null;
   update: (changes: Partial<Omit<TransientState, 'update'>>) => void;
 }
 
@@ -19,6 +21,7 @@ export function createTransientStore() {
     isSafetyBannerVisible: false,
     isNotificationPermissionDenied: false,
     pendingShortcut: null,
+    unsavedCountryCode: null,
     update: (changes) => set(changes),
   }));
 }

@@ -8,7 +8,7 @@ export const CRISIS_GUIDANCE = [
 ] as const;
 
 export const ELSEWHERE_GUIDANCE =
-  'If a life is in danger, call your local emergency number or go to the nearest hospital. In many countries, 112 works from a mobile phone. A doctor can tell you the crisis line for your area, and you can add it below.';
+  'If a life is in danger, call your local emergency number or go to the nearest hospital. In many countries, 112 works from a mobile phone. A doctor can tell you the crisis line for your area.';
 
 interface SafetyPlanPart {
   title: string;

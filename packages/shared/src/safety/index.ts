@@ -1,2 +1,1 @@
-export { COUNTRY_HELPLINES } from './helplines';
 export { mentionsSelfHarm } from './mentionsSelfHarm';

@@ -6,8 +6,8 @@ import { ReadingList } from '@/features/library';
 import { useAccessMode } from '@/hooks';
 import type { ScreenProps } from '@/types/routes';
 
-import { ContactList } from './ContactList';
-import { Helplines } from './Helplines';
+import { ContactList } from './contacts/ContactList';
+import { CrisisLines } from './countries/CrisisLines';
 
 export function HelpNowScreen({ navigation, route }: ScreenProps<'HelpNow'>) {
   const isRestricted = useAccessMode() === 'restricted';
@@ -17,18 +17,24 @@ export function HelpNowScreen({ navigation, route }: ScreenProps<'HelpNow'>) {
       title="Help now"
       subtitle="Linden is not an emergency service. These people can help."
     >
-      <Helplines />
-      <ContactList />
-      {!isRestricted && (
-        <RowGroup>
+      <CrisisLines showsEmergencyNumber />
+      <ContactList title="Your own people" isEditable />
+      <RowGroup>
+        {!isRestricted && (
           <LinkRow
             icon="clipboard-text-outline"
             label="My safety plan"
             description="What to do, in your own words"
             onPress={() => navigation.navigate('SafetyPlan')}
           />
-        </RowGroup>
-      )}
+        )}
+        <LinkRow
+          icon="account-group-outline"
+          label="People who can help"
+          description="Bereavement services and widows' groups"
+          onPress={() => navigation.navigate('SupportServices')}
+        />
+      </RowGroup>
       <TitledSection title="If you feel you cannot go on">
         <Surface>
           {CRISIS_GUIDANCE.map((paragraph) => (

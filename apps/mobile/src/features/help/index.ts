@@ -1,4 +1,8 @@
-export { ContactEditorScreen } from './ContactEditorScreen';
+export { ContactEditorScreen } from './contacts/ContactEditorScreen';
+export { ContactList } from './contacts/ContactList';
+export { CrisisLines } from './countries/CrisisLines';
+export { NumberSourcesScreen } from './countries/NumberSourcesScreen';
+export { SupportServicesScreen } from './countries/SupportServicesScreen';
 export { HelpNowScreen } from './HelpNowScreen';
-export { SafetyPlanScreen } from './SafetyPlanScreen';
-export { SafetyPlanSectionScreen } from './SafetyPlanSectionScreen';
+export { SafetyPlanScreen } from './plan/SafetyPlanScreen';
+export { SafetyPlanSectionScreen } from './plan/SafetyPlanSectionScreen';

@@ -1,4 +1,9 @@
-import { ContactEditorScreen, SafetyPlanScreen, SafetyPlanSectionScreen } from '@/features/help';
+import {
+  ContactEditorScreen,
+  NumberSourcesScreen,
+  SafetyPlanScreen,
+  SafetyPlanSectionScreen,
+} from '@/features/help';
 
 import { Stack } from '../Stack';
 
@@ -7,9 +12,10 @@ export const helpScreens = (
     <Stack.Screen
       name="ContactEditor"
       getComponent={() => ContactEditorScreen}
-      getId={({ params }) => params?.contactId}
+      getId={({ params }) => params?.contactId ?? 'new'}
     />
     <Stack.Screen name="SafetyPlan" getComponent={() => SafetyPlanScreen} />
     <Stack.Screen name="SafetyPlanSection" getComponent={() => SafetyPlanSectionScreen} />
+    <Stack.Screen name="NumberSources" getComponent={() => NumberSourcesScreen} />
   </Stack.Group>
 );

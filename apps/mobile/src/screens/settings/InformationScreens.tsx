@@ -1,4 +1,7 @@
-import { AppText, Page, Surface } from '@/components/ui';
+import type { ReactNode } from 'react';
+
+import { AppText, LinkRow, Page, RowGroup, Surface } from '@/components/ui';
+import type { ScreenProps } from '@/types/routes';
 
 interface Topic {
   title: string;
@@ -43,15 +46,21 @@ const PRIVACY_TOPICS: Topic[] = [
   },
   {
     title: 'When it can leave',
-    text: 'Only when you choose to export your journal or save a backup. Anyone who has that file can read it. On Android, a direct transfer to your next phone carries your writing too.',
+    text: 'Only when you choose to share something, export your journal or save a backup. Anyone who has that copy can read it. On Android, a direct transfer to your next phone carries your writing too.',
   },
   {
     title: 'If others use your phone',
-    text: 'You can turn on Lock Linden in Settings. Calm now and Help now still open, with your contacts to call. Everything else stays hidden.',
+    text: 'You can turn on Lock Linden in Settings. Calm now and Help now still open, with your contacts to call or text. Everything else stays hidden.',
   },
 ];
 
-function TopicsPage({ title, topics }: { title: string; topics: Topic[] }) {
+interface TopicsPageProps {
+  title: string;
+  topics: Topic[];
+  children?: ReactNode;
+}
+
+function TopicsPage({ title, topics, children }: TopicsPageProps) {
   return (
     <Page title={title}>
       {topics.map((topic) => (
@@ -62,12 +71,23 @@ function TopicsPage({ title, topics }: { title: string; topics: Topic[] }) {
           <AppText>{topic.text}</AppText>
         </Surface>
       ))}
+      {children}
     </Page>
   );
 }
 
-export function AboutAppScreen() {
-  return <TopicsPage title="About Linden" topics={ABOUT_TOPICS} />;
+export function AboutAppScreen({ navigation }: ScreenProps<'About'>) {
+  return (
+    <TopicsPage title="About Linden" topics={ABOUT_TOPICS}>
+      <RowGroup>
+        <LinkRow
+          label="Where the numbers come from"
+          description="We read the helpline numbers on web pages. We have not rung them."
+          onPress={() => navigation.navigate('NumberSources')}
+        />
+      </RowGroup>
+    </TopicsPage>
+  );
 }
 
 export function PrivacyNoticeScreen() {

@@ -3,7 +3,7 @@ import { MAX_LENGTH } from '@linden/shared';
 import { AppButton, DeleteButton, Page, TextField } from '@/components/ui';
 import type { ScreenProps } from '@/types/routes';
 
-import { PhoneField } from './PhoneField';
+import { PhoneField } from '../phone/PhoneField';
 import { useContactForm } from './useContactForm';
 
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {

@@ -4,17 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppButton, AppText, Column, Row } from '@/components/ui';
 import { radii, gaps, useAppTheme } from '@/theme';
 
+import { OpeningHours } from './OpeningHours';
 import { usePhoneActions } from './usePhoneActions';
 
 interface PhoneRowProps {
   name: string;
   phone: string;
-  acceptsText?: boolean;
+  hours?: string | undefined;
+  /** Adds a button that opens the messaging app, with body ready to send. */
+  textMessage?: { label: string; accessibilityLabel?: string; body?: string } | undefined;
   leading?: ReactNode;
   children?: ReactNode;
 }
 
-export function PhoneRow({ name, phone, acceptsText = false, leading, children }: PhoneRowProps) {
+export function PhoneRow({ name, phone, hours, textMessage, leading, children }: PhoneRowProps) {
   const { isLargeText } = useAppTheme();
   const { isCopyOffered, callNumber, textNumber, copyNumber } = usePhoneActions(phone);
   const Layout = isLargeText ? Column : Row;
@@ -36,12 +39,14 @@ export function PhoneRow({ name, phone, acceptsText = false, leading, children }
           style={styles.button}
         />
       </Layout>
-      {acceptsText && (
+      {hours !== undefined && <OpeningHours hours={hours} />}
+      {textMessage && (
         <AppButton
-          label={`Text ${phone}`}
+          label={textMessage.label}
+          accessibilityLabel={textMessage.accessibilityLabel ?? textMessage.label}
           icon="message-text-outline"
           variant="secondary"
-          onPress={textNumber}
+          onPress={() => textNumber(textMessage.body)}
           style={styles.button}
         />
       )}

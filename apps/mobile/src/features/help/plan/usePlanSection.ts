@@ -1,12 +1,13 @@
 import {
-  COUNTRY_HELPLINES,
   createRecordId,
   parseRecord,
   SAFETY_PLAN_PARTS,
   type SafetyPlanItem,
 } from '@linden/shared';
 
-import { presentSaveFailure, presentToast, useCommit, usePreferences, useRecords } from '@/hooks';
+import { presentSaveFailure, presentToast, useCommit, useRecords } from '@/hooks';
+
+import { useCountry } from '../countries/useCountry';
 
 type Section = SafetyPlanItem['section'];
 export type PlanEntry = Pick<SafetyPlanItem, 'text' | 'phone'>;
@@ -17,10 +18,7 @@ function isSameEntry(left: PlanEntry, right: PlanEntry): boolean {
 
 function useSuggestions(section: Section): PlanEntry[] {
   const contacts = useRecords('crisisContact');
-  const { helplineCountry } = usePreferences().preferences;
-  const crisisLine = COUNTRY_HELPLINES.find(
-    ({ countryCode }) => countryCode === helplineCountry
-  )?.crisisLine;
+  const crisisLine = useCountry().country?.crisisLine;
   const bundledEntries = SAFETY_PLAN_PARTS[section].suggestions.map((text) => ({
     text,
     phone: null,

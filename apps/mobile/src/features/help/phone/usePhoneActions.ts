@@ -22,7 +22,7 @@ export function usePhoneActions(phone: string) {
   return {
     isCopyOffered,
     callNumber: () => void dialer.openDialer(phone).catch(handleFailure),
-    textNumber: () => void dialer.openTextMessage(phone).catch(handleFailure),
+    textNumber: (body?: string) => void dialer.openTextMessage(phone, body).catch(handleFailure),
     copyNumber: () => {
       clipboard.copyText(phone);
       presentToast(`Copied ${phone}`);

@@ -4,7 +4,7 @@ import { AppButton, Page, TextField, useUnsavedChangesGuard } from '@/components
 import { useAsyncAction } from '@/hooks';
 import type { ScreenProps } from '@/types/routes';
 
-import { PhoneField } from './PhoneField';
+import { PhoneField } from '../phone/PhoneField';
 import { PlanItemChoices } from './PlanItemChoices';
 import { usePlanEntryForm } from './usePlanEntryForm';
 import { usePlanSection } from './usePlanSection';

@@ -1,0 +1,86 @@
+import { advanceTime, doubleTap, enterText, failNextWrite, pressControl } from '@test/appDriver';
+import { buildRecord } from '@test/fixtures/records';
+import { openHelpNow } from '@test/helpDriver';
+import { screen } from '@testing-library/react-native';
+
+const CONTACT = buildRecord('crisisContact', { label: 'Ruth', phone: '555 0142' });
+
+async function openPlanSection(sectionName, recordLists = {}) {
+  const services = await openHelpNow(recordLists);
+  await pressControl(/^My safety plan/);
+  await pressControl(sectionName);
+  return services;
+}
+
+test('a tapped suggestion is saved at once', async () => {
+  const { repository } = await openPlanSection(/^1\./);
+  await pressControl('Not eating');
+
+  expect(await repository.safetyPlanItem.list()).toMatchObject([
+    { section: 'warningSigns', text: 'Not eating' },
+  ]);
+});
+
+test('Next part saves typed text in the section where it was typed', async () => {
+  const { repository } = await openPlanSection(/^1\./);
+  await enterText('In your own words', 'Sunday evenings');
+  await pressControl('Next part');
+
+  expect(await repository.safetyPlanItem.list()).toMatchObject([
+    { section: 'warningSigns', text: 'Sunday evenings' },
+  ]);
+  expect(screen.getByText('Things I can do alone')).toBeVisible();
+});
+
+test('a double tap on Next part advances one section', async () => {
+  await openPlanSection(/^1\./);
+  await doubleTap('Next part', 'Next part');
+
+  expect(screen.getByText('Things I can do alone')).toBeVisible();
+});
+
+test('a failed save keeps the typed text', async () => {
+  const services = await openPlanSection(/^1\./);
+  await enterText('In your own words', 'Sunday evenings');
+  failNextWrite(services);
+  await pressControl('Next part');
+
+  expect(screen.getByDisplayValue('Sunday evenings')).toBeVisible();
+});
+
+test('a contact added to the plan can be called from it', async () => {
+  const { dialer } = await openPlanSection(/^4\./, { crisisContact: [CONTACT] });
+  await pressControl('Ruth, 555 0142');
+  await pressControl('Back');
+  await pressControl('Call Ruth');
+
+  expect(screen.getByText('4. People I can tell')).toBeVisible();
+  expect(dialer.openDialer).toHaveBeenCalledWith('555 0142');
+});
+
+test('Undo restores a removed item', async () => {
+  const planItem = buildRecord('safetyPlanItem');
+  const { repository } = await openPlanSection(/^4\./, { safetyPlanItem: [planItem] });
+  await pressControl(`${planItem.text}, ${planItem.phone}`);
+  expect(await repository.safetyPlanItem.list()).toEqual([]);
+  await pressControl('Undo');
+
+  expect(await repository.safetyPlanItem.list()).toEqual([planItem]);
+});
+
+test('the safety banner appears while typing', async () => {
+  await openPlanSection(/^1\./);
+  await enterText('In your own words', 'I want to die');
+  await advanceTime(500);
+
+  expect(screen.getByText('Find someone to talk to')).toBeVisible();
+});
+
+test('the plan is shared as text', async () => {
+  const { files } = await openPlanSection(/^1\./);
+  await pressControl('Not eating');
+  await pressControl('Back');
+  await pressControl('Share my plan');
+
+  expect(files.shareText).toHaveBeenCalledWith('My safety plan\n\nMy warning signs\n- Not eating');
+});
