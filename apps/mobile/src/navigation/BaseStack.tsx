@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { BreathingScreen } from '@/features/breathing';
 import { PracticeScreen } from '@/features/guides';
-import { HelpNowScreen } from '@/features/help';
+import { HelpNowScreen, SupportServicesScreen } from '@/features/help';
 import { ReadingScreen } from '@/features/library';
 import { CrashBoundary } from '@/features/recovery';
 import { usePendingShortcut } from '@/hooks';
@@ -46,6 +46,7 @@ export function BaseStack({ children }: { children: ReactNode }) {
     >
       {children}
       <Stack.Screen name="HelpNow" getComponent={() => HelpNowScreen} />
+      <Stack.Screen name="SupportServices" getComponent={() => SupportServicesScreen} />
       <Stack.Screen name="Breathing" getComponent={() => BreathingScreen} />
       <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
       <Stack.Screen name="Reading" getComponent={() => ReadingScreen} />

@@ -1,11 +1,16 @@
 import { buildRecord, buildSaveChanges } from '../../fixtures/records';
 import { pressControls, setDeviceState } from '../previewDriver';
 
+const LONG_NAME = 'Wolfeschlegelsteinhausenbergerdorffsmith';
+
 const changes = buildSaveChanges({
   preferences: [buildRecord('preferences', { helplineCountry: 'US' })],
-  crisisContact: [buildRecord('crisisContact', { label: 'Ruth next door' })],
+  crisisContact: [
+    buildRecord('crisisContact', { label: 'Ruth (next door)' }),
+    buildRecord('crisisContact', { id: 'contact-2', label: LONG_NAME, phone: '+44 20 7946 0123' }),
+  ],
   safetyPlanItem: [
-    buildRecord('safetyPlanItem'),
+    buildRecord('safetyPlanItem', { text: 'Ann from choir', phone: '555 0177' }),
     buildRecord('safetyPlanItem', {
       id: 'plan-item-2',
       section: 'warningSigns',
@@ -25,6 +30,18 @@ export const scenarios = [
       await setDeviceState(page, { removeDialer: true });
       await pressControls(page, 'Help now', /^Change country/, 'Somewhere else');
     },
+  },
+  {
+    name: 'help-services',
+    open: (page) => pressControls(page, 'Help now', 'United Kingdom', /^People who can help/),
+  },
+  {
+    name: 'help-services-none',
+    open: (page) => pressControls(page, 'Help now', 'France', /^People who can help/),
+  },
+  {
+    name: 'help-number-sources',
+    open: (page) => pressControls(page, 'Settings', /^About and disclaimer/, /^Where the numbers/),
   },
   {
     name: 'help-contact-invalid',

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
 import { AppButton, AppText, RowGroup, TitledSection } from '@/components/ui';
 import { useAccessMode, useRecords } from '@/hooks';
-import { gaps } from '@/theme';
 
 import { PersonRow } from '../phone/PersonRow';
 
@@ -21,6 +19,9 @@ export function ContactList({ title, isEditable = false }: ContactListProps) {
   const showsEditButtons = isEditable && !isRestricted;
   if (isRestricted && isEmpty) return null;
 
+  const openEditor = (params?: { contactId: string }) =>
+    navigation.navigate('ContactEditor', params, { pop: true });
+
   return (
     <TitledSection title={title}>
       {isEmpty ? (
@@ -30,20 +31,12 @@ export function ContactList({ title, isEditable = false }: ContactListProps) {
       ) : (
         <RowGroup>
           {contacts.map(({ id, label, phone }) => (
-            <PersonRow key={id} name={label} phone={phone}>
-              {showsEditButtons && (
-                <AppButton
-                  label="Edit"
-                  accessibilityLabel={`Edit ${label}`}
-                  icon="pencil-outline"
-                  variant="plain"
-                  onPress={() =>
-                    navigation.navigate('ContactEditor', { contactId: id }, { pop: true })
-                  }
-                  style={styles.editButton}
-                />
-              )}
-            </PersonRow>
+            <PersonRow
+              key={id}
+              name={label}
+              phone={phone}
+              onEdit={showsEditButtons ? () => openEditor({ contactId: id }) : undefined}
+            />
           ))}
         </RowGroup>
       )}
@@ -52,11 +45,9 @@ export function ContactList({ title, isEditable = false }: ContactListProps) {
           label="Add a contact"
           icon="plus"
           variant="secondary"
-          onPress={() => navigation.navigate('ContactEditor', undefined, { pop: true })}
+          onPress={() => openEditor()}
         />
       )}
     </TitledSection>
   );
 }
-
-const styles = StyleSheet.create({ editButton: { marginTop: -gaps[4], marginBottom: -gaps[12] } });

@@ -1,7 +1,7 @@
 import type { Country } from '@linden/shared';
 import { useState, type ReactNode } from 'react';
 
-import { Column, LinkRow } from '@/components/ui';
+import { LinkRow, Reveal } from '@/components/ui';
 
 import { CountryChoices, ELSEWHERE } from './CountryChoices';
 import { useCountry } from './useCountry';
@@ -18,7 +18,7 @@ export function CountryGate({ children }: CountryGateProps) {
   const selection = isElsewhere ? ELSEWHERE : country;
 
   return (
-    <Column>
+    <Reveal isActive={status !== 'initial'} trigger={status}>
       {selection && status !== 'choosing' ? (
         children(
           country,
@@ -37,6 +37,6 @@ export function CountryGate({ children }: CountryGateProps) {
           }}
         />
       )}
-    </Column>
+    </Reveal>
   );
 }

@@ -6,10 +6,23 @@ import { PhoneRow } from '../phone/PhoneRow';
 
 import { CountryGate } from './CountryGate';
 
-function HelplineRow({ name, phone, acceptsText, hours, note }: Helpline) {
+function HelplineRow({
+  helpline,
+  isRevealed = false,
+}: {
+  helpline: Helpline;
+  isRevealed?: boolean;
+}) {
+  const { name, phone, acceptsText, hours, note } = helpline;
   const textMessage = acceptsText && { label: `Text ${phone}` };
   return (
-    <PhoneRow name={name} phone={phone} hours={hours} textMessage={textMessage}>
+    <PhoneRow
+      name={name}
+      phone={phone}
+      hours={hours}
+      textMessage={textMessage}
+      isRevealed={isRevealed}
+    >
       {note !== undefined && <AppText>{note}</AppText>}
     </PhoneRow>
   );
@@ -23,9 +36,9 @@ export function CrisisLines({ showsEmergencyNumber = false }: { showsEmergencyNu
         <Column>
           {!country && <Notice icon="earth" tintName="sky" message={ELSEWHERE_GUIDANCE} />}
           <RowGroup>
-            {country && <HelplineRow {...country.crisisLine} />}
+            {country && <HelplineRow helpline={country.crisisLine} isRevealed />}
             {country && showsEmergencyNumber && (
-              <HelplineRow name="Emergency services" {...country.emergency} />
+              <HelplineRow helpline={{ ...country.emergency, name: 'Emergency services' }} />
             )}
             {changeCountryRow}
           </RowGroup>

@@ -82,7 +82,7 @@ describe('crisis lines', () => {
   test('About leads to the source of each number', async () => {
     await launchWithRecords();
     await pressControl('Settings');
-    await pressControl(/^About Linden/);
+    await pressControl(/^About and disclaimer/);
     await pressControl(/^Where the numbers come from/);
 
     expect(screen.getByText(/116 123: samaritans\.org\s999: lpft\.nhs\.uk/)).toBeVisible();

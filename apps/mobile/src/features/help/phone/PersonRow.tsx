@@ -1,5 +1,4 @@
 import { getInitials } from '@linden/shared';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
@@ -29,7 +28,13 @@ function Monogram({ name }: { name: string }) {
   );
 }
 
-export function PersonRow(props: { name: string; phone: string; children?: ReactNode }) {
+interface PersonRowProps {
+  name: string;
+  phone: string;
+  onEdit?: (() => void) | undefined;
+}
+
+export function PersonRow(props: PersonRowProps) {
   const textMessage = {
     label: CALL_REQUEST_LABEL,
     accessibilityLabel: `${CALL_REQUEST_LABEL} to ${props.name}`,

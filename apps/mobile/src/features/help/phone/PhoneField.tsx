@@ -13,7 +13,5 @@ interface PhoneFieldProps {
 }
 
 export function PhoneField(props: PhoneFieldProps) {
-  return (
-    <TextField {...props} maxLength={MAX_INPUT_LENGTH} inputMode="tel" showsSafetyBanner={false} />
-  );
+  return <TextField {...props} maxLength={MAX_INPUT_LENGTH} inputMode="tel" />;
 }
