@@ -1,5 +1,6 @@
 export * from './backup';
 export * from './content';
+export * from './drafts';
 export * from './countries';
 export * from './recordings';
 export * from './records';

@@ -1,10 +1,33 @@
 import { z } from 'zod/v3';
 
-import { id, intensity, shortText, timestamp } from '../commonFields';
+import { id, intensity, localDate, shortText, timestamp } from '../commonFields';
 import { declareRecord } from '../declareRecord';
+import { MAX_LENGTH } from '../fields';
 import { keepNewer } from '../mergeRules';
 
+/** The form whose draft is a journal entry's last explicit save. It stays on this phone. */
+export const LAST_SAVE_FORM = 'lastSave';
+
+const scalar = z.union([z.string().max(MAX_LENGTH.journalText), z.number(), z.boolean(), z.null()]);
+
 export const draftRecords = {
+  /** Every field of one form, for the record, value, section, step or day in subject. */
+  draft: declareRecord({
+    schema: z.object({
+      id: shortText,
+      form: id,
+      subject: shortText,
+      fields: z.record(z.union([scalar, z.array(scalar)])),
+      localDate,
+      updatedAt: timestamp,
+    }),
+    key: 'id',
+    order: ['updatedAt'],
+    columnTypes: { fields: 'json' },
+    isCached: true,
+    writingFields: ['fields'],
+    backup: { merge: keepNewer, isExcluded: ({ form }) => form === LAST_SAVE_FORM, summary: null },
+  }),
   /** The partial state that Leave keeps. Forms store unsaved text here too, under their own key. */
   stepDraft: declareRecord({
     schema: z.object({
@@ -27,4 +50,5 @@ export const draftRecords = {
   }),
 };
 
+export type Draft = z.infer<typeof draftRecords.draft.schema>;
 export type StepDraft = z.infer<typeof draftRecords.stepDraft.schema>;

@@ -1,9 +1,11 @@
 import type { RecordType } from '../../types';
 import type { Version1Type } from '../version1';
 import type { AllConversions } from './convertFrom';
+import { draftConversions } from './drafts';
 import { journalConversions } from './journal';
 
 export const VERSION_2_CONVERSIONS = {
+  ...draftConversions,
   ...journalConversions,
 } satisfies AllConversions;
 

@@ -3,12 +3,14 @@ import type { TypeRebuiltInVersion2 } from '@linden/shared';
 import type { TableDefinition } from '../Migration';
 import { backupTables } from './backup';
 import { checkInTables } from './checkIns';
+import { draftTables } from './drafts';
 import { journalTables } from './journal';
 import { valueTables } from './values';
 
 export const VERSION_2_TABLES: Record<TypeRebuiltInVersion2, TableDefinition> = {
   ...backupTables,
   ...checkInTables,
+  ...draftTables,
   ...journalTables,
   ...valueTables,
 };
