@@ -1,10 +1,10 @@
 export {
   DELETE_FAILED_MESSAGE,
+  dismissToast,
   presentSaveFailure,
   presentSessionRetry,
   presentToast,
   SAVE_FAILED_MESSAGE,
-  type ToastAction,
 } from './toast';
 export { AccessModeContext, useAccessMode } from './useAccessMode';
 export { useAnnouncement } from './useAnnouncement';

@@ -1,24 +1,50 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
+const PLAIN_MESSAGE_ID = 'message';
 
 export const SAVE_FAILED_MESSAGE = 'That could not be saved. Please try again.';
 export const DELETE_FAILED_MESSAGE = 'That could not be deleted. Please try again.';
 
-export interface ToastAction {
+interface ToastAction {
+  /** A later toast with the same id replaces this one. Defaults to the message. */
+  id?: string;
   label: string;
   onPress: () => void;
 }
 
+export interface ActiveToast {
+  id: string;
+  message: string;
+  action: ToastAction | undefined;
+  timeout: ReturnType<typeof setTimeout>;
+}
+
+/** The toasts on screen, oldest first. */
+export const useActiveToasts = create<ActiveToast[]>(() => []);
+
+export function dismissToast(id: string): void {
+  const toasts = useActiveToasts.getState();
+  const dismissedToast = toasts.find((toast) => toast.id === id);
+  if (!dismissedToast) return;
+  clearTimeout(dismissedToast.timeout);
+  const remainingToasts = toasts.filter((toast) => toast !== dismissedToast);
+  useActiveToasts.setState(remainingToasts, true);
+}
+
+export function dismissAllToasts(): void {
+  for (const { id } of useActiveToasts.getState()) dismissToast(id);
+}
+
+/** A plain message replaces the previous one. A toast with an action stays for its full duration. */
 export function presentToast(message: string, action?: ToastAction): void {
-  Toast.show({
-    type: 'info',
-    text1: message,
-    props: { action },
-    visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
-  });
+  const id = action ? (action.id ?? message) : PLAIN_MESSAGE_ID;
+  dismissToast(id);
+  const durationMs = action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+  const timeout = setTimeout(() => dismissToast(id), durationMs);
+  useActiveToasts.setState((toasts) => [...toasts, { id, message, action, timeout }], true);
   AccessibilityInfo.announceForAccessibility(message);
 }
 

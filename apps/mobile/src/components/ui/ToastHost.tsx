@@ -1,23 +1,23 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { useIsLocked, type ToastAction } from '@/hooks';
+import { useIsLocked } from '@/hooks';
+import { dismissAllToasts, dismissToast, useActiveToasts, type ActiveToast } from '@/hooks/toast';
 import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 
-type ToastContentProps = ToastConfigParams<{ action?: ToastAction }>;
-
-function ToastContent({ text1, props: { action } }: ToastContentProps) {
+function ToastContent({ id, message, action }: ActiveToast) {
   const styles = useStyles();
   const { isDark } = useAppTheme();
   // An action could change a record.
   if (useIsLocked() && action) return null;
 
   function handleAction() {
-    Toast.hide();
+    dismissToast(id);
     action?.onPress();
   }
 
@@ -29,22 +29,43 @@ function ToastContent({ text1, props: { action } }: ToastContentProps) {
         maxScale={1.6}
         style={styles.message}
       >
-        {text1}
+        {message}
       </AppText>
       {action && <AppButton label={action.label} variant="secondary" onPress={handleAction} />}
     </View>
   );
 }
 
+function ToastList() {
+  const styles = useStyles();
+  return (
+    <View style={styles.list}>
+      {useActiveToasts().map((toast) => (
+        <ToastContent key={toast.id} {...toast} />
+      ))}
+    </View>
+  );
+}
+
 const toastConfig: ToastConfig = {
   // The library only moves a hidden toast off screen, where a screen reader would still find it.
-  info: (params: ToastContentProps) => params.isVisible && <ToastContent {...params} />,
+  info: ({ isVisible }) => isVisible && <ToastList />,
 };
+
+/** The library shows one toast at a time, so that one holds the whole list. */
+function updateVisibility(toasts: ActiveToast[]) {
+  if (toasts.length === 0) Toast.hide();
+  else Toast.show({ type: 'info', autoHide: false, onHide: dismissAllToasts });
+}
 
 /** Shows toasts below the header, so that they never cover Help now. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const { reduceMotion } = useAppTheme();
+
+  useEffect(() => useActiveToasts.subscribe(updateVisibility), []);
+  useEffect(() => dismissAllToasts, []);
+
   return (
     <Toast
       type="info"
@@ -57,9 +78,13 @@ export function ToastHost() {
 }
 
 const useStyles = createStyleHook(({ colors, isDark }) => ({
-  toast: {
+  list: {
     width: '90%',
     maxWidth: layoutMetrics.maxContentWidth,
+    gap: gaps[8],
+    pointerEvents: 'box-none',
+  },
+  toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
