@@ -1,0 +1,101 @@
+import {
+  buildDraftDelete,
+  formatRelativeDate,
+  isBlank,
+  type Draft,
+  type LocalDate,
+} from '@linden/shared';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppButton, AppText, Row, Surface } from '@/components/ui';
+import {
+  DELETE_FAILED_MESSAGE,
+  presentSaveFailure,
+  presentToast,
+  useAnnouncement,
+  useAsyncAction,
+  useCommit,
+  useCurrentHour,
+} from '@/hooks';
+import { gaps } from '@/theme';
+
+export const THROWN_AWAY_MESSAGE = 'Draft thrown away.';
+
+/** Returns "earlier today", "yesterday" or a date such as "3 January". */
+function useDraftDay(localDate: LocalDate): string {
+  const { today } = useCurrentHour();
+  return localDate === today ? 'earlier today' : formatRelativeDate(localDate, today);
+}
+
+interface DraftNoticeProps {
+  /** Followed by the draft's day. */
+  label?: string;
+  localDate: LocalDate;
+  /** Her words, for a field that can be out of view. */
+  excerpt?: unknown;
+  /** One or two DraftButtons. */
+  children: ReactNode;
+}
+
+/** Says that unsaved work has come back, and from when. */
+export function DraftNotice({
+  label = 'Your unsaved draft from',
+  localDate,
+  excerpt,
+  children,
+}: DraftNoticeProps) {
+  const message = `${label} ${useDraftDay(localDate)}`;
+  useAnnouncement(message);
+  return (
+    <Surface tintName="amber" style={styles.notice}>
+      <AppText variant="bodyStrong" maxScale={1.3}>
+        {message}
+      </AppText>
+      {typeof excerpt === 'string' && !isBlank(excerpt) && (
+        <AppText numberOfLines={2} maxScale={1.3}>{`"${excerpt.trim()}"`}</AppText>
+      )}
+      <Row wraps style={styles.buttons}>
+        {children}
+      </Row>
+    </Surface>
+  );
+}
+
+export function DraftButton({ label, onPress }: { label: string; onPress: () => void }) {
+  return <AppButton label={label} variant="plain" style={styles.button} onPress={onPress} />;
+}
+
+interface DraftOfferProps extends Omit<DraftNoticeProps, 'children'> {
+  draft: Draft;
+  acceptLabel: string;
+  onAccept: () => void;
+}
+
+/** Offers a draft that is not in the form. */
+export function DraftOffer({ draft, acceptLabel, onAccept, ...noticeProps }: DraftOfferProps) {
+  const commit = useCommit();
+
+  const throwAway = useAsyncAction(async () => {
+    await commit([buildDraftDelete(draft)]);
+    presentToast(THROWN_AWAY_MESSAGE, {
+      label: 'Undo',
+      onPress: () => {
+        commit([{ operation: 'save', type: 'draft', record: draft }]).catch(presentSaveFailure);
+      },
+    });
+  }, DELETE_FAILED_MESSAGE);
+
+  return (
+    <DraftNotice {...noticeProps}>
+      <DraftButton label={acceptLabel} onPress={onAccept} />
+      <DraftButton label="Throw it away" onPress={throwAway} />
+    </DraftNotice>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: 0, paddingTop: gaps[12], paddingBottom: gaps[4] },
+  buttons: { rowGap: 0, columnGap: gaps[24] },
+  button: { paddingHorizontal: 0 },
+});
