@@ -1,4 +1,5 @@
-import { CHECK_IN_TAGS, formatDateWithWeekday, MAX_LENGTH, type CheckIn } from '@linden/shared';
+import { CHECK_IN_TAGS, formatDateWithWeekday, MAX_LENGTH } from '@linden/shared';
+import type { PropsWithChildren } from 'react';
 
 import {
   AppButton,
@@ -12,48 +13,49 @@ import {
 
 import { formatCheckInTime, TAG_LABELS } from './labels';
 import { MoodPicker } from './MoodPicker';
-import { useCheckInForm } from './useCheckInForm';
+import { useCheckInForm, type CheckInFormOptions } from './useCheckInForm';
 
-function getPageTitles(checkIn: CheckIn | null) {
-  if (!checkIn) return { title: 'How is today?', subtitle: 'Choose the closest one.' };
+function getPageTitles({ storedCheckIn, moment }: CheckInFormOptions) {
+  if (!moment) return { title: 'How is today?', subtitle: 'Choose the closest one.' };
   return {
-    title: 'Edit check-in',
-    subtitle: `${formatDateWithWeekday(checkIn.localDate)}, ${formatCheckInTime(checkIn)}`,
+    title: storedCheckIn ? 'Edit check-in' : 'How was that day?',
+    subtitle: `${formatDateWithWeekday(moment.localDate)}, ${formatCheckInTime(moment)}`,
   };
 }
 
-export function CheckInForm({ storedCheckIn }: { storedCheckIn: CheckIn | null }) {
-  const { scrollRef, ...form } = useCheckInForm(storedCheckIn);
+export function CheckInForm({ children, ...options }: PropsWithChildren<CheckInFormOptions>) {
+  const form = useCheckInForm(options);
 
   return (
     <Page
-      {...getPageTitles(storedCheckIn)}
+      {...getPageTitles(options)}
       background="card"
-      scrollRef={scrollRef}
       footer={<AppButton label="Save" onPress={form.saveCheckIn} />}
     >
-      <FieldError message={form.moodError} />
-      <MoodPicker selectedMood={form.mood} onChange={form.setMood} />
+      {form.notices}
+      {!form.restoredDraft && children}
+      <FieldError message={form.getError('mood')} />
+      <MoodPicker selectedMood={form.values.mood} onChange={(mood) => form.setValues({ mood })} />
       <ChoiceGroup role="group" label="Feelings (optional)">
         {CHECK_IN_TAGS.map((tag) => (
           <ChoiceChip
             key={tag}
             role="checkbox"
             label={TAG_LABELS[tag]}
-            isSelected={form.tags.includes(tag)}
+            isSelected={form.values.tags.includes(tag)}
             onPress={() => form.toggleTag(tag)}
           />
         ))}
       </ChoiceGroup>
       <TextField
         label="Note (optional)"
-        value={form.note}
         maxLength={MAX_LENGTH.checkInNote}
         multiline
-        onChangeText={form.setNote}
+        {...form.bindText('note')}
       />
-      {storedCheckIn && <DeleteButton recordName="check-in" onDelete={form.deleteCheckIn} />}
-      {form.discardDialog}
+      {options.storedCheckIn && (
+        <DeleteButton recordName="check-in" onDelete={form.deleteCheckIn} />
+      )}
     </Page>
   );
 }

@@ -1,25 +1,65 @@
-import { useCallback } from 'react';
+import { parseLocalDate, toLocalDate, type Draft } from '@linden/shared';
+import { useState } from 'react';
 
-import { Page, QueryErrorNotice } from '@/components/ui';
-import { useRepositoryQuery } from '@/hooks';
-import type { Repository } from '@/services/repository/Repository';
+import { DraftOffer, RecordLoader } from '@/components/forms';
+import { useAppStateListener, useRecords } from '@/hooks';
 import type { ScreenProps } from '@/types/routes';
 
 import { CheckInForm } from './CheckInForm';
 
-function StoredCheckInEditor({ checkInId }: { checkInId: string }) {
-  const getCheckIn = useCallback(
-    (repository: Repository) => repository.checkIn.get(checkInId),
-    [checkInId]
-  );
-  // No record types: reloading after a delete would unmount the form before it closes the screen.
-  const { data: checkIn, hasFailed, retry } = useRepositoryQuery([], getCheckIn);
+const NEW_CHECK_IN_FORM = 'newCheckIn';
 
-  if (checkIn) return <CheckInForm storedCheckIn={checkIn} />;
-  return <Page background="card">{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>;
+/** The time of the draft's last change, or noon if that was on a later day than its own. */
+function getDraftMoment({ subject: day, localDate, updatedAt }: Draft) {
+  return { localDate: day, at: localDate === day ? updatedAt : parseLocalDate(day).toISOString() };
+}
+
+/** A new check-in's draft belongs to its day. One from another day is offered, never filled in. */
+function NewCheckIn() {
+  // Midnight does not replace the form while she is using it.
+  const [today, setToday] = useState(() => toLocalDate(new Date()));
+  useAppStateListener((appState) => appState === 'active' && setToday(toLocalDate(new Date())));
+  const [resumedDraft, setResumedDraft] = useState<Draft | null>(null);
+  const day = resumedDraft?.subject ?? today;
+  const offeredDraft = useRecords('draft').findLast(
+    ({ form, subject }) => form === NEW_CHECK_IN_FORM && subject !== day
+  );
+
+  return (
+    <CheckInForm
+      key={day}
+      draftKey={{ form: NEW_CHECK_IN_FORM, subject: day }}
+      storedCheckIn={null}
+      moment={resumedDraft && getDraftMoment(resumedDraft)}
+    >
+      {offeredDraft && !resumedDraft && (
+        <DraftOffer
+          label="An unsaved check-in from"
+          draft={offeredDraft}
+          localDate={offeredDraft.subject}
+          excerpt={offeredDraft.fields['note']}
+          acceptLabel="Finish it"
+          onAccept={() => setResumedDraft(offeredDraft)}
+        />
+      )}
+    </CheckInForm>
+  );
 }
 
 export function CheckInScreen({ route }: ScreenProps<'CheckIn'>) {
-  if (!route.params) return <CheckInForm storedCheckIn={null} />;
-  return <StoredCheckInEditor checkInId={route.params.checkInId} />;
+  return (
+    <RecordLoader type="checkIn" id={route.params?.checkInId}>
+      {(checkIn) =>
+        checkIn ? (
+          <CheckInForm
+            draftKey={{ form: 'checkIn', subject: checkIn.id }}
+            storedCheckIn={checkIn}
+            moment={checkIn}
+          />
+        ) : (
+          <NewCheckIn />
+        )
+      }
+    </RecordLoader>
+  );
 }

@@ -21,7 +21,7 @@ export const TAG_LABELS: Record<CheckInTag, string> = {
   hopeful: 'Hopeful',
 };
 
-export function formatCheckInTime(checkIn: CheckIn): string {
+export function formatCheckInTime(checkIn: Pick<CheckIn, 'at' | 'localDate'>): string {
   return formatLocalTime(toLocalTime(new Date(checkIn.at)));
 }
 

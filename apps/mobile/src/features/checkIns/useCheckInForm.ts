@@ -1,65 +1,69 @@
-import { CHECK_IN_TAGS, isBlank, toLocalDate, type CheckIn } from '@linden/shared';
-import { useRef, useState } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import {
+  CHECK_IN_TAGS,
+  fieldSchemas,
+  isBlank,
+  recordSchemas,
+  requireChoice,
+  toLocalDate,
+  type CheckIn,
+  type DraftKey,
+} from '@linden/shared';
 
-import { useRecordForm } from '@/components/ui';
-import { useRecoverableText } from '@/hooks';
+import { useForm } from '@/components/forms';
 
 import type { CheckInTag } from './labels';
 
-/** storedCheckIn is null for a new check-in. */
-export function useCheckInForm(storedCheckIn: CheckIn | null) {
-  const scrollRef = useRef<ScrollView>(null);
-  const initialMood = storedCheckIn?.mood ?? null;
-  const initialTags = storedCheckIn?.tags ?? [];
-  const initialNote = storedCheckIn?.note ?? '';
-  const [mood, setMood] = useState(initialMood);
-  const [tags, setTags] = useState(initialTags);
-  const [note, setNote] = useRecoverableText(`checkIn-${storedCheckIn?.id ?? 'new'}`, initialNote);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const { id, saveRecord, deleteRecord, discardDialog } = useRecordForm(
-    'checkIn',
-    storedCheckIn?.id,
-    mood !== initialMood || tags.join() !== initialTags.join() || note !== initialNote
-  );
+const SCHEMAS = {
+  mood: requireChoice(recordSchemas.checkIn.shape.mood, 'Please choose one of these five first.'),
+  tags: recordSchemas.checkIn.shape.tags,
+  note: fieldSchemas.checkInNote,
+};
+
+export interface CheckInFormOptions {
+  draftKey: DraftKey;
+  /** Null for a new check-in. */
+  storedCheckIn: CheckIn | null;
+  /** When the check-in was made. Null dates it when it is saved. */
+  moment: Pick<CheckIn, 'localDate' | 'at'> | null;
+}
+
+export function useCheckInForm({ draftKey, storedCheckIn, moment }: CheckInFormOptions) {
+  const form = useForm({
+    draftKey,
+    schemas: SCHEMAS,
+    initialValues: {
+      mood: storedCheckIn?.mood ?? null,
+      tags: storedCheckIn?.tags ?? [],
+      note: storedCheckIn?.note ?? '',
+    },
+    quotedField: 'note',
+  });
+  const id = storedCheckIn?.id ?? form.newRecordId;
 
   function toggleTag(toggledTag: CheckInTag) {
-    setTags(
-      CHECK_IN_TAGS.filter((tag) => (tag === toggledTag ? !tags.includes(tag) : tags.includes(tag)))
-    );
+    const { tags } = form.values;
+    form.setValues({
+      tags: CHECK_IN_TAGS.filter((tag) => tags.includes(tag) !== (tag === toggledTag)),
+    });
   }
 
-  function saveCheckIn() {
-    if (mood === null) {
-      setIsSubmitted(true);
-      Keyboard.dismiss();
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
-      return;
-    }
-    const now = new Date();
-    const record = {
-      id,
-      mood,
-      tags,
-      note: isBlank(note) ? null : note,
-      localDate: storedCheckIn?.localDate ?? toLocalDate(now),
-      at: storedCheckIn?.at ?? now.toISOString(),
-      updatedAt: now.toISOString(),
-    };
-    saveRecord(() => [{ operation: 'save', type: 'checkIn', record }]);
-  }
+  const saveCheckIn = () =>
+    void form.save(({ mood, tags, note }) => {
+      const now = new Date();
+      const record = {
+        id,
+        mood,
+        tags,
+        note: isBlank(note) ? null : note,
+        localDate: moment?.localDate ?? toLocalDate(now),
+        at: moment?.at ?? now.toISOString(),
+        updatedAt: now.toISOString(),
+      };
+      return [{ operation: 'save', type: 'checkIn', record }];
+    });
 
-  return {
-    mood,
-    setMood,
-    moodError: isSubmitted && mood === null ? 'Please choose one of these five first.' : null,
-    tags,
-    toggleTag,
-    note,
-    setNote,
-    saveCheckIn,
-    deleteCheckIn: deleteRecord,
-    scrollRef,
-    discardDialog,
-  };
+  const deleteCheckIn = () =>
+    void form.remove(() => [{ operation: 'delete', type: 'checkIn', id }]);
+
+  return { ...form, toggleTag, saveCheckIn, deleteCheckIn };
 }
