@@ -17,30 +17,29 @@ export function AboutYouScreen() {
       background="card"
       footer={<AppButton label="Save" onPress={form.saveDetails} />}
     >
+      {form.notices}
       <Column gap={4}>
         <TextField
           label="Your partner's name"
           hint={'Readings and prompts use it. Recordings still say "your partner".'}
-          value={form.partnerName}
           maxLength={MAX_LENGTH.partnerName}
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="done"
-          onChangeText={form.setPartnerName}
+          {...form.bindText('partnerName')}
         />
-        {form.partnerName !== '' && (
+        {form.values.partnerName !== '' && (
           <AppButton
             label="Remove name"
             icon="close"
             variant="plain"
             style={styles.removeButton}
-            onPress={() => form.setPartnerName('')}
+            onPress={() => form.setValues({ partnerName: '' })}
           />
         )}
       </Column>
       <LossPeriodPicker selectedPeriod={form.selectedPeriod} onChange={form.selectPeriod} />
-      <ImportantDateList />
-      {form.discardDialog}
+      <ImportantDateList onOpen={form.openDate} />
     </Page>
   );
 }

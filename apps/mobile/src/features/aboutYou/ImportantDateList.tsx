@@ -1,5 +1,4 @@
 import { formatDayAndMonth, type ImportantDate } from '@linden/shared';
-import { useNavigation } from '@react-navigation/native';
 
 import { AppButton, AppText, Column, LinkRow, RowGroup } from '@/components/ui';
 import { useRecords } from '@/hooks';
@@ -9,8 +8,8 @@ function compareByMonthAndDay(first: ImportantDate, second: ImportantDate): numb
   return first.date.slice(monthIndex).localeCompare(second.date.slice(monthIndex));
 }
 
-export function ImportantDateList() {
-  const navigation = useNavigation();
+/** onOpen receives no id for a new date. */
+export function ImportantDateList({ onOpen }: { onOpen: (importantDateId?: string) => void }) {
   const importantDates = [...useRecords('importantDate')].sort(compareByMonthAndDay);
 
   return (
@@ -30,17 +29,12 @@ export function ImportantDateList() {
               tintName="rose"
               label={label}
               description={formatDayAndMonth(date)}
-              onPress={() => navigation.navigate('ImportantDateEditor', { importantDateId: id })}
+              onPress={() => onOpen(id)}
             />
           ))}
         </RowGroup>
       )}
-      <AppButton
-        label="Add a date"
-        icon="plus"
-        variant="secondary"
-        onPress={() => navigation.navigate('ImportantDateEditor')}
-      />
+      <AppButton label="Add a date" icon="plus" variant="secondary" onPress={() => onOpen()} />
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import { enterText, failNextWrite, launchWithRecords, pressControl } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
+import { closeAndRelaunch } from '@test/interruptions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const NAME_FIELD = "Your partner's name";
@@ -31,6 +32,17 @@ test('the chosen period is stored as an estimated date', async () => {
   expect(await repository.lossDetails.list()).toMatchObject([
     { partnerName: null, estimatedLossDate: '2026-12-25' },
   ]);
+});
+
+test("a name typed before adding a date is kept, and used in the date's label", async () => {
+  const services = await launchAboutYou();
+  await enterText(NAME_FIELD, 'Tom');
+  await fillNewDate("Tom's birthday");
+  await pressControl('Save');
+  const { repository } = await closeAndRelaunch(services);
+
+  expect(await repository.lossDetails.list()).toMatchObject([{ partnerName: 'Tom' }]);
+  expect(await repository.importantDate.list()).toMatchObject([{ label: "Tom's birthday" }]);
 });
 
 test('the selected period follows the age of the stored estimate', async () => {

@@ -1,51 +1,34 @@
-import { getFieldError } from '@linden/shared';
-import { useRef, useState } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { fieldSchemas, recordSchemas, requireChoice } from '@linden/shared';
 
-import { useRecordForm } from '@/components/ui';
+import { useForm } from '@/components/forms';
 import { useRecords } from '@/hooks';
+
+const SCHEMAS = {
+  date: requireChoice(recordSchemas.importantDate.shape.date, 'Please choose the day.'),
+  label: fieldSchemas.dateLabel,
+};
 
 /** importantDateId is undefined for a new date. */
 export function useImportantDateForm(importantDateId: string | undefined) {
-  const scrollRef = useRef<ScrollView>(null);
   const storedRecord = useRecords('importantDate').find((record) => record.id === importantDateId);
-  const storedLabel = storedRecord?.label ?? '';
-  const storedDate = storedRecord?.date ?? null;
-  const [label, setLabel] = useState(storedLabel);
-  const [date, setDate] = useState(storedDate);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const [labelFieldY, setLabelFieldY] = useState(0);
-  const labelError = getFieldError('dateLabel', label);
-  const { id, saveRecord, deleteRecord, discardDialog } = useRecordForm(
-    'importantDate',
-    importantDateId,
-    label !== storedLabel || date !== storedDate
-  );
+  const form = useForm({
+    draftKey: { form: 'importantDate', subject: importantDateId ?? '' },
+    schemas: SCHEMAS,
+    initialValues: { date: storedRecord?.date ?? null, label: storedRecord?.label ?? '' },
+    quotedField: 'label',
+  });
+  const id = importantDateId ?? form.newRecordId;
 
-  function saveDate() {
-    if (labelError !== null || date === null) {
-      setIsSubmitted(true);
-      Keyboard.dismiss();
-      scrollRef.current?.scrollTo({ y: date === null ? 0 : labelFieldY, animated: false });
-      return;
-    }
-    const updatedAt = new Date().toISOString();
-    const defaults = { id, dismissedOccurrence: null, createdAt: updatedAt };
-    const record = { ...(storedRecord ?? defaults), label, date, updatedAt };
-    saveRecord(() => [{ operation: 'save', type: 'importantDate', record }]);
-  }
+  const saveDate = () =>
+    void form.save((fields) => {
+      const updatedAt = new Date().toISOString();
+      const defaults = { id, dismissedOccurrence: null, createdAt: updatedAt };
+      const record = { ...(storedRecord ?? defaults), ...fields, updatedAt };
+      return [{ operation: 'save', type: 'importantDate', record }];
+    });
 
-  return {
-    label,
-    setLabel,
-    labelError: isSubmitted ? labelError : null,
-    setLabelFieldY,
-    date,
-    setDate,
-    dateError: isSubmitted && date === null ? 'Please choose the day.' : null,
-    saveDate,
-    deleteDate: deleteRecord,
-    scrollRef,
-    discardDialog,
-  };
+  const deleteDate = () =>
+    void form.remove(() => [{ operation: 'delete', type: 'importantDate', id }]);
+
+  return { ...form, saveDate, deleteDate };
 }

@@ -1,59 +1,69 @@
 import {
   estimateLossDate,
+  fieldSchemas,
   getLossPeriod,
   isBlank,
+  recordSchemas,
   SINGLETON_ID,
   type LossPeriod,
+  type RecordChange,
+  type ValidValues,
 } from '@linden/shared';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
-import { useUnsavedChangesGuard } from '@/components/ui';
-import { presentToast, useAsyncAction, useCommit, useCurrentHour, useRecords } from '@/hooks';
+import { useForm } from '@/components/forms';
+import { useCurrentHour, useRecords } from '@/hooks';
+
+const SCHEMAS = {
+  partnerName: fieldSchemas.partnerName,
+  estimatedLossDate: recordSchemas.lossDetails.shape.estimatedLossDate,
+};
+
+function buildChanges(fields: ValidValues<typeof SCHEMAS>): RecordChange[] {
+  const partnerName = isBlank(fields.partnerName) ? null : fields.partnerName;
+  const updatedAt = new Date().toISOString();
+  return [
+    {
+      operation: 'save',
+      type: 'lossDetails',
+      record: { ...fields, id: SINGLETON_ID, partnerName, updatedAt },
+    },
+  ];
+}
 
 export function useLossDetailsForm() {
-  const commit = useCommit();
+  const navigation = useNavigation();
   const { today } = useCurrentHour();
   const [lossDetails] = useRecords('lossDetails');
-  const storedName = lossDetails?.partnerName ?? '';
   const storedDate = lossDetails?.estimatedLossDate ?? null;
-  const [partnerName, setPartnerName] = useState(storedName);
-  const [estimatedLossDate, setEstimatedLossDate] = useState(storedDate);
-  const { discardDialog, closeScreen } = useUnsavedChangesGuard(
-    partnerName !== storedName || estimatedLossDate !== storedDate
-  );
+  const form = useForm({
+    draftKey: { form: 'lossDetails', subject: '' },
+    schemas: SCHEMAS,
+    initialValues: { partnerName: lossDetails?.partnerName ?? '', estimatedLossDate: storedDate },
+  });
+  const { estimatedLossDate } = form.values;
 
   function selectPeriod(period: LossPeriod | null) {
     if (storedDate !== null && period === getLossPeriod(storedDate, today)) {
       // A new estimate would discard the time that has passed since the stored one.
-      setEstimatedLossDate(storedDate);
+      form.setValues({ estimatedLossDate: storedDate });
     } else {
-      setEstimatedLossDate(period === null ? null : estimateLossDate(period, today));
+      form.setValues({ estimatedLossDate: period && estimateLossDate(period, today) });
     }
   }
 
-  const saveDetails = useAsyncAction(async () => {
-    await commit([
-      {
-        operation: 'save',
-        type: 'lossDetails',
-        record: {
-          id: SINGLETON_ID,
-          partnerName: isBlank(partnerName) ? null : partnerName,
-          estimatedLossDate,
-          updatedAt: new Date().toISOString(),
-        },
-      },
-    ]);
-    presentToast('Saved.');
-    closeScreen();
-  });
+  /** Saves first, because the date's suggested labels use the partner's name. */
+  async function openDate(importantDateId?: string) {
+    if (form.isDirty && !(await form.save(buildChanges, { after: 'stay' }))) return;
+    const params = importantDateId === undefined ? undefined : { importantDateId };
+    navigation.navigate('ImportantDateEditor', params);
+  }
 
   return {
-    partnerName,
-    setPartnerName,
+    ...form,
     selectedPeriod: estimatedLossDate === null ? null : getLossPeriod(estimatedLossDate, today),
     selectPeriod,
-    saveDetails,
-    discardDialog,
+    openDate: (importantDateId?: string) => void openDate(importantDateId),
+    saveDetails: () => void form.save(buildChanges, { message: 'Saved.' }),
   };
 }
