@@ -1,5 +1,4 @@
-import { isBlank, MAX_LENGTH, SINGLETON_ID, type Profile } from '@linden/shared';
-import { useState } from 'react';
+import { MAX_LENGTH, SINGLETON_ID, type Profile } from '@linden/shared';
 import { StyleSheet } from 'react-native';
 
 import { Scene } from '@/components/illustrations';
@@ -14,15 +13,16 @@ import {
   TextField,
 } from '@/components/ui';
 import { ReminderControls } from '@/features/reminders';
-import { useAsyncAction, useCommit } from '@/hooks';
 import { useAppTheme } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
-function createProfile(nickname: string, reduceMotion: boolean): Profile {
+import { useNicknameForm } from './useNicknameForm';
+
+function createProfile(nickname: string | null, reduceMotion: boolean): Profile {
   const timestamp = new Date().toISOString();
   return {
     id: SINGLETON_ID,
-    nickname: isBlank(nickname) ? null : nickname,
+    nickname,
     onboardingDone: true,
     textScale: 1,
     reduceMotion,
@@ -34,13 +34,16 @@ function createProfile(nickname: string, reduceMotion: boolean): Profile {
 }
 
 export function FirstLaunchScreen({ navigation }: ScreenProps<'Welcome'>) {
-  const [nickname, setNickname] = useState('');
+  const form = useNicknameForm();
   // Until a profile exists, the theme follows the system's reduce-motion setting.
   const { reduceMotion } = useAppTheme();
-  const commit = useCommit();
-  const saveProfile = useAsyncAction(() =>
-    commit([{ operation: 'save', type: 'profile', record: createProfile(nickname, reduceMotion) }])
-  );
+  const saveProfile = () =>
+    void form.save(
+      ({ nickname }) => [
+        { operation: 'save', type: 'profile', record: createProfile(nickname, reduceMotion) },
+      ],
+      { after: 'stay' }
+    );
 
   return (
     <Page footer={<AppButton label="Begin" onPress={saveProfile} />}>
@@ -53,6 +56,7 @@ export function FirstLaunchScreen({ navigation }: ScreenProps<'Welcome'>) {
           Quiet help after your partner has died.
         </AppText>
       </Column>
+      {form.notices}
       <RowGroup>
         <StaticRow
           icon="sprout-outline"
@@ -74,8 +78,7 @@ export function FirstLaunchScreen({ navigation }: ScreenProps<'Welcome'>) {
       </RowGroup>
       <TextField
         label="First name or nickname (optional)"
-        value={nickname}
-        onChangeText={setNickname}
+        {...form.bindText('nickname')}
         maxLength={MAX_LENGTH.nickname}
         autoCapitalize="words"
         autoCorrect={false}

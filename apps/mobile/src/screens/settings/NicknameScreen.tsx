@@ -1,19 +1,20 @@
-import { isBlank, MAX_LENGTH } from '@linden/shared';
-import { useState } from 'react';
+import { MAX_LENGTH } from '@linden/shared';
 
-import { AppButton, Page, TextField, useUnsavedChangesGuard } from '@/components/ui';
-import { useAsyncAction, useProfile } from '@/hooks';
+import { AppButton, Page, TextField } from '@/components/ui';
+
+import { useNicknameForm } from '../useNicknameForm';
 
 export function NicknameScreen() {
-  const { profile, updateProfile } = useProfile();
-  const savedNickname = profile?.nickname ?? '';
-  const [nickname, setNickname] = useState(savedNickname);
-  const { discardDialog, closeScreen } = useUnsavedChangesGuard(nickname !== savedNickname);
+  const form = useNicknameForm();
 
-  const saveNickname = useAsyncAction(async () => {
-    await updateProfile({ nickname: isBlank(nickname) ? null : nickname });
-    closeScreen();
-  });
+  const saveNickname = () =>
+    void form.save(({ nickname }, cache) =>
+      cache.profile.map((profile) => ({
+        operation: 'save',
+        type: 'profile',
+        record: { ...profile, nickname, updatedAt: new Date().toISOString() },
+      }))
+    );
 
   return (
     <Page
@@ -22,17 +23,16 @@ export function NicknameScreen() {
       background="card"
       footer={<AppButton label="Save" onPress={saveNickname} />}
     >
+      {form.notices}
       <TextField
         label="First name or nickname"
-        value={nickname}
-        onChangeText={setNickname}
+        {...form.bindText('nickname')}
         maxLength={MAX_LENGTH.nickname}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={saveNickname}
       />
-      {discardDialog}
     </Page>
   );
 }
