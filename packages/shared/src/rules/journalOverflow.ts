@@ -32,21 +32,37 @@ function findWordEnd(text: string, index: number): number {
 }
 
 /**
- * Returns what an edit added to previousText, extended to whole words.
- * When repeated words make the position ambiguous, the result covers every candidate.
+ * Splits an edit that does not fit into the text that stays and the whole words that move on.
+ * When repeated words make the edit's position ambiguous, movedText covers every candidate.
  */
-export function getInsertedText(previousText: string, nextText: string): string {
+export function splitOverflow(previousText: string, nextText: string) {
   if (nextText.startsWith(previousText)) {
     const startsNewWord = /\s/.test(nextText.charAt(previousText.length));
-    return nextText.slice(
-      startsNewWord ? previousText.length : findWordStart(nextText, previousText.length)
-    );
+    const index = startsNewWord
+      ? previousText.length
+      : findWordStart(nextText, previousText.length);
+    return { keptText: nextText.slice(0, index), movedText: nextText.slice(index).trimStart() };
   }
   const prefixLength = countCommonPrefix(previousText, nextText);
   const suffixLength = countCommonSuffix(previousText, nextText);
   const startIndex = Math.min(prefixLength, previousText.length - suffixLength);
   const endIndex = nextText.length - Math.min(suffixLength, previousText.length - prefixLength);
-  return nextText.slice(findWordStart(nextText, startIndex), findWordEnd(nextText, endIndex));
+  const movedText = nextText.slice(
+    findWordStart(nextText, startIndex),
+    findWordEnd(nextText, endIndex)
+  );
+  return { keptText: previousText, movedText: movedText.trimStart() };
+}
+
+/**
+ * Adds a further keystroke to refusedText. A refusal resets the field to acceptedText, so nextText
+ * lacks the refused characters unless it arrived before that reset.
+ */
+export function extendRefusedText(acceptedText: string, refusedText: string, nextText: string) {
+  const includesRefusedText =
+    nextText.length > refusedText.length && nextText.startsWith(refusedText);
+  if (includesRefusedText || !nextText.startsWith(acceptedText)) return nextText;
+  return refusedText + nextText.slice(acceptedText.length);
 }
 
 /** Splits text between words into chunks of at most maxLength, which must be 2 or more. */

@@ -1,8 +1,8 @@
 import type { StepDraft } from '../records';
 
-export type DraftFields = Partial<Omit<StepDraft, 'stepId' | 'updatedAt'>>;
+export type StepDraftFields = Partial<Omit<StepDraft, 'stepId' | 'updatedAt'>>;
 
-export function createStepDraft(stepId: string, fields: DraftFields): StepDraft {
+export function createStepDraft(stepId: string, fields: StepDraftFields): StepDraft {
   return {
     stepId,
     audioPositionSec: null,

@@ -1,75 +1,68 @@
-import { formatDateWithWeekday, getEntryTitle, type JournalEntry } from '@linden/shared';
+import { formatDateWithWeekday, getEntryTitle } from '@linden/shared';
 
-import { AppText, Column, DeleteButton, Page, useUnsavedChangesGuard } from '@/components/ui';
-import { DELETE_FAILED_MESSAGE, presentToast, useAsyncAction } from '@/hooks';
+import { RecordLoader } from '@/components/forms';
+import { AppText, Column, DeleteButton, Page } from '@/components/ui';
+import { useCurrentHour } from '@/hooks';
 import type { ScreenProps } from '@/types/routes';
 
 import { EditorFooter } from './editing/EditorFooter';
 import { EntryField } from './editing/EntryField';
-import { EntryLoader } from './editing/EntryLoader';
+import { useCurrentEntry } from './editing/useCurrentEntry';
 import { useEditorLayout } from './editing/useEditorLayout';
-import { ENTRY_SAVED_MESSAGE, useEntryEditor } from './editing/useEntryEditor';
+import { useEntryForm, type EntryFormOptions } from './editing/useEntryForm';
 import { PromptPicker } from './PromptPicker';
 
-interface EntryFormProps {
-  storedEntry: JournalEntry | null;
-  initialPrompt: string | null;
-}
-
-function EntryForm({ storedEntry, initialPrompt }: EntryFormProps) {
-  const editor = useEntryEditor(storedEntry, {
-    stepId: null,
-    prompt: initialPrompt,
-  });
-  const { isCompact, pageProps, fieldProps } = useEditorLayout(editor.hasValidationError);
-  const { discardDialog, closeScreen } = useUnsavedChangesGuard(
-    editor.hasUnsavedChanges,
-    editor.discardChanges
-  );
-
-  const saveAndClose = useAsyncAction(async () => {
-    if (!(await editor.saveEntry())) return;
-    presentToast(ENTRY_SAVED_MESSAGE);
-    closeScreen();
-  });
-
-  const deleteAndClose = useAsyncAction(async () => {
-    await editor.deleteEntry();
-    presentToast('Entry deleted.');
-    closeScreen();
-  }, DELETE_FAILED_MESSAGE);
+function EntryEditor(options: EntryFormOptions) {
+  const { storedEntry } = options;
+  const form = useEntryForm(options);
+  const { today } = useCurrentHour();
+  const { isCompact, pageProps, fieldProps } = useEditorLayout(form);
 
   return (
     <Page
       {...pageProps}
       background="card"
-      footer={<EditorFooter store={editor.store} isCompact={isCompact} onSave={saveAndClose} />}
+      footer={
+        <EditorFooter
+          form={form}
+          isCompact={isCompact}
+          onSave={() => void form.saveEntry('close')}
+        />
+      }
     >
       <Column gap={4}>
         <AppText variant="footnoteStrong" color="primaryText">
-          {formatDateWithWeekday(editor.localDate)}
+          {formatDateWithWeekday(storedEntry?.localDate ?? today)}
         </AppText>
-        <AppText variant={editor.prompt === null ? 'title' : 'subheading'} role="heading">
-          {getEntryTitle(editor)}
+        <AppText variant={form.prompt === null ? 'title' : 'subheading'} role="heading">
+          {getEntryTitle(form)}
         </AppText>
       </Column>
-      <EntryField store={editor.store} {...fieldProps} />
-      {editor.isNew && !editor.hasText && initialPrompt === null && (
-        <PromptPicker hasPrompt={editor.prompt !== null} onSelect={editor.setPrompt} />
+      {form.notices}
+      <EntryField form={form} {...fieldProps} />
+      {!storedEntry && !form.hasText && options.prompt === null && (
+        <PromptPicker
+          hasPrompt={form.prompt !== null}
+          onSelect={(prompt) => form.setValues({ prompt })}
+        />
       )}
-      {!editor.isNew && (
-        <DeleteButton recordName="entry" variant="plain" onDelete={deleteAndClose} />
+      {storedEntry && (
+        <DeleteButton recordName="entry" variant="plain" onDelete={form.deleteEntry} />
       )}
-      {discardDialog}
     </Page>
   );
 }
 
-export function JournalEditorScreen({ route }: ScreenProps<'JournalEditor'>) {
-  const { entryId = null, prompt = null } = route.params ?? {};
+export function JournalEditorScreen({ route: { params } }: ScreenProps<'JournalEditor'>) {
+  const { entryId, prompt, openCount, openEntry } = useCurrentEntry({
+    entryId: params?.entryId,
+    prompt: params?.prompt ?? null,
+  });
   return (
-    <EntryLoader key={entryId} entryId={entryId} background="card">
-      {(storedEntry) => <EntryForm storedEntry={storedEntry} initialPrompt={prompt} />}
-    </EntryLoader>
+    <RecordLoader key={openCount} type="journalEntry" id={entryId}>
+      {(entry) => (
+        <EntryEditor storedEntry={entry} stepId={null} prompt={prompt} onContinue={openEntry} />
+      )}
+    </RecordLoader>
   );
 }

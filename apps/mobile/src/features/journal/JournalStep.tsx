@@ -1,54 +1,98 @@
-import type { JournalEntry, StepOfType } from '@linden/shared';
-import { useState } from 'react';
+import { buildDraftDelete, getStepStatus, type StepOfType } from '@linden/shared';
+import { Keyboard } from 'react-native';
 
+import { DraftButton, DraftNotice, RecordLoader, useDraft } from '@/components/forms';
 import { AppText, Paragraphs, Surface } from '@/components/ui';
-import { StepPage, useStepDraft } from '@/features/lessons';
+import { getStepDraftKey, StepPage } from '@/features/lessons';
+import { useAsyncAction, useCommit, useRecords, useTemplateRenderer } from '@/hooks';
 import { LESSON_TINTS } from '@/theme';
 
+import { EarlierAnswers } from './EarlierAnswers';
 import { EditorFooter } from './editing/EditorFooter';
 import { EntryField } from './editing/EntryField';
-import { EntryLoader } from './editing/EntryLoader';
+import { useCurrentEntry } from './editing/useCurrentEntry';
 import { useEditorLayout } from './editing/useEditorLayout';
-import { useJournalStep } from './useJournalStep';
+import { useEntryForm, type EntryFormOptions } from './editing/useEntryForm';
 
-interface JournalStepProps {
+interface StepEditorProps extends Omit<EntryFormOptions, 'stepId'> {
   step: StepOfType<'journal'>;
+  /** True while the editor is the one that the step opened with. */
+  isFirstEditor: boolean;
 }
 
-function StepForm({ step, storedEntry }: JournalStepProps & { storedEntry: JournalEntry | null }) {
-  const { editor, exitOptions, saveEntry } = useJournalStep(step, storedEntry);
-  const { isCompact, pageProps, fieldProps } = useEditorLayout(editor.hasValidationError);
+function StepEditor({ step, isFirstEditor, ...options }: StepEditorProps) {
+  const { storedEntry, prompt, onContinue } = options;
+  const commit = useCommit();
+  const form = useEntryForm({ ...options, stepId: step.id });
+  const { isCompact, pageProps, fieldProps } = useEditorLayout(form);
+
+  const saveEntry = useAsyncAction(async () => {
+    if (await form.saveEntry('stay')) Keyboard.dismiss();
+  });
+
+  async function prepareExit(reason: 'complete' | 'leave') {
+    // An emptied field cannot be saved, and its last autosave may be a half-deleted fragment.
+    if (!form.hasText) return form.discard();
+    return reason === 'leave' || form.saveEntry('stay');
+  }
+
+  const startNewEntry = useAsyncAction(async () => {
+    await form.saveDraft();
+    await commit([buildDraftDelete(getStepDraftKey(step.id))]);
+    onContinue({ entryId: undefined, prompt });
+  });
 
   return (
     <StepPage
       {...pageProps}
-      {...exitOptions}
       step={step}
-      hasPrimaryAction={editor.hasUnsavedChanges}
+      form={form}
+      beforeExit={prepareExit}
+      hasPrimaryAction={form.isDirty}
       footer={
         <EditorFooter
-          store={editor.store}
+          form={form}
           isCompact={isCompact}
-          saveVariant={editor.hasUnsavedChanges ? 'primary' : 'secondary'}
+          saveVariant={form.isDirty ? 'primary' : 'secondary'}
           onSave={saveEntry}
         />
       }
     >
+      {isFirstEditor && storedEntry && !form.offersLastSave && (
+        <DraftNotice label="This goes on with your entry from" localDate={storedEntry.localDate}>
+          <DraftButton label="Start a new entry" onPress={startNewEntry} />
+        </DraftNotice>
+      )}
       <Paragraphs template={step.body} />
       <Surface tintName={LESSON_TINTS[step.lessonId]}>
-        <AppText variant="subheading">{editor.prompt}</AppText>
+        <AppText variant="subheading">{form.prompt}</AppText>
       </Surface>
-      <EntryField store={editor.store} {...fieldProps} />
+      <EntryField form={form} {...fieldProps} />
+      <EarlierAnswers stepId={step.id} currentEntryId={form.entryId} />
     </StepPage>
   );
 }
 
-export function JournalStep({ step }: JournalStepProps) {
-  // Read once, because the open editor rewrites the step's draft.
-  const [entryId] = useState(useStepDraft(step.id)?.recordId ?? null);
+export function JournalStep({ step }: { step: StepOfType<'journal'> }) {
+  const renderText = useTemplateRenderer();
+  const isComplete = getStepStatus(step.id, useRecords('stepProgress')) === 'complete';
+  const linkedId = useDraft(getStepDraftKey(step.id))?.fields['entryId'];
+  const { entryId, prompt, openCount, openEntry } = useCurrentEntry({
+    entryId: typeof linkedId === 'string' && !isComplete ? linkedId : undefined,
+    prompt: renderText(step.prompt),
+  });
+
   return (
-    <EntryLoader entryId={entryId} background="page">
-      {(storedEntry) => <StepForm step={step} storedEntry={storedEntry} />}
-    </EntryLoader>
+    <RecordLoader key={openCount} type="journalEntry" id={entryId} isOptional>
+      {(entry) => (
+        <StepEditor
+          step={step}
+          isFirstEditor={openCount === 0}
+          storedEntry={entry}
+          prompt={prompt}
+          onContinue={openEntry}
+        />
+      )}
+    </RecordLoader>
   );
 }

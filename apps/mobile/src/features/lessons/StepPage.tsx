@@ -31,7 +31,7 @@ export function StepPage({
 }: StepPageProps) {
   const lesson = getLesson(step.lessonId);
   const tint = useAppTheme().tints[LESSON_TINTS[lesson.id]];
-  const { exitStep, discardDialog } = useStepExit(step.id, exitOptions);
+  const exitStep = useStepExit(step.id, exitOptions);
 
   return (
     <Page
@@ -48,6 +48,7 @@ export function StepPage({
           {step.title}
         </AppText>
       </Column>
+      {exitOptions.form?.notices}
       {children}
       <Column gap={8} style={styles.exitButtons}>
         <AppButton
@@ -58,7 +59,6 @@ export function StepPage({
         />
         <AppButton label="Leave" variant="plain" onPress={() => exitStep('leave')} />
       </Column>
-      {discardDialog}
     </Page>
   );
 }

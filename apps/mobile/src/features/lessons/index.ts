@@ -2,5 +2,6 @@ export { ContinueCard } from './ContinueCard';
 export { LessonDetailScreen } from './LessonDetailScreen';
 export { LessonsScreen } from './LessonsScreen';
 export { OverallProgressCard } from './OverallProgressCard';
+export { getStepDraftKey } from './stepChanges';
 export { StepPage } from './StepPage';
-export { useStepDraft, useStepWriter } from './useStepRecords';
+export { useStepDraft } from './useStepRecords';

@@ -1,15 +1,37 @@
-import { failNextWrite, launchWithRecords, openStep, pressControl } from '@test/appDriver';
+import {
+  enterText,
+  failNextWrite,
+  launchWithRecords,
+  openStep,
+  pressControl,
+} from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { screen } from '@testing-library/react-native';
 
-test.each(['Leave', 'Back'])('%s marks an unfinished step in progress', async (controlName) => {
+test('Leave marks an unfinished step in progress', async () => {
   const { repository } = await launchWithRecords();
   await openStep('L2S1');
-  await pressControl(controlName);
+  await pressControl('Leave');
 
   expect(await repository.stepProgress.list()).toMatchObject([
     { stepId: 'L2S1', status: 'inProgress' },
   ]);
+});
+
+test('opening a step and going straight back does not start it', async () => {
+  const { repository } = await launchWithRecords();
+  await openStep('L2S3');
+  await pressControl('Back');
+
+  expect(await repository.stepProgress.list()).toEqual([]);
+});
+
+test('typing in a step starts it', async () => {
+  const { repository } = await launchWithRecords();
+  await openStep('L2S3');
+  await enterText('Your thought', 'If only');
+
+  expect(await repository.stepProgress.list()).toMatchObject([{ status: 'inProgress' }]);
 });
 
 test('Leave does not undo a completed step', async () => {

@@ -1,55 +1,63 @@
-import type { DraftFields } from '@linden/shared';
+import { createStepDraft, type StepDraftFields } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useUnsavedChangesGuard } from '@/components/ui';
-import { useAppStateListener, useAsyncAction } from '@/hooks';
+import type { EmbeddedForm } from '@/components/forms';
+import {
+  presentSaveFailure,
+  useAppStateListener,
+  useAsyncAction,
+  useCloseScreen,
+  useCommit,
+} from '@/hooks';
 
-import { useStepWriter } from './useStepRecords';
+import { buildStepCompletion, buildStepStart } from './stepChanges';
 
 export interface StepExitOptions {
+  /** The step's input. Leave keeps it as a draft, Back asks, and Mark complete drops it. */
+  form?: EmbeddedForm;
+  /** Set once she has done something in the step. Changing the form also starts it. */
+  hasStarted?: boolean;
+  /** Writes the step's own records first. The step stays open on false or a rejection. */
+  beforeExit?: (reason: 'complete' | 'leave') => Promise<boolean | void>;
   /** Returns the state to restore next time. Called on Leave, Back and backgrounding. */
-  getDraft?: () => DraftFields;
-  /** Writes the step's own records before Mark complete or Leave. A rejection keeps the step open. */
-  beforeExit?: (reason: 'complete' | 'leave') => Promise<void>;
-  /** Makes Back ask Keep editing / Discard. Leave never asks. */
-  hasUnsavedText?: boolean;
-  /** Reverts what was autosaved. The draft's text is cleared afterwards. */
-  onDiscard?: () => Promise<void>;
+  getDraft?: () => StepDraftFields;
 }
 
-/** Handles every way out of a step: Mark complete, Leave, Back and backgrounding. */
+/** Marks the step in progress once it is started, and returns Mark complete and Leave. */
 export function useStepExit(
   stepId: string,
-  { getDraft, beforeExit, hasUnsavedText = false, onDiscard }: StepExitOptions
+  { form, hasStarted = false, beforeExit, getDraft }: StepExitOptions
 ) {
   const navigation = useNavigation();
-  const { saveDraft, saveCompletion } = useStepWriter(stepId);
-  const isExitSaved = useRef(false);
+  const commit = useCommit();
+  const closeScreen = useCloseScreen();
+  const hasExited = useRef(false);
+  const isStarted = hasStarted || (form?.isDirty ?? false);
 
-  const { discardDialog, closeScreen } = useUnsavedChangesGuard(hasUnsavedText, async () => {
-    await onDiscard?.();
-    await saveDraft({ ...getDraft?.(), text: null });
-    isExitSaved.current = true;
-  });
+  useEffect(() => {
+    if (isStarted) commit((cache) => buildStepStart(stepId, cache)).catch(presentSaveFailure);
+  }, [commit, isStarted, stepId]);
 
-  const exitStep = useAsyncAction(async (reason: 'complete' | 'leave') => {
-    if (isExitSaved.current) return;
-    await beforeExit?.(reason);
-    await (reason === 'complete' ? saveCompletion() : saveDraft(getDraft?.() ?? {}));
-    isExitSaved.current = true;
-    closeScreen();
+  const saveStepDraft = useAsyncAction(async () => {
+    if (!getDraft || hasExited.current) return;
+    const record = createStepDraft(stepId, getDraft());
+    await commit([{ operation: 'save', type: 'stepDraft', record }]);
   });
-
-  const saveCurrentDraft = useAsyncAction(async () => {
-    if (!isExitSaved.current) await saveDraft(getDraft?.() ?? {});
-  });
-
-  useAppStateListener((appState) => {
-    if (appState !== 'active') saveCurrentDraft();
-  });
-  const handleBack = useEffectEvent(() => saveCurrentDraft());
+  useAppStateListener((appState) => appState !== 'active' && saveStepDraft());
+  const handleBack = useEffectEvent(() => saveStepDraft());
   useEffect(() => navigation.addListener('beforeRemove', () => handleBack()), [navigation]);
 
-  return { exitStep, discardDialog };
+  return useAsyncAction(async (reason: 'complete' | 'leave') => {
+    if (hasExited.current || (await beforeExit?.(reason)) === false) return;
+    if (reason === 'complete') {
+      await (form?.finish ?? commit)((cache) => buildStepCompletion(stepId, cache));
+    } else {
+      saveStepDraft();
+      await form?.saveDraft();
+      await commit((cache) => buildStepStart(stepId, cache));
+    }
+    hasExited.current = true;
+    (form?.closeScreen ?? closeScreen)();
+  });
 }

@@ -5,7 +5,9 @@ import { AppButton, AppText, Row } from '@/components/ui';
 import { useAnnouncement } from '@/hooks';
 import { layoutMetrics, useAppTheme } from '@/theme';
 
-import { SAVED_MESSAGE, type ThoughtForm } from './useThoughtForm';
+import type { ThoughtForm } from './useThoughtForm';
+
+const SAVED_MESSAGE = 'Your thought is saved in the Journal tab.';
 
 interface SaveThoughtButtonProps {
   form: ThoughtForm;

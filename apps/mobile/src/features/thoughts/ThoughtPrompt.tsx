@@ -1,6 +1,5 @@
 import { MAX_LENGTH, type StepOfType } from '@linden/shared';
-import { useEffect, useRef, type RefObject } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Paragraphs, TextField, TouchableSurface } from '@/components/ui';
 import { useTemplateRenderer } from '@/hooks';
@@ -11,32 +10,22 @@ import type { ThoughtForm } from './useThoughtForm';
 interface ThoughtPromptProps {
   step: StepOfType<'unhook'>;
   form: ThoughtForm;
-  scrollRef: RefObject<ScrollView | null>;
 }
 
-export function ThoughtPrompt({ step, form, scrollRef }: ThoughtPromptProps) {
+export function ThoughtPrompt({ step, form }: ThoughtPromptProps) {
   const renderText = useTemplateRenderer();
-  const promptOffsetY = useRef(0);
-
-  // Continue is pinned, so it can be pressed while the field and its error are out of view.
-  useEffect(() => {
-    if (form.error === null) return;
-    scrollRef.current?.scrollTo({ y: promptOffsetY.current, animated: false });
-  }, [form.error, scrollRef]);
 
   return (
     <>
       <Paragraphs template={step.body} />
-      <Column onLayout={({ nativeEvent }) => (promptOffsetY.current = nativeEvent.layout.y)}>
+      <Column>
         <AppText variant="heading" role="heading">
           {renderText(step.prompt)}
         </AppText>
         <TextField
           label="Your thought"
-          value={form.text}
-          onChangeText={form.changeText}
+          {...form.bindText('text')}
           maxLength={MAX_LENGTH.thoughtText}
-          error={form.error}
           multiline
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
@@ -48,7 +37,7 @@ export function ThoughtPrompt({ step, form, scrollRef }: ThoughtPromptProps) {
 }
 
 /** Show it only while the field is blank, so that a tap never replaces typed text. */
-export function ExampleThoughts({ step, form }: Omit<ThoughtPromptProps, 'scrollRef'>) {
+export function ExampleThoughts({ step, form }: ThoughtPromptProps) {
   const tint = useAppTheme().tints.sky;
   return (
     <Column gap={8}>
@@ -58,7 +47,7 @@ export function ExampleThoughts({ step, form }: Omit<ThoughtPromptProps, 'scroll
           key={thought}
           tintName="sky"
           accessibilityLabel={thought}
-          onPress={() => form.changeText(thought)}
+          onPress={() => form.setValues({ text: thought })}
           style={[styles.example, { borderColor: tint.muted }]}
         >
           <AppText style={{ color: tint.foreground }}>{thought}</AppText>

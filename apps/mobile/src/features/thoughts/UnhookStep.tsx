@@ -17,7 +17,7 @@ import { useThoughtForm } from './useThoughtForm';
 export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
   const form = useThoughtForm(step.id);
   const { stage } = form;
-  const hasSelfHarmMention = useSelfHarmCheck(form.text);
+  const hasSelfHarmMention = useSelfHarmCheck(form.values.text);
   const { preferences, updatePreferences } = usePreferences();
   // Local state, so that the stream can be declined even when the choice cannot be saved.
   const [displayMode, setDisplayMode] = useState(preferences.thoughtDisplayMode);
@@ -43,13 +43,13 @@ export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
       scrollRef={scrollRef}
       hasPrimaryAction={stage.name !== 'reframed' || !form.isSaved}
       footer={<UnhookFooter form={form} />}
-      {...form.exitOptions}
+      form={form}
     >
       {stage.name === 'editing' && (
         <>
-          <ThoughtPrompt step={step} form={form} scrollRef={scrollRef} />
-          {isBlank(form.text) && <ExampleThoughts step={step} form={form} />}
-          {!isBlank(form.text) && !hasSelfHarmMention && displayModePicker}
+          <ThoughtPrompt step={step} form={form} />
+          {isBlank(form.values.text) && <ExampleThoughts step={step} form={form} />}
+          {!isBlank(form.values.text) && !hasSelfHarmMention && displayModePicker}
         </>
       )}
       {stage.name === 'reframed' && (
@@ -63,7 +63,7 @@ export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
         <AppButton
           label={form.isSaved ? 'Try another thought' : 'Change the words'}
           variant="plain"
-          onPress={form.isSaved ? form.resetForm : form.editThought}
+          onPress={form.editThought}
         />
       )}
     </StepPage>

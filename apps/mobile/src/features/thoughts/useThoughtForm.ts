@@ -1,8 +1,5 @@
 import {
-  createRecordId,
   fieldSchemas,
-  getFieldError,
-  isBlank,
   mentionsSelfHarm,
   reframeThought,
   toLocalDate,
@@ -10,97 +7,55 @@ import {
 } from '@linden/shared';
 import { useState } from 'react';
 
-import { useStepDraft } from '@/features/lessons';
-import { presentToast, useAsyncAction, useCommit } from '@/hooks';
+import { useForm } from '@/components/forms';
+import { getStepDraftKey } from '@/features/lessons';
 
-export const SAVED_MESSAGE = 'Your thought is saved in the Journal tab.';
+const SCHEMAS = { text: fieldSchemas.thoughtText };
 
-type FormStage = { name: 'editing' } | { name: 'reframed'; reframed: string } | { name: 'help' };
-
-function createThoughtNote(id: string, typedText: string): ThoughtNote {
-  const text = fieldSchemas.thoughtText.parse(typedText);
-  const now = new Date();
-  return {
-    id,
-    text,
-    // Normalizing removes line breaks, which the phrase check reads as sentence boundaries.
-    reframed: mentionsSelfHarm(typedText) ? text : reframeThought(text),
-    localDate: toLocalDate(now),
-    createdAt: now.toISOString(),
-  };
-}
+type Thought = Pick<ThoughtNote, 'text' | 'reframed'>;
+type FormStage = { name: 'editing' } | ({ name: 'reframed' | 'help' } & Thought);
 
 export function useThoughtForm(stepId: string) {
-  const commit = useCommit();
-  const draft = useStepDraft(stepId);
-  const [noteId, setNoteId] = useState(createRecordId);
-  const [text, setText] = useState(draft?.text ?? '');
-  const [savedText, setSavedText] = useState<string | null>(null);
-  const [error, setError] = useState<string | null>(null);
+  const form = useForm({
+    draftKey: getStepDraftKey(stepId),
+    schemas: SCHEMAS,
+    initialValues: { text: '' },
+    quotedField: 'text',
+  });
   const [stage, setStage] = useState<FormStage>({ name: 'editing' });
-  const isSaved = text === savedText;
-  const hasUnsavedText = !isSaved && !isBlank(text);
 
-  async function writeNote() {
-    const record = createThoughtNote(noteId, text);
-    await commit([{ operation: 'save', type: 'thoughtNote', record }]);
-    setSavedText(text);
-  }
-
-  const saveThought = useAsyncAction(writeNote);
-
-  function changeText(newText: string) {
-    setText(newText);
-    setError(null);
-  }
+  const saveNote = ({ text, reframed }: Thought) =>
+    void form.save(
+      () => {
+        const now = new Date();
+        const dates = { localDate: toLocalDate(now), createdAt: now.toISOString() };
+        const record = { id: form.newRecordId, text, reframed, ...dates };
+        return [{ operation: 'save', type: 'thoughtNote', record }];
+      },
+      { after: 'clear' }
+    );
 
   function submitThought() {
-    const fieldError = getFieldError('thoughtText', text);
-    setError(fieldError);
-    if (fieldError !== null) return;
+    const text = form.validate()?.text;
+    if (text === undefined) return;
 
-    const note = createThoughtNote(noteId, text);
-    if (mentionsSelfHarm(text) || mentionsSelfHarm(note.text)) {
-      setStage({ name: 'help' });
-      saveThought();
+    // Normalizing removes line breaks, which the phrase check reads as sentence boundaries.
+    if (mentionsSelfHarm(form.values.text) || mentionsSelfHarm(text)) {
+      setStage({ name: 'help', text, reframed: text });
+      saveNote({ text, reframed: text });
     } else {
-      setStage({ name: 'reframed', reframed: note.reframed });
+      setStage({ name: 'reframed', text, reframed: reframeThought(text) });
     }
   }
 
-  function editThought() {
-    setStage({ name: 'editing' });
-  }
-
-  function resetForm() {
-    setNoteId(createRecordId());
-    setText('');
-    setSavedText(null);
-    editThought();
-  }
-
-  const exitOptions = {
-    hasUnsavedText,
-    getDraft: () => ({ text: hasUnsavedText ? text : null }),
-    beforeExit: async (reason: 'complete' | 'leave') => {
-      // Completion deletes the draft, so unsaved text is stored as a note instead.
-      if (reason !== 'complete' || !hasUnsavedText) return;
-      await writeNote();
-      presentToast(SAVED_MESSAGE);
-    },
-  };
-
   return {
-    text,
-    error,
+    ...form,
     stage,
-    isSaved,
-    exitOptions,
-    changeText,
+    /** Saving empties the field, and the stage keeps the words. */
+    isSaved: stage.name !== 'editing' && !form.isDirty,
     submitThought,
-    saveThought,
-    editThought,
-    resetForm,
+    saveThought: () => stage.name !== 'editing' && saveNote(stage),
+    editThought: () => setStage({ name: 'editing' }),
   };
 }
 

@@ -12,7 +12,7 @@ interface ActionFormProps extends ActionFormOptions {
 
 export function ActionForm({ stepId, ...options }: ActionFormProps) {
   const { storedAction, valueLabel } = options;
-  const { scrollRef, ...form } = useActionForm(options);
+  const form = useActionForm(options);
   const status = storedAction?.status ?? 'planned';
 
   return (
@@ -20,9 +20,9 @@ export function ActionForm({ stepId, ...options }: ActionFormProps) {
       title={storedAction ? 'Edit action' : 'New action'}
       subtitle={`For ${valueLabel}`}
       background="card"
-      scrollRef={scrollRef}
       footer={<AppButton label="Save" onPress={() => form.saveAction(status)} />}
     >
+      {form.notices}
       {status === 'dropped' && (
         <Notice icon="archive-outline" tintName="amber" message="You set this one aside.">
           <AppButton label="Bring back" onPress={() => form.saveAction('planned')} />
@@ -30,18 +30,23 @@ export function ActionForm({ stepId, ...options }: ActionFormProps) {
       )}
       <TextField
         label="One small action"
-        value={form.text}
-        error={form.textError}
         maxLength={MAX_LENGTH.actionText}
         multiline
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
-        onChangeText={form.setText}
+        {...form.bindText('text')}
       />
       {stepId !== undefined && (
-        <ActionIdeas stepId={stepId} text={form.text} onSelect={form.setText} />
+        <ActionIdeas
+          stepId={stepId}
+          text={form.values.text}
+          onSelect={(text) => form.setValues({ text })}
+        />
       )}
-      <DueDateField dueDate={form.dueDate} onChange={form.setDueDate} />
+      <DueDateField
+        dueDate={form.values.dueDate}
+        onChange={(dueDate) => form.setValues({ dueDate })}
+      />
       {storedAction && (
         <Column gap={8}>
           {status === 'planned' && (
@@ -55,7 +60,6 @@ export function ActionForm({ stepId, ...options }: ActionFormProps) {
           <DeleteButton recordName="action" onDelete={form.deleteAction} />
         </Column>
       )}
-      {form.discardDialog}
     </Page>
   );
 }

@@ -1,7 +1,6 @@
 import {
   formatRelativeDate,
   isActionOverdue,
-  setActionStatus,
   toLocalDate,
   type Action,
   type LocalDate,
@@ -10,8 +9,9 @@ import { View } from 'react-native';
 
 import { Glyph, type GlyphName } from '@/components/icons/Glyph';
 import { AppButton, AppText, Column, Row, Touchable } from '@/components/ui';
-import { useAsyncAction, useCommit } from '@/hooks';
 import { createStyleHook, radii, gaps, useAppTheme } from '@/theme';
+
+import { useActionToggle } from './useActionToggle';
 
 const STATUS_ICONS: Record<Action['status'], GlyphName> = {
   planned: 'checkbox-blank-circle-outline',
@@ -34,58 +34,59 @@ interface ActionRowProps {
 export function ActionRow({ action, today, onEdit }: ActionRowProps) {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const commit = useCommit();
+  const toggleDone = useActionToggle(action);
   const isDone = action.status === 'done';
   const overdueText = isActionOverdue(action, today) ? 'Overdue' : null;
   const statusText = describeStatus(action, today);
 
-  const toggleDone = useAsyncAction(async () => {
-    const record = setActionStatus(action, isDone ? 'planned' : 'done', new Date().toISOString());
-    await commit([{ operation: 'save', type: 'action', record }]);
-  });
+  const icon = (
+    <Glyph
+      name={STATUS_ICONS[action.status]}
+      color={isDone ? colors.primary : colors.outline}
+      size={30}
+    />
+  );
 
-  const summary = (
-    <>
-      <Glyph
-        name={STATUS_ICONS[action.status]}
-        color={isDone ? colors.primary : colors.outline}
-        size={30}
-      />
-      <Column gap={4} style={styles.text}>
-        <AppText variant="bodyStrong" color={action.status === 'planned' ? 'text' : 'textMuted'}>
-          {action.text}
-        </AppText>
-        {statusText !== null && (
-          <Row wraps gap={4}>
-            {overdueText !== null && (
-              <AppText variant="footnoteStrong" style={styles.overdue}>
-                {overdueText}
-              </AppText>
-            )}
-            <AppText variant="footnote" color="textMuted">
-              {statusText}
+  const words = (
+    <Column gap={4} style={styles.text}>
+      <AppText variant="bodyStrong" color={action.status === 'planned' ? 'text' : 'textMuted'}>
+        {action.text}
+      </AppText>
+      {statusText !== null && (
+        <Row wraps gap={4}>
+          {overdueText !== null && (
+            <AppText variant="footnoteStrong" style={styles.overdue}>
+              {overdueText}
             </AppText>
-          </Row>
-        )}
-      </Column>
-    </>
+          )}
+          <AppText variant="footnote" color="textMuted">
+            {statusText}
+          </AppText>
+        </Row>
+      )}
+    </Column>
   );
 
   return (
     <View style={styles.row}>
-      {action.status === 'dropped' ? (
-        <View style={styles.summary}>{summary}</View>
-      ) : (
-        <Touchable
-          role="checkbox"
-          aria-checked={isDone}
-          accessibilityLabel={[action.text, overdueText, statusText].filter(Boolean).join(', ')}
-          onPress={toggleDone}
-          style={styles.summary}
-        >
-          {summary}
-        </Touchable>
-      )}
+      <View style={styles.summary}>
+        {action.status === 'dropped' ? (
+          <View style={styles.checkbox}>{icon}</View>
+        ) : (
+          <Touchable
+            role="checkbox"
+            aria-checked={isDone}
+            accessibilityLabel={[action.text, overdueText, statusText].filter(Boolean).join(', ')}
+            onPress={toggleDone}
+            style={[styles.checkbox, !isDone && styles.wholeRow]}
+          >
+            {icon}
+            {!isDone && words}
+          </Touchable>
+        )}
+        {/* Only the tick itself unticks, because that clears the day on which it was done. */}
+        {action.status !== 'planned' && words}
+      </View>
       <AppButton
         label="Edit"
         accessibilityLabel={`Edit ${action.text}`}
@@ -103,15 +104,21 @@ const useStyles = createStyleHook(({ colors, tints, isLargeText }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  summary: {
-    ...(isLargeText ? { paddingRight: gaps[16] } : { flex: 1, paddingBottom: gaps[12] }),
+  summary: { ...(isLargeText ? { paddingRight: gaps[16] } : { flex: 1 }), flexDirection: 'row' },
+  checkbox: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: gaps[12],
-    paddingTop: gaps[12],
     paddingLeft: gaps[16],
+    paddingRight: gaps[12],
   },
-  text: { flex: 1 },
+  wholeRow: { flex: 1, paddingRight: 0 },
+  text: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingTop: gaps[12],
+    paddingBottom: isLargeText ? 0 : gaps[12],
+  },
   overdue: {
     marginRight: gaps[4],
     paddingHorizontal: gaps[8],

@@ -14,7 +14,7 @@ interface DeleteValueDialogProps {
 export function DeleteValueDialog({ value, isOpen, onClose }: DeleteValueDialogProps) {
   const { deleteValue } = useValueWriter();
   const handleConfirm = useAsyncAction(
-    () => deleteValue(value.id),
+    () => deleteValue(value),
     'That value could not be deleted. Please try again.'
   );
 

@@ -23,7 +23,7 @@ export function ValueChip({ label, onDeselect }: { label: string; onDeselect: ()
     if (actions.some((action) => action.valueId === value.id)) {
       setIsDialogOpen(true);
     } else {
-      await deleteValue(value.id);
+      await deleteValue(value);
     }
   });
 

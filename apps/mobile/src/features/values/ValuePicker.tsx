@@ -23,14 +23,13 @@ export function ValuePicker({ customValueForm }: { customValueForm: CustomValueF
       <Column gap={8}>
         <TextField
           label="Or write your own"
-          value={customValueForm.text}
+          {...customValueForm.bindText('text')}
           error={customValueForm.error}
           maxLength={MAX_LENGTH.label}
           returnKeyType="done"
-          onChangeText={customValueForm.changeText}
           onSubmitEditing={customValueForm.submitText}
         />
-        {customValueForm.hasUnsavedText && (
+        {customValueForm.isDirty && (
           <AppButton
             label="Add this value"
             icon="plus"

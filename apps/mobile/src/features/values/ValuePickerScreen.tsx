@@ -1,16 +1,14 @@
-import { AppButton, Page, useUnsavedChangesGuard } from '@/components/ui';
+import { AppButton, Page } from '@/components/ui';
 import { useAsyncAction } from '@/hooks';
 
 import { useCustomValueForm } from './useCustomValueForm';
 import { ValuePicker } from './ValuePicker';
 
 export function ValuePickerScreen() {
-  const customValueForm = useCustomValueForm();
-  const { discardDialog, closeScreen } = useUnsavedChangesGuard(customValueForm.hasUnsavedText);
+  const customValueForm = useCustomValueForm({ form: 'customValue', subject: '' });
 
   const saveAndClose = useAsyncAction(async () => {
-    await customValueForm.savePendingText();
-    closeScreen();
+    if (await customValueForm.savePendingText()) customValueForm.closeScreen();
   });
 
   return (
@@ -20,8 +18,8 @@ export function ValuePickerScreen() {
       background="card"
       footer={<AppButton label="Done" onPress={saveAndClose} />}
     >
+      {customValueForm.notices}
       <ValuePicker customValueForm={customValueForm} />
-      {discardDialog}
     </Page>
   );
 }

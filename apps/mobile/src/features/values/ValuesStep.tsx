@@ -1,7 +1,8 @@
 import type { StepOfType } from '@linden/shared';
+import { useState } from 'react';
 
 import { AppText, Paragraphs, Surface, TitledSection } from '@/components/ui';
-import { StepPage, useStepDraft } from '@/features/lessons';
+import { getStepDraftKey, StepPage } from '@/features/lessons';
 import { useRecords, useTemplateRenderer } from '@/hooks';
 import { LESSON_TINTS } from '@/theme';
 
@@ -11,17 +12,16 @@ import { ValuePicker } from './ValuePicker';
 
 export function ValuesStep({ step }: { step: StepOfType<'values'> }) {
   const renderText = useTemplateRenderer();
-  const hasValues = useRecords('value').length > 0;
-  const customValueForm = useCustomValueForm(useStepDraft(step.id)?.text ?? '');
+  const values = useRecords('value');
+  const [initialValueCount] = useState(values.length);
+  const customValueForm = useCustomValueForm(getStepDraftKey(step.id));
 
   return (
     <StepPage
       step={step}
-      hasUnsavedText={customValueForm.hasUnsavedText}
-      getDraft={() => ({ text: customValueForm.hasUnsavedText ? customValueForm.text : null })}
-      beforeExit={async (reason) => {
-        if (reason === 'complete') await customValueForm.savePendingText();
-      }}
+      form={customValueForm}
+      hasStarted={values.length !== initialValueCount}
+      beforeExit={async (reason) => reason === 'leave' || customValueForm.savePendingText()}
     >
       <Paragraphs template={step.body} />
       <Surface tintName={LESSON_TINTS[step.lessonId]}>
@@ -29,7 +29,7 @@ export function ValuesStep({ step }: { step: StepOfType<'values'> }) {
       </Surface>
       <ValuePicker customValueForm={customValueForm} />
       <TitledSection title="Plan a small action">
-        {hasValues ? (
+        {values.length > 0 ? (
           <ValueCardList stepId={step.id} />
         ) : (
           <AppText color="textMuted">Choose a word above, and you can plan one here.</AppText>

@@ -75,6 +75,26 @@ test('unchecking an action clears doneAt', async () => {
   expect(await repository.action.list()).toMatchObject([{ status: 'planned', doneAt: null }]);
 });
 
+test('tapping the words of a done action changes nothing', async () => {
+  const { repository } = await launchValuesScreen([DONE_ACTION]);
+  await pressControl(/^Earlier actions/);
+  fireEvent.press(screen.getByText('Call my sister'));
+  await advanceTime(0);
+
+  expect(await repository.action.list()).toEqual([DONE_ACTION]);
+});
+
+test('Undo after unchecking restores doneAt', async () => {
+  const { repository } = await launchValuesScreen([DONE_ACTION]);
+  await pressControl(/^Earlier actions/);
+  await pressControl(/^Call my sister/);
+  await pressControl('Undo');
+
+  expect(await repository.action.list()).toMatchObject([
+    { status: 'done', doneAt: DONE_ACTION.doneAt },
+  ]);
+});
+
 test('a failed write leaves the action unchecked', async () => {
   failNextWrite(await launchValuesScreen([OVERDUE_ACTION]));
   await pressControl(/^Call my sister/);

@@ -1,17 +1,20 @@
 import {
   createValue,
+  fieldSchemas,
   findValueByLabel,
-  getFieldError,
+  recordSchemas,
   setActionStatus,
   type Action,
   type RecordSave,
+  type ValidValues,
+  type Value,
 } from '@linden/shared';
-import { useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
 
-import { useRecordForm } from '@/components/ui';
-import { useRecoverableText } from '@/hooks';
-import type { RecordCache } from '@/store';
+import { useForm } from '@/components/forms';
+
+import { getActionDraftKey } from './actionDraftKey';
+
+const SCHEMAS = { text: fieldSchemas.actionText, dueDate: recordSchemas.action.shape.dueDate };
 
 export interface ActionFormOptions {
   valueLabel: string;
@@ -22,27 +25,26 @@ export interface ActionFormOptions {
 }
 
 export function useActionForm({ valueLabel, storedAction, initialText }: ActionFormOptions) {
-  const scrollRef = useRef<ScrollView>(null);
-  const initialFields = storedAction ?? { text: initialText ?? '', dueDate: null };
-  const [text, setText] = useRecoverableText(
-    `action-${storedAction?.id ?? 'new'}`,
-    initialFields.text
-  );
-  const [dueDate, setDueDate] = useState(initialFields.dueDate);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const textError = getFieldError('actionText', text);
-  const { id, saveRecord, deleteRecord, discardDialog } = useRecordForm(
-    'action',
-    storedAction?.id,
-    text !== initialFields.text || dueDate !== initialFields.dueDate
-  );
+  const form = useForm({
+    draftKey: getActionDraftKey(valueLabel, storedAction),
+    schemas: SCHEMAS,
+    initialValues: {
+      text: storedAction?.text ?? initialText ?? '',
+      dueDate: storedAction?.dueDate ?? null,
+    },
+  });
+  const id = storedAction?.id ?? form.newRecordId;
 
-  function buildChanges(cache: RecordCache, status: Action['status']): RecordSave[] {
+  function buildChanges(
+    fields: ValidValues<typeof SCHEMAS>,
+    storedValues: Value[],
+    status: Action['status']
+  ): RecordSave[] {
     const timestamp = new Date().toISOString();
-    const storedValue = findValueByLabel(cache.value, valueLabel);
+    const storedValue = findValueByLabel(storedValues, valueLabel);
     const value = storedValue ?? createValue(valueLabel, timestamp);
     const defaults = { id, status, doneAt: null, createdAt: timestamp, updatedAt: timestamp };
-    const action = { ...(storedAction ?? defaults), valueId: value.id, text, dueDate };
+    const action = { ...(storedAction ?? defaults), ...fields, valueId: value.id };
 
     const changes: RecordSave[] = [];
     if (!storedValue) changes.push({ operation: 'save', type: 'value', record: value });
@@ -54,26 +56,12 @@ export function useActionForm({ valueLabel, storedAction, initialText }: ActionF
     return changes;
   }
 
-  function saveAction(status: Action['status']) {
-    if (textError !== null) {
-      setIsSubmitted(true);
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
-      return;
-    }
-    const successMessage =
-      initialText === undefined ? undefined : 'Saved in Journal, under Values & Actions.';
-    saveRecord((cache) => buildChanges(cache, status), successMessage);
-  }
+  const saveAction = (status: Action['status']) =>
+    void form.save((fields, cache) => buildChanges(fields, cache.value, status), {
+      message: initialText === undefined ? undefined : 'Saved in Journal, under Values & Actions.',
+    });
 
-  return {
-    text,
-    setText,
-    textError: isSubmitted ? textError : null,
-    dueDate,
-    setDueDate,
-    saveAction,
-    deleteAction: deleteRecord,
-    scrollRef,
-    discardDialog,
-  };
+  const deleteAction = () => void form.remove(() => [{ operation: 'delete', type: 'action', id }]);
+
+  return { ...form, saveAction, deleteAction };
 }

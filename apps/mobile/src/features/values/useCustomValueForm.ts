@@ -1,46 +1,45 @@
-import { findValueByLabel, getFieldError, isBlank } from '@linden/shared';
+import { fieldSchemas, findValueByLabel, type DraftKey } from '@linden/shared';
 import { useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { useAsyncAction, useRecords } from '@/hooks';
+import { useForm } from '@/components/forms';
+import { useRecords } from '@/hooks';
 
-import { useValueWriter } from './useValueWriter';
+import { buildValueAddition } from './useValueWriter';
+
+const SCHEMAS = { text: fieldSchemas.valueLabel };
 
 export type CustomValueForm = ReturnType<typeof useCustomValueForm>;
 
-export function useCustomValueForm(initialText = '') {
-  const values = useRecords('value');
-  const { addValue } = useValueWriter();
-  const [text, setText] = useState(initialText);
-  const [error, setError] = useState<string | null>(null);
-  const hasUnsavedText = !isBlank(text);
+export function useCustomValueForm(draftKey: DraftKey) {
+  const form = useForm({
+    draftKey,
+    schemas: SCHEMAS,
+    initialValues: { text: '' },
+    quotedField: 'text',
+  });
+  const { text } = form.values;
+  const duplicate = findValueByLabel(useRecords('value'), text);
+  const [refusedText, setRefusedText] = useState<string | null>(null);
 
-  function changeText(newText: string) {
-    setText(newText);
-    setError(null);
-  }
+  const saveText = () =>
+    form.save((fields, cache) => buildValueAddition(fields.text, cache.value), { after: 'clear' });
 
-  function validateText(): string | null {
-    const duplicate = findValueByLabel(values, text);
-    if (duplicate) return `You have already chosen ${duplicate.label}.`;
-    return getFieldError('valueLabel', text);
-  }
-
-  const submitText = useAsyncAction(async () => {
-    const validationError = validateText();
-    setError(validationError);
-    if (validationError !== null) return;
-
-    await addValue(text);
-    setText('');
+  async function submitText() {
+    setRefusedText(duplicate ? text : null);
+    if (duplicate || !(await saveText())) return;
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(`Added ${text}.`);
-  });
-
-  /** Adds text that was typed but not submitted, before the screen closes. */
-  async function savePendingText() {
-    if (hasUnsavedText) await addValue(text);
   }
 
-  return { text, error, hasUnsavedText, changeText, submitText, savePendingText };
+  return {
+    ...form,
+    error:
+      duplicate && text === refusedText
+        ? `You have already chosen ${duplicate.label}.`
+        : form.getError('text'),
+    submitText: () => void submitText(),
+    /** Adds text that was typed but not submitted. Resolves to false when that fails. */
+    savePendingText: async () => !form.isDirty || saveText(),
+  };
 }

@@ -50,8 +50,9 @@ test('a duplicate in another case is refused with a message', async () => {
 
 test('a custom value can be added again after a failed write', async () => {
   const services = await launchValuesStep();
+  await enterText('Or write your own', 'Music');
   failNextWrite(services);
-  await addCustomValue('Music');
+  await pressControl('Add this value');
   await pressControl('Add this value');
 
   expect(await services.repository.value.list()).toMatchObject([{ label: 'Music' }]);

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { AppButton, Column, SafetyBanner } from '@/components/ui';
 import { useSelfHarmCheck } from '@/hooks';
 
-import type { EditorStore } from './editorStore';
+import type { EntryForm } from './useEntryForm';
 
 interface FooterProps {
   /** Puts the safety banner beside Save instead of above it. */
@@ -28,8 +28,8 @@ const FooterContent = memo(function FooterContent({
   );
 });
 
-export function EditorFooter({ store, ...footerProps }: FooterProps & { store: EditorStore }) {
-  const hasSelfHarmMention = useSelfHarmCheck(useStore(store, (state) => state.draft.text));
+export function EditorFooter({ form, ...footerProps }: FooterProps & { form: EntryForm }) {
+  const hasSelfHarmMention = useSelfHarmCheck(useStore(form.store, (state) => state.values.text));
   return <FooterContent showsSafetyBanner={hasSelfHarmMention} {...footerProps} />;
 }
 

@@ -1,21 +1,24 @@
 import { formatCount, MAX_LENGTH } from '@linden/shared';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useStore } from 'zustand';
 
 import { ConfirmDialog } from '@/components/ui';
 import { presentToast, useAsyncAction } from '@/hooks';
 
-import type { EditorStore } from './editorStore';
-
 const OFFER_MESSAGE = `An entry holds ${formatCount(MAX_LENGTH.journalText)} characters. What you just added can start a new one.`;
 const RETRY_MESSAGE = 'Your words are still here. Please try again.';
 
-export function OverflowDialog({ store }: { store: EditorStore }) {
-  const overflowText = useStore(store, (state) => state.overflowText);
+interface OverflowDialogProps {
+  /** Input that was refused for exceeding the length limit. */
+  refusedText: string | null;
+  onContinue: (refusedText: string) => Promise<void>;
+  onClose: () => void;
+}
+
+export function OverflowDialog({ refusedText, onContinue, onClose }: OverflowDialogProps) {
   // The dialog reopens after a failed write, because this text is not in the field.
   const [failedText, setFailedText] = useState<string | null>(null);
-  const pendingText = overflowText ?? failedText;
+  const pendingText = refusedText ?? failedText;
   const isOpen = pendingText !== null;
 
   useEffect(() => {
@@ -25,7 +28,7 @@ export function OverflowDialog({ store }: { store: EditorStore }) {
   const continueInNewEntry = useAsyncAction(async () => {
     if (pendingText === null) return;
     try {
-      await store.getState().continueInNewEntry(pendingText);
+      await onContinue(pendingText);
       presentToast('It is all saved. You are now in a new entry.');
     } catch {
       setFailedText(pendingText);
@@ -33,7 +36,7 @@ export function OverflowDialog({ store }: { store: EditorStore }) {
   });
 
   function closeDialog() {
-    store.getState().clearOverflow();
+    onClose();
     setFailedText(null);
   }
 

@@ -1,58 +1,99 @@
-import { createRecordId, isBlank, type JournalEntry, type RecordChange } from '@linden/shared';
+import {
+  areValuesEqual,
+  buildDraftDelete,
+  buildDraftSave,
+  createJournalEntry,
+  createRecordId,
+  fieldSchemas,
+  findDraft,
+  getStepStatus,
+  isBlank,
+  LAST_SAVE_FORM,
+  MAX_LENGTH,
+  recordSchemas,
+  splitIntoChunks,
+  type DraftKey,
+  type FormValues,
+  type JournalEntry,
+  type RecordChange,
+} from '@linden/shared';
 
-import type { Repository } from '@/services/repository/Repository';
-import type { ChangeFactory } from '@/store';
+import type { AutosavePolicy } from '@/components/forms';
+import { getStepDraftKey } from '@/features/lessons';
+import type { RecordCache } from '@/store';
 
-export interface DiscardedEdit {
-  /** The entry with the discarded text. */
-  entry: JournalEntry;
-  /** What Discard left in its place. */
-  savedEntry: JournalEntry | null;
+const AUTOSAVE_INTERVAL_MS = 5000;
+
+export const ENTRY_SCHEMAS = {
+  text: fieldSchemas.journalText,
+  prompt: recordSchemas.journalEntry.shape.prompt,
+};
+
+export type EntryValues = FormValues<typeof ENTRY_SCHEMAS>;
+
+/** Autosave writes to the entry itself, so the entry's draft holds its last explicit save. */
+export function getLastSaveKey(entryId: string): DraftKey {
+  return { form: LAST_SAVE_FORM, subject: entryId };
 }
 
-const openEntryIds = new Set<string>();
-
-/** Marks entryId as open in an editor until the returned function is called. */
-export function registerOpenEntry(entryId: string): () => void {
-  openEntryIds.add(entryId);
-  return () => openEntryIds.delete(entryId);
+export function areTextsEqual(first: { text: string }, second: { text: string }): boolean {
+  return areValuesEqual({ text: first.text }, { text: second.text });
 }
 
-function buildSave(record: JournalEntry): RecordChange {
-  return { operation: 'save', type: 'journalEntry', record };
-}
+/**
+ * Builds the changes that store one entry: storedEntry or, when that is null, a new one.
+ * stepId is set when the editor is inside a lesson step.
+ */
+export function createEntryWriter(storedEntry: JournalEntry | null, stepId: string | null) {
+  const entryId = storedEntry?.id ?? createRecordId();
+  const lastSaveKey = getLastSaveKey(entryId);
+  let firstVersion = storedEntry;
 
-function buildDelete(id: string): RecordChange {
-  return { operation: 'delete', type: 'journalEntry', id };
-}
+  /** An unfinished step resumes the entry that it last wrote. A completed one starts a new entry. */
+  function buildRecordSave(record: JournalEntry, cache: RecordCache): RecordChange[] {
+    const save = { operation: 'save', type: 'journalEntry', record } as const;
+    if (stepId === null || getStepStatus(stepId, cache.stepProgress) === 'complete') return [save];
+    return [save, buildDraftSave(getStepDraftKey(stepId), { entryId: record.id })];
+  }
 
-/** Each method enqueues its write synchronously, so writes are applied in call order. */
-export function createEntryWriter(
-  repository: Repository,
-  commit: (createChanges: ChangeFactory) => Promise<void>
-) {
-  return {
-    saveEntries: (entries: JournalEntry[]) =>
-      commit(() => entries.filter(({ text }) => !isBlank(text)).map(buildSave)),
+  function buildSave(values: EntryValues, cache: RecordCache): RecordChange[] {
+    const now = new Date();
+    // A new entry is dated from its first write, because an empty editor can stay open for days.
+    firstVersion ??= { ...createJournalEntry({ ...values, stepId }, now), id: entryId };
+    const updatedAt = areTextsEqual(values, firstVersion)
+      ? firstVersion.updatedAt
+      : now.toISOString();
+    return buildRecordSave({ ...firstVersion, ...values, updatedAt }, cache);
+  }
 
-    deleteEntry: (entryId: string) => commit(() => [buildDelete(entryId)]),
+  const autosave: AutosavePolicy<EntryValues> = {
+    intervalMs: AUTOSAVE_INTERVAL_MS,
+    areEqual: areTextsEqual,
+    canStore: ({ text }) => !isBlank(text),
+    buildChanges(values, savedValues, cache) {
+      if (isBlank(values.text)) return [{ operation: 'delete', type: 'journalEntry', id: entryId }];
 
-    /** Writes only if an autosave succeeded, so that Discard works on a full disk. */
-    revertEntry: (entryId: string, savedEntry: JournalEntry | null) =>
-      commit(async () => {
-        const storedEntry = await repository.journalEntry.get(entryId);
-        if (storedEntry?.text === savedEntry?.text) return [];
-        return [savedEntry ? buildSave(savedEntry) : buildDelete(entryId)];
-      }),
-
-    /** Saves a copy if the entry was reopened or changed, so that neither text replaces the other. */
-    undoDiscard: ({ entry, savedEntry }: DiscardedEdit) =>
-      commit(async () => {
-        const storedEntry = await repository.journalEntry.get(entry.id);
-        const hasConflict = openEntryIds.has(entry.id) || storedEntry?.text !== savedEntry?.text;
-        return [buildSave(hasConflict ? { ...entry, id: createRecordId() } : entry)];
-      }),
+      const changes = buildSave(values, cache);
+      const hasLastSave = findDraft(cache.draft, lastSaveKey) !== undefined;
+      const needsLastSave = !isBlank(savedValues.text) && !areTextsEqual(values, savedValues);
+      if (hasLastSave === needsLastSave) return changes;
+      if (hasLastSave) return [...changes, buildDraftDelete(lastSaveKey)];
+      return [...changes, buildDraftSave(lastSaveKey, { text: savedValues.text })];
+    },
   };
+
+  /** Returns as many further entries as the text needs. Their timestamps keep them in order. */
+  const createFurtherEntries = (values: EntryValues) =>
+    splitIntoChunks(values.text, MAX_LENGTH.journalText)
+      .filter((text) => !isBlank(text))
+      .map((text, index) =>
+        createJournalEntry(
+          { ...values, text, stepId: storedEntry?.stepId ?? stepId },
+          new Date(Date.now() + index + 1)
+        )
+      );
+
+  return { entryId, stepId, autosave, buildSave, buildRecordSave, createFurtherEntries };
 }
 
 export type EntryWriter = ReturnType<typeof createEntryWriter>;

@@ -1,7 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { useStore } from 'zustand';
 
 import { gaps, useAppTheme } from '@/theme';
+
+import type { EntryForm } from './useEntryForm';
 
 const PREFERRED_FIELD_HEIGHT = 240;
 const FIELD_MARGIN = gaps[4];
@@ -9,7 +12,8 @@ const FIELD_MARGIN = gaps[4];
 const COMPACT_FRAME_HEIGHT = { normalText: 460, largeText: 700 };
 
 /** Keeps the whole field between the header and Save while it is focused or shows an error. */
-export function useEditorLayout(hasValidationError: boolean) {
+export function useEditorLayout({ store }: EntryForm) {
+  const hasValidationError = useStore(store, (state) => state.showsErrors);
   const { isLargeText } = useAppTheme();
   const scrollRef = useRef<ScrollView>(null);
   const [frameHeight, setFrameHeight] = useState(Infinity);

@@ -1,0 +1,97 @@
+import { isBlank, readDraftFields, splitOverflow, type JournalEntry } from '@linden/shared';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { DraftButton, DraftNotice, useDraft, useFormControls } from '@/components/forms';
+import { dismissToast, presentToast } from '@/hooks';
+
+import { createEntryWriter, ENTRY_SCHEMAS, getLastSaveKey } from './entryWriter';
+import type { EntryTarget } from './useCurrentEntry';
+import { registerOpenEditor, useUndoOffer } from './useUndoOffer';
+
+export interface EntryFormOptions {
+  /** Null for a new entry. */
+  storedEntry: JournalEntry | null;
+  /** Set when the editor is inside a lesson step. */
+  stepId: string | null;
+  /** The prompt of a new entry. */
+  prompt: string | null;
+  /** Must replace this form with one for the entry in which her text continues. */
+  onContinue: (target: EntryTarget) => void;
+}
+
+/** The form of one entry. Its text stays in the store, so that a keystroke renders only the field. */
+export function useEntryForm({ storedEntry, stepId, prompt, onContinue }: EntryFormOptions) {
+  const [writer] = useState(() => createEntryWriter(storedEntry, stepId));
+  const draftKey = getLastSaveKey(writer.entryId);
+  const lastSave = useDraft(draftKey);
+  const [offeredLastSave, setOfferedLastSave] = useState(lastSave);
+  if (offeredLastSave && !lastSave) setOfferedLastSave(undefined);
+
+  const values = {
+    text: storedEntry?.text ?? '',
+    prompt: storedEntry ? storedEntry.prompt : prompt,
+  };
+  const { discardDialog, ...form } = useFormControls(
+    {
+      draftKey,
+      schemas: ENTRY_SCHEMAS,
+      values,
+      // Changes from an earlier visit are in the entry already, so Back does not ask about them.
+      cleanValues: values,
+      savedValues: { ...values, ...readDraftFields(ENTRY_SCHEMAS, offeredLastSave?.fields ?? {}) },
+      autosave: writer.autosave,
+    },
+    { onDiscarded: useUndoOffer(writer) }
+  );
+  const { store } = form;
+  useEffect(() => registerOpenEditor(writer, store), [writer, store]);
+
+  async function deleteEntry() {
+    const id = writer.entryId;
+    if (!(await form.remove(() => [{ operation: 'delete', type: 'journalEntry', id }]))) return;
+    dismissToast(id);
+    presentToast('Entry deleted.');
+  }
+
+  /** Stores what refusedText adds to the entry as further entries, and opens the last of them. */
+  async function continueInNewEntry(refusedText: string) {
+    let lastEntryId: string | undefined;
+    await form.finish((cache) => {
+      const { values, savedValues } = store.getState();
+      const { keptText, movedText } = splitOverflow(values.text, refusedText);
+      const keptValues = isBlank(keptText) ? savedValues : { ...values, text: keptText };
+      // The last save is still needed only if she has removed some of it.
+      const lastSavedValues = keptText.includes(savedValues.text) ? keptValues : savedValues;
+      const changes = writer.autosave.buildChanges(keptValues, lastSavedValues, cache);
+      const newEntries = writer.createFurtherEntries({ ...values, text: movedText });
+      lastEntryId = newEntries.at(-1)?.id;
+      return [...changes, ...newEntries.flatMap((entry) => writer.buildRecordSave(entry, cache))];
+    });
+    onContinue({ entryId: lastEntryId, prompt: store.getState().values.prompt });
+  }
+
+  return {
+    ...form,
+    entryId: writer.entryId,
+    offersLastSave: offeredLastSave !== undefined,
+    prompt: useStore(store, (state) => state.values.prompt),
+    hasText: useStore(store, (state) => !isBlank(state.values.text)),
+    saveEntry: (after: 'close' | 'stay') =>
+      form.save(writer.buildSave, { after, message: 'Saved in your journal.' }),
+    deleteEntry: () => void deleteEntry(),
+    continueInNewEntry,
+    notices: (
+      <>
+        {offeredLastSave && (
+          <DraftNotice label="This has unsaved changes from" localDate={offeredLastSave.localDate}>
+            <DraftButton label="Go back to what I last saved" onPress={() => void form.discard()} />
+          </DraftNotice>
+        )}
+        {discardDialog}
+      </>
+    ),
+  };
+}
+
+export type EntryForm = ReturnType<typeof useEntryForm>;
