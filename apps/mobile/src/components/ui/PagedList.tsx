@@ -1,5 +1,5 @@
 import type { RecordType } from '@linden/shared';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +7,8 @@ import { usePagedQuery, type PageLoader } from '@/hooks';
 import { layoutMetrics, gaps } from '@/theme';
 
 import { QueryErrorNotice } from './QueryErrorNotice';
-import { PageScrollView } from './reveal/PageScrollView';
+import { RecyclingList } from './RecyclingList';
 import { Column } from './Stack';
-
-// With the default, a new first row would be inserted above the viewport.
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 interface PagedListProps<Item> {
   recordType: RecordType;
@@ -40,14 +37,12 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const { items, hasFailed, retry, loadMore } = usePagedQuery(recordType, loadPage);
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      renderScrollComponent={PageScrollView}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={

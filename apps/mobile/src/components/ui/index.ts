@@ -18,6 +18,7 @@ export { PagedList } from './PagedList';
 export { Paragraphs } from './Paragraphs';
 export { ProgressTrack } from './ProgressTrack';
 export { QueryErrorNotice } from './QueryErrorNotice';
+export { RecyclingList } from './RecyclingList';
 export { PageScrollView } from './reveal/PageScrollView';
 export { Reveal } from './reveal/Reveal';
 export { RowGroup } from './RowGroup';
