@@ -50,13 +50,14 @@ export async function pressControl(name) {
 
 let touchTimestamp = 0;
 
-/** Taps one screen position twice, 200 ms apart. The second tap lands on secondName. */
-export async function doubleTap(firstName, secondName) {
+/** Taps one screen position twice, intervalMs apart. The second tap lands on secondName. */
+export async function doubleTap(firstName, secondName, intervalMs = 200) {
   touchTimestamp += 1000;
   for (const name of [firstName, secondName]) {
-    touchTimestamp += 200;
+    touchTimestamp += intervalMs;
     fireEvent.press(screen.getByLabelText(name), {
-      nativeEvent: { timestamp: touchTimestamp, pageX: 100, pageY: 400 },
+      timeStamp: touchTimestamp,
+      nativeEvent: { pageX: 100, pageY: 400 },
     });
     await advanceTime(0);
   }

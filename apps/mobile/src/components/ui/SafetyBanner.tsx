@@ -23,6 +23,7 @@ export function SafetyBanner({ onDismiss, isCompact = false }: SafetyBannerProps
   return (
     <Row gap={4} style={styles.banner}>
       <Touchable
+        isRepeatable
         accessibilityLabel={`${MESSAGE} ${LINK_TEXT}`}
         onPress={openHelpNow}
         style={[styles.link, isCompact && styles.compactLink]}

@@ -12,7 +12,7 @@ import { useAccessMode } from '@/hooks';
 import { createStyleHook, layoutMetrics } from '@/theme';
 
 import { setLastPressedControl } from './focusHistory';
-import { isDoubleTap } from './isDoubleTap';
+import { useDoubleTapFilter } from './useDoubleTapFilter';
 
 /** Called after every press of a control inside the provider. */
 export const PressListenerContext = createContext(() => {});
@@ -23,7 +23,7 @@ interface TouchableProps extends Pick<
 > {
   accessibilityLabel: string;
   onPress: () => void;
-  /** Set for a control that is meant to be tapped in quick succession. */
+  /** Answers even the second tap of a double tap. Never set it on a control that changes a record. */
   isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -42,10 +42,11 @@ export function Touchable({
   // A hardware keyboard can still reach a control behind the lock screen.
   const isHidden = useAccessMode() === 'hidden';
   const notifyPress = useContext(PressListenerContext);
+  const acceptPress = useDoubleTapFilter(accessibilityLabel, isRepeatable);
   const controlRef = useRef<View>(null);
 
-  function handlePress({ nativeEvent }: Partial<GestureResponderEvent> = {}) {
-    if (isHidden || (!isRepeatable && nativeEvent && isDoubleTap(nativeEvent))) return;
+  function handlePress(event: Partial<GestureResponderEvent> = {}) {
+    if (isHidden || !acceptPress(event)) return;
     setLastPressedControl(controlRef);
     onPress();
     notifyPress();
