@@ -13,7 +13,11 @@ test.each([
   ['12:00', '12:00 pm'],
   ['21:30', '9:30 pm'],
 ])('formats the local time %s as %s', (localTime, expected) => {
-  expect(formatLocalTime(localTime)).toBe(expected);
+  expect(formatLocalTime(localTime, false)).toBe(expected);
+});
+
+test('leaves the local time unchanged for a 24-hour clock', () => {
+  expect(formatLocalTime('21:30', true)).toBe('21:30');
 });
 
 test('toLocalTime inverts parseLocalTime', () => {

@@ -7,6 +7,7 @@ import { useServices } from '@/store';
 import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
+import { Reveal } from './reveal/Reveal';
 import { Column } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -51,14 +52,16 @@ export function DateTimeField({ label, mode, value, valueText, onChange }: DateT
         <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} color={colors.outline} />
       </Touchable>
       {isOpen && isScreenVisible && (
-        <DateTimePicker
-          mode={mode}
-          value={value}
-          accessibilityLabel={`Choose a ${mode}`}
-          isDark={isDark}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
+        <Reveal>
+          <DateTimePicker
+            mode={mode}
+            value={value}
+            accessibilityLabel={`Choose a ${mode}`}
+            isDark={isDark}
+            onChange={onChange}
+            onClose={() => setIsOpen(false)}
+          />
+        </Reveal>
       )}
     </Column>
   );
