@@ -43,12 +43,14 @@ export type ColorRole = keyof typeof lightColors;
 
 export interface Palette {
   isDark: boolean;
+  isNight: boolean;
   colors: Record<ColorRole, string>;
   tints: Record<TintName, Tint>;
 }
 
 const light: Palette = {
   isDark: false,
+  isNight: false,
   colors: lightColors,
   tints: {
     teal: { background: '#E9FBF6', muted: '#BFF0E4', foreground: '#115E59' },
@@ -62,6 +64,7 @@ const light: Palette = {
 
 const dark: Palette = {
   isDark: true,
+  isNight: false,
   colors: {
     page: '#0F172A',
     card: '#1E293B',
@@ -91,32 +94,36 @@ const dark: Palette = {
   },
 };
 
-const nightTint: Tint = { background: '#110F0C', muted: '#2B2418', foreground: '#CDB07E' };
-
-/** Near-black with warm, dim text, for the night practices. */
+/** Near-black, with warm and dim text. Each tint keeps a trace of its hue. */
 const night: Palette = {
-  ...dark,
+  isDark: true,
+  isNight: true,
   colors: {
-    ...dark.colors,
     page: '#04060B',
-    card: '#0D111A',
-    field: '#0D111A',
+    card: '#0F131B',
+    field: '#090C13',
     divider: '#1C2230',
     outline: '#6F6C66',
+    backdrop: 'rgba(0, 0, 0, 0.8)',
     text: '#CFC6B6',
-    textMuted: '#ADA698',
-    primary: '#C2A26B',
+    textMuted: '#B0A99B',
+    primary: '#A88B58',
     onPrimary: '#04060B',
     primaryText: '#CDB07E',
-    primaryContainer: '#1D1912',
+    primaryContainer: '#211C13',
+    errorText: '#DDA493',
+    errorContainer: '#291614',
+    heroStart: '#2B2418',
+    heroEnd: '#12100C',
+    onHero: '#CFC6B6',
   },
   tints: {
-    teal: nightTint,
-    sky: nightTint,
-    amber: nightTint,
-    rose: nightTint,
-    violet: nightTint,
-    peach: nightTint,
+    teal: { background: '#0B1515', muted: '#172B29', foreground: '#98BAAC' },
+    sky: { background: '#0C131C', muted: '#192736', foreground: '#A0B3C4' },
+    amber: { background: '#15120C', muted: '#2B2418', foreground: '#CDB07E' },
+    rose: { background: '#170F13', muted: '#301E25', foreground: '#C9A5A6' },
+    violet: { background: '#11101C', muted: '#242137', foreground: '#B1A9C6' },
+    peach: { background: '#1A120D', muted: '#38251A', foreground: '#D6A982' },
   },
 };
 

@@ -225,8 +225,23 @@ export const nightSceneColors: SceneColors = {
   petalShade: '#4A3833',
 };
 
-export function getSceneColors(tintName: TintName, isDark: boolean): SceneColors {
-  return isDark
-    ? { ...duskRamps[tintName], ...duskMaterials }
-    : { ...dayRamps[tintName], ...dayMaterials };
+/** Multipliers for red, green and blue, which make a dusk color dimmer and warmer. */
+const NIGHT_CHANNEL_GAINS = [0.72, 0.68, 0.58];
+
+function dimColor(hexColor: string): string {
+  const channels = NIGHT_CHANNEL_GAINS.map((gain, index) =>
+    Math.round(gain * parseInt(hexColor.slice(1 + 2 * index, 3 + 2 * index), 16))
+  );
+  return `rgb(${channels.join(', ')})`;
+}
+
+export function getSceneColors(tintName: TintName, isDark: boolean, isNight = false): SceneColors {
+  if (!isDark) return { ...dayRamps[tintName], ...dayMaterials };
+
+  const colors = { ...duskRamps[tintName], ...duskMaterials };
+  if (isNight) {
+    for (const name of Object.keys(colors) as SceneColorName[])
+      colors[name] = dimColor(colors[name]);
+  }
+  return colors;
 }

@@ -91,6 +91,9 @@ export function DisplaySettings() {
             />
           ))}
         </ChoiceGroup>
+        <AppText variant="footnote" color="textMuted">
+          Linden dims itself at night, unless you choose Light.
+        </AppText>
       </Column>
       <SwitchRow
         icon="motion-pause-outline"

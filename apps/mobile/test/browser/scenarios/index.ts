@@ -25,13 +25,19 @@ export const VARIANTS = {
   dark: { colorScheme: 'dark', viewport: { width: 390, height: 844 }, textScale: 1 },
   smallLight: { colorScheme: 'light', viewport: { width: 360, height: 640 }, textScale: 1.6 },
   smallDark: { colorScheme: 'dark', viewport: { width: 360, height: 640 }, textScale: 1.6 },
+  night: {
+    colorScheme: 'light',
+    viewport: { width: 390, height: 844 },
+    textScale: 1,
+    time: '2027-01-08T23:00',
+  },
   tablet: { colorScheme: 'light', viewport: { width: 820, height: 1180 }, textScale: 1 },
 };
 
-export async function openScenario(page, scenario, { colorScheme, viewport, textScale }) {
+export async function openScenario(page, scenario, { colorScheme, viewport, textScale, time }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
-  await setPageClock(page, scenario.time);
+  await setPageClock(page, scenario.time ?? time);
   await resetApp(page, { ...scenario, profile: { textScale, ...scenario.profile } });
   await scenario.open?.(page);
   await page.evaluate(() => document.fonts.ready);
