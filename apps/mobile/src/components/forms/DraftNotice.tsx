@@ -6,9 +6,8 @@ import {
   type LocalDate,
 } from '@linden/shared';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppButton, AppText, Row, Surface } from '@/components/ui';
+import { AppButton, AppText, Reveal, Row, Surface } from '@/components/ui';
 import {
   DELETE_FAILED_MESSAGE,
   presentSaveFailure,
@@ -18,7 +17,7 @@ import {
   useCommit,
   useCurrentHour,
 } from '@/hooks';
-import { gaps } from '@/theme';
+import { createStyleHook, gaps } from '@/theme';
 
 export const THROWN_AWAY_MESSAGE = 'Draft thrown away.';
 
@@ -45,24 +44,28 @@ export function DraftNotice({
   excerpt,
   children,
 }: DraftNoticeProps) {
+  const styles = useStyles();
   const message = `${label} ${useDraftDay(localDate)}`;
   useAnnouncement(message);
   return (
-    <Surface tintName="amber" style={styles.notice}>
-      <AppText variant="bodyStrong" maxScale={1.3}>
-        {message}
-      </AppText>
-      {typeof excerpt === 'string' && !isBlank(excerpt) && (
-        <AppText numberOfLines={2} maxScale={1.3}>{`"${excerpt.trim()}"`}</AppText>
-      )}
-      <Row wraps style={styles.buttons}>
-        {children}
-      </Row>
-    </Surface>
+    <Reveal>
+      <Surface tintName="amber" style={styles.notice}>
+        <AppText variant="bodyStrong" maxScale={1.3}>
+          {message}
+        </AppText>
+        {typeof excerpt === 'string' && !isBlank(excerpt) && (
+          <AppText numberOfLines={2} maxScale={1.3}>{`"${excerpt.trim()}"`}</AppText>
+        )}
+        <Row wraps gap={8}>
+          {children}
+        </Row>
+      </Surface>
+    </Reveal>
   );
 }
 
 export function DraftButton({ label, onPress }: { label: string; onPress: () => void }) {
+  const styles = useStyles();
   return <AppButton label={label} variant="plain" style={styles.button} onPress={onPress} />;
 }
 
@@ -94,8 +97,12 @@ export function DraftOffer({ draft, acceptLabel, onAccept, ...noticeProps }: Dra
   );
 }
 
-const styles = StyleSheet.create({
-  notice: { gap: 0, paddingTop: gaps[12], paddingBottom: gaps[4] },
-  buttons: { rowGap: 0, columnGap: gaps[24] },
-  button: { paddingHorizontal: 0 },
-});
+const useStyles = createStyleHook(({ colors }) => ({
+  notice: { gap: gaps[8], padding: gaps[12] },
+  button: {
+    flexGrow: 1,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+}));

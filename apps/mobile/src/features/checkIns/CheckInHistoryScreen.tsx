@@ -8,7 +8,7 @@ import { CheckInRow } from './CheckInRow';
 import { MoodTrendCard } from './MoodTrendCard';
 
 const loadCheckInPage: PageLoader<CheckIn> = (repository, request) =>
-  repository.listCheckInPage(request);
+  repository.checkIn.listPage(request);
 
 function renderCheckIn({ item }: { item: CheckIn }) {
   return <CheckInRow checkIn={item} />;

@@ -8,7 +8,6 @@ import type { ScreenProps } from '@/types/routes';
 import { EditorFooter } from './editing/EditorFooter';
 import { EntryField } from './editing/EntryField';
 import { useCurrentEntry } from './editing/useCurrentEntry';
-import { useEditorLayout } from './editing/useEditorLayout';
 import { useEntryForm, type EntryFormOptions } from './editing/useEntryForm';
 import { PromptPicker } from './PromptPicker';
 
@@ -16,19 +15,11 @@ function EntryEditor(options: EntryFormOptions) {
   const { storedEntry } = options;
   const form = useEntryForm(options);
   const { today } = useCurrentHour();
-  const { isCompact, pageProps, fieldProps } = useEditorLayout(form);
 
   return (
     <Page
-      {...pageProps}
       background="card"
-      footer={
-        <EditorFooter
-          form={form}
-          isCompact={isCompact}
-          onSave={() => void form.saveEntry('close')}
-        />
-      }
+      footer={<EditorFooter form={form} onSave={() => void form.saveEntry('close')} />}
     >
       <Column gap={4}>
         <AppText variant="footnoteStrong" color="primaryText">
@@ -39,7 +30,7 @@ function EntryEditor(options: EntryFormOptions) {
         </AppText>
       </Column>
       {form.notices}
-      <EntryField form={form} {...fieldProps} />
+      <EntryField form={form} />
       {!storedEntry && !form.hasText && options.prompt === null && (
         <PromptPicker
           hasPrompt={form.prompt !== null}

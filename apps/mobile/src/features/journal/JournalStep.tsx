@@ -11,7 +11,6 @@ import { EarlierAnswers } from './EarlierAnswers';
 import { EditorFooter } from './editing/EditorFooter';
 import { EntryField } from './editing/EntryField';
 import { useCurrentEntry } from './editing/useCurrentEntry';
-import { useEditorLayout } from './editing/useEditorLayout';
 import { useEntryForm, type EntryFormOptions } from './editing/useEntryForm';
 
 interface StepEditorProps extends Omit<EntryFormOptions, 'stepId'> {
@@ -24,7 +23,6 @@ function StepEditor({ step, isFirstEditor, ...options }: StepEditorProps) {
   const { storedEntry, prompt, onContinue } = options;
   const commit = useCommit();
   const form = useEntryForm({ ...options, stepId: step.id });
-  const { isCompact, pageProps, fieldProps } = useEditorLayout(form);
 
   const saveEntry = useAsyncAction(async () => {
     if (await form.saveEntry('stay')) Keyboard.dismiss();
@@ -44,7 +42,6 @@ function StepEditor({ step, isFirstEditor, ...options }: StepEditorProps) {
 
   return (
     <StepPage
-      {...pageProps}
       step={step}
       form={form}
       beforeExit={prepareExit}
@@ -52,7 +49,6 @@ function StepEditor({ step, isFirstEditor, ...options }: StepEditorProps) {
       footer={
         <EditorFooter
           form={form}
-          isCompact={isCompact}
           saveVariant={form.isDirty ? 'primary' : 'secondary'}
           onSave={saveEntry}
         />
@@ -67,7 +63,7 @@ function StepEditor({ step, isFirstEditor, ...options }: StepEditorProps) {
       <Surface tintName={LESSON_TINTS[step.lessonId]}>
         <AppText variant="subheading">{form.prompt}</AppText>
       </Surface>
-      <EntryField form={form} {...fieldProps} />
+      <EntryField form={form} />
       <EarlierAnswers stepId={step.id} currentEntryId={form.entryId} />
     </StepPage>
   );

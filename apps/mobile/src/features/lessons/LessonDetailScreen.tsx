@@ -36,7 +36,7 @@ export function LessonDetailScreen({ route, navigation }: ScreenProps<'LessonDet
   const lesson = getLesson(route.params.lessonId);
   const progress = getLessonProgress(lesson, useRecords('stepProgress'));
   return (
-    <Page showsSafetyBanner>
+    <Page>
       <Scene sceneId={lesson.id} style={styles.cover} />
       <PageTitle title={lesson.title} subtitle={lesson.summary} />
       <LessonProgressSummary lesson={lesson} progress={progress} />

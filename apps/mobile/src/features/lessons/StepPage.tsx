@@ -1,6 +1,6 @@
 import { getLesson, type Step } from '@linden/shared';
 import type { ReactNode, RefObject } from 'react';
-import { StyleSheet, type ScrollView, type ViewProps } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { AppButton, AppText, Column, Page } from '@/components/ui';
 import { LESSON_TINTS, gaps, useAppTheme } from '@/theme';
@@ -13,8 +13,6 @@ interface StepPageProps extends StepExitOptions {
   hasPrimaryAction?: boolean;
   footer?: ReactNode;
   scrollRef?: RefObject<ScrollView | null>;
-  onFrameLayout?: ViewProps['onLayout'];
-  onViewportLayout?: ViewProps['onLayout'];
   children: ReactNode;
 }
 
@@ -24,8 +22,6 @@ export function StepPage({
   hasPrimaryAction = false,
   footer,
   scrollRef,
-  onFrameLayout,
-  onViewportLayout,
   children,
   ...exitOptions
 }: StepPageProps) {
@@ -34,12 +30,7 @@ export function StepPage({
   const exitStep = useStepExit(step.id, exitOptions);
 
   return (
-    <Page
-      footer={footer}
-      scrollRef={scrollRef}
-      onFrameLayout={onFrameLayout}
-      onViewportLayout={onViewportLayout}
-    >
+    <Page footer={footer} scrollRef={scrollRef}>
       <Column gap={4}>
         <AppText variant="footnoteStrong" style={{ color: tint.foreground }}>
           {`${lesson.title}, step ${step.order} of ${lesson.steps.length}`}

@@ -1,5 +1,5 @@
 import { Scene } from '@/components/illustrations';
-import { AppText, Surface } from '@/components/ui';
+import { AppText, Reveal, Surface } from '@/components/ui';
 import { useAnnouncement } from '@/hooks';
 import { useAppTheme } from '@/theme';
 
@@ -16,16 +16,18 @@ export function HelpOffer({ form }: { form: ThoughtForm }) {
   useAnnouncement(`${TITLE}. ${MESSAGE}`);
   return (
     <>
-      <Surface tintName="peach">
-        {!isLargeText && <Scene sceneId="suicidalThoughts" tintName="peach" />}
-        <AppText variant="heading" role="heading">
-          {TITLE}
-        </AppText>
-        <AppText variant="prose">{MESSAGE}</AppText>
-        <AppText color="textMuted">
-          Nobody reads what you write here, so please tell someone how you feel.
-        </AppText>
-      </Surface>
+      <Reveal>
+        <Surface tintName="peach">
+          {!isLargeText && <Scene sceneId="suicidalThoughts" tintName="peach" />}
+          <AppText variant="heading" role="heading">
+            {TITLE}
+          </AppText>
+          <AppText variant="prose">{MESSAGE}</AppText>
+          <AppText color="textMuted">
+            Nobody reads what you write here, so please tell someone how you feel.
+          </AppText>
+        </Surface>
+      </Reveal>
       <SaveThoughtButton form={form} variant="secondary" />
     </>
   );

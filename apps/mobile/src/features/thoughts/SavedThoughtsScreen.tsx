@@ -23,7 +23,7 @@ import { gaps } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
 const loadThoughtPage: PageLoader<ThoughtNote> = (repository, request) =>
-  repository.listThoughtNotePage(request);
+  repository.thoughtNote.listPage(request);
 
 function SavedThought({ note, onDelete }: { note: ThoughtNote; onDelete: () => void }) {
   return (

@@ -1,8 +1,7 @@
 import { isBlank, type StepOfType } from '@linden/shared';
-import { useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { useState } from 'react';
 
-import { AppButton } from '@/components/ui';
+import { AppButton, Reveal } from '@/components/ui';
 import { StepPage } from '@/features/lessons';
 import { presentSaveFailure, useAnnouncement, usePreferences, useSelfHarmCheck } from '@/hooks';
 
@@ -21,12 +20,8 @@ export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
   const { preferences, updatePreferences } = usePreferences();
   // Local state, so that the stream can be declined even when the choice cannot be saved.
   const [displayMode, setDisplayMode] = useState(preferences.thoughtDisplayMode);
-  const scrollRef = useRef<ScrollView>(null);
 
   useAnnouncement(stage.name === 'reframed' ? stage.reframed : null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [stage.name]);
 
   function selectDisplayMode(thoughtDisplayMode: DisplayMode) {
     setDisplayMode(thoughtDisplayMode);
@@ -40,7 +35,6 @@ export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
   return (
     <StepPage
       step={step}
-      scrollRef={scrollRef}
       hasPrimaryAction={stage.name !== 'reframed' || !form.isSaved}
       footer={<UnhookFooter form={form} />}
       form={form}
@@ -54,7 +48,9 @@ export function UnhookStep({ step }: { step: StepOfType<'unhook'> }) {
       )}
       {stage.name === 'reframed' && (
         <>
-          <ThoughtDisplay text={stage.reframed} />
+          <Reveal>
+            <ThoughtDisplay text={stage.reframed} />
+          </Reveal>
           {displayModePicker}
         </>
       )}

@@ -1,36 +1,48 @@
-import { memo } from 'react';
+import { formatCount, MAX_LENGTH } from '@linden/shared';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppButton, Column, SafetyBanner } from '@/components/ui';
-import { useSelfHarmCheck } from '@/hooks';
+import { AppButton, AppText, Row } from '@/components/ui';
+import { useAnnouncement } from '@/hooks';
 
 import type { EntryForm } from './useEntryForm';
 
-interface FooterProps {
-  /** Puts the safety banner beside Save instead of above it. */
-  isCompact: boolean;
+const COUNTER_MIN_LENGTH = MAX_LENGTH.journalText * 0.9;
+const AUTOSAVE_FAILED_MESSAGE = 'Your words could not be saved yet.';
+
+function formatCounter({ length }: string): string | null {
+  if (length < COUNTER_MIN_LENGTH) return null;
+  return `${formatCount(length)} of ${formatCount(MAX_LENGTH.journalText)} characters`;
+}
+
+interface EditorFooterProps {
+  form: EntryForm;
   saveVariant?: 'primary' | 'secondary';
   onSave: () => void;
 }
 
-const FooterContent = memo(function FooterContent({
-  showsSafetyBanner,
-  isCompact,
-  saveVariant = 'primary',
-  onSave,
-}: FooterProps & { showsSafetyBanner: boolean }) {
-  return (
-    <Column gap={8} style={showsSafetyBanner && isCompact && styles.compact}>
-      {showsSafetyBanner && <SafetyBanner isCompact={isCompact} />}
-      <AppButton label="Save" variant={saveVariant} onPress={onSave} />
-    </Column>
-  );
-});
+/** Save, beside a warning that must stay in view: a failing autosave, or the length limit. */
+export function EditorFooter({ form, saveVariant = 'primary', onSave }: EditorFooterProps) {
+  const hasAutosaveFailed = useStore(form.store, (state) => state.hasAutosaveFailed);
+  const counterText = useStore(form.store, (state) => formatCounter(state.values.text));
+  const warning = hasAutosaveFailed ? AUTOSAVE_FAILED_MESSAGE : counterText;
+  useAnnouncement(hasAutosaveFailed ? AUTOSAVE_FAILED_MESSAGE : null);
 
-export function EditorFooter({ form, ...footerProps }: FooterProps & { form: EntryForm }) {
-  const hasSelfHarmMention = useSelfHarmCheck(useStore(form.store, (state) => state.values.text));
-  return <FooterContent showsSafetyBanner={hasSelfHarmMention} {...footerProps} />;
+  return (
+    <Row>
+      {warning !== null && (
+        <AppText
+          variant="footnoteStrong"
+          color={hasAutosaveFailed ? 'errorText' : 'textMuted'}
+          maxScale={1.2}
+          style={styles.warning}
+        >
+          {warning}
+        </AppText>
+      )}
+      <AppButton label="Save" variant={saveVariant} style={styles.button} onPress={onSave} />
+    </Row>
+  );
 }
 
-const styles = StyleSheet.create({ compact: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ warning: { flex: 9 }, button: { flexGrow: 1 } });
