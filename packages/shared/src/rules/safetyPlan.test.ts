@@ -11,7 +11,9 @@ const BOB = { id: 'bob', label: 'Bob', phone: '555 0142' };
 const buildItem = (text, phone, section = 'peopleToTell') => ({ id: text, section, text, phone });
 
 function listDeletedIds(crisisContact, safetyPlanItem) {
-  return createContactDeleteChanges({ crisisContact, safetyPlanItem }, 'ruth').map(({ id }) => id);
+  return createContactDeleteChanges({ crisisContact, safetyPlanItem }, 'ruth')
+    .filter(({ type }) => type !== 'draft')
+    .map(({ id }) => id);
 }
 
 function saveRuth(item, changes) {

@@ -1,6 +1,12 @@
+import { z } from 'zod/v3';
+
 import { SAFETY_PLAN_PARTS } from '../content/crisisSupport';
 import type { Country } from '../countries';
+import { buildDraftDelete, type DraftKey } from '../drafts/draft';
 import {
+  createRecordId,
+  fieldSchemas,
+  isBlank,
   SAFETY_PLAN_SECTIONS,
   type CrisisContact,
   type RecordChange,
@@ -12,6 +18,14 @@ import { getDialString } from './phoneNumber';
 export type PlanEntry = Pick<SafetyPlanItem, 'text' | 'phone'>;
 
 type PlanRecords = Pick<RecordLists, 'crisisContact' | 'safetyPlanItem'>;
+
+export const planEntrySchemas = {
+  text: fieldSchemas.safetyPlanText,
+  phone: z
+    .string()
+    .transform((phone) => (isBlank(phone) ? null : phone))
+    .pipe(fieldSchemas.phone.nullable()),
+};
 
 function isSamePhone(first: string | null, second: string | null): boolean {
   return getDialString(first ?? '') === getDialString(second ?? '');
@@ -27,6 +41,32 @@ export function isSamePlanEntry(first: PlanEntry, second: PlanEntry): boolean {
 
 export function formatPlanEntry({ text, phone }: PlanEntry): string {
   return phone === null ? text : `${text}, ${phone}`;
+}
+
+export function getPlanItemDraftKey(itemId: string): DraftKey {
+  return { form: 'safetyPlanItemEdit', subject: itemId };
+}
+
+/** Returns no change when the section already has the entry. */
+export function createPlanItemAddChanges(
+  records: PlanRecords,
+  entry: Pick<SafetyPlanItem, 'section' | 'text' | 'phone'>
+): RecordChange[] {
+  const isDuplicate = records.safetyPlanItem.some(
+    (item) => item.section === entry.section && isSamePlanEntry(item, entry)
+  );
+  if (isDuplicate) return [];
+
+  const timestamp = new Date().toISOString();
+  const record = { ...entry, id: createRecordId(), createdAt: timestamp, updatedAt: timestamp };
+  return [{ operation: 'save', type: 'safetyPlanItem', record }];
+}
+
+export function createPlanItemDeleteChanges(itemId: string): RecordChange[] {
+  return [
+    { operation: 'delete', type: 'safetyPlanItem', id: itemId },
+    buildDraftDelete(getPlanItemDraftKey(itemId)),
+  ];
 }
 
 /** An item belongs to the one contact with its number. The name decides when several share it. */
@@ -62,11 +102,9 @@ export function createContactDeleteChanges(
   records: PlanRecords,
   contactId: string
 ): RecordChange[] {
-  const itemChanges = listContactItems(records, contactId).map(({ id }): RecordChange => ({
-    operation: 'delete',
-    type: 'safetyPlanItem',
-    id,
-  }));
+  const itemChanges = listContactItems(records, contactId).flatMap(({ id }) =>
+    createPlanItemDeleteChanges(id)
+  );
   return [{ operation: 'delete', type: 'crisisContact', id: contactId }, ...itemChanges];
 }
 

@@ -4,5 +4,6 @@ export { CrisisLines } from './countries/CrisisLines';
 export { NumberSourcesScreen } from './countries/NumberSourcesScreen';
 export { SupportServicesScreen } from './countries/SupportServicesScreen';
 export { HelpNowScreen } from './HelpNowScreen';
+export { PlanItemEditorScreen } from './plan/PlanItemEditorScreen';
 export { SafetyPlanScreen } from './plan/SafetyPlanScreen';
 export { SafetyPlanSectionScreen } from './plan/SafetyPlanSectionScreen';

@@ -1,6 +1,7 @@
 import {
   ContactEditorScreen,
   NumberSourcesScreen,
+  PlanItemEditorScreen,
   SafetyPlanScreen,
   SafetyPlanSectionScreen,
 } from '@/features/help';
@@ -16,6 +17,7 @@ export const helpScreens = (
     />
     <Stack.Screen name="SafetyPlan" getComponent={() => SafetyPlanScreen} />
     <Stack.Screen name="SafetyPlanSection" getComponent={() => SafetyPlanSectionScreen} />
+    <Stack.Screen name="PlanItemEditor" getComponent={() => PlanItemEditorScreen} />
     <Stack.Screen name="NumberSources" getComponent={() => NumberSourcesScreen} />
   </Stack.Group>
 );

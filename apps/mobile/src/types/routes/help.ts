@@ -8,4 +8,5 @@ export type HelpRoutes = {
   ContactEditor: { contactId: string } | undefined;
   SafetyPlan: undefined;
   SafetyPlanSection: { section: SafetyPlanItem['section'] };
+  PlanItemEditor: { itemId: string };
 };

@@ -21,8 +21,17 @@ const changes = buildSaveChanges({
 });
 
 export const scenarios = [
-  { name: 'help-empty', open: (page) => pressControls(page, 'Help now') },
-  { name: 'help-full', changes, open: (page) => pressControls(page, 'Help now') },
+  {
+    name: 'help-empty',
+    open: (page) => pressControls(page, 'Help now'),
+    inView: ['United States'],
+  },
+  {
+    name: 'help-full',
+    changes,
+    open: (page) => pressControls(page, 'Help now'),
+    inView: [/^Call 988/],
+  },
   {
     name: 'help-elsewhere-no-dialer',
     changes,
@@ -34,6 +43,7 @@ export const scenarios = [
   {
     name: 'help-services',
     open: (page) => pressControls(page, 'Help now', 'United Kingdom', /^People who can help/),
+    inView: [/^Call Cruse/],
   },
   {
     name: 'help-services-none',
@@ -56,5 +66,10 @@ export const scenarios = [
     name: 'help-safety-plan-section',
     changes,
     open: (page) => pressControls(page, 'Help now', /^My safety plan/, /^4\./),
+  },
+  {
+    name: 'help-safety-plan-item',
+    changes,
+    open: (page) => pressControls(page, 'Help now', /^My safety plan/, /^4\./, /^Ann from choir/),
   },
 ];

@@ -4,6 +4,7 @@ import { AppButton, DeleteButton, Page, TextField } from '@/components/ui';
 import type { ScreenProps } from '@/types/routes';
 
 import { PhoneField } from '../phone/PhoneField';
+
 import { useContactForm } from './useContactForm';
 
 export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
@@ -17,29 +18,22 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       background="card"
       footer={<AppButton label="Save" onPress={form.saveContact} />}
     >
+      {form.notices}
       <TextField
         label="Name"
-        value={form.label}
-        onChangeText={form.setLabel}
         maxLength={MAX_LENGTH.label}
-        error={form.errors.label}
         autoCapitalize="words"
         autoCorrect={false}
+        {...form.bindText('label')}
       />
-      <PhoneField
-        label="Phone number"
-        value={form.phone}
-        onChangeText={form.setPhone}
-        error={form.errors.phone}
-      />
+      <PhoneField label="Phone number" {...form.bindText('phone')} />
       {!isNew && (
         <DeleteButton
           recordName="contact"
-          message="The number will no longer be in Help now."
+          message="The number will no longer be in Help now, or in your safety plan."
           onDelete={form.deleteContact}
         />
       )}
-      {form.discardDialog}
     </Page>
   );
 }

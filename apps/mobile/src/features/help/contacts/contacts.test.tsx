@@ -1,6 +1,7 @@
 import { enterText, failNextWrite, launchWithRecords, pressControl } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { openHelpNow, openHelpNowWhileLocked } from '@test/helpDriver';
+import { closeAndRelaunch } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';
 
 const CONTACT = buildRecord('crisisContact', { label: 'Ruth', phone: '555 0142' });
@@ -71,6 +72,19 @@ test('a contact is deleted after confirmation', async () => {
   expect(await repository.crisisContact.list()).toEqual([]);
 });
 
+test('a deleted contact leaves the safety plan', async () => {
+  const planItem = buildRecord('safetyPlanItem', { text: 'Ruth', phone: '555 0142' });
+  const { repository } = await openHelpNow({
+    crisisContact: [CONTACT],
+    safetyPlanItem: [planItem],
+  });
+  await pressControl('Edit Ruth');
+  await pressControl('Delete contact');
+  await pressControl('Delete');
+
+  expect(await repository.safetyPlanItem.list()).toEqual([]);
+});
+
 test.each([
   ['(+44) (0)20 7946 0123', '+44 20 7946 0123'],
   ['۵۵۵ ۰۱۰۰', '555 0100'],
@@ -100,4 +114,17 @@ test('while locked, a contact can be texted but not edited', async () => {
 
   expect(screen.getByLabelText('Text "Please ring me" to Ruth')).toBeVisible();
   expect(screen.queryByLabelText(/^(Edit|Add)/)).toBeNull();
+});
+
+test('a half-typed contact comes back after the app is closed', async () => {
+  const services = await openHelpNow();
+  await pressControl('Add a contact');
+  await enterText('Name', 'Ruth');
+  await enterText('Phone number', '55');
+  await closeAndRelaunch(services);
+  await pressControl('Help now');
+  await pressControl('Add a contact');
+
+  expect(screen.getByDisplayValue('Ruth')).toBeVisible();
+  expect(screen.getByDisplayValue('55')).toBeVisible();
 });

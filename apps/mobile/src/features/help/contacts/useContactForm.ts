@@ -1,70 +1,29 @@
-import {
-  getFieldError,
-  type CrisisContact,
-  type RecordChange,
-  type SafetyPlanItem,
-} from '@linden/shared';
-import { useState } from 'react';
+import { createContactDeleteChanges, createContactSaveChanges, fieldSchemas } from '@linden/shared';
 
-import { useRecordForm } from '@/components/ui';
+import { useForm } from '@/components/forms';
 import { useRecords } from '@/hooks';
 
-/** Keeps the safety plan's copies of a contact in step, so that it never dials an old number. */
-function createPlanChanges(
-  planItems: SafetyPlanItem[],
-  previous: CrisisContact,
-  { label, phone, updatedAt }: CrisisContact
-): RecordChange[] {
-  return planItems
-    .filter((item) => item.text === previous.label && item.phone === previous.phone)
-    .map((item) => ({
-      operation: 'save',
-      type: 'safetyPlanItem',
-      record: { ...item, text: label, phone, updatedAt },
-    }));
-}
+const SCHEMAS = { label: fieldSchemas.contactLabel, phone: fieldSchemas.phone };
 
+/** contactId is undefined for a new contact. */
 export function useContactForm(contactId: string | undefined) {
   const storedContact = useRecords('crisisContact').find((contact) => contact.id === contactId);
-  const [label, setLabel] = useState(storedContact?.label ?? '');
-  const [phone, setPhone] = useState(storedContact?.phone ?? '');
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const { id, saveRecord, deleteRecord, discardDialog } = useRecordForm(
-    'crisisContact',
-    contactId,
-    label !== (storedContact?.label ?? '') || phone !== (storedContact?.phone ?? '')
-  );
-  const errors = {
-    label: getFieldError('contactLabel', label),
-    phone: getFieldError('phone', phone),
-  };
+  const form = useForm({
+    draftKey: { form: 'crisisContact', subject: contactId ?? '' },
+    schemas: SCHEMAS,
+    initialValues: { label: storedContact?.label ?? '', phone: storedContact?.phone ?? '' },
+  });
+  const id = contactId ?? form.newRecordId;
 
-  function saveContact() {
-    setIsSubmitted(true);
-    if (errors.label !== null || errors.phone !== null) return;
+  const saveContact = () =>
+    void form.save((fields, records) => {
+      const updatedAt = new Date().toISOString();
+      const createdAt = storedContact?.createdAt ?? updatedAt;
+      return createContactSaveChanges(records, { ...fields, id, createdAt, updatedAt });
+    });
 
-    const updatedAt = new Date().toISOString();
-    const record = {
-      id,
-      label,
-      phone,
-      createdAt: storedContact?.createdAt ?? updatedAt,
-      updatedAt,
-    };
-    saveRecord(({ safetyPlanItem }) => [
-      { operation: 'save', type: 'crisisContact', record },
-      ...(storedContact ? createPlanChanges(safetyPlanItem, storedContact, record) : []),
-    ]);
-  }
+  const deleteContact = () =>
+    void form.remove((records) => createContactDeleteChanges(records, id));
 
-  return {
-    label,
-    setLabel,
-    phone,
-    setPhone,
-    errors: isSubmitted ? errors : { label: null, phone: null },
-    saveContact,
-    deleteContact: deleteRecord,
-    discardDialog,
-  };
+  return { ...form, saveContact, deleteContact };
 }

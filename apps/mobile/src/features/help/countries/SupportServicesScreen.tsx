@@ -38,10 +38,7 @@ function ServiceList({ services }: { services: readonly SupportService[] }) {
 
 export function SupportServicesScreen() {
   return (
-    <Page
-      title="People who can help"
-      subtitle="For grief, and for company. If it cannot wait, use Help now."
-    >
+    <Page title="People who can help" subtitle="If it cannot wait, use Help now.">
       <CountryGate>
         {(country, changeCountryRow) => (
           <Column gap={20}>

@@ -1,22 +1,43 @@
-import { ChoiceChip, ChoiceGroup } from '@/components/ui';
-import { presentSaveFailure } from '@/hooks';
+import { formatPlanEntry, type SafetyPlanItem } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
 
-import type { PlanSection } from './usePlanSection';
+import { AppText, ChoiceChip, ChoiceGroup, LinkRow, RowGroup } from '@/components/ui';
 
-export function PlanItemChoices({ choices, addItem, removeItem }: PlanSection) {
+import { usePlanSection } from './usePlanSection';
+
+export function PlanItemChoices({ section }: Pick<SafetyPlanItem, 'section'>) {
+  const navigation = useNavigation();
+  const { suggestions, customItems, toggleSuggestion } = usePlanSection(section);
   return (
-    <ChoiceGroup label="Tap any that fit. They are saved as you go." role="group">
-      {choices.map(({ entry, savedItem }, index) => (
-        <ChoiceChip
-          key={index}
-          role="checkbox"
-          label={entry.phone === null ? entry.text : `${entry.text}, ${entry.phone}`}
-          isSelected={savedItem !== undefined}
-          onPress={() =>
-            void (savedItem ? removeItem(savedItem) : addItem(entry)).catch(presentSaveFailure)
-          }
-        />
-      ))}
-    </ChoiceGroup>
+    <>
+      <ChoiceGroup label="Tap any that fit. They are saved as you go." role="group">
+        {suggestions.map((suggestion, index) => (
+          <ChoiceChip
+            key={index}
+            role="checkbox"
+            label={formatPlanEntry(suggestion.entry)}
+            isSelected={suggestion.savedItem !== undefined}
+            onPress={() => toggleSuggestion(suggestion)}
+          />
+        ))}
+      </ChoiceGroup>
+      {customItems.length > 0 && (
+        <RowGroup tintName="teal">
+          {customItems.map(({ id, text, phone }) => (
+            <LinkRow
+              key={id}
+              label={text}
+              {...(phone !== null && { description: phone })}
+              trailing={
+                <AppText variant="bodyStrong" color="primaryText">
+                  Edit
+                </AppText>
+              }
+              onPress={() => navigation.navigate('PlanItemEditor', { itemId: id })}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
   );
 }

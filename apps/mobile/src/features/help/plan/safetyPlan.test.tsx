@@ -1,6 +1,7 @@
 import { advanceTime, doubleTap, enterText, failNextWrite, pressControl } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { openHelpNow } from '@test/helpDriver';
+import { closeAndRelaunch } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';
 
 const CONTACT = buildRecord('crisisContact', { label: 'Ruth', phone: '555 0142' });
@@ -58,14 +59,64 @@ test('a contact added to the plan can be called from it', async () => {
   expect(dialer.openDialer).toHaveBeenCalledWith('555 0142');
 });
 
-test('Undo restores a removed item', async () => {
-  const planItem = buildRecord('safetyPlanItem');
-  const { repository } = await openPlanSection(/^4\./, { safetyPlanItem: [planItem] });
-  await pressControl(`${planItem.text}, ${planItem.phone}`);
-  expect(await repository.safetyPlanItem.list()).toEqual([]);
-  await pressControl('Undo');
+describe('an item in her own words', () => {
+  const ITEM = buildRecord('safetyPlanItem', { text: 'Ann', phone: '555 0177' });
 
-  expect(await repository.safetyPlanItem.list()).toEqual([planItem]);
+  async function openItem() {
+    const services = await openPlanSection(/^4\./, { safetyPlanItem: [ITEM] });
+    await pressControl('Ann, 555 0177');
+    return services;
+  }
+
+  test('is not deleted by a tap', async () => {
+    const { repository } = await openItem();
+
+    expect(await repository.safetyPlanItem.list()).toEqual([ITEM]);
+  });
+
+  test('can be edited', async () => {
+    const { repository } = await openItem();
+    await enterText('In your own words', 'Ann from choir');
+    await enterText('Phone number (optional)', '');
+    await pressControl('Save');
+
+    expect(await repository.safetyPlanItem.list()).toMatchObject([
+      { id: ITEM.id, text: 'Ann from choir', phone: null },
+    ]);
+  });
+
+  test('is deleted after confirmation', async () => {
+    const { repository } = await openItem();
+    await pressControl('Delete item');
+    await pressControl('Delete');
+
+    expect(await repository.safetyPlanItem.list()).toEqual([]);
+  });
+});
+
+describe('a name and number typed in part 4 before the app was closed', () => {
+  beforeEach(async () => {
+    const services = await openPlanSection(/^4\./);
+    await enterText('In your own words', 'Ann');
+    await enterText('Phone number (optional)', '555 01');
+    await closeAndRelaunch(services);
+    await pressControl('Help now');
+    await pressControl(/^My safety plan/);
+  });
+
+  test('both wait in part 4', async () => {
+    await pressControl(/^4\./);
+
+    expect(screen.getByDisplayValue('Ann')).toBeVisible();
+    expect(screen.getByDisplayValue('555 01')).toBeVisible();
+  });
+
+  test('do not move to part 1', async () => {
+    await pressControl(/^1\./);
+
+    expect(screen.getByLabelText('In your own words')).toHaveDisplayValue('');
+    expect(screen.queryByText(/Ann/)).toBeNull();
+  });
 });
 
 test('the safety banner appears while typing', async () => {
@@ -83,4 +134,12 @@ test('the plan is shared as text', async () => {
   await pressControl('Share my plan');
 
   expect(files.shareText).toHaveBeenCalledWith('My safety plan\n\nMy warning signs\n- Not eating');
+});
+
+test('a stray space does not hold up Next part', async () => {
+  await openPlanSection(/^1\./);
+  await enterText('In your own words', ' ');
+  await pressControl('Next part');
+
+  expect(screen.getByText('Things I can do alone')).toBeVisible();
 });

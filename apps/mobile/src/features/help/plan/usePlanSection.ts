@@ -1,20 +1,17 @@
 import {
-  createRecordId,
-  parseRecord,
+  createPlanItemAddChanges,
+  createPlanItemDeleteChanges,
+  isSamePlanEntry,
   SAFETY_PLAN_PARTS,
+  type PlanEntry,
   type SafetyPlanItem,
 } from '@linden/shared';
 
-import { presentSaveFailure, presentToast, useCommit, useRecords } from '@/hooks';
+import { presentSaveFailure, useCommit, useRecords } from '@/hooks';
 
 import { useCountry } from '../countries/useCountry';
 
 type Section = SafetyPlanItem['section'];
-export type PlanEntry = Pick<SafetyPlanItem, 'text' | 'phone'>;
-
-function isSameEntry(left: PlanEntry, right: PlanEntry): boolean {
-  return left.text === right.text && left.phone === right.phone;
-}
 
 function useSuggestions(section: Section): PlanEntry[] {
   const contacts = useRecords('crisisContact');
@@ -31,45 +28,25 @@ function useSuggestions(section: Section): PlanEntry[] {
   return bundledEntries;
 }
 
+/** Splits a section into suggestions, which a tap toggles, and custom items, which a tap edits. */
 export function usePlanSection(section: Section) {
   const commit = useCommit();
   const items = useRecords('safetyPlanItem').filter((item) => item.section === section);
-  const suggestions = useSuggestions(section);
-  const typedItems = items.filter((item) => !suggestions.some((entry) => isSameEntry(entry, item)));
-  const choices = [...suggestions, ...typedItems].map((entry) => ({
+  const suggestions = useSuggestions(section).map((entry) => ({
     entry,
-    savedItem: items.find((item) => isSameEntry(item, entry)),
+    savedItem: items.find((item) => isSamePlanEntry(item, entry)),
   }));
+  const customItems = items.filter(
+    (item) => !suggestions.some(({ savedItem }) => savedItem === item)
+  );
 
-  const addItem = (entry: PlanEntry) =>
-    commit(({ safetyPlanItem }) => {
-      const timestamp = new Date().toISOString();
-      const record = parseRecord('safetyPlanItem', {
-        ...entry,
-        id: createRecordId(),
-        section,
-        createdAt: timestamp,
-        updatedAt: timestamp,
-      });
-      const isDuplicate = safetyPlanItem.some(
-        (item) => item.section === section && isSameEntry(item, record)
-      );
-      return isDuplicate ? [] : [{ operation: 'save', type: 'safetyPlanItem', record }];
-    });
-
-  async function removeItem(record: SafetyPlanItem) {
-    await commit([{ operation: 'delete', type: 'safetyPlanItem', id: record.id }]);
-    // A suggestion stays on screen, but typed text would be gone.
-    if (!typedItems.includes(record)) return;
-
-    const restoreItem = () => commit([{ operation: 'save', type: 'safetyPlanItem', record }]);
-    presentToast('Removed from your plan.', {
-      label: 'Undo',
-      onPress: () => void restoreItem().catch(presentSaveFailure),
-    });
+  function toggleSuggestion({ entry, savedItem }: (typeof suggestions)[number]) {
+    commit((records) =>
+      savedItem
+        ? createPlanItemDeleteChanges(savedItem.id)
+        : createPlanItemAddChanges(records, { ...entry, section })
+    ).catch(presentSaveFailure);
   }
 
-  return { choices, addItem, removeItem };
+  return { suggestions, customItems, toggleSuggestion };
 }
-
-export type PlanSection = ReturnType<typeof usePlanSection>;
