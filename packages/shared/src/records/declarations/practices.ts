@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
-import { id, intensity, localDate, timestamp } from '../commonFields';
-import { declareRecord } from '../declareRecord';
+import { id, intensity, localDate, singletonFields, timestamp } from '../commonFields';
+import { declareRecord, declareSettings } from '../declareRecord';
 import { fieldSchemas } from '../fields';
 import { keepNewer, keepStored } from '../mergeRules';
 
@@ -30,7 +30,7 @@ export const practiceRecords = {
     backup: { merge: keepNewer, summary: { singular: 'practice', plural: 'practices' } },
   }),
 
-  /** The id is the practice's id. */
+  /** The id is the exercise's id. */
   favoritePractice: declareRecord({
     schema: z.object({ id, createdAt: timestamp }),
     key: 'id',
@@ -40,7 +40,41 @@ export const practiceRecords = {
     writingFields: [],
     backup: { merge: keepStored, summary: null },
   }),
+
+  /** Where an unfinished recording was left. The id is its audioAsset. */
+  playbackPosition: declareRecord({
+    schema: z.object({
+      id,
+      positionSec: z.number().min(0),
+      /** The session that resuming on the same day continues. */
+      sessionId: id.nullable(),
+      updatedAt: timestamp,
+    }),
+    key: 'id',
+    order: [],
+    columnTypes: {},
+    isCached: true,
+    writingFields: [],
+    backup: { merge: keepNewer, summary: null },
+  }),
+
+  playbackSettings: declareSettings({
+    schema: z.object({
+      ...singletonFields,
+      speed: z.union([z.literal(0.8), z.literal(1), z.literal(1.25)]),
+      /** The recording or sound that her last night started with. */
+      nightChoiceId: id.nullable(),
+      /** The sound that follows a night recording, or null for more recordings. */
+      nightSoundId: id.nullable(),
+      nightDurationMin: z.union([z.literal(30), z.literal(60), z.literal(90)]),
+    }),
+    defaults: { speed: 1, nightChoiceId: null, nightSoundId: null, nightDurationMin: 30 },
+    columnTypes: {},
+    writingFields: [],
+  }),
 };
 
 export type ExerciseSession = z.infer<typeof practiceRecords.exerciseSession.schema>;
 export type FavoritePractice = z.infer<typeof practiceRecords.favoritePractice.schema>;
+export type PlaybackPosition = z.infer<typeof practiceRecords.playbackPosition.schema>;
+export type PlaybackSettings = z.infer<typeof practiceRecords.playbackSettings.schema>;

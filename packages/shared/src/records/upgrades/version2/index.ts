@@ -3,10 +3,12 @@ import type { Version1Type } from '../version1';
 import type { AllConversions } from './convertFrom';
 import { draftConversions } from './drafts';
 import { journalConversions } from './journal';
+import { practiceConversions } from './practices';
 
 export const VERSION_2_CONVERSIONS = {
   ...draftConversions,
   ...journalConversions,
+  ...practiceConversions,
 } satisfies AllConversions;
 
 /** The types that need a table definition: those that are new or converted. */

@@ -5,6 +5,7 @@ import { backupTables } from './backup';
 import { checkInTables } from './checkIns';
 import { draftTables } from './drafts';
 import { journalTables } from './journal';
+import { practiceTables } from './practices';
 import { valueTables } from './values';
 
 export const VERSION_2_TABLES: Record<TypeRebuiltInVersion2, TableDefinition> = {
@@ -12,5 +13,6 @@ export const VERSION_2_TABLES: Record<TypeRebuiltInVersion2, TableDefinition> = 
   ...checkInTables,
   ...draftTables,
   ...journalTables,
+  ...practiceTables,
   ...valueTables,
 };
