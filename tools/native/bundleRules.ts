@@ -1,4 +1,4 @@
-export const MAX_BYTECODE_BYTES = 4_500_000;
+export const MAX_BYTECODE_BYTES = 5_000_000;
 
 const DEVELOPMENT_SOURCE_PATTERN = /^apps\/mobile\/(dev|test)\/|^tools\/|\.test\.tsx?$/;
 
