@@ -4,6 +4,7 @@ import path from 'node:path';
 import { name as appName } from '../../../app.json';
 import { dependencies } from '../../../package.json';
 import { listCaptures, listFiles, parseXmlFile, readText, resolveAppPath } from './projectFiles';
+import { resolveShortcuts } from './resolveShortcuts';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const KOTLIN_DIRECTORY = `${MAIN_DIRECTORY}/java/app/linden/mobile`;
@@ -28,6 +29,10 @@ const NOTIFEE_CORE = {
 const [manifest] = parseXmlFile(`${MAIN_DIRECTORY}/AndroidManifest.xml`).manifest;
 const [application] = manifest.application;
 const [activity] = application.activity;
+const [applicationId] = listCaptures(
+  readText('android/app/build.gradle'),
+  /applicationId = "(.+)"/g
+);
 
 function listPermissions(manifestPath, mergeRule) {
   const elements = parseXmlFile(manifestPath).manifest[0]['uses-permission'] ?? [];
@@ -90,10 +95,13 @@ test.each(['settings.gradle', 'build.gradle', 'app/build.gradle', 'app/bundled-a
   }
 );
 
-test.each([application.name, activity.name])('the manifest class %s exists', (relativeName) => {
-  const className = relativeName.slice(1);
-  expect(readText(`${KOTLIN_DIRECTORY}/${className}.kt`)).toContain(`class ${className} `);
-});
+test.each([application, ...application.activity].map(({ name }) => name))(
+  'the manifest class %s exists',
+  (relativeName) => {
+    const className = relativeName.slice(1);
+    expect(readText(`${KOTLIN_DIRECTORY}/${className}.kt`)).toContain(`class ${className} `);
+  }
+);
 
 test('MainActivity starts the registered component', () => {
   expect(readText(`${KOTLIN_DIRECTORY}/MainActivity.kt`)).toContain(
@@ -137,6 +145,48 @@ test('the activity opens JSON content', () => {
   expect(viewFilter.data).toEqual(
     expect.arrayContaining([{ scheme: 'content' }, { mimeType: 'application/json' }])
   );
+});
+
+test('the activity accepts a shared JSON file', () => {
+  const sendFilter = activity['intent-filter'].find(
+    ({ action }) => action[0].name === 'android.intent.action.SEND'
+  );
+  expect(sendFilter.data).toContainEqual({ mimeType: 'application/json' });
+});
+
+test('the share sheet excludes the application id', () => {
+  expect(readText('src/services/files/shareSheet.ts')).toContain(`'${applicationId}'`);
+});
+
+test('the app listens for every event that MainActivity emits', () => {
+  const eventNames = listCaptures(
+    readText(`${KOTLIN_DIRECTORY}/MainActivity.kt`),
+    /emitDeviceEvent\("(\w+)"\)/g
+  );
+  const source = listFiles('src', /(?<!\.test)\.ts$/)
+    .map(readText)
+    .join('\n');
+  expect(eventNames).not.toEqual([]);
+  expect(eventNames.filter((eventName) => !source.includes(`'${eventName}'`))).toEqual([]);
+});
+
+describe('icon shortcuts', () => {
+  const [{ shortcut }] = parseXmlFile(`${MAIN_DIRECTORY}/res/xml/shortcuts.xml`).shortcuts;
+  const intents = shortcut.map(({ intent }) => intent[0]);
+
+  test('have the URLs that the app handles', () => {
+    expect(resolveShortcuts(intents.map(({ data }) => data))).toEqual(['CalmNow', 'HelpNow']);
+  });
+
+  test.each(intents)('$data targets an activity outside the main task', (intent) => {
+    expect(intent.targetPackage).toBe(applicationId);
+    expect(application.activity).toContainEqual(
+      expect.objectContaining({
+        name: intent.targetClass.replace(applicationId, ''),
+        taskAffinity: '',
+      })
+    );
+  });
 });
 
 describe('backup rules', () => {

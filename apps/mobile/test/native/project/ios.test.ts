@@ -9,6 +9,7 @@ import xcode from 'xcode';
 import { name as appName } from '../../../app.json';
 import { version } from '../../../package.json';
 import { listCaptures, listFiles, parseXmlFile, readText, resolveAppPath } from './projectFiles';
+import { resolveShortcuts } from './resolveShortcuts';
 
 const PROJECT_PATH = 'ios/Linden.xcodeproj/project.pbxproj';
 const SCHEME_PATH = 'ios/Linden.xcodeproj/xcshareddata/xcschemes/Linden.xcscheme';
@@ -55,6 +56,17 @@ test('every resource is bundled', () => {
   expect(listBuildPhaseFileNames('PBXResourcesBuildPhase')).toEqual(
     listFileNames('ios/Linden', /\.(storyboard|xcassets|xcprivacy)$/)
   );
+});
+
+test("AVFoundation is linked, which react-native-sound's podspec omits", () => {
+  expect(listBuildPhaseFileNames('PBXFrameworksBuildPhase')).toContain('AVFoundation.framework');
+});
+
+test('the icon shortcuts have the URLs that the app handles', () => {
+  const urls = infoPlist.UIApplicationShortcutItems.map(
+    (item) => item.UIApplicationShortcutItemType
+  );
+  expect(resolveShortcuts(urls)).toEqual(['CalmNow', 'HelpNow']);
 });
 
 test('the version matches package.json', () => {
