@@ -4,13 +4,14 @@ import { useStore } from 'zustand';
 
 import { deviceState } from './deviceState';
 import { createSampleData, createSampleHistory } from './sampleData';
-import { browserServices } from './standIns/browserServices';
+import { browserServices, browserShortcuts } from './standIns/browserServices';
 
 const TOGGLES = [
   { key: 'isKeyboardOpen', label: 'Open the keyboard' },
   { key: 'denyNotifications', label: 'Deny notifications' },
   { key: 'removeDialer', label: 'Remove the dialer' },
   { key: 'removePasscode', label: 'Remove the passcode' },
+  { key: 'hideShareResult', label: 'Share as Android does' },
   { key: 'failAudio', label: 'Fail audio' },
   { key: 'failWrites', label: 'Fail writes' },
   { key: 'failReads', label: 'Fail reads' },
@@ -51,6 +52,12 @@ export function DeveloperPanel() {
         ))}
       </ul>
       <p>Last URL opened: {state.lastOpenedUrl || 'none'}</p>
+      <button onClick={() => browserShortcuts.receiveUrl('linden://calm-now')}>
+        Icon shortcut: calm
+      </button>
+      <button onClick={() => browserShortcuts.receiveUrl('linden://help-now')}>
+        Icon shortcut: help
+      </button>
       <p>Drop a file on the page to open it with the app.</p>
     </>
   );

@@ -8,6 +8,7 @@ export const deviceState = createStore(() => ({
   denyNotifications: false,
   removeDialer: false,
   removePasscode: false,
+  hideShareResult: false,
   failAudio: false,
   failWrites: false,
   failReads: new URLSearchParams(location.search).has('failReads'),

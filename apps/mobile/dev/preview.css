@@ -140,6 +140,6 @@ body {
 }
 
 /* Keeps the browser's Find and text selection out of the locked screens. */
-#lockable-content[aria-hidden='true'] {
+#app [aria-hidden='true']:has([aria-label='Help now']) {
   visibility: hidden;
 }

@@ -14,7 +14,11 @@ function createFakeNotifications() {
     openSystemSettings: jest.fn(async () => {}),
     scheduleWeekly: async (notification) =>
       void notifications.pending.set(notification.id, notification),
-    cancelPending: async () => notifications.pending.clear(),
+    async cancelPending(keptIds = []) {
+      for (const id of notifications.pending.keys()) {
+        if (!keptIds.includes(id)) notifications.pending.delete(id);
+      }
+    },
     dismissDisplayed: jest.fn(async () => {}),
   };
   return notifications;

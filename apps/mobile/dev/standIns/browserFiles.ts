@@ -1,6 +1,8 @@
 import { decodeBase64Text } from '@/services/files/base64Text';
 import type { FileService, OutgoingFile, ShareResult } from '@/services/files/FileService';
 
+import { deviceState } from '../deviceState';
+
 const objectUrls: string[] = [];
 
 async function downloadFile({ name, mimeType, text }: OutgoingFile): Promise<ShareResult> {
@@ -9,7 +11,7 @@ async function downloadFile({ name, mimeType, text }: OutgoingFile): Promise<Sha
   link.download = name;
   link.click();
   objectUrls.push(link.href);
-  return 'shared';
+  return deviceState.getState().hideShareResult ? 'unknown' : 'shared';
 }
 
 function readBase64(file: File): Promise<string> {

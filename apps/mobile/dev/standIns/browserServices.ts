@@ -10,6 +10,7 @@ import { deviceState } from '../deviceState';
 import { browserAudio } from './browserAudio';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
+import { browserNotifications } from './browserNotifications';
 
 const SETTINGS_KEY = 'linden.settings';
 const { getState, setState } = deviceState;
@@ -29,11 +30,13 @@ async function openPhoneUrl(url: string) {
 
 let wakeLock: Promise<WakeLockSentinel | null> | null = null;
 
+export const browserShortcuts = createUrlShortcuts();
+
 export const browserServices: Services = {
   repository: createSqlRepository(injectFaults(createWorkerSqliteDriver())),
   audio: browserAudio,
   files: browserFiles,
-  shortcuts: createUrlShortcuts(),
+  shortcuts: browserShortcuts,
   DateTimePicker: BrowserDateTimePicker,
   clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
   haptics: { playCue: (cue) => navigator.vibrate(VIBRATION_PATTERNS[cue].flat()) },
@@ -52,15 +55,8 @@ export const browserServices: Services = {
     isDeviceSecure: async () => !getState().removePasscode,
     authenticate: async () => window.confirm('Simulate a successful passcode check?'),
   },
-  notifications: {
-    requestPermission: async () => !getState().denyNotifications,
-    hasPermission: async () => !getState().denyNotifications,
-    openSystemSettings: async () => location.assign('#panel'),
-    scheduleWeekly: async (notification) =>
-      setState({ pendingNotifications: [...getState().pendingNotifications, notification] }),
-    cancelPending: async () => setState({ pendingNotifications: [] }),
-    dismissDisplayed: async () => {},
-  },
+  notifications: browserNotifications,
+  systemAppearance: { setColorScheme: () => {} },
   settingsCache: {
     read: async () =>
       JSON.parse(localStorage.getItem(SETTINGS_KEY) ?? 'null') as CachedSettings | null,

@@ -1,13 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { Shortcut } from '@/services/shortcuts/Shortcuts';
-import { useTransientStore } from '@/store';
+import { useServices, useTransientStore } from '@/store';
 
 import { useAccessMode } from './useAccessMode';
 import { useOpenHelpNow } from './useOpenHelpNow';
 
-/** Opens the pending shortcut in the caller's navigator, unless the lock screen covers that one. */
+/**
+ * Opens each shortcut, from the app's icon or from useLockApp, in the caller's navigator, unless
+ * the lock screen covers that one.
+ */
 export function usePendingShortcut(): void {
+  const { shortcuts } = useServices();
   const openHelpNow = useOpenHelpNow();
   const isHidden = useAccessMode() === 'hidden';
   const pendingShortcut = useTransientStore((state) => state.pendingShortcut);
@@ -18,6 +22,10 @@ export function usePendingShortcut(): void {
     if (shortcut === 'HelpNow') openHelpNow();
   });
 
+  useEffect(
+    () => (isHidden ? undefined : shortcuts.subscribe((shortcut) => openShortcut(shortcut))),
+    [shortcuts, isHidden]
+  );
   useEffect(() => {
     if (pendingShortcut && !isHidden) openShortcut(pendingShortcut);
   }, [pendingShortcut, isHidden]);

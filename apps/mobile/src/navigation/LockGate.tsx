@@ -14,7 +14,6 @@ export function LockGate({ children }: { children: ReactNode }) {
   return (
     <>
       <View
-        id="lockable-content"
         aria-hidden={isLocked}
         collapsable={false}
         style={isLocked ? styles.hidden : styles.visible}

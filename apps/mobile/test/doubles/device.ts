@@ -5,19 +5,25 @@ import { createSoundDouble } from './sound';
 
 export const PLATFORMS = ['ios', 'android'] as const;
 
-/**
- * Resets the module registry and installs a double for each native module. Modules loaded
- * afterwards with jest.requireActual run the libraries' own JavaScript as it runs on `os`.
- */
+/** Like installDevice, on a new module registry. */
 export function createDevice(os: string) {
   jest.resetModules();
+  return installDevice(os);
+}
+
+/**
+ * Installs a double for each native module. Modules loaded afterwards with jest.requireActual run
+ * the libraries' own JavaScript as it runs on `os`.
+ */
+export function installDevice(os: string) {
   const { AppState, DeviceEventEmitter, Linking, NativeModules, Platform, Vibration } =
     jest.requireActual('react-native');
 
   Platform.OS = os;
   AppState.currentState = 'active';
-  AppState.addEventListener = (type, listener) =>
-    DeviceEventEmitter.addListener(`appState:${type}`, listener);
+  AppState.addEventListener = jest.fn((type, listener) =>
+    DeviceEventEmitter.addListener(`appState:${type}`, listener)
+  );
   Linking.addEventListener = (type, listener) => DeviceEventEmitter.addListener(type, listener);
   Linking.getInitialURL.mockResolvedValue(null);
 

@@ -1,5 +1,7 @@
 export const AUTHORIZATION_STATUS = { notDetermined: -1, denied: 0, authorized: 1, provisional: 2 };
 
+export const ANDROID_DELETE_DELAY_MS = 10;
+
 /** AlarmType.SET and AlarmType.SET_AND_ALLOW_WHILE_IDLE. */
 const INEXACT_ALARM_TYPES = [0, 1];
 
@@ -8,7 +10,8 @@ export function createNotifeeDouble(os: string) {
   const state = {
     authorizationStatus:
       os === 'ios' ? AUTHORIZATION_STATUS.notDetermined : AUTHORIZATION_STATUS.denied,
-    promptResult: AUTHORIZATION_STATUS.authorized,
+    hasPrompted: false,
+    showPrompt: async () => AUTHORIZATION_STATUS.authorized,
     isChannelBlocked: false,
     channelIds: new Set(),
     pending: new Map(),
@@ -17,11 +20,24 @@ export function createNotifeeDouble(os: string) {
 
   const getNotificationSettings = async () => ({ authorizationStatus: state.authorizationStatus });
 
+  /** null cancels every trigger. Android resolves without waiting for its database. */
+  async function cancelTriggers(ids) {
+    const deleteTriggers = () => {
+      for (const id of ids ?? [...state.pending.keys()]) state.pending.delete(id);
+    };
+    if (os === 'android') setTimeout(deleteTriggers, ANDROID_DELETE_DELAY_MS);
+    else deleteTriggers();
+  }
+
   const nativeModule = {
     ANDROID_API_LEVEL: 36,
     getNotificationSettings,
-    requestPermission() {
-      state.authorizationStatus = state.promptResult;
+    async requestPermission() {
+      // Neither system prompts again after a final answer.
+      if (!state.hasPrompted) {
+        state.hasPrompted = true;
+        state.authorizationStatus = await state.showPrompt();
+      }
       return getNotificationSettings();
     },
     isChannelBlocked: async () => state.isChannelBlocked,
@@ -33,7 +49,10 @@ export function createNotifeeDouble(os: string) {
       if (os === 'android' && isExact) return;
       state.pending.set(notification.id, { notification, trigger });
     },
-    cancelTriggerNotifications: async () => state.pending.clear(),
+    getTriggerNotificationIds: async () => [...state.pending.keys()],
+    cancelTriggerNotifications: () => cancelTriggers(null),
+    cancelTriggerNotificationsWithIds: cancelTriggers,
+    cancelAllNotificationsWithIds: cancelTriggers,
     cancelDisplayedNotifications: async () => state.displayedIds.clear(),
   };
 

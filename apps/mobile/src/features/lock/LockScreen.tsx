@@ -1,11 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { AppButton, EmptyView, Page } from '@/components/ui';
 import { CalmNowButton } from '@/features/breathing';
-import { useAsyncAction, usePendingShortcut } from '@/hooks';
+import { useAsyncAction, useIsScreenVisible } from '@/hooks';
 import { useServices, useTransientStore } from '@/store';
+
+import { useIsDeviceSecure } from './useIsDeviceSecure';
 
 const FAILURE_MESSAGE = 'Linden could not be unlocked. Please try again.';
 
@@ -21,21 +23,23 @@ function exitOnHardwareBack() {
 
 export function LockScreen() {
   const { deviceAuth } = useServices();
+  const isDeviceSecure = useIsDeviceSecure();
+  const isScreenVisible = useIsScreenVisible();
   const updateTransientState = useTransientStore((state) => state.update);
 
-  const unlockApp = useAsyncAction(async ({ mayPrompt }: { mayPrompt: boolean }) => {
-    // Without a passcode there is nothing to authenticate against.
-    const isSecure = await deviceAuth.isDeviceSecure();
-    if (!isSecure || (mayPrompt && (await deviceAuth.authenticate()))) {
+  // Only on request, because an automatic prompt would cover Calm now and Help now.
+  const unlockApp = useAsyncAction(async () => {
+    if (!(await deviceAuth.isDeviceSecure()) || (await deviceAuth.authenticate())) {
       updateTransientState({ isAuthenticated: true });
     }
   }, FAILURE_MESSAGE);
 
-  // An automatic prompt would cover Calm now and Help now.
-  const handleMount = useEffectEvent(() => unlockApp({ mayPrompt: false }));
-  useEffect(() => handleMount(), []);
+  // Without a passcode there is nothing to authenticate against. Unlocking closes any screen above.
+  useEffect(() => {
+    if (!isDeviceSecure && isScreenVisible) updateTransientState({ isAuthenticated: true });
+  }, [isDeviceSecure, isScreenVisible, updateTransientState]);
+
   useFocusEffect(exitOnHardwareBack);
-  usePendingShortcut();
 
   return (
     <Page
@@ -45,7 +49,7 @@ export function LockScreen() {
             label="Unlock"
             icon="lock-open-outline"
             variant="secondary"
-            onPress={() => unlockApp({ mayPrompt: true })}
+            onPress={unlockApp}
           />
           <CalmNowButton />
         </>

@@ -2,9 +2,12 @@ import { SwitchRow } from '@/components/ui';
 import { presentToast, useAsyncAction, useProfile } from '@/hooks';
 import { useServices, useTransientStore } from '@/store';
 
+import { useIsDeviceSecure } from './useIsDeviceSecure';
+
 export function LockSwitchRow() {
   const { deviceAuth } = useServices();
   const { profile, updateProfile } = useProfile();
+  const isDeviceSecure = useIsDeviceSecure();
   const updateTransientState = useTransientStore((state) => state.update);
 
   const setLockEnabled = useAsyncAction(async (lockEnabled: boolean) => {
@@ -22,9 +25,14 @@ export function LockSwitchRow() {
   return (
     <SwitchRow
       label="Lock Linden"
-      description="With your face, fingerprint or passcode"
+      description={
+        isDeviceSecure
+          ? 'With your face, fingerprint or passcode'
+          : 'Needs a passcode on your phone'
+      }
       icon="lock-outline"
-      isOn={profile?.lockEnabled ?? false}
+      // The stored choice stays, so that the lock returns with the passcode.
+      isOn={isDeviceSecure && (profile?.lockEnabled ?? false)}
       onChange={setLockEnabled}
     />
   );

@@ -1,2 +1,3 @@
 export { ReminderControls } from './ReminderControls';
 export { useReminderRenewal } from './useReminderRenewal';
+export { useReminders } from './useReminders';

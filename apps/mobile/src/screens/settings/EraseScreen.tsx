@@ -2,6 +2,7 @@ import { MAX_LENGTH } from '@linden/shared';
 import { useState } from 'react';
 
 import { AppButton, Page, Paragraphs, TextField } from '@/components/ui';
+import { useReminders } from '@/features/reminders';
 import { useAsyncAction } from '@/hooks';
 import { useRecordStore, useServices } from '@/store';
 
@@ -14,19 +15,24 @@ A backup or export that you saved somewhere else stays where it is.`;
 function useEraseAllData() {
   const { files, notifications, settingsCache } = useServices();
   const eraseAll = useRecordStore((state) => state.eraseAll);
+  const { renewReminders } = useReminders();
 
-  const eraseExternalData = () =>
-    Promise.all([
-      notifications.cancelPending(),
-      notifications.dismissDisplayed(),
-      files.deleteSharedFiles(),
-      settingsCache.clear(),
-    ]);
+  // In sequence, so that nothing is still being cancelled when a failure renews the reminders.
+  async function eraseExternalData() {
+    await files.deleteSharedFiles();
+    await settingsCache.clear();
+    await notifications.dismissDisplayed();
+    await notifications.cancelPending();
+  }
 
-  return useAsyncAction(
-    () => eraseAll(eraseExternalData),
-    'Your data could not be erased. Please try again.'
-  );
+  return useAsyncAction(async () => {
+    try {
+      await eraseAll(eraseExternalData);
+    } catch (error) {
+      await renewReminders();
+      throw error;
+    }
+  }, 'Your data could not be erased. Please try again.');
 }
 
 export function EraseScreen() {

@@ -14,6 +14,7 @@ export interface NotificationScheduler {
   openSystemSettings(): Promise<void>;
   /** Replaces any pending notification with the same id. */
   scheduleWeekly(notification: WeeklyNotification): Promise<void>;
-  cancelPending(): Promise<void>;
+  /** Cancels every pending notification except those in keptIds. */
+  cancelPending(keptIds?: readonly string[]): Promise<void>;
   dismissDisplayed(): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { createDevice, PLATFORMS } from '@test/doubles/device';
-import { AUTHORIZATION_STATUS } from '@test/doubles/notifee';
+import { ANDROID_DELETE_DELAY_MS, AUTHORIZATION_STATUS } from '@test/doubles/notifee';
 
 const REMINDER = {
   id: 'reminder-1',
@@ -7,6 +7,8 @@ const REMINDER = {
   body: 'Body',
   firstDeliveryMs: Date.now() + 3_600_000,
 };
+
+beforeEach(() => jest.useFakeTimers());
 
 function loadService(os) {
   const device = createDevice(os);
@@ -22,7 +24,7 @@ describe.each(PLATFORMS)('on %s', (os) => {
     ['denied', false],
   ])('requestPermission maps %s to %s', async (statusName, expected) => {
     const { state, notifications } = loadService(os);
-    state.promptResult = AUTHORIZATION_STATUS[statusName];
+    state.showPrompt = async () => AUTHORIZATION_STATUS[statusName];
     expect(await notifications.requestPermission()).toBe(expected);
   });
 
@@ -44,6 +46,7 @@ describe.each(PLATFORMS)('on %s', (os) => {
     const { state, notifications } = loadService(os);
     await notifications.scheduleWeekly(REMINDER);
     await notifications.cancelPending();
+    jest.advanceTimersByTime(ANDROID_DELETE_DELAY_MS);
     expect(state.pending.size).toBe(0);
   });
 

@@ -72,7 +72,12 @@ export const notifeeNotificationScheduler: NotificationScheduler = {
     );
   },
 
-  cancelPending: () => notifee.cancelTriggerNotifications(),
+  async cancelPending(keptIds = []) {
+    // Always by id. Android resolves before it deletes, so cancelling all can remove later ones too.
+    const pendingIds = await notifee.getTriggerNotificationIds();
+    const staleIds = pendingIds.filter((id) => !keptIds.includes(id));
+    if (staleIds.length > 0) await notifee.cancelTriggerNotifications(staleIds);
+  },
 
   dismissDisplayed: () => notifee.cancelDisplayedNotifications(),
 };

@@ -1,4 +1,5 @@
 import { createDevice } from '@test/doubles/device';
+import { ANDROID_DELETE_DELAY_MS } from '@test/doubles/notifee';
 
 const NOTIFEE_EVENT = 'app.notifee.notification-event';
 const DELIVERED_EVENT = { type: 3, detail: {} };
@@ -50,6 +51,7 @@ test('a delivery with no stored setting cancels the schedule', async () => {
   const { pending, runHeadlessTask } = registerRenewal(null);
   pending.set('reminder-1', {});
   await runHeadlessTask(DELIVERED_EVENT);
+  jest.advanceTimersByTime(ANDROID_DELETE_DELAY_MS);
   expect(pending.size).toBe(0);
 });
 

@@ -10,17 +10,14 @@ export async function scheduleReminders(
   notifications: NotificationScheduler,
   { enabled, time, days }: Pick<ReminderSetting, 'enabled' | 'time' | 'days'>
 ): Promise<string[]> {
-  await notifications.cancelPending();
-  if (!enabled) {
-    return [];
-  }
-
   const scheduledIds: string[] = [];
-  for (const weekday of days) {
+  for (const weekday of enabled ? days : []) {
     const id = `reminder-${weekday}`;
     const firstDeliveryMs = getNextReminderDate(weekday, time, new Date()).getTime();
     await notifications.scheduleWeekly({ id, firstDeliveryMs, ...REMINDER_CONTENT });
     scheduledIds.push(id);
   }
+  // Last, so that a process killed midway still has every reminder.
+  await notifications.cancelPending(scheduledIds);
   return scheduledIds;
 }
