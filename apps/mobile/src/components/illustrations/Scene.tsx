@@ -24,8 +24,8 @@ export const Scene = memo(function Scene({ sceneId, tintName, style }: SceneProp
     () =>
       defaultTint === 'night'
         ? { colors: nightSceneColors, isDark: true }
-        : { colors: getSceneColors(tintName ?? defaultTint, isDark), isDark },
-    [defaultTint, tintName, isDark]
+        : { colors: getSceneColors(tintName ?? defaultTint, isDark, theme.isNight), isDark },
+    [defaultTint, tintName, isDark, theme.isNight]
   );
   // Yoga, unlike CSS, lets aspectRatio override an explicit width or height.
   const hasHeight = StyleSheet.flatten([style]).height !== undefined;

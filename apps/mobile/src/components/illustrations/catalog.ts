@@ -19,6 +19,11 @@ export const SCREEN_SCENES = {
   littleAtATime: { artwork: 'WindowAjar', tint: 'violet' },
   moreHelp: { artwork: 'StakedSapling', tint: 'violet' },
 
+  rain: { artwork: 'RainOnWindow', tint: 'night' },
+  sea: { artwork: 'LighthouseInSwell', tint: 'night' },
+  wind: { artwork: 'LakesideLinden', tint: 'night' },
+  hum: { artwork: 'BedsideLamp', tint: 'night' },
+
   welcome: { artwork: 'LakesideLinden', tint: 'teal' },
   emptyJournal: { artwork: 'OpenJournal', tint: 'teal' },
   emptyThoughts: { artwork: 'StillPond', tint: 'sky' },
