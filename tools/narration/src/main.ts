@@ -1,11 +1,15 @@
 import { existsSync, rmSync } from 'node:fs';
-import { NARRATION_SCRIPTS, type NarrationScript } from '../../../packages/shared/src/content';
-import { hashFile, hashJson } from './hash';
+import { parseArgs } from 'node:util';
+import { listNarrationScripts, type NarrationScript } from '../../../packages/shared/src/content';
+import { getAudioPath } from '../../audio/audioPaths';
+import { hashFile, hashJson } from '../../audio/hash';
 import { readManifest, writeManifest, type Manifest, type ManifestEntry } from './manifest';
-import { getAudioPath } from './paths';
+import { CACHE_DIRECTORY } from './paths';
 import { createRenderPlan, type RenderPlan } from './renderPlan';
 import { renderRecording } from './renderRecording';
 import { measureWordErrors } from './wordErrors';
+
+const NARRATION_SCRIPTS = listNarrationScripts();
 
 /** Deletes the recordings that no longer have a script, and returns the remaining entries. */
 function pruneRecordings(manifest: Manifest): Manifest {
@@ -42,6 +46,9 @@ function formatReport(script: NarrationScript, entry: ManifestEntry): string {
 }
 
 async function main(): Promise<void> {
+  const { values: options } = parseArgs({ options: { all: { type: 'boolean' } } });
+  if (options.all) rmSync(CACHE_DIRECTORY, { recursive: true, force: true });
+
   const manifest = pruneRecordings(readManifest());
   await writeManifest(manifest);
 
@@ -49,7 +56,7 @@ async function main(): Promise<void> {
     const plan = createRenderPlan(script);
     const audioPath = getAudioPath(script.audioAsset);
     let entry = manifest[script.audioAsset];
-    if (!entry || !isUpToDate(entry, plan, audioPath)) {
+    if (options.all || !entry || !isUpToDate(entry, plan, audioPath)) {
       entry = renderRecording(plan, audioPath);
       manifest[script.audioAsset] = entry;
       // Saved after each recording, so that an interrupted run can resume.

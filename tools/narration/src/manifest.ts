@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { format, resolveConfig } from 'prettier';
 import type { RecordingTiming } from '../../../packages/shared/src/recordings';
-import type { Loudness } from './ffmpeg';
+import type { Loudness } from '../../audio/ffmpeg';
 import { MANIFEST_PATH, TIMINGS_PATH } from './paths';
 
 /** Hashes, timings and measurements of one encoded recording. */

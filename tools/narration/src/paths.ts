@@ -4,7 +4,6 @@ export const TOOL_DIRECTORY = path.resolve(__dirname, '..');
 
 const ROOT_DIRECTORY = path.resolve(TOOL_DIRECTORY, '../..');
 
-export const AUDIO_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile/assets/audio');
 export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, 'output/narration/cache');
 export const INTERPRETER_PATH = path.join(ROOT_DIRECTORY, 'output/narration/venv/bin/python');
 export const MANIFEST_PATH = path.join(TOOL_DIRECTORY, 'manifest.json');
@@ -12,7 +11,3 @@ export const TIMINGS_PATH = path.join(
   ROOT_DIRECTORY,
   'packages/shared/src/recordings/timings.json'
 );
-
-export function getAudioPath(audioAsset: string): string {
-  return path.join(AUDIO_DIRECTORY, `${audioAsset}.m4a`);
-}

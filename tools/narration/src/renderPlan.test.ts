@@ -1,4 +1,4 @@
-import { hashJson } from './hash';
+import { hashJson } from '../../audio/hash';
 import { createRenderPlan } from './renderPlan';
 
 function createPlan({ audioAsset = 'lesson_example', text = 'Rest here.', pauseSec = 3 } = {}) {

@@ -22,11 +22,14 @@ const GUIDE_PROFILE: VoiceProfile = {
   fadeOutSec: 0,
 };
 
+const READING_PROFILE: VoiceProfile = { ...GUIDE_PROFILE, sentencePauseSec: 1 };
+
 const PROFILES_BY_ASSET_PREFIX: Record<string, VoiceProfile> = {
   lesson: GUIDE_PROFILE,
   moment: GUIDE_PROFILE,
   calm: GUIDE_PROFILE,
-  reading: { ...GUIDE_PROFILE, sentencePauseSec: 1 },
+  reading: READING_PROFILE,
+  note: READING_PROFILE,
   cue: { ...GUIDE_PROFILE, leadInSec: 0, sentencePauseSec: 1 },
   night: { speed: 0.68, leadInSec: 2, sentencePauseSec: 2, fadeOutSec: 90 },
 };

@@ -1,12 +1,14 @@
-import { decodeAudio, encodeAudio, measureLoudness } from './ffmpeg';
-import { hashFile, hashJson } from './hash';
+import { calculateGainDb, decodeAudio, encodeAudio, measureLoudness } from '../../audio/ffmpeg';
+import { hashFile, hashJson } from '../../audio/hash';
+import { SAMPLE_RATE } from '../../audio/pcm';
 import type { ManifestEntry } from './manifest';
-import { SAMPLE_RATE } from './pcm';
 import type { RenderPlan } from './renderPlan';
 import { readCachedSentence, synthesizeUncachedSentences } from './sentenceCache';
 import { measureSpeechRatio } from './speechDetection';
 import { assembleTimeline } from './timeline';
 import { transcribeAudio } from './transcription';
+
+const TARGET_LOUDNESS_LUFS = -18;
 
 function roundTo(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount));
@@ -17,7 +19,11 @@ export function renderRecording(plan: RenderPlan, outputPath: string): ManifestE
   const sentences = plan.segments.flatMap((segment) => segment.sentences);
   synthesizeUncachedSentences(sentences, plan.speed);
   const timeline = assembleTimeline(plan, (sentence) => readCachedSentence(sentence, plan.speed));
-  encodeAudio(timeline.samples, outputPath);
+  encodeAudio(
+    timeline.samples,
+    calculateGainDb(timeline.samples, TARGET_LOUDNESS_LUFS),
+    outputPath
+  );
 
   const decodedSamples = decodeAudio(outputPath);
   return {

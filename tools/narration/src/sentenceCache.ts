@@ -1,8 +1,8 @@
 import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { hashJson } from './hash';
+import { hashJson } from '../../audio/hash';
+import { parsePcm } from '../../audio/pcm';
 import { CACHE_DIRECTORY } from './paths';
-import { parsePcm } from './pcm';
 import { runPython } from './python';
 
 function getCachePath(text: string, speed: number): string {

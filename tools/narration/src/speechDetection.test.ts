@@ -1,4 +1,4 @@
-import { toSampleCount } from './pcm';
+import { toSampleCount } from '../../audio/pcm';
 import { measureSpeechRatio } from './speechDetection';
 
 function createTwoSecondSignal({ gapSec }) {

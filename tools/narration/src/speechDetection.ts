@@ -1,4 +1,4 @@
-import { toAmplitude, toSampleCount } from './pcm';
+import { toAmplitude, toSampleCount } from '../../audio/pcm';
 
 /** A half-open range of sample indices. */
 interface SampleRange {

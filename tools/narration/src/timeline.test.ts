@@ -1,4 +1,4 @@
-import { SAMPLE_RATE, toAmplitude, toSampleCount } from './pcm';
+import { SAMPLE_RATE, toAmplitude, toSampleCount } from '../../audio/pcm';
 import { assembleTimeline } from './timeline';
 
 const AMPLITUDE = 0.5;

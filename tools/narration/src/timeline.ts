@@ -1,4 +1,4 @@
-import { SAMPLE_RATE, applyGainRamp, toAmplitude, toSampleCount } from './pcm';
+import { SAMPLE_RATE, applyGainRamp, toAmplitude, toSampleCount } from '../../audio/pcm';
 import type { RenderPlan } from './renderPlan';
 import { findSpeechRanges } from './speechDetection';
 

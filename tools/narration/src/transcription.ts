@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from './pcm';
+import { SAMPLE_RATE } from '../../audio/pcm';
 import { runPython } from './python';
 import { findSpeechRanges } from './speechDetection';
 

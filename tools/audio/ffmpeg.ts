@@ -6,7 +6,6 @@ export interface Loudness {
   truePeakDbtp: number;
 }
 
-const TARGET_LOUDNESS_LUFS = -18;
 // Leaves headroom for inter-sample peaks and encoder overshoot.
 const LIMITER_CEILING = toAmplitude(-4);
 const BIT_RATE = '56k';
@@ -37,9 +36,13 @@ export function measureLoudness(samples: Float32Array): Loudness {
   return { loudnessLufs: Number(summary[1]), truePeakDbtp: Number(summary[2]) };
 }
 
-/** Normalizes the loudness of `samples` and writes mono AAC to `outputPath`. */
-export function encodeAudio(samples: Float32Array, outputPath: string): void {
-  const gainDb = TARGET_LOUDNESS_LUFS - measureLoudness(samples).loudnessLufs;
+/** Returns the gain in decibels that brings `samples` to `targetLufs`. */
+export function calculateGainDb(samples: Float32Array, targetLufs: number): number {
+  return targetLufs - measureLoudness(samples).loudnessLufs;
+}
+
+/** Amplifies `samples` by `gainDb` and writes mono AAC to `outputPath`. */
+export function encodeAudio(samples: Float32Array, gainDb: number, outputPath: string): void {
   const outputArgs = [
     ['-af', `volume=${gainDb}dB,alimiter=limit=${LIMITER_CEILING}:level=false`],
     ['-c:a', 'aac'],
