@@ -2,6 +2,7 @@ import type { RecordSave } from '@linden/shared';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { zeroRootPage } from './database/workerSqliteDriver';
 import { deviceState } from './deviceState';
 import { createSampleData, createSampleHistory } from './sampleData';
 import { browserServices, browserShortcuts } from './standIns/browserServices';
@@ -44,6 +45,9 @@ export function DeveloperPanel() {
       ))}
       <button onClick={() => loadRecords(createSampleData())}>Load sample data</button>
       <button onClick={() => loadRecords(createSampleHistory(18_000))}>Load ten years</button>
+      <button onClick={() => void zeroRootPage('favoritePractice').then(() => location.reload())}>
+        Damage the database
+      </button>
       <p>{loadStatus}</p>
       <p>Pending notifications: {state.pendingNotifications.length}</p>
       <ul>

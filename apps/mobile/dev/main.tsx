@@ -5,6 +5,7 @@ import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 
+import { zeroRootPage } from './database/workerSqliteDriver';
 import { DeveloperPanel } from './DeveloperPanel';
 import { deviceState } from './deviceState';
 import { SimulatedScreen } from './SimulatedScreen';
@@ -42,7 +43,9 @@ async function resetApp(changes: RecordChange[], deviceOverrides: object = {}) {
 }
 
 // For the browser console, the browser tests and the benchmark.
-Object.assign(window, { preview: { services: browserServices, deviceState, resetApp } });
+Object.assign(window, {
+  preview: { services: browserServices, deviceState, resetApp, zeroRootPage },
+});
 
 const secondTabNotice = setTimeout(() => {
   appRoot.render(<p>Linden is open in another tab. Close that tab, and it will start here.</p>);

@@ -43,7 +43,7 @@ function AppShell({ onErased }: { onErased: () => void }) {
           <LeafMark size={96} />
         </View>
       )}
-      {status === 'failed' && <RestrictedStack reason="startupError" />}
+      {(status === 'failed' || status === 'migrating') && <RestrictedStack reason="startupError" />}
       {status === 'ready' && <LoadedApp />}
       <ToastHost />
     </GestureHandlerRootView>

@@ -1,14 +1,14 @@
-import initializeSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
+import initializeSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 
-import type { SqlRow } from '@/services/repository/SqlDriver';
+import { DATABASE_FILE_NAME } from '@/services/repository/SqlDriver';
 
 import { executeStatement, executeTransaction } from './wasmStatements';
-import type { WorkerRequest, WorkerResponse } from './workerMessages';
+import type { WorkerMethods, WorkerRequest, WorkerResponse } from './workerMessages';
 
 const LOCK_NAME = 'linden-sqlite-worker';
 const LOCK_TIMEOUT_MS = 5000;
 
-let database: Database | null = null;
+let methods: WorkerMethods | null = null;
 
 /**
  * Holds a lock until this worker terminates. The pool needs exclusive access to its files, and
@@ -27,21 +27,58 @@ function acquirePoolLock(): Promise<void> {
   });
 }
 
-async function openDatabase(): Promise<Database> {
-  const [sqlite] = await Promise.all([initializeSqlite(), acquirePoolLock()]);
-  const pool = await sqlite.installOpfsSAHPoolVfs({ name: 'linden' });
-  return new pool.OpfsSAHPoolDb('/linden.sqlite');
+function createMethods(pool: SAHPoolUtil): WorkerMethods {
+  const databasePath = `/${DATABASE_FILE_NAME}`;
+  let database: Database | null = null;
+
+  function getDatabase(): Database {
+    database ??= new pool.OpfsSAHPoolDb(databasePath);
+    return database;
+  }
+
+  function close(): void {
+    database?.close();
+    database = null;
+  }
+
+  // The pool's typings declare promises for exportFile and importDb, which are synchronous.
+  const readBytes = (path: string) => pool.exportFile(path) as unknown as Uint8Array;
+
+  return {
+    query: (statement) => executeStatement(getDatabase(), statement),
+    batch: (statements) => executeTransaction(getDatabase(), statements),
+    close,
+    listFiles: () => pool.getFileNames().map((path) => path.slice(1)),
+    readFile: (fileName) =>
+      Array.from(readBytes(`/${fileName}`), (byte) => String.fromCharCode(byte)).join(''),
+    renameFile(fileName, newFileName) {
+      void pool.importDb(`/${newFileName}`, readBytes(`/${fileName}`));
+      pool.unlink(`/${fileName}`);
+    },
+    deleteFile: (fileName) => void pool.unlink(`/${fileName}`),
+    zeroRootPage(tableName) {
+      const [row] = executeStatement(getDatabase(), {
+        sql: `SELECT (rootpage - 1) * page_size AS start, rootpage * page_size AS end
+          FROM sqlite_schema, pragma_page_size WHERE name = ?`,
+        params: [tableName],
+      });
+      close();
+      void pool.importDb(
+        databasePath,
+        readBytes(databasePath).fill(0, Number(row?.start), Number(row?.end))
+      );
+    },
+  };
 }
 
-async function handleRequest(request: WorkerRequest): Promise<SqlRow[]> {
+async function handleRequest(request: WorkerRequest): Promise<unknown> {
   if (request.method === 'connect') {
-    database = await openDatabase();
-    return [];
+    const [sqlite] = await Promise.all([initializeSqlite(), acquirePoolLock()]);
+    methods = createMethods(await sqlite.installOpfsSAHPoolVfs({ name: 'linden' }));
+    return undefined;
   }
-  if (!database) throw new Error(`Received ${request.method} before connect`);
-  if (request.method === 'query') return executeStatement(database, request.statement);
-  executeTransaction(database, request.statements);
-  return [];
+  if (!methods) throw new Error(`Received ${request.method} before connect`);
+  return (methods[request.method] as (...args: unknown[]) => unknown)(...request.args);
 }
 
 function sendResponse(response: WorkerResponse): void {
@@ -50,8 +87,8 @@ function sendResponse(response: WorkerResponse): void {
 
 self.onmessage = (event: MessageEvent<WorkerRequest>) => {
   handleRequest(event.data).then(
-    (rows) => {
-      sendResponse({ rows });
+    (result) => {
+      sendResponse({ result });
     },
     (error: unknown) => {
       sendResponse({ errorMessage: String(error) });

@@ -1,7 +1,7 @@
 import { memoizeUntilRejected } from '@/services/repository/memoizeUntilRejected';
-import type { SqlDriver, SqlRow } from '@/services/repository/SqlDriver';
+import type { SqlDriver } from '@/services/repository/SqlDriver';
 
-import type { WorkerRequest, WorkerResponse } from './workerMessages';
+import type { WorkerMethods, WorkerRequest, WorkerResponse } from './workerMessages';
 
 async function connectWorker() {
   const worker = new Worker(new URL('./sqliteWorker.ts', import.meta.url), { type: 'module' });
@@ -15,13 +15,13 @@ async function connectWorker() {
     }
   };
 
-  async function sendRequest(request: WorkerRequest): Promise<SqlRow[]> {
+  async function sendRequest(request: WorkerRequest): Promise<unknown> {
     const response = await new Promise<WorkerResponse>((resolve) => {
       worker.postMessage(request);
       pendingResolvers.push(resolve);
     });
     if ('errorMessage' in response) throw new Error(response.errorMessage);
-    return response.rows;
+    return response.result;
   }
 
   try {
@@ -33,18 +33,27 @@ async function connectWorker() {
   return { sendRequest };
 }
 
+const getConnection = memoizeUntilRejected(connectWorker);
+
+function bindMethod<Name extends keyof WorkerMethods>(method: Name) {
+  return async (...args: Parameters<WorkerMethods[Name]>) => {
+    const connection = await getConnection();
+    return (await connection.sendRequest({ method, args })) as ReturnType<WorkerMethods[Name]>;
+  };
+}
+
+/** Damages the database file, as failing storage would. */
+export const zeroRootPage = bindMethod('zeroRootPage');
+
 /** SQLite for the preview: sqlite-wasm in a worker, stored in the origin private file system. */
 export function createWorkerSqliteDriver(): SqlDriver {
-  const getConnection = memoizeUntilRejected(connectWorker);
-
   return {
-    async query(statement) {
-      const connection = await getConnection();
-      return connection.sendRequest({ method: 'query', statement });
-    },
-    async batch(statements) {
-      const connection = await getConnection();
-      await connection.sendRequest({ method: 'batch', statements });
-    },
+    query: bindMethod('query'),
+    batch: bindMethod('batch'),
+    close: bindMethod('close'),
+    listFiles: bindMethod('listFiles'),
+    readFile: bindMethod('readFile'),
+    renameFile: bindMethod('renameFile'),
+    deleteFile: bindMethod('deleteFile'),
   };
 }

@@ -18,7 +18,12 @@ const { getState, setState } = deviceState;
 function injectFaults(driver: SqlDriver): SqlDriver {
   const rejectCall = () => Promise.reject(new Error('Simulated storage failure.'));
   return {
-    query: (statement) => (getState().failReads ? rejectCall() : driver.query(statement)),
+    ...driver,
+    query(statement) {
+      const { failReads, failWrites } = getState();
+      const shouldFail = failReads || (failWrites && statement.sql === 'COMMIT');
+      return shouldFail ? rejectCall() : driver.query(statement);
+    },
     batch: (statements) => (getState().failWrites ? rejectCall() : driver.batch(statements)),
   };
 }

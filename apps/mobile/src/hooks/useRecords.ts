@@ -1,4 +1,6 @@
-import { useRecordStore, type CachedRecordType, type RecordCache } from '@/store';
+import type { CachedRecordType } from '@linden/shared';
+
+import { useRecordStore, type RecordCache } from '@/store';
 
 /** Returns every record of a cached type, oldest first. */
 export function useRecords<Type extends CachedRecordType>(type: Type): RecordCache[Type] {

@@ -1,4 +1,5 @@
 import { IncomingBackupProvider } from '@/features/backup';
+import { StorageMonitor } from '@/features/recovery';
 import { useProfile } from '@/hooks';
 import { FirstLaunchScreen } from '@/screens/FirstLaunchScreen';
 
@@ -38,6 +39,7 @@ export function MainStack() {
           {supportScreens}
         </BaseStack>
       </IncomingBackupProvider>
+      <StorageMonitor />
     </ThemedNavigationContainer>
   );
 }

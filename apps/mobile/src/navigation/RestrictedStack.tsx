@@ -1,5 +1,5 @@
 import { LockScreen } from '@/features/lock';
-import { StartupErrorScreen } from '@/features/recovery';
+import { StartupScreen } from '@/features/recovery';
 import { AccessModeContext } from '@/hooks';
 
 import { BaseStack, ThemedNavigationContainer } from './BaseStack';
@@ -14,7 +14,7 @@ export function RestrictedStack({ reason }: { reason: 'locked' | 'startupError' 
           {reason === 'locked' ? (
             <Stack.Screen name="Lock" component={LockScreen} />
           ) : (
-            <Stack.Screen name="StartupError" component={StartupErrorScreen} />
+            <Stack.Screen name="StartupError" component={StartupScreen} />
           )}
         </BaseStack>
       </ThemedNavigationContainer>

@@ -1,2 +1,3 @@
-export type { CachedRecordType, ChangeFactory, RecordCache } from './recordStore';
+export type { RecordCache } from './recordCache';
+export type { ChangeFactory } from './recordStore';
 export { StoreProvider, useRecordStore, useServices, useTransientStore } from './StoreContext';

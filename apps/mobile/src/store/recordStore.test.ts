@@ -1,4 +1,4 @@
-import { buildRecord, buildSaveChanges } from '@test/fixtures/records';
+import { buildRecord, buildRecordLists, buildSaveChanges } from '@test/fixtures/records';
 import { createMemoryRepository } from '@test/repository/memoryRepository';
 
 import { createRecordStore } from './recordStore';
@@ -41,4 +41,21 @@ test('a write queued behind Erase is dropped', async () => {
   await Promise.all([eraseAll(async () => {}), commit(() => createValueChanges())]);
 
   expect(await repository.value.list()).toEqual([]);
+});
+
+test('a setting that was changed back to its default survives a restore', async () => {
+  const { store, commit, restore } = await createLoadedStore();
+  const buildLists = (appearance) => ({ profile: [buildRecord('profile', { appearance })] });
+  await commit(() => buildSaveChanges(buildLists('dark')));
+  await commit(() => buildSaveChanges(buildLists('system')));
+  await restore(buildRecordLists(buildLists('dark')), () => {});
+
+  expect(store.getState().cache.profile).toMatchObject([{ appearance: 'system' }]);
+});
+
+test('deleting a value invalidates the queries of its actions', async () => {
+  const { store, commit } = await createLoadedStore();
+  await commit(() => [{ operation: 'delete', type: 'value', id: 'value-1' }]);
+
+  expect(store.getState().revisions).toMatchObject({ value: 1, action: 1 });
 });

@@ -1,29 +1,22 @@
 import {
-  applyChangeToTables,
-  getRecordKey,
-  isCachedType,
   listAffectedTypes,
   listSettingResets,
-  parseRecord,
+  mergeBackup,
   RECORD_TYPES,
-  type CachedRecordType,
+  scaleProgress,
+  type ProgressListener,
   type RecordChange,
   type RecordLists,
-  type RecordSave,
-  type RecordTables,
   type RecordType,
 } from '@linden/shared';
 import { createStore } from 'zustand';
 
-import type { Repository } from '@/services/repository/Repository';
+import type { Repository, RescueResult } from '@/services/repository/Repository';
 
-export type { CachedRecordType };
-export type RecordCache = Pick<RecordLists, CachedRecordType>;
+import { EMPTY_CACHE, readCache, updateCache, type RecordCache } from './recordCache';
 
-const CACHED_TYPES = RECORD_TYPES.filter(isCachedType);
-const EMPTY_CACHE = Object.fromEntries<unknown>(
-  CACHED_TYPES.map((type) => [type, []])
-) as RecordCache;
+/** A shorter migration finishes behind the splash screen. */
+const MAX_SILENT_MIGRATION_MS = 1000;
 
 /** Called when its turn in the write queue comes, so cache reflects every earlier write. */
 export type ChangeFactory = (
@@ -31,88 +24,105 @@ export type ChangeFactory = (
 ) => readonly RecordChange[] | Promise<readonly RecordChange[]>;
 
 export interface RecordState {
-  status: 'loading' | 'ready' | 'failed' | 'erased';
+  status: 'loading' | 'migrating' | 'ready' | 'failed' | 'erased';
   loadError: unknown;
+  migrationProgress: number;
   cache: RecordCache;
   /** Incremented by each write to a type, so that its queries run again. */
   revisions: Partial<Record<RecordType, number>>;
+  /** Stops at `migrating` after a slow migration: the screen that shows it calls load again. */
   load: () => Promise<void>;
   /** Writes the changes in one transaction, then updates the cache. */
   commit: (createChanges: ChangeFactory) => Promise<void>;
+  /** Merges a backup's validated records in one transaction. */
+  restore: (
+    records: RecordLists,
+    onProgress: ProgressListener
+  ) => Promise<{ conflictCount: number }>;
+  /** Leaves status as it is, so that the screen that called it can show the result. */
+  rescue: (onProgress: ProgressListener) => Promise<RescueResult>;
   /** Runs eraseExternalData, then erases the database. Later commits are dropped. */
   eraseAll: (eraseExternalData: () => Promise<unknown>) => Promise<void>;
-}
-
-async function readCache(repository: Repository): Promise<RecordCache> {
-  const entries = await Promise.all(
-    CACHED_TYPES.map(async (type) => [type, await repository[type].list()])
-  );
-  return Object.fromEntries(entries) as RecordCache;
-}
-
-function normalizeChange(change: RecordChange): RecordChange {
-  if (change.operation === 'delete' || !isCachedType(change.type)) return change;
-  return { ...change, record: parseRecord(change.type, change.record) } as RecordSave;
-}
-
-/** The list of a type that the changes do not affect keeps its identity. */
-function updateCache(cache: RecordCache, changes: readonly RecordChange[]): RecordCache {
-  const tables: RecordTables = {};
-  for (const type of listAffectedTypes(changes).filter(isCachedType)) {
-    tables[type] = new Map(cache[type].map((record) => [getRecordKey(type, record), record]));
-  }
-  for (const change of changes) applyChangeToTables(tables, normalizeChange(change));
-  const lists = Object.entries(tables).map(([type, table]) => [type, [...table.values()]] as const);
-  return { ...cache, ...Object.fromEntries(lists) };
 }
 
 export function createRecordStore(repository: Repository) {
   let lastWrite: Promise<unknown> = Promise.resolve();
 
-  function enqueueWrite(write: () => Promise<void>): Promise<void> {
+  function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
     const result = lastWrite.then(write, write);
     lastWrite = result;
     return result;
   }
 
-  return createStore<RecordState>((set, get) => ({
-    status: 'loading',
-    loadError: null,
-    cache: EMPTY_CACHE,
-    revisions: {},
+  return createStore<RecordState>((set, get) => {
+    function publishWrite(cache: RecordCache, affectedTypes: readonly RecordType[]) {
+      const revisions = { ...get().revisions };
+      for (const type of affectedTypes) revisions[type] = (revisions[type] ?? 0) + 1;
+      set({ cache, revisions });
+    }
 
-    load: async () => {
-      try {
-        await repository.open();
-        set({ cache: await readCache(repository), status: 'ready', loadError: null });
-      } catch (loadError) {
-        set({ status: 'failed', loadError });
-        throw loadError;
-      }
-    },
+    return {
+      status: 'loading',
+      loadError: null,
+      migrationProgress: 0,
+      cache: EMPTY_CACHE,
+      revisions: {},
 
-    commit: (createChanges) =>
-      enqueueWrite(async () => {
-        const { status, cache } = get();
-        // A late autosave must not write after Erase.
-        if (status === 'erased') return;
-        if (status !== 'ready') throw new Error(`Cannot commit while status is "${status}".`);
+      load: async () => {
+        const startTime = Date.now();
+        const initialStatus = get().status;
+        try {
+          await repository.open((migrationProgress) => {
+            if (Date.now() - startTime > MAX_SILENT_MIGRATION_MS)
+              set({ status: 'migrating', migrationProgress });
+          });
+          if (get().status === 'migrating' && initialStatus !== 'migrating') return;
+          set({ cache: await readCache(repository), status: 'ready', loadError: null });
+        } catch (loadError) {
+          set({ status: 'failed', loadError });
+          throw loadError;
+        }
+      },
 
-        const changes = await createChanges(cache);
-        if (changes.length === 0) return;
-        const settingResets = changes.flatMap((change) => listSettingResets(change, cache));
-        await repository.applyChanges([...changes, ...settingResets]);
+      commit: (createChanges) =>
+        enqueueWrite(async () => {
+          const { status, cache } = get();
+          // A late autosave must not write after Erase.
+          if (status === 'erased') return;
+          if (status !== 'ready') throw new Error(`Cannot commit while status is "${status}".`);
 
-        const revisions = { ...get().revisions };
-        for (const type of listAffectedTypes(changes)) revisions[type] = (revisions[type] ?? 0) + 1;
-        set({ cache: updateCache(cache, changes), revisions });
-      }),
+          const changes = await createChanges(cache);
+          if (changes.length === 0) return;
+          const settingResets = changes.flatMap((change) => listSettingResets(change, cache));
+          await repository.applyChanges([...changes, ...settingResets]);
+          publishWrite(updateCache(cache, changes), listAffectedTypes(changes));
+        }),
 
-    eraseAll: (eraseExternalData) =>
-      enqueueWrite(async () => {
-        await eraseExternalData();
-        await repository.eraseAll();
-        set({ status: 'erased', cache: EMPTY_CACHE });
-      }),
-  }));
+      restore: (records, onProgress) =>
+        enqueueWrite(async () => {
+          const stored = await repository.readSnapshot(
+            RECORD_TYPES,
+            scaleProgress(onProgress, 0, 0.3)
+          );
+          const { changes, conflictCount } = await mergeBackup(stored.records, records, new Date());
+          await repository.importChanges(changes, scaleProgress(onProgress, 0.3, 1));
+          publishWrite(updateCache(get().cache, changes), RECORD_TYPES);
+          return { conflictCount };
+        }),
+
+      rescue: (onProgress) =>
+        enqueueWrite(async () => {
+          const result = await repository.rescue(onProgress);
+          publishWrite(await readCache(repository), RECORD_TYPES);
+          return result;
+        }),
+
+      eraseAll: (eraseExternalData) =>
+        enqueueWrite(async () => {
+          await eraseExternalData();
+          await repository.eraseAll();
+          set({ status: 'erased', cache: EMPTY_CACHE });
+        }),
+    };
+  });
 }

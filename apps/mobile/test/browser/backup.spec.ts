@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { RECORD_TYPES } from '@linden/shared';
+import { BACKUP_TYPES } from '@linden/shared';
 import { expect } from '@playwright/test';
 
 import { buildSaveChanges, FIXTURE_RECORD_LISTS } from '../fixtures/records';
@@ -20,7 +20,7 @@ test('a backup restores every record after Erase', async ({ page }) => {
   await pressControls(page, 'Settings', /^Move to a new phone/, 'Save a backup', /^Choose where/);
   const backupText = await readFile(await (await download).path(), 'utf8');
 
-  await pressControls(page, 'Back', 'Erase all data');
+  await pressControls(page, 'Done', 'Erase all data');
   await getControl(page, 'Type ERASE to confirm').fill('ERASE');
   await pressControls(page, 'Erase everything');
   await getControl(page, 'Begin').waitFor();
@@ -29,7 +29,7 @@ test('a backup restores every record after Erase', async ({ page }) => {
   await dropFile(page, backupText);
   await pressControls(page, 'Restore');
   await expect(getText(page, '0 of 5 lessons complete')).toBeVisible();
-  for (const type of RECORD_TYPES) {
+  for (const type of BACKUP_TYPES) {
     expect(await listRecords(page, type)).toEqual(FIXTURE_RECORD_LISTS[type]);
   }
 });

@@ -75,20 +75,23 @@ jest.doMock('react-native-nitro-modules', () => ({
 }));
 
 const library = jest.requireActual('react-native-nitro-sqlite');
-const openSessions = [];
+const sessionsByName = new Map();
 
 export const NitroSQLite = library.NitroSQLite;
 
 /** @public Imported through jest.mock. */
 export function open(options) {
   const session = library.open(options);
-  openSessions.push(session);
+  sessionsByName.set(options.name, session);
   return session;
 }
 
 /** Closes every connection and deletes every database. Throws while a call is in progress. */
 export function resetNitroSqlite(): void {
-  for (const session of openSessions.splice(0)) session.close();
+  for (const [name, session] of sessionsByName) {
+    if (connectionsByName.has(name)) session.close();
+  }
+  sessionsByName.clear();
   connectionsByName.clear();
   databasesByPath.clear();
 }

@@ -1,7 +1,8 @@
 import { setFileOperationHook } from '@test/repository/fileVfs';
-import { createMemoryRepository } from '@test/repository/memoryRepository';
+import { createNodeSqliteDriver } from '@test/repository/nodeSqliteDriver';
 
 import { listAllRecords } from '@/services/repository/listAllRecords';
+import { createSqlRepository } from '@/services/repository/sqlRepository';
 
 import { createTemporaryDatabase } from './temporaryDatabase';
 
@@ -18,20 +19,21 @@ export async function readState({ repository, driver }) {
   return { ...contents, integrity: row.integrity_check };
 }
 
-/** The state after the first transactionCount transactions, computed without SQLite. */
+/** The state after the first transactionCount transactions, computed in memory without faults. */
 export async function computeExpectedState(scenario, transactionCount) {
-  const repository = createMemoryRepository();
-  await scenario.setUp(repository);
+  const driver = createNodeSqliteDriver();
+  const repository = createSqlRepository(driver);
+  await scenario.setUp({ driver, repository });
   for (const runTransaction of scenario.transactions.slice(0, transactionCount)) {
     await runTransaction(repository);
   }
-  return { ...(await readContents(repository)), integrity: 'ok' };
+  return { ...(await readContents(repository).finally(driver.close)), integrity: 'ok' };
 }
 
 /** Returns sampleCount indexes, spread evenly over the scenario's file operations. */
 export async function sampleOperationIndexes(scenario, sampleCount) {
   const database = createTemporaryDatabase();
-  await scenario.setUp(database.connect().repository);
+  await scenario.setUp(database.connect());
   const { repository } = database.connect();
   let operationCount = 0;
   setFileOperationHook(() => operationCount++);

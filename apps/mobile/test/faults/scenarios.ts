@@ -3,13 +3,15 @@ import { mergeBackup } from '@linden/shared';
 
 import { listAllRecords } from '../../src/services/repository/listAllRecords';
 import type { Repository } from '../../src/services/repository/Repository';
+import type { SqlDriver } from '../../src/services/repository/SqlDriver';
 import { buildRecord, buildSaveChanges, FIXTURE_RECORD_LISTS } from '../fixtures/records';
+import { populateVersion1 } from '../fixtures/version1';
 
 type Transaction = (repository: Repository) => Promise<void>;
 
 interface Scenario {
   /** Runs before faults are enabled. */
-  setUp: Transaction;
+  setUp: (connection: { driver: SqlDriver; repository: Repository }) => Promise<void>;
   transactions: Transaction[];
 }
 
@@ -21,7 +23,7 @@ function buildEntries(idPrefix: string, entryCount: number) {
   });
 }
 
-const saveInitialEntries: Transaction = (repository) =>
+const saveInitialEntries = ({ repository }) =>
   repository.applyChanges(buildSaveChanges({ journalEntry: buildEntries('stored', 8) }));
 
 const saveEntry = (entry) => (repository) => repository.journalEntry.save(entry);
@@ -40,8 +42,13 @@ export const SCENARIOS: Record<string, Scenario> = {
       saveEntry(buildRecord('journalEntry', { id: 'stored-4', text: 'Edited' })),
       (repository) => repository.checkIn.save(buildRecord('checkIn')),
       (repository) => repository.journalEntry.delete('stored-3'),
+      (repository) => repository.compact(),
     ],
   },
-  migration: { setUp: () => Promise.resolve(), transactions: [(repository) => repository.open()] },
+  creation: { setUp: () => Promise.resolve(), transactions: [(repository) => repository.open()] },
+  migration: {
+    setUp: ({ driver }) => populateVersion1(driver, 20),
+    transactions: [(repository) => repository.open()],
+  },
   restore: { setUp: saveInitialEntries, transactions: [restoreBackup] },
 };

@@ -1,5 +1,6 @@
 /** @jest-environment ./test/repository/sqliteEnvironment.js */
 import { buildRecord, buildSaveChanges, FIXTURE_RECORD_LISTS } from '@test/fixtures/records';
+import { setFileOperationHook } from '@test/repository/fileVfs';
 import fc from 'fast-check';
 
 import { createTemporaryDatabase } from './temporaryDatabase';
@@ -92,10 +93,54 @@ test('after eraseAll, the file contains no row of any record type', async () => 
   expect(database.readAllBytes().includes(timestampPrefix)).toBe(false);
 });
 
-test('a reopened database overwrites a deleted step draft without VACUUM', async () => {
+test('after a relaunch and a compaction, no text that was edited out is in the file', () =>
+  fc.assert(
+    fc.asyncProperty(anyEntryHistories, async (histories) => {
+      const { database, repository } = await createPopulatedDatabase(histories);
+      const journalEntry = histories.map(({ editedLength }, index) => ({
+        ...buildEntry(index, editedLength),
+        text: 'x'.repeat(editedLength),
+      }));
+      await repository.applyChanges(buildSaveChanges({ journalEntry }));
+      await database.connect().repository.compact();
+      expect(database.readAllBytes().includes('end marker')).toBe(false);
+    }),
+    PROPERTY_OPTIONS
+  ));
+
+describe('the file is rewritten', () => {
+  const saveText = (text) => (repository) =>
+    repository.journalEntry.save(buildRecord('journalEntry', { id: 'a', text }));
+  const deleteEntry = (repository) => repository.journalEntry.delete('a');
+  const compact = (repository) => repository.compact();
+
+  async function failCompaction(repository) {
+    setFileOperationHook((operation) => {
+      if (operation === 'write') throw new Error('Injected write failure');
+    });
+    await expect(repository.compact()).rejects.toThrow();
+    setFileOperationHook(null);
+  }
+
+  test.each([
+    ['never by a delete alone', [deleteEntry], 0],
+    ['never after text is only added', [saveText('One. Two. Three.'), compact], 0],
+    ['once after a delete', [deleteEntry, compact, compact], 1],
+    ['once after a sentence is edited out', [saveText('One.'), compact, compact], 1],
+    ['again after a failed attempt', [deleteEntry, failCompaction, compact], 2],
+  ])('%s', async (_description, operations, expectedCount) => {
+    const { driver, repository } = createTemporaryDatabase().connect();
+    await saveText('One. Two.')(repository);
+    const query = jest.spyOn(driver, 'query');
+    for (const runOperation of operations) await runOperation(repository);
+    expect(query.mock.calls.filter(([{ sql }]) => sql === 'VACUUM')).toHaveLength(expectedCount);
+  });
+});
+
+test('a reopened database overwrites a deleted row before any compaction', async () => {
   const database = createTemporaryDatabase();
-  const draft = buildRecord('stepDraft');
-  await database.connect().repository.stepDraft.save(draft);
-  await database.connect().repository.stepDraft.delete(draft.stepId);
-  expect(database.readAllBytes().includes(draft.text)).toBe(false);
+  const note = buildRecord('thoughtNote');
+  await database.connect().repository.thoughtNote.save(note);
+  await database.connect().repository.thoughtNote.delete(note.id);
+  expect(database.readAllBytes().includes(note.text)).toBe(false);
 });

@@ -129,6 +129,10 @@ export function createMemoryRepository(): Repository {
       invalidRows: [],
     }),
     compact: async () => {},
+    subscribeToDamage: () => () => {},
+    rescue: () => Promise.reject(new Error('The memory repository has no file to rescue')),
+    listDamagedFiles: async () => [],
+    deleteDamagedFiles: async () => {},
     async eraseAll() {
       tables = copyTables();
     },

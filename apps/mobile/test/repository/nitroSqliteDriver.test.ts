@@ -9,7 +9,14 @@ import { createNitroSqliteDriver } from '@/services/repository/nitroSqliteDriver
 import { createSqlRepository } from '@/services/repository/sqlRepository';
 
 jest.mock('react-native-nitro-sqlite', () => jest.requireActual('@test/doubles/nitroSqlite'));
-jest.mock('react-native-fs', () => ({ LibraryDirectoryPath: '/Library', mkdir: jest.fn() }));
+jest.mock('react-native-fs', () => ({
+  LibraryDirectoryPath: '/Library',
+  DocumentDirectoryPath: '/files',
+  mkdir: jest.fn(),
+  moveFile: jest.fn(),
+  readDir: async () => [],
+  readFile: async () => 'AP8=',
+}));
 
 let repository;
 let nativeOpen;
@@ -94,4 +101,24 @@ test('accepts a write after a failed batch', async () => {
   await expect(repository.action.save(buildRecord('action'))).rejects.toThrow(/FOREIGN KEY/);
   await repository.value.save(buildRecord('value'));
   expect(await repository.value.list()).toHaveLength(1);
+});
+
+test('closes after the queued calls, and connects again', async () => {
+  const driver = createNitroSqliteDriver();
+  await Promise.all([driver.query({ sql: 'SELECT 1' }), driver.close()]);
+  await driver.query({ sql: 'SELECT 1' });
+  expect(nativeOpen).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ['ios', '/Library/Application Support/database'],
+  ['android', '/files/database'],
+])('renames a file within the database directory on %s', async (os, directoryPath) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  await createNitroSqliteDriver().renameFile('a', 'b');
+  expect(RNFS.moveFile).toHaveBeenLastCalledWith(`${directoryPath}/a`, `${directoryPath}/b`);
+});
+
+test('reads a file as one character per byte', async () => {
+  expect(await createNitroSqliteDriver().readFile('a')).toBe('\x00\xff');
 });

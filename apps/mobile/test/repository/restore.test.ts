@@ -15,6 +15,7 @@ import { createSqlRepository } from '@/services/repository/sqlRepository';
 import { createNodeSqliteDriver } from './nodeSqliteDriver';
 
 const NOW = new Date('2026-07-01T12:00:00.000Z');
+const FUTURE = '2027-06-01T12:00:00.000Z';
 const OLDER = '2026-06-01T12:00:00.000Z';
 const NEWER = '2026-06-02T12:00:00.000Z';
 
@@ -76,11 +77,75 @@ test('keeps the stored record when timestamps are equal', async () => {
   expect(result.checkIn).toEqual([stored]);
 });
 
-test('keeps the stored profile even when it is older', async () => {
-  const stored = buildRecord('profile', { lockEnabled: true, updatedAt: OLDER });
-  const incoming = buildRecord('profile', { lockEnabled: false, updatedAt: NEWER });
-  const result = await restoreRecords({ profile: [stored] }, { profile: [incoming] });
-  expect(result.profile).toEqual([stored]);
+test.each([
+  ['stored', FUTURE, OLDER, 'Incoming'],
+  ['incoming', OLDER, FUTURE, 'Stored'],
+])('a future time does not make the %s record newer', async (_side, storedAt, incomingAt, note) => {
+  const result = await restoreRecords(
+    { checkIn: [buildRecord('checkIn', { note: 'Stored', updatedAt: storedAt })] },
+    { checkIn: [buildRecord('checkIn', { note: 'Incoming', updatedAt: incomingAt })] }
+  );
+  expect(result.checkIn).toMatchObject([{ note }]);
+});
+
+test.each([
+  ['a changed setting stays', 'textScale', 1.4, 1.2, 1.4],
+  ['a default gives way', 'textScale', 1, 1.2, 1.2],
+  ['an empty field gives way', 'nickname', '', 'Zoë', 'Zoë'],
+  ['a stored lock stays on', 'lockEnabled', true, false, true],
+  ['an incoming lock turns on', 'lockEnabled', false, true, true],
+])('%s', async (_description, field, storedValue, incomingValue, expectedValue) => {
+  const result = await restoreRecords(
+    { profile: [buildRecord('profile', { [field]: storedValue })] },
+    { profile: [buildRecord('profile', { [field]: incomingValue })] }
+  );
+  expect(result.profile[0][field]).toBe(expectedValue);
+});
+
+test.each([
+  ['crisisContact', { label: 'HELPLINE', phone: '0555-0100' }, 1],
+  ['crisisContact', { phone: '0555 0199' }, 2],
+  ['safetyPlanItem', { text: 'ruth next door' }, 1],
+  ['safetyPlanItem', { section: 'distractions' }, 2],
+  ['importantDate', { date: '2024-02-29' }, 1],
+  ['importantDate', { date: '1976-03-01' }, 2],
+])('a %s entered again with %j results in %i', async (type, overrides, expectedCount) => {
+  const result = await restoreRecords(FIXTURE_RECORD_LISTS, {
+    [type]: [buildRecord(type, { ...overrides, id: 'other-phone' })],
+  });
+  expect(result[type]).toHaveLength(expectedCount);
+});
+
+describe('two texts of one entry', () => {
+  const buildLists = (text, updatedAt) => ({
+    journalEntry: [buildRecord('journalEntry', { text, updatedAt })],
+  });
+  const listTexts = ({ journalEntry }) => journalEntry.map(({ text }) => text).sort();
+
+  test.each([
+    ['One.', 'One. Two.', ['One. Two.']],
+    ['One. Two.', 'One.', ['One.', 'One. Two.']],
+    ['One.', 'Two.', ['One.', 'Two.']],
+  ])(
+    'older %j and newer %j become %j on either phone',
+    async (olderText, newerText, expectedTexts) => {
+      const [older, newer] = [buildLists(olderText, OLDER), buildLists(newerText, NEWER)];
+      expect(listTexts(await restoreRecords(older, newer))).toEqual(expectedTexts);
+      expect(listTexts(await restoreRecords(newer, older))).toEqual(expectedTexts);
+    }
+  );
+
+  const [first, second] = [buildLists('One.', OLDER), buildLists('Two.', NEWER)];
+
+  test('are kept once each after a second restore', async () => {
+    const result = await restoreRecords(await restoreRecords(first, second), second);
+    expect(listTexts(result)).toEqual(['One.', 'Two.']);
+  });
+
+  test('are kept once each after a restore back to the first phone', async () => {
+    const result = await restoreRecords(first, await restoreRecords(second, first));
+    expect(listTexts(result)).toEqual(['One.', 'Two.']);
+  });
 });
 
 describe('step progress', () => {

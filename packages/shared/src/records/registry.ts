@@ -1,6 +1,13 @@
 import { declarations } from './declarations';
 import type { RecordDeclaration, Reference } from './declareRecord';
-import type { AnyRecord, CachedRecordType, RecordLists, RecordMap, RecordType } from './types';
+import type {
+  AnyRecord,
+  CachedRecordType,
+  RecordLists,
+  RecordMap,
+  RecordSave,
+  RecordType,
+} from './types';
 
 export const RECORD_TYPES = Object.keys(declarations) as RecordType[];
 
@@ -36,6 +43,13 @@ export function tryParseRecord<Type extends RecordType>(
 /** Types that are not in lists are empty. */
 export function createRecordLists(lists: Partial<RecordLists> = {}): RecordLists {
   return Object.fromEntries(RECORD_TYPES.map((type) => [type, lists[type] ?? []])) as RecordLists;
+}
+
+/** Parents come before the records that refer to them. */
+export function listSaveChanges(lists: Partial<RecordLists>): RecordSave[] {
+  return RECORD_TYPES.flatMap((type) =>
+    (lists[type] ?? []).map((record) => ({ operation: 'save', type, record }) as RecordSave)
+  );
 }
 
 interface RecordReference extends Pick<Reference, 'onDelete'> {

@@ -8,6 +8,15 @@ const MAX_TASK_DURATION_MS = 20;
 /** Receives the finished share of an operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
+/** Returns the listener for a phase that covers the whole operation's range from start to end. */
+export function scaleProgress(
+  listener: ProgressListener | undefined,
+  start: number,
+  end: number
+): ProgressListener {
+  return (fraction) => listener?.(start + fraction * (end - start));
+}
+
 /** Await it after each slice of bulk work, with the number of records in that slice. */
 export type SliceReporter = (recordCount: number) => Promise<void>;
 

@@ -1,13 +1,12 @@
-import { isBackupOfferDue } from './backupOffer';
+import { getBackupOfferStartDate } from './backupOffer';
 
-const NOW = new Date('2027-02-01T12:00:00.000Z');
+const now = new Date(2027, 1, 1, 12);
 
 test.each([
-  [9, null, false],
-  [10, null, true],
-  [10, '2027-01-01T12:00:00.001Z', false],
-  [10, '2027-01-01T12:00:00.000Z', true],
-  [9, '2026-01-01T12:00:00.000Z', false],
-])('isBackupOfferDue(%i, %s) is %s on 1 February', (newEntryCount, promptedAt, expected) => {
-  expect(isBackupOfferDue(newEntryCount, promptedAt, NOW)).toBe(expected);
+  ['every entry before the first offer', null, '0000-01-01'],
+  ['no entry 30 days after an offer', new Date(2027, 0, 2, 12), null],
+  ['the entries since an offer 31 days ago', new Date(2027, 0, 1, 12), '2027-01-01'],
+  ['every entry after an offer dated in the future', new Date(2028, 0, 1), '0000-01-01'],
+])('counts %s', (_description, promptTime, expectedDate) => {
+  expect(getBackupOfferStartDate(promptTime?.toISOString() ?? null, now)).toBe(expectedDate);
 });

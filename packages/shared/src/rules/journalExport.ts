@@ -1,4 +1,4 @@
-import type { JournalEntry } from '../records';
+import { isBlank, type AnyRecord, type JournalEntry } from '../records';
 import { formatLocalDate, formatDateWithWeekday, type LocalDate } from './localDate';
 
 // Without it, some editors decode accents and emoji with a legacy code page.
@@ -12,10 +12,24 @@ function formatEntry({ localDate, prompt, text }: ExportedEntry): string {
   return `${formatDateWithWeekday(localDate)}\n${promptLine}\n${text}`;
 }
 
-/** Formats entries as plain text, in the given order, with each entry's text unchanged. */
-export function formatJournalExport(entries: readonly ExportedEntry[], today: LocalDate): string {
+function formatDamagedEntry({ text }: AnyRecord): string {
+  return typeof text === 'string' && !isBlank(text)
+    ? `A damaged entry\n\n${text}`
+    : 'A damaged entry, whose words could not be read';
+}
+
+/**
+ * Formats entries as plain text, in the given order, with each entry's text unchanged.
+ * damagedEntries are rows that failed validation, and come last.
+ */
+export function formatJournalExport(
+  entries: readonly ExportedEntry[],
+  today: LocalDate,
+  damagedEntries: readonly AnyRecord[] = []
+): string {
   const header = `My journal\nExported from Linden on ${formatLocalDate(today)}`;
-  return `${BYTE_ORDER_MARK}${[header, ...entries.map(formatEntry)].join(ENTRY_SEPARATOR)}\n`;
+  const sections = [header, ...entries.map(formatEntry), ...damagedEntries.map(formatDamagedEntry)];
+  return `${BYTE_ORDER_MARK}${sections.join(ENTRY_SEPARATOR)}\n`;
 }
 
 export function getJournalExportFileName(today: LocalDate): string {

@@ -1,4 +1,4 @@
-import { BACKUP_OFFER_ENTRY_COUNT, isBackupOfferDue } from '@linden/shared';
+import { BACKUP_OFFER_ENTRY_COUNT, getBackupOfferStartDate } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,8 +7,6 @@ import { AppButton, Notice, Row } from '@/components/ui';
 import { useAsyncAction, usePreferences, useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 
-const EARLIEST_TIMESTAMP = new Date(0).toISOString();
-
 export function BackupOffer() {
   const navigation = useNavigation();
   const { preferences, updatePreferences } = usePreferences();
@@ -16,11 +14,11 @@ export function BackupOffer() {
 
   const queryIsDue = useCallback(
     async (repository: Repository) => {
-      const newEntryCount = await repository.journalEntry.count(
-        { createdAt: { min: backupPromptedAt ?? EARLIEST_TIMESTAMP } },
-        BACKUP_OFFER_ENTRY_COUNT
-      );
-      return isBackupOfferDue(newEntryCount, backupPromptedAt, new Date());
+      const startDate = getBackupOfferStartDate(backupPromptedAt, new Date());
+      if (startDate === null) return false;
+      const filter = { localDate: { min: startDate } };
+      const entryCount = await repository.journalEntry.count(filter, BACKUP_OFFER_ENTRY_COUNT);
+      return entryCount === BACKUP_OFFER_ENTRY_COUNT;
     },
     [backupPromptedAt]
   );

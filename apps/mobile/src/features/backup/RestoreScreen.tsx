@@ -1,22 +1,26 @@
-import { formatLocalDate, toLocalDate, type BackupRefusalCause } from '@linden/shared';
+import { formatLocalDate, formatQuantity, toLocalDate } from '@linden/shared';
 
 import { AppButton, EmptyView, Notice, Page, TitledSection } from '@/components/ui';
 import { useAnnouncement, useCloseScreen } from '@/hooks';
 
 import { BackupContents } from './BackupContents';
-import { useIncomingBackup } from './useIncomingBackup';
+import { ProgressStatus } from './ProgressStatus';
+import { useIncomingBackup, type ReadResult } from './useIncomingBackup';
 import { useRestore } from './useRestore';
 
-const REFUSAL_MESSAGES: Record<BackupRefusalCause | 'unreadable', string> = {
+type RefusalCause = Extract<ReadResult, { ok: false }>['cause'];
+
+const REFUSAL_MESSAGES: Record<RefusalCause, string> = {
   truncated: 'Part of this file is missing. Try sending it again, or save a new backup.',
   foreign: 'This is not a Linden backup. Look for a file whose name starts with "linden-backup".',
   newerVersion: 'This backup is from a newer Linden. Update Linden, then open the file again.',
   tooLarge: 'This file is over 100 MB, which is too large to be a Linden backup.',
-  altered: 'This backup has been changed or damaged. Try another copy, or save a new one.',
+  altered: 'This backup was changed by another program. Try another copy, or save a new one.',
+  notUtf8: 'This file is not a backup, or it was changed by another program. Try another copy.',
   unreadable: 'This file could not be read. Save it to this phone, then open it again.',
 };
 
-function RefusalPage({ cause }: { cause: keyof typeof REFUSAL_MESSAGES }) {
+function RefusalPage({ cause }: { cause: RefusalCause }) {
   const closeScreen = useCloseScreen();
   useAnnouncement(REFUSAL_MESSAGES[cause]);
   return (
@@ -28,33 +32,55 @@ function RefusalPage({ cause }: { cause: keyof typeof REFUSAL_MESSAGES }) {
   );
 }
 
-export function RestoreScreen() {
-  const result = useIncomingBackup();
-  const { isRestoring, restoreBackup } = useRestore();
+function ConflictPage({ count, onClose }: { count: number; onClose: () => void }) {
+  const message = `${formatQuantity(count, 'entry has', 'entries have')} different words here and in the backup. Linden has kept both, side by side.`;
+  useAnnouncement(message);
+  return (
+    <Page footer={<AppButton label="Done" onPress={onClose} />}>
+      <EmptyView sceneId="backup" title="Your backup is restored" message={message} />
+    </Page>
+  );
+}
 
+export function RestoreScreen() {
+  const { result, progress: readProgress } = useIncomingBackup();
+  const { progress, conflictCount, restoreBackup, closeRestore } = useRestore();
+
+  if (conflictCount > 0) return <ConflictPage count={conflictCount} onClose={closeRestore} />;
   if (result === null) {
     return (
-      <Page backLabel="Cancel">
-        <EmptyView sceneId="backup" message="Opening the file…" />
+      <Page
+        backLabel="Cancel"
+        footer={<ProgressStatus label="Opening the file" fraction={readProgress} />}
+      >
+        <EmptyView sceneId="backup" message="Linden will ask you before it restores anything." />
       </Page>
     );
   }
   if (!result.ok) return <RefusalPage cause={result.cause} />;
 
-  const { backup } = result;
+  const { backup, unreadableCount } = result;
   return (
     <Page
       title="Restore this backup?"
       subtitle={`Saved on ${formatLocalDate(toLocalDate(new Date(backup.createdAt)))}`}
       backLabel="Cancel"
       footer={
-        <AppButton
-          label={isRestoring ? 'Restoring…' : 'Restore'}
-          disabled={isRestoring}
-          onPress={() => restoreBackup(backup)}
-        />
+        progress === null ? (
+          <AppButton label="Restore" onPress={() => restoreBackup(backup)} />
+        ) : (
+          <ProgressStatus label="Restoring" fraction={progress} />
+        )
       }
     >
+      {unreadableCount > 0 && (
+        <Notice
+          isAnnounced
+          icon="file-alert-outline"
+          tintName="amber"
+          message={`${formatQuantity(unreadableCount, 'item', 'items')} in this file could not be read. The rest can be restored.`}
+        />
+      )}
       <Notice
         icon="information-outline"
         tintName="sky"

@@ -1,5 +1,8 @@
 export { BackupOffer } from './BackupOffer';
 export { BackupScreen } from './BackupScreen';
 export { IncomingBackupProvider } from './IncomingBackupProvider';
+export { formatProgress, ProgressStatus } from './ProgressStatus';
+export { RestoreGuideScreen } from './RestoreGuideScreen';
 export { RestoreScreen } from './RestoreScreen';
-export { FILE_FAILURE_MESSAGE, useFileSharing } from './useFileSharing';
+export { SaveBackupScreen } from './SaveBackupScreen';
+export { useProgress } from './useProgress';

@@ -1,37 +1,50 @@
-import { BACKUP_MIME_TYPE, getBackupFileName, serializeBackup, toLocalDate } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { presentToast, useAsyncAction, usePreferences } from '@/hooks';
-import { listAllRecords } from '@/services/repository/listAllRecords';
+import { presentToast, usePreferences, useSharing } from '@/hooks';
 import { useServices } from '@/store';
 
-import { FILE_FAILURE_MESSAGE, useFileSharing } from './useFileSharing';
+import { createBackupFile } from './createBackupFile';
+import { useProgress } from './useProgress';
 
-/** Shows no success message, because the share sheet does not report whether the file was kept. */
+/** A backup counts only once the share sheet, or else the user, has confirmed that it was sent. */
 export function useBackupSaving() {
+  const navigation = useNavigation();
   const { repository } = useServices();
   const { updatePreferences } = usePreferences();
-  const shareFile = useFileSharing();
-  const [isSaving, setIsSaving] = useState(false);
+  const { shareFile } = useSharing();
+  const { progress, trackProgress } = useProgress();
+  const [status, setStatus] = useState<'unsent' | 'unconfirmed' | 'sent'>('unsent');
+  const [damagedCount, setDamagedCount] = useState(0);
 
-  async function shareBackup() {
-    const now = new Date();
-    const createdAt = now.toISOString();
-    const result = serializeBackup({ createdAt, records: await listAllRecords(repository) });
-    if (!result.ok) {
+  async function prepareFile() {
+    const result = await trackProgress((onProgress) => createBackupFile(repository, onProgress));
+    setDamagedCount(result.damagedCount);
+    if (!result.file) {
       presentToast('This is too much for one backup. Use Export journal to keep your entries.');
-      return;
     }
-    const name = getBackupFileName(toLocalDate(now));
-    await shareFile({ name, mimeType: BACKUP_MIME_TYPE, text: result.text });
-    // The file is already shared. If this write fails, the next offer only comes sooner.
-    await Promise.allSettled([updatePreferences({ backupPromptedAt: createdAt })]);
+    // The share sheet must not open over Help now.
+    return navigation.isFocused() ? result.file : null;
   }
 
-  const saveBackup = useAsyncAction(async () => {
-    setIsSaving(true);
-    await shareBackup().finally(() => setIsSaving(false));
-  }, FILE_FAILURE_MESSAGE);
+  function markSent() {
+    setStatus('sent');
+    // If this write fails, the next offer only comes sooner.
+    void Promise.allSettled([updatePreferences({ backupPromptedAt: new Date().toISOString() })]);
+  }
 
-  return { isSaving, saveBackup };
+  async function shareBackup() {
+    const outcome = await shareFile(prepareFile);
+    if (outcome === 'shared') markSent();
+    if (outcome === 'unknown') setStatus('unconfirmed');
+  }
+
+  return {
+    status,
+    progress,
+    damagedCount,
+    saveBackup: () => void shareBackup(),
+    markSent,
+    markUnsent: () => setStatus('unsent'),
+  };
 }

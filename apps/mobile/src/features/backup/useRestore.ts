@@ -1,46 +1,46 @@
-import { mergeBackup, type Backup } from '@linden/shared';
+import type { Backup } from '@linden/shared';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { presentToast, useAsyncAction, useIsScreenVisible } from '@/hooks';
-import { listAllRecords } from '@/services/repository/listAllRecords';
-import { useRecordStore, useServices } from '@/store';
+import { useRecordStore } from '@/store';
 
+import { useProgress } from './useProgress';
 import { useStackReset } from './useStackReset';
 
+/** A restore without conflicts closes the screen. After one with conflicts, closeRestore does. */
 export function useRestore() {
-  const { repository } = useServices();
-  // Not useCommit, which would run the phrase check on every restored entry.
-  const commit = useRecordStore((state) => state.commit);
+  const restore = useRecordStore((state) => state.restore);
   const resetStack = useStackReset();
-  const [status, setStatus] = useState<'idle' | 'restoring' | 'restored'>('idle');
+  const { progress, trackProgress } = useProgress();
+  const [outcome, setOutcome] = useState<{ conflictCount: number } | null>(null);
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
+  const conflictCount = outcome?.conflictCount ?? 0;
+  const isFinished =
+    progress === null && outcome !== null && (conflictCount === 0 || isAcknowledged);
+  const closeRestore = () => setIsAcknowledged(true);
 
   // A restored profile removes Welcome from the stack, so this screen must stay to add Home.
-  usePreventRemove(status === 'restoring', () => presentToast('Still restoring. One moment.'));
+  usePreventRemove(progress !== null || (outcome !== null && !isFinished), () => {
+    if (outcome) closeRestore();
+    else presentToast('Still restoring. One moment.');
+  });
 
-  const restoreBackup = useAsyncAction(async ({ records }: Backup) => {
-    setStatus('restoring');
-    try {
-      await commit(
-        async () =>
-          (await mergeBackup(await listAllRecords(repository), records, new Date())).changes
-      );
-      setStatus('restored');
-    } catch (error) {
-      setStatus('idle');
-      throw error;
-    }
-  }, 'That could not be restored. Nothing has been changed. Please try again.');
+  const restoreBackup = useAsyncAction(
+    ({ records }: Backup) =>
+      trackProgress(async (onProgress) => setOutcome(await restore(records, onProgress))),
+    'That could not be restored. Nothing has been changed. Please try again.'
+  );
 
   // Waits while Help now or the lock screen covers this screen.
-  const canFinish = useIsScreenVisible() && status === 'restored';
+  const canClose = useIsScreenVisible() && isFinished;
   const finishRestore = useEffectEvent(() => {
-    presentToast('Your backup has been restored.');
+    if (conflictCount === 0) presentToast('Your backup has been restored.');
     resetStack();
   });
   useEffect(() => {
-    if (canFinish) finishRestore();
-  }, [canFinish]);
+    if (canClose) finishRestore();
+  }, [canClose]);
 
-  return { isRestoring: status !== 'idle', restoreBackup };
+  return { progress: outcome ? 1 : progress, conflictCount, restoreBackup, closeRestore };
 }

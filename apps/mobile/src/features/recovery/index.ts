@@ -1,2 +1,5 @@
 export { CrashBoundary } from './CrashBoundary';
-export { StartupErrorScreen } from './StartupErrorScreen';
+export { DamagedFileNotice } from './DamagedFileNotice';
+export { RescueScreen } from './RescueScreen';
+export { StartupScreen } from './StartupScreen';
+export { StorageMonitor } from './StorageMonitor';

@@ -4,6 +4,7 @@ import { AppButton, AppText, LinkRow, Page, RowGroup, TitledSection } from '@/co
 import { DisplaySettings } from '@/features/appearance';
 import { ExportJournalRow } from '@/features/journal';
 import { LockSwitchRow } from '@/features/lock';
+import { DamagedFileNotice } from '@/features/recovery';
 import { ReminderControls } from '@/features/reminders';
 import { useProfile } from '@/hooks';
 
@@ -47,6 +48,7 @@ export function SettingsTab() {
             onPress={() => navigation.navigate('Backup')}
           />
         </RowGroup>
+        <DamagedFileNotice />
       </TitledSection>
       <TitledSection title="This app">
         <RowGroup>

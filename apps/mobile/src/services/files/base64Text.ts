@@ -28,7 +28,7 @@ export function* encodeBase64Slices(text: string): Generator<string> {
   } while (start < text.length);
 }
 
-function decodeUtf8(bytes: string): string {
+export function decodeUtf8(bytes: string): string {
   try {
     return decodeURIComponent(escape(bytes));
   } catch {

@@ -71,11 +71,26 @@ export interface Snapshot {
   invalidRows: { type: RecordType; fields: AnyRecord }[];
 }
 
+export interface RescueResult {
+  /** The number of rescued records of every type. */
+  recordCount: number;
+  journalEntryCount: number;
+  /** True when the profile was unreadable, and was replaced by one with the lock on. */
+  isProfileReplaced: boolean;
+}
+
+export const DAMAGED_FILE_RETENTION_DAYS = 30;
+
+export interface DamagedFile {
+  name: string;
+  expiresAt: Date;
+}
+
 export type RecordCollections = { [Type in RecordType]: RecordCollection<RecordMap[Type]> };
 
 export interface Repository extends RecordCollections {
   /** Opens and migrates the database. Idempotent, and can be called again after a rejection. */
-  open(): Promise<void>;
+  open(onMigrationProgress?: ProgressListener): Promise<void>;
   /** Applies all changes in one transaction. */
   applyChanges(changes: readonly RecordChange[]): Promise<void>;
   /** Like applyChanges, but in slices, and only for records that are already validated. */
@@ -84,8 +99,15 @@ export interface Repository extends RecordCollections {
   readSnapshot(types: readonly RecordType[], onProgress?: ProgressListener): Promise<Snapshot>;
   /** Clears deleted and edited-out text from the database file. Does nothing when there is none. */
   compact(): Promise<void>;
-  /** Deletes every record of every type and leaves none of it in the database file. */
+  /** Deletes every record of every type and every damaged file, and leaves none of it readable. */
   eraseAll(): Promise<void>;
+  /** Reports each DamagedDatabaseError. Returns a function that unsubscribes. */
+  subscribeToDamage(listener: () => void): () => void;
+  /** Sets the database file aside, and copies its readable records into a new one. */
+  rescue(onProgress?: ProgressListener): Promise<RescueResult>;
+  /** Lists the files that rescue has set aside, oldest first. */
+  listDamagedFiles(): Promise<DamagedFile[]>;
+  deleteDamagedFiles(files: readonly DamagedFile[]): Promise<void>;
   /** Lists the entries whose text and prompt together contain every word of searchText. */
   listJournalPage(
     request: PageRequest,
@@ -107,5 +129,8 @@ export interface Repository extends RecordCollections {
 
 /** Thrown by open() when a newer release of the app wrote the database. */
 export class NewerDatabaseError extends Error {}
+
+/** Thrown by any call that meets a damaged page, and by open() for an unreadable profile. */
+export class DamagedDatabaseError extends Error {}
 
 export class UnreadableRecordError extends Error {}

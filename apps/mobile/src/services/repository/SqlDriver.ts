@@ -18,4 +18,15 @@ export interface SqlConnection {
   batch(statements: readonly SqlStatement[]): Promise<void>;
 }
 
-export type SqlDriver = SqlConnection;
+export const DATABASE_FILE_NAME = 'linden.sqlite';
+
+/** The connection to DATABASE_FILE_NAME, and the files in its directory. */
+export interface SqlDriver extends SqlConnection {
+  /** Waits for earlier calls. The next statement connects again, and creates a missing database. */
+  close(): Promise<void>;
+  listFiles(): Promise<string[]>;
+  /** Returns one character per byte. */
+  readFile(fileName: string): Promise<string>;
+  renameFile(fileName: string, newFileName: string): Promise<void>;
+  deleteFile(fileName: string): Promise<void>;
+}

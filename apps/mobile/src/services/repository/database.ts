@@ -1,39 +1,80 @@
-import { memoizeUntilRejected } from './memoizeUntilRejected';
-import { migrateDatabase } from './migrations';
-import type { SqlConnection, SqlDriver } from './SqlDriver';
+import type { ProgressListener } from '@linden/shared';
 
-/** Per-connection settings. None of them writes to the file. */
-const CONNECTION_PRAGMAS = [
-  'PRAGMA foreign_keys = ON',
-  'PRAGMA secure_delete = ON',
-  // Also syncs the directory after the journal is deleted, so a commit survives power loss.
-  'PRAGMA synchronous = EXTRA',
-  // Keeps text out of temporary files, for which Android has no default directory.
-  'PRAGMA temp_store = MEMORY',
-];
+import { isDamageError, openDatabase } from './openDatabase';
+import { DamagedDatabaseError } from './Repository';
+import { deleteDamagedFiles, listDamagedFiles } from './rescue/damagedFiles';
+import { rescueDatabase } from './rescue/rescueDatabase';
+import { DATABASE_FILE_NAME, type SqlConnection, type SqlDriver } from './SqlDriver';
+import { eraseAllTables } from './writes';
+
+type Task<Result> = (connection: SqlConnection) => Promise<Result>;
 
 /** Every statement waits for open(), so none reaches a database that failed its version check. */
-export function createDatabase(connection: SqlDriver) {
-  const open = memoizeUntilRejected(async () => {
-    await Promise.all(CONNECTION_PRAGMAS.map((sql) => connection.query({ sql })));
-    await migrateDatabase(connection);
-  });
+export function createDatabase(driver: SqlDriver) {
+  const damageListeners = new Set<() => void>();
+  let opening: Promise<void> | null = null;
   let lastExclusiveTask: Promise<unknown> = Promise.resolve();
 
-  function runShared<Result>(task: (connection: SqlConnection) => Promise<Result>) {
-    return lastExclusiveTask.then(open).then(() => task(connection));
+  function openOnce(onProgress?: ProgressListener): Promise<void> {
+    opening ??= openDatabase(driver, onProgress).catch((error: unknown) => {
+      opening = null;
+      throw error;
+    });
+    return opening;
+  }
+
+  function enqueueShared<Result>(task: () => Promise<Result>): Promise<Result> {
+    return lastExclusiveTask.then(task).catch((error: unknown) => {
+      if (!isDamageError(error)) throw error;
+      damageListeners.forEach((listener) => listener());
+      throw new DamagedDatabaseError(String(error));
+    });
   }
 
   /** Later statements wait until the task has settled. */
-  function runExclusive<Result>(task: (connection: SqlConnection) => Promise<Result>) {
-    const result = runShared(task);
+  function enqueueExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = enqueueShared(task);
     lastExclusiveTask = Promise.allSettled([result]);
     return result;
   }
 
+  async function runWhenOpen<Result>(task: Task<Result>): Promise<Result> {
+    await openOnce();
+    return task(driver);
+  }
+
+  async function eraseDatabase(): Promise<void> {
+    try {
+      await openOnce();
+      // Before the profile, because a damaged file without a profile is an interrupted rescue.
+      await deleteDamagedFiles(driver, await listDamagedFiles(driver));
+      await eraseAllTables(driver);
+    } catch (error) {
+      if (!isDamageError(error)) throw error;
+      opening = null;
+      await deleteDamagedFiles(driver, await listDamagedFiles(driver));
+      await driver.close();
+      await driver.deleteFile(DATABASE_FILE_NAME);
+    }
+  }
+
   const sharedConnection: SqlConnection = {
-    query: (statement) => runShared(() => connection.query(statement)),
-    batch: (statements) => runShared(() => connection.batch(statements)),
+    query: (statement) => enqueueShared(() => runWhenOpen(() => driver.query(statement))),
+    batch: (statements) => enqueueShared(() => runWhenOpen(() => driver.batch(statements))),
   };
-  return { ...sharedConnection, open, runExclusive };
+  return {
+    ...sharedConnection,
+    open: (onProgress?: ProgressListener) => enqueueShared(() => openOnce(onProgress)),
+    runExclusive: <Result>(task: Task<Result>) => enqueueExclusive(() => runWhenOpen(task)),
+    erase: () => enqueueExclusive(eraseDatabase),
+    rescue: (onProgress?: ProgressListener) =>
+      enqueueExclusive(() => {
+        opening = null;
+        return rescueDatabase(driver, onProgress);
+      }),
+    subscribeToDamage: (listener: () => void) => {
+      damageListeners.add(listener);
+      return () => void damageListeners.delete(listener);
+    },
+  };
 }

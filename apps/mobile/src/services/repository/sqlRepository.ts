@@ -19,6 +19,7 @@ import {
   readSnapshot,
 } from './reads';
 import type { RecordCollection, RecordCollections, Repository } from './Repository';
+import { deleteDamagedFiles, listDamagedFiles } from './rescue/damagedFiles';
 import type { SqlConnection, SqlDriver } from './SqlDriver';
 import { summarizeJournalEntry } from './summarizeJournalEntry';
 import { applyChanges, eraseTable, importChanges } from './writes';
@@ -53,11 +54,11 @@ export function createSqlRepository(driver: SqlDriver): Repository {
     readSnapshot: (types, onProgress) =>
       database.runExclusive((connection) => readSnapshot(connection, types, onProgress)),
     compact: () => database.runExclusive(compactIfRequested),
-    eraseAll: () =>
-      database.runExclusive(async (connection) => {
-        await connection.batch(RECORD_TYPES.map((type) => ({ sql: `DELETE FROM "${type}"` })));
-        await connection.query({ sql: 'VACUUM' });
-      }),
+    eraseAll: database.erase,
+    subscribeToDamage: database.subscribeToDamage,
+    rescue: database.rescue,
+    listDamagedFiles: () => listDamagedFiles(driver),
+    deleteDamagedFiles: (files) => deleteDamagedFiles(driver, files),
 
     async listJournalPage(request, searchText, filter) {
       const terms = listSearchTerms(searchText);

@@ -4,13 +4,14 @@ import {
   getDeclaration,
   getRecordKey,
   parseRecord,
+  RECORD_TYPES,
   type AnyRecord,
   type ProgressListener,
   type RecordChange,
   type RecordType,
 } from '@linden/shared';
 
-import { buildCompactionRequest, REQUEST_COMPACTION_SQL } from './compaction';
+import { buildCompactionRequest, compactIfRequested, REQUEST_COMPACTION_SQL } from './compaction';
 import { buildSearchUpsert } from './journalSearch';
 import { buildUpsert, listColumns } from './rows';
 import type { SqlConnection, SqlStatement } from './SqlDriver';
@@ -72,4 +73,13 @@ export function importChanges(
 
 export function eraseTable(connection: SqlConnection, type: RecordType): Promise<void> {
   return connection.batch([{ sql: REQUEST_COMPACTION_SQL }, { sql: `DELETE FROM "${type}"` }]);
+}
+
+export async function eraseAllTables(connection: SqlConnection): Promise<void> {
+  await connection.batch([
+    { sql: REQUEST_COMPACTION_SQL },
+    ...RECORD_TYPES.map((type) => ({ sql: `DELETE FROM "${type}"` })),
+  ]);
+  // The delete has overwritten every page of these tables, so a full disk must not fail it now.
+  await Promise.allSettled([compactIfRequested(connection)]);
 }

@@ -1,4 +1,7 @@
 export type BackupRoutes = {
   Backup: undefined;
+  SaveBackup: undefined;
+  RestoreGuide: undefined;
   Restore: undefined;
+  Rescue: undefined;
 };

@@ -1,9 +1,9 @@
-import type { SliceReporter } from '@linden/shared';
+import type { ProgressListener } from '@linden/shared';
 
 import type { SqlConnection } from '../SqlDriver';
 
 /** Runs inside a transaction, with foreign keys off. */
-export type Migration = (connection: SqlConnection, reportSlice: SliceReporter) => Promise<void>;
+export type Migration = (connection: SqlConnection, onProgress?: ProgressListener) => Promise<void>;
 
 export interface TableDefinition {
   /** The column definitions of a STRICT table. */
