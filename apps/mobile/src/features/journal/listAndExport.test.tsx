@@ -109,6 +109,7 @@ describe('export', () => {
     expect(files.shareFile).toHaveBeenCalledWith({
       name: 'linden-journal-2027-01-08.txt',
       mimeType: 'text/plain',
+      deleteOnCancel: true,
       text: expect.stringMatching(/José planted them.*Soup for one/s),
     });
   });
