@@ -13,7 +13,12 @@ export function HelpNowButton() {
   const { tints } = useAppTheme();
   const openHelpNow = useOpenHelpNow();
   return (
-    <Touchable accessibilityLabel="Help now" onPress={openHelpNow} style={styles.button}>
+    <Touchable
+      accessibilityLabel="Help now"
+      isRepeatable
+      onPress={openHelpNow}
+      style={styles.button}
+    >
       <Glyph name="lifebuoy" color={tints.peach.foreground} size={22} />
       <AppText variant="bodyStrong" maxScale={HEADER_MAX_SCALE} style={styles.label}>
         Help now

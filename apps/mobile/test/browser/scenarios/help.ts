@@ -70,6 +70,7 @@ export const scenarios = [
   {
     name: 'help-safety-plan-item',
     changes,
-    open: (page) => pressControls(page, 'Help now', /^My safety plan/, /^4\./, /^Ann from choir/),
+    open: (page) =>
+      pressControls(page, 'Help now', /^My safety plan/, /^4\./, 'Edit Ann from choir'),
   },
 ];

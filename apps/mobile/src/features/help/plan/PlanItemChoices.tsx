@@ -1,7 +1,9 @@
 import { formatPlanEntry, type SafetyPlanItem } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
-import { AppText, ChoiceChip, ChoiceGroup, LinkRow, RowGroup } from '@/components/ui';
+import { AppButton, AppText, ChoiceChip, ChoiceGroup, Row, RowGroup } from '@/components/ui';
+import { gaps } from '@/theme';
 
 import { usePlanSection } from './usePlanSection';
 
@@ -24,20 +26,25 @@ export function PlanItemChoices({ section }: Pick<SafetyPlanItem, 'section'>) {
       {customItems.length > 0 && (
         <RowGroup tintName="teal">
           {customItems.map(({ id, text, phone }) => (
-            <LinkRow
-              key={id}
-              label={text}
-              {...(phone !== null && { description: phone })}
-              trailing={
-                <AppText variant="bodyStrong" color="primaryText">
-                  Edit
-                </AppText>
-              }
-              onPress={() => navigation.navigate('PlanItemEditor', { itemId: id })}
-            />
+            <Row key={id} gap={4} style={styles.item}>
+              <AppText variant="bodyStrong" style={styles.text}>
+                {formatPlanEntry({ text, phone })}
+              </AppText>
+              <AppButton
+                label="Edit"
+                accessibilityLabel={`Edit ${text}`}
+                variant="plain"
+                onPress={() => navigation.navigate('PlanItemEditor', { itemId: id })}
+              />
+            </Row>
           ))}
         </RowGroup>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { paddingLeft: gaps[16], paddingVertical: gaps[8] },
+  text: { flex: 1, minWidth: 0 },
+});

@@ -2,7 +2,7 @@ import { advanceTime, doubleTap, enterText, failNextWrite, pressControl } from '
 import { buildRecord } from '@test/fixtures/records';
 import { openHelpNow } from '@test/helpDriver';
 import { closeAndRelaunch } from '@test/interruptions';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const CONTACT = buildRecord('crisisContact', { label: 'Ruth', phone: '555 0142' });
 
@@ -64,12 +64,14 @@ describe('an item in her own words', () => {
 
   async function openItem() {
     const services = await openPlanSection(/^4\./, { safetyPlanItem: [ITEM] });
-    await pressControl('Ann, 555 0177');
+    await pressControl('Edit Ann');
     return services;
   }
 
   test('is not deleted by a tap', async () => {
-    const { repository } = await openItem();
+    const { repository } = await openPlanSection(/^4\./, { safetyPlanItem: [ITEM] });
+    fireEvent.press(screen.getByText('Ann, 555 0177'));
+    await advanceTime(0);
 
     expect(await repository.safetyPlanItem.list()).toEqual([ITEM]);
   });
