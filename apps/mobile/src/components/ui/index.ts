@@ -24,6 +24,7 @@ export { Reveal } from './reveal/Reveal';
 export { RowGroup } from './RowGroup';
 /** @deprecated Page shows the banner. */
 export const SafetyBanner: (props: { isCompact?: boolean }) => null = () => null;
+export { SearchInput } from './SearchInput';
 export { Column, Row } from './Stack';
 export { Surface, TouchableSurface } from './Surface';
 export { TextField } from './TextField';
@@ -31,5 +32,3 @@ export { TitledSection } from './TitledSection';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { useIsPageCramped } from './useIsPageCramped';
-export { useRecordForm } from './useRecordForm';
-export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

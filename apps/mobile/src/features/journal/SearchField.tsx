@@ -1,15 +1,11 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '@/components/icons/Glyph';
-import { BaseTextInput, GlyphButton } from '@/components/ui';
-import { layoutMetrics, gaps, useAppTheme } from '@/theme';
+import { SearchInput } from '@/components/ui';
 
 const SEARCH_DELAY_MS = 200;
 
 /** Owns the typed text, so that a keystroke does not render the list. onSearch must be stable. */
 export function SearchField({ onSearch }: { onSearch: (searchText: string) => void }) {
-  const { colors } = useAppTheme();
   const [text, setText] = useState('');
 
   useEffect(() => {
@@ -18,32 +14,6 @@ export function SearchField({ onSearch }: { onSearch: (searchText: string) => vo
   }, [text, onSearch]);
 
   return (
-    <View style={styles.container}>
-      <BaseTextInput
-        accessibilityLabel="Search your journal"
-        placeholder="Search"
-        value={text}
-        onChangeText={setText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        style={[styles.input, { backgroundColor: colors.card }]}
-      />
-      <View style={styles.icon}>
-        <Glyph name="magnify" color={colors.textMuted} />
-      </View>
-      {text !== '' && (
-        <View style={styles.clearButton}>
-          <GlyphButton icon="close" accessibilityLabel="Clear search" onPress={() => setText('')} />
-        </View>
-      )}
-    </View>
+    <SearchInput accessibilityLabel="Search your journal" value={text} onChangeText={setText} />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { justifyContent: 'center' },
-  input: { paddingHorizontal: layoutMetrics.touchTarget },
-  icon: { position: 'absolute', left: gaps[16], pointerEvents: 'none' },
-  clearButton: { position: 'absolute', right: 0 },
-});

@@ -1,12 +1,12 @@
 import { getReading, type Reading } from '@linden/shared';
-import { useNavigation } from '@react-navigation/native';
 
 import { AppButton, AppText, Page, Paragraphs } from '@/components/ui';
 import { ContentWarningGate, GuideScene, useReadingPlayer } from '@/features/guides';
+import { useOpenHelpNow } from '@/hooks';
 import type { ScreenProps } from '@/types/routes';
 
 function ReadingPage({ reading }: { reading: Reading }) {
-  const navigation = useNavigation();
+  const openHelpNow = useOpenHelpNow();
   const { listenButton, footer } = useReadingPlayer(reading.audioAsset);
 
   return (
@@ -18,11 +18,7 @@ function ReadingPage({ reading }: { reading: Reading }) {
       {listenButton}
       <Paragraphs template={reading.loadDetails().body} />
       {reading.category === 'safety' && (
-        <AppButton
-          label="Open Help now"
-          icon="lifebuoy"
-          onPress={() => navigation.navigate('HelpNow', undefined, { pop: true })}
-        />
+        <AppButton label="Open Help now" icon="lifebuoy" onPress={openHelpNow} />
       )}
     </Page>
   );
