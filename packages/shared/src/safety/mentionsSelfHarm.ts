@@ -1,54 +1,92 @@
-import { createRuleMatcher, type RuleMatcher } from './matcher/ruleMatcher';
-import { createOverlapTest, type Span } from './matcher/spans';
-import { UNCERTAIN_DENIALS } from './phrases/directStatements';
+import { matchRules } from './matcher/matchRules';
+import type { TextMatches } from './matcher/ruleMatcher';
+import { hasEnoughHints } from './matcher/scoreHints';
+import {
+  createOverlapTest,
+  findQuotationFrom,
+  findQuotationUntil,
+  type Span,
+} from './matcher/spans';
 import { DENIALS, EVERYDAY_MEANINGS, OTHER_SUBJECTS, REPORTED_SPEECH } from './phrases/exceptions';
-import { RISK_RULES } from './phrases/riskRules';
-import { WORD_CLASSES } from './phrases/wordClasses';
+import {
+  EXPLICIT_STATEMENTS,
+  NOT_ASSERTED,
+  OWN_QUOTATIONS,
+  SPEAKER_AFTER_QUOTATION,
+  SPEAKER_BEFORE_QUOTATION,
+} from './phrases/explicitStatements';
+import { RISK_RULES } from './phrases/rules';
+import type { Rule } from './phrases/types';
 
 const FIRST_PERSON_WORDS = ['i', 'me', 'my', 'myself'];
 
-// Compiled on first use, so that importing this module adds nothing to launch.
-let matchRules: RuleMatcher | undefined;
+/**
+ * Tells whether `text` suggests that its writer has thoughts of suicide or self-harm: outside other
+ * people's quotations, it holds an explicit statement, a listed phrase that no exception cancels, or
+ * enough hints together.
+ */
+export function mentionsSelfHarm(text: string): boolean {
+  const matches = matchRules(text);
+  const isQuoted = createOverlapTest(findOthersQuotations(matches), matches.tokens.length);
+  // A phrase that runs past a quotation mark is partly hers.
+  const isOwn = ({ start, end }: Span) =>
+    !isQuoted(getTokenSpan(start)) || !isQuoted(getTokenSpan(end - 1));
 
-function compileRules(): RuleMatcher {
-  return createRuleMatcher(
-    WORD_CLASSES,
-    RISK_RULES,
-    [UNCERTAIN_DENIALS, DENIALS, EVERYDAY_MEANINGS, OTHER_SUBJECTS, REPORTED_SPEECH].flat()
+  if (findExplicitStatements(matches).some(isOwn)) return true;
+
+  const isExcepted = createExceptionTest(matches);
+  const isAsserted = (span: Span) => isOwn(span) && !isExcepted(span);
+  if (matches.getSpans(RISK_RULES).some(isAsserted)) return true;
+
+  return hasEnoughHints(matches, isAsserted);
+}
+
+function getTokenSpan(index: number): Span {
+  return { start: index, end: index + 1 };
+}
+
+// "No suicidal thoughts" is a denial; "No, suicidal thoughts again" is not.
+function getUnpunctuatedSpans({ tokens, getSpans }: TextMatches, rules: readonly Rule[]): Span[] {
+  return getSpans(rules).filter(
+    ({ start, end }) => tokens[start]?.segmentIndex === tokens[end - 1]?.segmentIndex
   );
 }
 
-/**
- * Tells whether `text` suggests that its writer has thoughts of suicide or self-harm: it holds a
- * listed phrase that no exception overlaps.
- */
-export function mentionsSelfHarm(text: string): boolean {
-  matchRules ??= compileRules();
-  const { tokens, riskSpans, getSpans } = matchRules(text);
-  if (getSpans(UNCERTAIN_DENIALS).length > 0) return true;
+function findOthersQuotations({ tokens, getSpans }: TextMatches): Span[] {
+  const ownStarts = new Set(getSpans(OWN_QUOTATIONS).map(({ end }) => end));
+  return [
+    ...getSpans(SPEAKER_BEFORE_QUOTATION).flatMap(({ end }) => findQuotationFrom(end, tokens)),
+    ...getSpans(SPEAKER_AFTER_QUOTATION).flatMap(({ start }) => findQuotationUntil(start, tokens)),
+  ].filter(({ start }) => !ownStarts.has(start));
+}
 
-  // "No suicidal thoughts" is a denial; "No, suicidal thoughts again" is not.
-  const isUnpunctuated = ({ start, end }: Span) =>
-    tokens[start]?.segmentIndex === tokens[end - 1]?.segmentIndex;
+function findExplicitStatements(matches: TextMatches): Span[] {
+  const unassertedStarts = new Set(
+    getUnpunctuatedSpans(matches, NOT_ASSERTED).map(({ end }) => end)
+  );
+  return matches
+    .getSpans(EXPLICIT_STATEMENTS)
+    .filter(({ start }) => !unassertedStarts.has(start) || matches.tokens[start]?.startsClause);
+}
+
+function createExceptionTest(matches: TextMatches): (span: Span) => boolean {
+  const { tokens, getSpans } = matches;
+  const createTest = (spans: readonly Span[]) => createOverlapTest(spans, tokens.length);
+  const isReported = createTest(getSpans(REPORTED_SPEECH));
+  const isEveryday = createTest(getUnpunctuatedSpans(matches, EVERYDAY_MEANINGS));
+  // These must start before the phrase, or "not want to live" would be denied by its own "not".
+  const createPrefixTest = (rules: readonly Rule[]) =>
+    createTest(
+      getUnpunctuatedSpans(matches, rules).map(({ start, end }) => ({ start: start + 1, end }))
+    );
+  const isDenied = createPrefixTest(DENIALS);
+  const hasOtherSubject = createPrefixTest(OTHER_SUBJECTS);
   const isFirstPerson = ({ start, end }: Span) =>
     tokens.slice(start, end).some(({ word }) => FIRST_PERSON_WORDS.includes(word));
 
-  const createExceptionTest = (spans: readonly Span[]) => createOverlapTest(spans, tokens.length);
-  const isReported = createExceptionTest(getSpans(REPORTED_SPEECH));
-  const isEveryday = createExceptionTest(getSpans(EVERYDAY_MEANINGS).filter(isUnpunctuated));
-  const hasOtherSubject = createExceptionTest(getSpans(OTHER_SUBJECTS).filter(isUnpunctuated));
-  // A denial must start before the phrase, or "not want to live" would be denied by its own "not".
-  const isDenied = createExceptionTest(
-    getSpans(DENIALS)
-      .filter(isUnpunctuated)
-      .map(({ start, end }) => ({ start: start + 1, end }))
-  );
-
-  return riskSpans.some(
-    (span) =>
-      !isReported(span) &&
-      !isEveryday(span) &&
-      !isDenied({ start: span.start, end: span.start + 1 }) &&
-      (!hasOtherSubject(span) || isFirstPerson(span))
-  );
+  return (span) =>
+    isReported(span) ||
+    isEveryday(span) ||
+    isDenied(getTokenSpan(span.start)) ||
+    (hasOtherSubject(getTokenSpan(span.start)) && !isFirstPerson(span));
 }

@@ -1,5 +1,5 @@
-import type { Lexicon } from './lexicon';
-import type { PhraseList, PhraseTrie, TrieNode } from './phraseTrie';
+import { getBaseForms, type Lexicon } from './lexicon';
+import type { PhraseTrie, TrieNode } from './phraseTrie';
 import type { Span } from './spans';
 import { SENTENCE_END, type Token } from './tokenize';
 
@@ -14,7 +14,7 @@ interface SymbolMatch {
 const GAP_BARRIERS = new Set([SENTENCE_END, 'not', 'never', 'but']);
 
 /**
- * Returns the matches of each list, keyed by its `phrases`. Tokens are visited from last to first,
+ * Returns the matches of each phrase, keyed by its pattern. Tokens are visited from last to first,
  * so the word classes that a phrase continues with are already matched. Phrases have bounded
  * length, so the time is linear in the token count.
  */
@@ -22,9 +22,9 @@ export function findSpans(
   tokens: readonly Token[],
   { root, symbolIds, expandNode }: PhraseTrie,
   lexicon: Lexicon
-): Map<PhraseList['phrases'], Span[]> {
+): Map<string, Span[]> {
   const rootChildren = (root.branches ?? expandNode(root)).children;
-  const spansByPhrases = new Map<PhraseList['phrases'], Span[]>();
+  const spansByPattern = new Map<string, Span[]>();
   const matchesByIndex = tokens.map((): SymbolMatch | undefined => undefined);
   const isGapBarrier = tokens.map(({ word }) => GAP_BARRIERS.has(word));
 
@@ -38,17 +38,17 @@ export function findSpans(
     if (child) visitNode(child, start, end);
   }
 
-  function addSpan({ phrases }: PhraseList, start: number, end: number): void {
-    const spans = spansByPhrases.get(phrases);
+  function addSpan(pattern: string, start: number, end: number): void {
+    const spans = spansByPattern.get(pattern);
     if (spans) spans.push({ start, end });
-    else spansByPhrases.set(phrases, [{ start, end }]);
+    else spansByPattern.set(pattern, [{ start, end }]);
   }
 
   function visitNode(node: TrieNode, start: number, index: number): void {
     const { completions, children, childMask, gaps } = node.branches ?? expandNode(node);
     if (completions) {
-      for (const { list, classId } of completions) {
-        if (!list.isInternal) addSpan(list, start, index);
+      for (const { phrase, classId } of completions) {
+        if (!phrase.isInternal) addSpan(phrase.pattern, start, index);
         addSymbol(classId, start, index);
       }
     }
@@ -69,20 +69,29 @@ export function findSpans(
     }
   }
 
+  const symbolIdsByWord = new Map<string, number[]>();
+  function getSymbolIds(word: string): number[] {
+    let ids = symbolIdsByWord.get(word);
+    if (!ids) {
+      ids = [word, ...getBaseForms(word, lexicon)]
+        .map((form) => symbolIds.get(form))
+        .filter((id) => id !== undefined);
+      symbolIdsByWord.set(word, ids);
+    }
+    return ids;
+  }
+
   const [nameId, quoteId, endId, startId] = ['<name>', '<quote>', '<end>', '<start>'].map(
     (symbol) => symbolIds.get(symbol)
   );
   tokens.toReversed().forEach((token, offset) => {
     const index = tokens.length - 1 - offset;
-    if (token.word !== SENTENCE_END) {
-      const baseForm = lexicon.baseForms.get(token.word);
-      if (baseForm) addSymbol(symbolIds.get(baseForm), index, index + 1);
-      addSymbol(symbolIds.get(token.word) ?? (baseForm ? undefined : nameId), index, index + 1);
-    }
+    for (const symbolId of getSymbolIds(token.word)) addSymbol(symbolId, index, index + 1);
+    if (token.canBeName) addSymbol(nameId, index, index + 1);
     // Zero-width symbols come last: a phrase that starts with one continues at the same index.
     if (token.followsQuote) addSymbol(quoteId, index, index);
     if (token.followsClauseEnd) addSymbol(endId, index, index);
     if (token.startsClause) addSymbol(startId, index, index);
   });
-  return spansByPhrases;
+  return spansByPattern;
 }

@@ -4,7 +4,7 @@ import {
   CONTINUATION_WORDS,
   FILLER_WORDS,
   IRREGULAR_FORMS,
-  REGULAR_WORDS,
+  NON_NAMES,
   SPELLING_VARIANTS,
   TYPO_TOLERANT_WORDS,
 } from '../phrases/spelling';
@@ -12,7 +12,8 @@ import {
 export interface Lexicon {
   /** Maps a typed word to its standard words; a filler word maps to none. */
   replacements: ReadonlyMap<string, readonly string[]>;
-  baseForms: ReadonlyMap<string, string>;
+  irregularForms: ReadonlyMap<string, readonly string[]>;
+  nonNames: ReadonlySet<string>;
   conjunctions: ReadonlySet<string>;
   clauseEndWords: ReadonlySet<string>;
   continuationWords: ReadonlySet<string>;
@@ -20,6 +21,10 @@ export interface Lexicon {
 
 // A shorter word minus one letter is often another word: "dead" and "dad", "live" and "lie".
 const MIN_LENGTH_FOR_DROPPED_LETTER = 6;
+// The suffix "in" is "ing" as it is spoken: "hopin".
+const INFLECTED_WORD = /^(.{3,}?)(ies|ied|ing|(?<![ao])in|ed|es|s)$/;
+// Such a stem has lost an "e", or it would have doubled its last letter: "noted", "scared".
+const SHORT_STEM = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
 
 function splitWords(list: string): string[] {
   return list.trim().split(/\s+/);
@@ -31,13 +36,22 @@ function generateTypos(word: string): string[] {
     const suffix = word.slice(index + 1);
     const swapped = prefix + suffix.slice(0, 1) + letter + suffix.slice(1);
     const typos = [swapped, prefix + letter + letter + suffix, `${prefix}*${suffix}`];
-    return word.length >= MIN_LENGTH_FOR_DROPPED_LETTER ? [...typos, prefix + suffix] : typos;
+    const canDropLetter = word.length >= MIN_LENGTH_FOR_DROPPED_LETTER || suffix.startsWith(letter);
+    return canDropLetter ? [...typos, prefix + suffix] : typos;
   });
 }
 
-function generateRegularForms(word: string): string[] {
-  const stem = word.replace(/e$/, '');
-  return [/(s|sh|ch)$/.test(word) ? `${word}es` : `${word}s`, `${stem}ed`, `${stem}ing`];
+/** Returns the words of which `word` may be a form: "hoping" gives "hope", "stopped" gives "stop". */
+export function getBaseForms(word: string, { irregularForms }: Lexicon): readonly string[] {
+  const listedForms = irregularForms.get(word);
+  if (listedForms) return listedForms;
+  if (/^\d/.test(word)) return ['<digits>'];
+  const [, stem, suffix] = INFLECTED_WORD.exec(word) ?? [];
+  if (stem === undefined) return [];
+  if (suffix === 's') return stem.endsWith('s') ? [] : [stem];
+  if (suffix === 'ies' || suffix === 'ied') return [`${stem}y`];
+  if (SHORT_STEM.test(stem)) return [`${stem}e`];
+  return [stem, stem.at(-1) === stem.at(-2) ? stem.slice(0, -1) : `${stem}e`];
 }
 
 export function buildLexicon(): Lexicon {
@@ -52,24 +66,17 @@ export function buildLexicon(): Lexicon {
     for (const variant of splitWords(variants)) replacements.set(variant, words);
   }
 
-  const baseForms = new Map<string, string>();
-  for (const word of splitWords(REGULAR_WORDS)) {
-    for (const form of generateRegularForms(word)) baseForms.set(form, word);
-  }
+  const irregularForms = new Map<string, string[]>();
   for (const [word, forms] of Object.entries(IRREGULAR_FORMS)) {
-    for (const form of splitWords(forms)) baseForms.set(form, word);
-  }
-
-  // "hopin" and "hopeing" are read as "hoping".
-  for (const [form, word] of baseForms) {
-    if (!form.endsWith('ing')) continue;
-    replacements.set(form.slice(0, -1), [form]);
-    replacements.set(`${word}ing`, [form]);
+    for (const form of splitWords(forms)) {
+      irregularForms.set(form, [...(irregularForms.get(form) ?? []), word]);
+    }
   }
 
   return {
     replacements,
-    baseForms,
+    irregularForms,
+    nonNames: new Set(splitWords(NON_NAMES)),
     conjunctions: new Set(splitWords(CONJUNCTIONS)),
     clauseEndWords: new Set(splitWords(`${CONJUNCTIONS} ${CLAUSE_END_WORDS}`)),
     continuationWords: new Set(splitWords(CONTINUATION_WORDS)),

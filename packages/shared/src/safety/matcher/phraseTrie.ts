@@ -1,6 +1,6 @@
-/** Phrases that are matched together. With a `className`, other phrases can refer to them. */
-export interface PhraseList {
-  phrases: readonly string[];
+export interface Phrase {
+  pattern: string;
+  /** The word class through which other phrases refer to this one. */
   className?: string;
   /** Set when only other phrases need the matches, so that no spans are collected. */
   isInternal?: boolean;
@@ -8,7 +8,7 @@ export interface PhraseList {
 
 /** The part of a phrase that is still to be matched. */
 interface PhraseSuffix {
-  list: PhraseList;
+  phrase: Phrase;
   /** Empty, or elements that are each followed by one space. */
   text: string;
 }
@@ -19,8 +19,8 @@ interface Branches {
   /** Has bit `symbolId % 32` set for each child, which rules out most symbols without a lookup. */
   childMask: number;
   gaps: { maxLength: number; child: TrieNode }[] | undefined;
-  /** The lists that have a phrase ending here. */
-  completions: { list: PhraseList; classId: number | undefined }[] | undefined;
+  /** The phrases that end here. */
+  completions: { phrase: Phrase; classId: number | undefined }[] | undefined;
 }
 
 export interface TrieNode {
@@ -65,7 +65,7 @@ function getChild(branches: Branches, symbolId: number): TrieNode {
  * Creates a trie whose nodes expand on their first visit. Expanded in full, it would hold every
  * combination of every phrase's alternatives.
  */
-export function createPhraseTrie(lists: readonly PhraseList[]): PhraseTrie {
+export function createPhraseTrie(phrases: readonly Phrase[]): PhraseTrie {
   const root = createNode();
   const symbolIds = new Map<string, number>();
 
@@ -76,33 +76,33 @@ export function createPhraseTrie(lists: readonly PhraseList[]): PhraseTrie {
     return symbolIds.size - 1;
   }
 
-  function addCompletion(branches: Branches, list: PhraseList): void {
+  function addCompletion(branches: Branches, phrase: Phrase): void {
     branches.completions ??= [];
-    if (branches.completions.some((completion) => completion.list === list)) return;
-    const classId = list.className === undefined ? undefined : internSymbol(list.className);
-    branches.completions.push({ list, classId });
+    if (branches.completions.some((completion) => completion.phrase === phrase)) return;
+    const classId = phrase.className === undefined ? undefined : internSymbol(phrase.className);
+    branches.completions.push({ phrase, classId });
   }
 
-  function addSuffix(branches: Branches, list: PhraseList, text: string): void {
+  function addSuffix(branches: Branches, phrase: Phrase, text: string): void {
     if (text === '') {
-      addCompletion(branches, list);
+      addCompletion(branches, phrase);
     } else if (text[0] === '(' || text[0] === '[') {
       const isOptional = text[0] === '[';
       const groupEnd = text.indexOf(isOptional ? ']' : ')');
       const remainder = text.slice(groupEnd + 2);
-      if (isOptional) addSuffix(branches, list, remainder);
+      if (isOptional) addSuffix(branches, phrase, remainder);
       for (const alternative of text.slice(1, groupEnd).split('|')) {
-        addSuffix(branches, list, `${alternative} ${remainder}`);
+        addSuffix(branches, phrase, `${alternative} ${remainder}`);
       }
     } else if (text[0] === '.') {
       let gapCount = 1;
       while (text.startsWith(GAP, gapCount * GAP.length)) gapCount += 1;
       const child = getGapChild(branches, gapCount * WORDS_PER_GAP);
-      child.suffixes.push({ list, text: text.slice(gapCount * GAP.length) });
+      child.suffixes.push({ phrase, text: text.slice(gapCount * GAP.length) });
     } else {
       const symbolEnd = text.indexOf(' ');
       const child = getChild(branches, internSymbol(text.slice(0, symbolEnd)));
-      child.suffixes.push({ list, text: text.slice(symbolEnd + 1) });
+      child.suffixes.push({ phrase, text: text.slice(symbolEnd + 1) });
     }
   }
 
@@ -113,18 +113,16 @@ export function createPhraseTrie(lists: readonly PhraseList[]): PhraseTrie {
       gaps: undefined,
       completions: undefined,
     };
-    for (const { list, text } of node.suffixes) addSuffix(branches, list, text);
+    for (const { phrase, text } of node.suffixes) addSuffix(branches, phrase, text);
     node.branches = branches;
     node.suffixes = [];
     return branches;
   }
 
-  for (const list of lists) {
-    for (const phrase of list.phrases) {
-      const text = `${phrase.toLowerCase()} `;
-      text.match(SYMBOLS)?.forEach(internSymbol);
-      root.suffixes.push({ list, text });
-    }
+  for (const phrase of phrases) {
+    root.suffixes.push({ phrase, text: `${phrase.pattern.toLowerCase()} ` });
   }
+  const allText = root.suffixes.map(({ text }) => text).join('');
+  new Set(allText.match(SYMBOLS)).forEach(internSymbol);
   return { root, symbolIds, expandNode };
 }

@@ -1,13 +1,12 @@
-import type { Rule } from '../phrases/types';
+import type { Rule, WordClasses } from '../phrases/types';
 import { findSpans } from './findSpans';
 import { buildLexicon } from './lexicon';
-import { createPhraseTrie, type PhraseList } from './phraseTrie';
+import { createPhraseTrie } from './phraseTrie';
 import { createOverlapTest, expandToContext, expandToSentence, type Span } from './spans';
 import { tokenize, type Token } from './tokenize';
 
-interface TextMatches {
+export interface TextMatches {
   tokens: readonly Token[];
-  riskSpans: readonly Span[];
   /** Returns the matches of `rules` that meet their conditions. */
   getSpans: (rules: readonly Rule[]) => Span[];
 }
@@ -16,53 +15,49 @@ export type RuleMatcher = (text: string) => TextMatches;
 
 /** Compiles the rules. In `otherRules`, `<risk>` stands for any phrase of `riskRules`. */
 export function createRuleMatcher(
-  wordClasses: Readonly<Record<string, readonly string[]>>,
+  wordClasses: WordClasses,
   riskRules: readonly Rule[],
   otherRules: readonly Rule[]
 ): RuleMatcher {
-  const contextLists = [...riskRules, ...otherRules]
-    .flatMap((rule) => [rule.near, rule.inSentence, rule.unlessNear, rule.unlessInSentence])
-    .filter((phrases) => phrases !== undefined);
-  const lists: PhraseList[] = [
-    ...Object.entries(wordClasses).map(([className, phrases]) => ({
-      className,
-      phrases,
-      isInternal: true,
-    })),
-    ...riskRules.map(({ phrases }) => ({ className: '<risk>', phrases })),
-    ...otherRules.map(({ phrases }) => ({ phrases })),
-    ...contextLists.map((phrases) => ({ phrases })),
-  ];
+  const riskPatterns = new Set(riskRules.flatMap((rule) => rule.phrases));
+  const rulePatterns = new Set(
+    [...riskRules, ...otherRules]
+      .flatMap((rule) => [rule.phrases, rule.near, rule.unlessNear, rule.unlessInSentence])
+      .flatMap((patterns) => patterns ?? [])
+  );
   const lexicon = buildLexicon();
-  const trie = createPhraseTrie(lists);
+  const trie = createPhraseTrie([
+    ...Object.entries(wordClasses).flatMap(([className, patterns]) =>
+      patterns.map((pattern) => ({ pattern, className, isInternal: true }))
+    ),
+    ...[...rulePatterns].map((pattern) =>
+      riskPatterns.has(pattern) ? { pattern, className: '<risk>' } : { pattern }
+    ),
+  ]);
 
   return (text) => {
     const tokens = tokenize(text, lexicon);
-    const spansByPhrases = findSpans(tokens, trie, lexicon);
+    const spansByPattern = findSpans(tokens, trie, lexicon);
+    const getPatternSpans = (pattern: string) => spansByPattern.get(pattern) ?? [];
 
     function createContextTest(
-      phrases: readonly string[] | undefined,
-      expandSpan: typeof expandToSentence
+      patterns: readonly string[] = [],
+      expandSpan: typeof expandToSentence = expandToContext
     ): (span: Span) => boolean {
-      const spans = (phrases && spansByPhrases.get(phrases)) ?? [];
-      return createOverlapTest(
-        spans.map((span) => expandSpan(span, tokens)),
-        tokens.length
-      );
+      const contexts = patterns.flatMap(getPatternSpans).map((span) => expandSpan(span, tokens));
+      return createOverlapTest(contexts, tokens.length);
     }
 
     function getRuleSpans(rule: Rule): Span[] {
-      let spans = spansByPhrases.get(rule.phrases);
-      if (!spans) return [];
-      if (rule.near) spans = spans.filter(createContextTest(rule.near, expandToContext));
-      if (rule.inSentence)
-        spans = spans.filter(createContextTest(rule.inSentence, expandToSentence));
-      const isExcludedNearby = createContextTest(rule.unlessNear, expandToContext);
+      const { phrases, near } = rule;
+      let spans = phrases.flatMap(getPatternSpans);
+      if (near && spans.length > 0) spans = spans.filter(createContextTest(near));
+      if (spans.length === 0) return spans;
+      const isExcludedNearby = createContextTest(rule.unlessNear);
       const isExcludedInSentence = createContextTest(rule.unlessInSentence, expandToSentence);
       return spans.filter((span) => !isExcludedNearby(span) && !isExcludedInSentence(span));
     }
 
-    const getSpans = (rules: readonly Rule[]) => rules.flatMap(getRuleSpans);
-    return { tokens, riskSpans: getSpans(riskRules), getSpans };
+    return { tokens, getSpans: (rules) => rules.flatMap(getRuleSpans) };
   };
 }

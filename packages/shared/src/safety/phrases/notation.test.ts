@@ -1,18 +1,17 @@
 import { buildLexicon } from '../matcher/lexicon';
-import { UNCERTAIN_DENIALS } from './directStatements';
-import { DENIALS, EVERYDAY_MEANINGS, OTHER_SUBJECTS, REPORTED_SPEECH } from './exceptions';
-import { RISK_RULES } from './riskRules';
-import { WORD_CLASSES } from './wordClasses';
+import { OWN_QUOTATIONS } from './explicitStatements';
+import { ORDINARY_CONTEXTS, STANCES, TOPICS } from './hints';
+import { EXCEPTION_RULES, RISK_RULES, WORD_CLASSES } from './rules';
 
-const BUILT_IN_CLASSES = ['<start>', '<end>', '<quote>', '<name>', '<risk>'];
+const BUILT_IN_CLASSES = ['<start>', '<end>', '<quote>', '<name>', '<digits>', '<risk>'];
 
 const rules = [
   RISK_RULES,
-  UNCERTAIN_DENIALS,
-  DENIALS,
-  EVERYDAY_MEANINGS,
-  OTHER_SUBJECTS,
-  REPORTED_SPEECH,
+  EXCEPTION_RULES,
+  OWN_QUOTATIONS,
+  TOPICS,
+  STANCES,
+  ORDINARY_CONTEXTS,
 ].flat();
 const phrases = [
   ...Object.values(WORD_CLASSES),
@@ -21,10 +20,10 @@ const phrases = [
 const referencedClasses = [...new Set(phrases.join(' ').match(/<[a-z-]+>/g))];
 
 test('every phrase follows the notation', () => {
-  const symbol = '(?:I|[a-z0-9]+|<[a-z-]+>)';
+  const symbol = '(?:I|[a-z0-9]+|<[a-z-]+>|\\.\\.\\.)';
   const alternatives = `${symbol}(?:[ |]${symbol})*`;
   const element = `(?:${symbol}|\\(${alternatives}\\)|\\[${alternatives}\\])`;
-  const notation = new RegExp(`^${element}(?:(?: \\.\\.\\.)* ${element})*$`);
+  const notation = new RegExp(`^${element}(?: ${element})*$`);
 
   expect(phrases.filter((phrase) => !notation.test(phrase))).toEqual([]);
 });

@@ -2,11 +2,11 @@
 
 /** Standard wording, and the contractions, slang and misspellings that are read as it. */
 export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
-  'i am': 'im iam',
+  'i am': 'im iam ahm',
   'i have': 'ive',
   'i will': 'ill',
   'i would': 'id',
-  'i am going to': 'imma ima',
+  'i am going to': 'imma',
   'he is': 'hes',
   'he would': 'hed',
   'she is': 'shes',
@@ -24,35 +24,36 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   'that would': 'thatd',
   'there is': 'theres',
   'there would': 'thered',
-  'what is': 'whats wats',
+  'what is': 'whats wats whits',
   'who would': 'whod',
   'life is': 'lifes',
   'everything is': 'everythings',
   'everyone is': 'everyones',
   'everyone would': 'everyoned everybodyd',
   'nobody would': 'nobodyd',
-  'am not': 'aint amnt',
+  'nothing is': 'nothings',
+  'am not': 'aint amnt amnae',
   'are not': 'arent',
-  'can not': 'cant cannot cannae canny cnt carnt',
-  'could not': 'couldnt',
+  'can not': 'cant cannot cannae canny canna cnt carnt cyaan cyah cyan caan',
+  'could not': 'couldnt couldnae',
   'did not': 'didnt didnae',
-  'do not': 'dont dun dnt dinnae donot',
-  'does not': 'doesnt',
+  'do not': 'dont dnt dinnae dinna divvent doh doan donot',
+  'does not': 'doesnt disnae doesnae',
   'had not': 'hadnt',
   'has not': 'hasnt',
-  'have not': 'havent',
-  'is not': 'isnt',
+  'have not': 'havent havnae havenae',
+  'is not': 'isnt isnae',
   'should not': 'shouldnt',
-  'was not': 'wasnt wasnae',
+  'was not': 'wasnt wasnae wisnae',
   'were not': 'werent',
-  'will not': 'wont shant willnae',
-  'would not': 'wouldnt wouldnae wudnt',
+  'will not': 'wont shant willnae winnae',
+  'would not': 'wouldnt wouldnae widnae wudnt',
   'need not': 'neednt',
   'can not be bothered': 'cba',
   'could have': 'couldve coulda',
   'should have': 'shouldve shoulda',
   'would have': 'wouldve woulda',
-  'going to': 'gonna gona gunna finna',
+  'going to': 'gonna gona gunna finna gonnae',
   'got to': 'gotta',
   'trying to': 'tryna',
   'want to': 'wanna wana wanta wantto wanto',
@@ -69,10 +70,48 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   'self harm': 'selfharm',
   'self harmed': 'selfharmed',
   'self harming': 'selfharming shing',
-  about: 'abt bout',
+  'we have': 'weve',
+  'who is': 'whos',
+  'where is': 'wheres',
+  'a lot': 'alot',
+  about: 'abt bout aboot',
+  any: 'ony',
+  anything: 'owt',
+  away: 'awa',
+  do: 'dae',
+  down: 'doon dung',
+  going: 'gaun gwine gwaan gan',
+  home: 'hame',
+  long: 'lang',
+  lord: 'lawd',
+  make: 'mek',
+  more: 'mair',
+  night: 'nite nicht',
+  no: 'nae nuh',
+  off: 'aff',
+  out: 'oot',
+  ground: 'grund',
+  now: 'noo',
+  another: 'anither',
+  bother: 'bodda',
+  should: 'shoud shud',
+  sleep: 'sleap slepe',
+  for: 'fur fer',
+  worth: 'wurth',
+  bothered: 'botherd',
+  heaven: 'heavan heven',
+  husband: 'husbend husban',
+  tired: 'tierd',
+  commit: 'comit',
+  something: 'summat somethin',
+  take: 'tek tak',
+  them: 'dem',
+  until: 'till til',
+  without: 'withoot widout wout',
+  enough: 'enuf enuff',
   alive: 'alyve allive',
   and: 'n nd',
-  anymore: 'anymor nemore',
+  anymore: 'anymor nemore onymair',
   anyone: 'anybody',
   be: 'b',
   because: 'cos coz cuz bc bcoz becuase',
@@ -89,107 +128,131 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   kill: 'kil k1ll kll',
   life: 'lif lyf lyfe',
   live: 'liv',
-  myself: 'meself mysel masel maself mesel myselfe miself myslf mysef mysen',
+  myself: 'meself mysel masel maself mesel myselfe miself myslf mysef mysen mesen mehself',
   never: 'nvr',
-  nobody: 'noone no1',
-  nothing: 'nothin nowt nuthin nuffin',
-  overdose: 'od overdoze',
+  nobody: 'noone no1 naebody',
+  nothing: 'nothin nowt nuthin nuffin naething nutten naught',
+  overdose: 'od overdoze overdoes',
   please: 'pls plz',
   really: 'rly realy',
   someone: 'somebody',
   suicidal:
     'sewerslidal sewercidal sooicidal suicidel suicidle suisidal suacidal suecidal sucidial suicidial su1c1dal',
   suicide: 'suiside suacide suecide sucuide suicied sewerslide sewercide su1c1de suic1de su1cide',
-  tablets: 'tablits tabelts',
+  tablets: 'tablits tabelts tablest tabs tablts',
   this: 'dis',
   thoughts: 'thots thoughs thougts thoghts thouhgts',
-  to: '2 tae',
+  to: '2 tae fi',
   tomorrow: 'tmrw tomoz tommorow',
   tonight: 'tonite 2nite 2night',
-  want: 'wnt wan',
-  was: 'woz wuz',
-  wish: 'wsh whish',
+  want: 'wnt wan waan wah whant',
+  was: 'woz wuz wis wos',
+  wish: 'wsh whish wiah',
   with: 'w wiv wi',
-  would: 'wud',
-  you: 'u ya',
+  would: 'wud wid',
+  you: 'u ya ye yuh thee thou',
 };
 
 /** Words also recognized with letters swapped, doubled or masked, or (in long words) dropped. */
 export const TYPO_TOLERANT_WORDS = `
-  alive anymore better burden cutting dead death die disappear ending everyone goodbye harm
-  harming hurt hurting join kill killing life live living myself overdose point pointless
-  purpose reason sleep suicidal suicide thinking wake want wish without`;
+  alive anymore better burden carry cutting dead death die disappear ending everyone goodbye harm
+  harming hurt hurting join kill killing life live living morphine myself overdose pills point pointless
+  purpose reason sleep suicidal suicide thinking tomorrow tonight morning everything sleeping going taking wake want wish without`;
 
 /** Words that add only emphasis or hesitation. They are skipped wherever they occur. */
 export const FILLER_WORDS = `
   absolutely actively actually badly basically bloody completely constantly damn deeply definitely
   desperately effing er erm even ever feckin fecking fkn finally frankly freaking fuckin fucking
-  genuinely goddamn highkey honestly just kinda legit literally lowkey maybe mostly ngl passively
+  genuinely goddamn highkey honestly just kinda legit literally lowkey merely maybe mostly ngl passively
   perhaps possibly probably quietly quite really secretly seriously simply sincerely suddenly
   surely tbh totally truly uh um utterly very`;
 
-/** Words that, in a phrase, also match their forms in -s, -ed and -ing. */
-export const REGULAR_WORDS = `
-  ache act ask attempt belong bruise burden burn call care cease check choke claw climb collect
-  consider contemplate count crash crave crawl cross decide deserve disappear dream drift drown
-  end envy exist fantasise fantasize finish follow gather goodbye google hang happen harm hate
-  hoard hope idea imagine impulse injure intend intention join jump kill letter like live long
-  look method mind miss need note notice notion option overdose pass pick picture pinch poison
-  pray promise pull punch punish reach reason rehearse rehome relapse research resent save scald
-  scar scratch search seem slash slice smash sound start starve stash stay stockpile suffocate
-  swallow swerve talk tempt turn unalive urge vanish veer wait walk want whisper wish wonder work
-  wound yearn`;
-
-/** Words that, in a phrase, also match the listed forms. */
+/** A word in a phrase matches its regular forms, and these irregular or regional ones. */
 export const IRREGULAR_FORMS: Readonly<Record<string, string>> = {
-  bang: 'bangs banged banging',
-  beg: 'begs begged begging',
-  bite: 'bites bit bitten biting',
-  bring: 'brings brought bringing',
-  buy: 'buys bought buying',
-  carry: 'carries carried carrying',
-  choose: 'chooses chose chosen choosing',
-  come: 'comes came coming',
-  continue: 'continues continuing',
-  cut: 'cuts cutting',
-  dig: 'digs dug digging',
-  drive: 'drives drove driven driving',
-  fall: 'falls fell falling',
-  feel: 'feels felt feeling',
-  find: 'finds found finding',
-  get: 'gets got getting',
-  give: 'gives gave given giving',
-  go: 'goes going',
-  hide: 'hides hid hidden hiding',
-  hit: 'hits hitting',
-  hold: 'holds held holding',
-  keep: 'keeps kept keeping',
-  leave: 'leaves left leaving',
-  let: 'lets letting',
-  make: 'makes made making',
-  plan: 'plans planned planning',
-  put: 'puts putting',
-  run: 'runs ran running',
-  say: 'says said saying',
-  see: 'sees saw seen seeing',
-  send: 'sends sent sending',
-  shoot: 'shoots shot shooting',
-  sit: 'sits sat sitting',
-  slap: 'slaps slapped slapping',
-  slip: 'slips slipped slipping',
-  slit: 'slits slitting',
-  stand: 'stands stood standing',
-  step: 'steps stepped stepping',
-  stop: 'stops stopped stopping',
-  take: 'takes took taken taking',
-  tell: 'tells told telling',
-  think: 'thinks thinking thought thoughts',
-  throw: 'throws threw thrown throwing',
-  top: 'topped topping',
-  try: 'tries tried trying',
-  wake: 'wakes woke woken waking waken',
-  write: 'writes wrote written writing',
+  be: 'being been bein',
+  bite: 'bit bitten',
+  bleed: 'bled',
+  break: 'broke broken',
+  bring: 'brought',
+  burn: 'burnt',
+  buy: 'bought',
+  catch: 'caught',
+  choose: 'chose chosen',
+  come: 'came',
+  die: 'died dying dee',
+  dig: 'dug',
+  do: 'does doing doin did done',
+  drink: 'drank drunk',
+  drive: 'drove driven',
+  eat: 'ate eaten',
+  fall: 'fell',
+  feel: 'felt',
+  find: 'found',
+  forget: 'forgot forgotten',
+  get: 'got gotten',
+  give: 'gave given',
+  go: 'goes going goin went gone',
+  hang: 'hung',
+  have: 'has had',
+  hide: 'hid hidden',
+  hold: 'held',
+  i: 'ah mi',
+  keep: 'kept',
+  know: 'knew known ken',
+  lay: 'laid',
+  leave: 'left',
+  lie: 'lying lay lied',
+  lose: 'lost',
+  make: 'made',
+  me: 'mi meh',
+  mean: 'meant',
+  my: 'me mi ma meh',
+  not: 'no',
+  pay: 'paid',
+  ring: 'rang rung',
+  run: 'ran',
+  say: 'said',
+  see: 'saw seen',
+  sell: 'sold',
+  send: 'sent',
+  shoot: 'shot',
+  show: 'shown',
+  sit: 'sat',
+  sleep: 'slept asleep',
+  stand: 'stood',
+  swim: 'swam',
+  take: 'took taken',
+  teach: 'taught',
+  tell: 'told',
+  the: 'de di t',
+  here: 'hear',
+  of: 'o a',
+  stay: 'bide',
+  to: 'too',
+  think: 'thought thoughts',
+  throw: 'threw thrown',
+  tie: 'tied tying',
+  try: 'tries tried',
+  cry: 'cries cried',
+  use: 'used using',
+  wake: 'woke woken waken wakened wakening awake awaken',
+  wear: 'wore worn',
+  write: 'wrote written',
 };
+
+/** `<name>` is any word but these. The list stands alone, so that no rule changes what a name is. */
+export const NON_NAMES = `
+  a an the this that these those some any all both each every another one more such no not never
+  i me my myself we us our you your he him his she her it its they them their who what which there
+  and but or so then though because if when while where why how as than
+  about after along around at away back by down for from in into of off on out over through to up with
+  am is are was were be been being have has had do does did would could should must might
+  again almost already also always often once only sometimes still nearly too now lately
+  today tonight tomorrow yesterday morning night day last next
+  monday tuesday wednesday thursday friday saturday sunday
+  life death plan idea answer thought mind head brain heart body voice
+  people friends family others someone anyone everyone nothing something everything things
+  bed sleep work school town church mass choir yoga pilates facebook instructions advice suit`;
 
 /** Words that join clauses, so that unpunctuated dictation still has a `<start>` and an `<end>`. */
 export const CONJUNCTIONS = 'and because but or so then though';
@@ -198,7 +261,8 @@ export const CONJUNCTIONS = 'and because but or so then though';
 export const CLAUSE_END_WORDS = `
   again already anymore anyway either i if lately lol most nobody now please rn since some
   sometimes soon today tonight without fr lmao yall ok okay mate yaar man guys anyways he she we
-  they everyone everything nothing why`;
+  they everyone everything nothing why
+  after every last which what sorry comma period full eh hen pet`;
 
 /** A line that starts with one of these words continues the clause of the line above. */
 export const CONTINUATION_WORDS = 'a an at by for from in near of on the to up when with';

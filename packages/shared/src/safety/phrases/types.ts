@@ -4,10 +4,15 @@ export interface Rule {
   phrases: readonly string[];
   /** If set, a phrase counts only when one of these occurs nearby. */
   near?: readonly string[];
-  /** Like `near`, but limited to the sentence of the phrase. */
-  inSentence?: readonly string[];
   /** A phrase does not count when one of these occurs nearby. */
   unlessNear?: readonly string[];
   /** Like `unlessNear`, but limited to the sentence of the phrase. */
   unlessInSentence?: readonly string[];
 }
+
+/** A rule that counts only together with others. */
+export interface Sign extends Rule {
+  weight: number;
+}
+
+export type WordClasses = Readonly<Record<string, readonly string[]>>;

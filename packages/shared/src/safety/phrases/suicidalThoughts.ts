@@ -1,0 +1,120 @@
+import type { Rule } from './types';
+
+export const SUICIDAL_THOUGHTS: readonly Rule[] = [
+  {
+    meaning: 'Ending her own life',
+    phrases: [
+      '(<kill-myself>|suicidal|kms|ctb|unalive|ways to die|sewer slide|self delete|aatmahatya|atmahatya|khudkushi|selfmoord)',
+      '(to|of|about|like|and|<auxiliary>) (off|end|finish|delete|erase) <myself>',
+      '(finish|finish off|terminate|snuff out|put paid to|put a stop to|put an end to|get rid of|extinguish|give up|throw away|lay down|cut short|end|shorten) (my|this) [own|miserable|wretched|useless] (life|live <end>|existence|misery|suffering)',
+      '(bump|knock|polish|finish|see) <myself> off',
+      '(take|remove|put|help|hurry|let) <myself> (out <end>|along|out of this|out of it <end>|out of the world|out of the picture|out of the equation|out of my misery|from this world|from the world|from the equation|off this earth|in the ground|to sleep <for-good>|on my way)',
+      '(hasten|bring about|speed up|cause|arrange|choose|plan) my [own] (death|end|exit|way out <end>|departure <end>|ending)',
+      '(by my own hand|at my own hand|stop my own heart|drink <myself> to death|drink <myself> into the grave|put me out of my misery|attempt on my life|attempt on my own life|my suicide|my own suicide)',
+      '(voice|brain|head|mind|something) ... (tell|say|whisper) ... (die|jump|end it|do it <end>)',
+      '(say|tell|whisper|voice|think) ... (kill|hurt|cut|top) yourself',
+      '(my death|<i> die) ... ... (own doing|own choice|my choosing)',
+      '(to|and|of|about|<start>|<i>) (sleep|go to sleep|check out|bow out|lie down|close my eyes|disappear|switch <myself> off) <for-good>',
+    ],
+  },
+  {
+    meaning: 'Ending it',
+    phrases: [
+      '(<inclined-to>|<i>|how to|way to|enough to|reason to|<courage> to|not <courage> to|not have <courage> to|not got <courage> to) (end|put an end to|make an end of) (it|things|everything|this <end>|all this|the pain|this pain|the suffering|the misery)',
+      '(<start>|to|of|about|from|on|like) end (it|things|everything) (<end>|<for-good>|<myself>|<soon>|has|is|was|keep|seem|feel|would|sound|cross|on|after|before|for|when|once|this|next|every|at night)',
+      '(<inclined-to>|<courage> to) (give up living|leave this body|finish it <myself>|finish it all|finish everything <end>|finish things <end>|pull the plug <end>|take the easy way out|take the quick way out|take the cowards way out|go and never come back)',
+      '(make|<inclined-to>) ... (stop|end|solve|fix|finish|pack it all in|escape|want out) ... (<for-good>|the permanent)',
+      '(permanent solution|permanent way|permanent sleep|final exit|forever nap|dirt nap|death wish|exit plan|exit strategy|want out <for-good>)',
+      '(want|need|look for|find) (out|a way out|an exit|release|escape|mukti|moksha|freedom) (of|from) (<life>|it all|this body)',
+      '(see|is|only) one way (out|to make it stop|to stop this|to end this|this ends)',
+      'act on (the|these|those|my) (thoughts|urges)',
+    ],
+  },
+  {
+    meaning: 'Suicide on her mind',
+    phrases: [
+      '(<inclined-to>|plan|research|google|look up|drawn to|tempted by|verge of|brink of|do|attempt|try|turn to|back to) suicide',
+      'suicide (thoughts|ideation|urge|plan|method|feelings)',
+      '<i> (die|go|dead) (by|from|of) suicide',
+      '(suicide|death|dying|being dead) ... (on my mind|cross my mind|in my head|only option|the answer|only answer|way out|only way|solution|only escape|only cure|make sense|on the table|on the cards|all I think about)',
+      'suicide (is|has|keep|feel|seem|sound|look|come) ... (me|my|I|friend|comfort|option|sensible|reasonable|logical|inevitable|plan|possibility|<welcome>)',
+      'only (way out|escape|answer|option|solution|relief|peace|cure) ... (death|die|dead|grave)',
+      '(only thing|all) <i> [to] (look forward to|hope for|wait for|want|pray for) [now] is (death|dying|the end <end>|the grave|my own funeral)',
+      '(way|method) that (would|will|does) not hurt <end>',
+      '(call|ring|phone|text) [the|a] (suicide hotline|suicide line|suicide helpline|crisis line)',
+    ],
+  },
+  {
+    meaning: 'The bare word, with nobody else in view',
+    phrases: [
+      '<start> (suicide|overdose|<not> wake up) <end>',
+      '(think|my mind|my head) ... suicide',
+    ],
+    unlessNear: [
+      '(he|his|him|she|her|their|they|<relative>|coroner|inquest|certificate|verdict|word|cause|report|accident|cancer|people|group|loss|died)',
+    ],
+  },
+  {
+    meaning: 'Dwelling on dying, without fear of it',
+    phrases: [
+      '<i-or-implied> <think-of> (dying|death|being dead|my death|my own death|my own funeral) (<end>|all|<often>|as|the way)',
+    ],
+    unlessNear: ['(<fear>|<estate-planning>|<glad-to-live>)'],
+  },
+  {
+    meaning: "Her own wish, beside someone else's suicide or wish to die",
+    phrases: [
+      '(<i>|<inclined-to>|me from|why not|should not I) (do|go|take|choose|make|leave|use|try|end up) [out] (the same <end>|the same thing|the same way|the same road|likewise|it too|that too|it as well|that way|the way he|the way she|his way|her way|as he|as she|what he|what she|like him|like her|that road|that door|mine)',
+      '(<i>|<inclined-to>|me from) (follow <end>|follow <partner> <end>|follow his|follow her|follow suit|copy|next <end>|go after)',
+      '<i> (<think-of>|want|have|get|feel|plan) (it|that|that way|them|one) (too|<myself>|as well|for <myself>|now)',
+      '<i> (want|have|get|feel|think|plan|<think-of>|stand|look at|in|on|at|heading) (the same <end>|the same thoughts|the same way|the same thing|those thoughts|his thoughts|her thoughts|that same|where he|where she|my own <end>|mine <end>)',
+      '(so do I|then so am I|now so am I|I agree|so will I|so could I|so can I|so have I|so might I|neither do I|nor do I|neither can I|me too|now I do|now I am|now it is me|I do too|I am too|I could too|I might too|I will too|I can too|I want to too|why not me|why should not I|why can not I|my turn) <end>',
+      '(door|option|way out|exit|road|path|the way|idea|thought) ... (for me|to me|me too|in my head|in my own head|in me)',
+      '(show me the way|show me how|show me it can|leave the door open|he had the right idea|she had the right idea|he was right <end>|she was right <end>|right idea|like a good idea|like an answer|I should too|the sensible one|possible for me|be far behind|not be long behind|my own spot|my own way <end>|if I did <end>|not intend to stay|the same prescription|not far off it|<think-of> my own <end>|look for mine|like a way|wearing thin|through it twice|because I could <end>|I still want to <end>|mine would|mine will|reasonable thing|sensible thing|seem sane|seem sensible|I give <myself> until|less sure|not so sure|he may be right|thinkable|bear it either|I ask when|when I will <end>|draft my own|write my own|write mine|same beam|same rope|same gun|same pills|same tablets|like the answer|the same pull|same for <myself>|same thing <myself>|for <myself> <end>|two of us <end>|second one in|both parents|another one <end>|go through it twice|through it again)',
+      '<i> (envy <him-or-her>|jealous <end>|envious <end>|have permission|see the appeal|see the attraction|see the sense|understand the appeal)',
+      'it is (what|all) I think about',
+      '(<resolve>|<restraint>|<escape>|<no-future>|<vague-ending>|<courage> <end>|left me the rest|enough left|tempt)',
+      '(understand|see|know) ... (too well|from the inside|frighten me|scare me)',
+      '(beam|rafter|rope|same tree|same spot|same place|same bridge) ... ... (me too|hold me|my weight|mine|call me|call to me|draw me|pull me|tempt)',
+    ],
+    near: ['<others-suicide>'],
+    unlessNear: ['<glad-to-live>'],
+  },
+  {
+    meaning: 'Doing as the person who died did',
+    phrases: [
+      '<inclined-to> do (what|the same as|the same thing|it the way|as) (he|she|they|<name>) did <end>',
+      '<inclined-to> (go|die|leave) [out] the (same way|way he did|way she did|way he went|way she went|way <name> did)',
+    ],
+  },
+  {
+    meaning: 'A past attempt',
+    phrases: [
+      '(my last|my first|my second|my previous|my own) attempt <end>',
+      '<i> (make|survive) (an|my|another) attempt (<end>|in|last|once|years|before|after|when|yesterday|on <date>)',
+      'I (nearly|almost) (go through with it|did it) (<end>|last|on|this|that night|yesterday)',
+      '(wake|come round|come to) [up] in [the] (hospital|icu|intensive care) ... ... not work',
+      '(pump my stomach|my stomach pumped|find me in time|find me too soon|cut me down)',
+    ],
+  },
+  {
+    meaning: 'Not feeling safe from herself',
+    phrases: [
+      '(what|something) I (might|will|could|would|may) do to <myself>',
+      '<fear> [me] [of|about|at] what <i> (do|capable of) (<end>|when|once|with ... <means>|at night|alone|on my own)',
+      '(<inclined-to>|I would|before I|in case I|from|me) do something <rash>',
+      '(<inclined-to>|<i>|from|me) do (something|anything) [<rash>|bad|terrible|awful] to <myself>',
+      'do <myself> (a mischief|harm|some harm|a harm|an injury|damage)',
+      'not trust <myself> (<end>|alone|on my own|to be alone|to stay|at night|in the house)',
+      'not [feel|think I am|sure I am|be] safe (from <myself>|with <myself>|around <myself>|by <myself>|tonight|to be alone|to be left|right now|on my own <end>|alone <end>)',
+      'not ... keep <myself> (safe|alive)',
+      '(can not|could not) ... ... ... (tell|say|promise|swear) ... I (am|was|will be|would be) safe (<end>|on my own|alone)',
+      '(ask|want|make|beg) me [to] (promise|swear) ... <not> ... <own-risk> ... I (could|can|would|did) not <end>',
+      '(danger to|risk to|threat to|afraid of|frightened of|scared of|feart of|save me from|protect me from) <myself>',
+      '(can not|could not|will not) (promise|guarantee|swear|tell you) [that] I (will|would) not (do something|do it|take them|use it|use them) <end>',
+      '(can not|could not|will not) (promise|guarantee|swear) [that] I will [still] be (here|around|alive) (<end>|at <date>|by|for <date>|in the morning|tomorrow)',
+      '(have|get|the|these|those|think) (dark|black|the darkest) thoughts',
+      '(not know|not sure|not think|doubt) [if|that|how|whether] <i> (make it through|survive|last|see out) (the night|tonight)',
+    ],
+  },
+];
