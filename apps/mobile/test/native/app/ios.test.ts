@@ -1,0 +1,2 @@
+/** @jest-environment ./test/repository/sqliteEnvironment.js */
+import './suites';

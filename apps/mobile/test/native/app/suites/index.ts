@@ -1,0 +1,6 @@
+// One test file per platform imports these, because loading the app costs more than running them.
+import './editing';
+import './incomingUrls';
+import './lock';
+import './reminders';
+import './sharing';
