@@ -31,6 +31,12 @@ export function createWritingModel() {
   return {
     listRecords: () => state.records,
 
+    listDraftTexts: () =>
+      [
+        ...Object.values(state.newDrafts),
+        ...state.records.flatMap(({ draft, lastSave }) => [draft, lastSave]),
+      ].filter(Boolean),
+
     /** Returns the form, with the text that it must show. */
     openForm(target) {
       const resumesEntry = target.isStep && state.stepEntry && !state.isStepComplete;
