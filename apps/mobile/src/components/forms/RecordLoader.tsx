@@ -3,13 +3,16 @@ import { Fragment, useCallback, type ReactNode } from 'react';
 
 import { Notice, Page, QueryErrorNotice } from '@/components/ui';
 import { useRepositoryQuery } from '@/hooks';
-import type { RecordCollections } from '@/services/repository/Repository';
+import { UnreadableRecordError, type RecordCollections } from '@/services/repository/Repository';
+
+const MISSING_MESSAGE = 'This is no longer on this phone.';
+const UNREADABLE_MESSAGE = 'This is damaged and cannot be opened. Linden has left it as it is.';
 
 interface RecordLoaderProps<Type extends RecordType> {
   type: Type;
   /** Undefined for a new record, for which children receives null. */
   id: string | undefined;
-  /** Passes null to children when no record has this id, instead of saying that it is gone. */
+  /** Passes null to children when the record is missing or unreadable, instead of saying so. */
   isOptional?: boolean;
   children: (record: RecordMap[Type] | null) => ReactNode;
 }
@@ -25,10 +28,14 @@ export function RecordLoader<Type extends RecordType>({
   children,
 }: RecordLoaderProps<Type>) {
   const loadRecord = useCallback(
-    async (collections: RecordCollections) => ({
-      id,
-      record: id === undefined ? null : await collections[type].get(id),
-    }),
+    async (collections: RecordCollections) => {
+      try {
+        return { id, record: id === undefined ? null : await collections[type].get(id) };
+      } catch (error) {
+        if (!(error instanceof UnreadableRecordError)) throw error;
+        return { id, record: null, isUnreadable: true };
+      }
+    },
     [type, id]
   );
   const { data, hasFailed, retry } = useRepositoryQuery([], loadRecord);
@@ -40,7 +47,10 @@ export function RecordLoader<Type extends RecordType>({
   if (data.record || isOptional) return <Fragment key={id}>{children(data.record)}</Fragment>;
   return (
     <Page background="card">
-      <Notice icon="information-outline" message="This is no longer on this phone." />
+      <Notice
+        icon="information-outline"
+        message={data.isUnreadable ? UNREADABLE_MESSAGE : MISSING_MESSAGE}
+      />
     </Page>
   );
 }

@@ -12,6 +12,8 @@ import { closeAndRelaunch, delayNextWrite, killAndRelaunch } from '@test/interru
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { UnreadableRecordError } from '@/services/repository/Repository';
+
 const TYPED_TEXT = 'Half a word';
 const DAYS_LATER = new Date(2027, 0, 12, 9);
 const RECORDS = {
@@ -155,4 +157,12 @@ test('a record that is gone does not open as an empty form', async () => {
   await pressControl('Edit Call my sister');
 
   expect(screen.getByText('This is no longer on this phone.')).toBeVisible();
+});
+
+test('an unreadable record does not open as an empty form', async () => {
+  const { repository } = await launchWithRecords(RECORDS);
+  jest.spyOn(repository.action, 'get').mockRejectedValue(new UnreadableRecordError());
+  await openValues('Edit Call my sister');
+
+  expect(screen.getByText(/^This is damaged/)).toBeVisible();
 });
