@@ -58,13 +58,26 @@ function updateVisibility(toasts: ActiveToast[]) {
   else Toast.show({ type: 'info', autoHide: false, onHide: dismissAllToasts });
 }
 
+let hostCount = 0;
+
+/** A sheet mounts a second host, which the library uses until that one unmounts. */
+function registerHost() {
+  hostCount += 1;
+  const unsubscribe = useActiveToasts.subscribe((toasts) => updateVisibility(toasts));
+  return () => {
+    hostCount -= 1;
+    unsubscribe();
+    if (hostCount === 0) dismissAllToasts();
+    else updateVisibility(useActiveToasts.getState());
+  };
+}
+
 /** Shows toasts below the header, so that they never cover Help now. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const { reduceMotion } = useAppTheme();
 
-  useEffect(() => useActiveToasts.subscribe(updateVisibility), []);
-  useEffect(() => dismissAllToasts, []);
+  useEffect(() => registerHost(), []);
 
   return (
     <Toast
