@@ -17,9 +17,12 @@ import { SHARING_NEWS } from './hardMoments/sharingNews';
 import { SOMEONE_NEW } from './hardMoments/someoneNew';
 import { WAVE_IN_PUBLIC } from './hardMoments/waveInPublic';
 import { YEARS_LATER } from './hardMoments/yearsLater';
+import { CANAL_BOAT } from './nights/canalBoat';
 import { COMPANY_UNTIL_MORNING } from './nights/companyUntilMorning';
 import { EVENING_WALK } from './nights/eveningWalk';
+import { NIGHT_TRAIN } from './nights/nightTrain';
 import { RESTING_BODY } from './nights/restingBody';
+import { WALLED_GARDEN } from './nights/walledGarden';
 
 export const HARD_MOMENTS = [
   AWAKE_AT_NIGHT,
@@ -40,7 +43,14 @@ export const HARD_MOMENTS = [
   YEARS_LATER,
 ] as const;
 
-export const NIGHT_PRACTICES = [RESTING_BODY, EVENING_WALK, COMPANY_UNTIL_MORNING] as const;
+export const NIGHT_PRACTICES = [
+  CANAL_BOAT,
+  NIGHT_TRAIN,
+  WALLED_GARDEN,
+  EVENING_WALK,
+  RESTING_BODY,
+  COMPANY_UNTIL_MORNING,
+] as const;
 
 export const CALM_PRACTICES = [FIVE_SENSES, SHORT_BODY_SCAN] as const;
 

@@ -19,11 +19,7 @@ export const COMPANY_UNTIL_MORNING = defineNightPractice({
         pauseSec: 4,
       },
       {
-        text: 'Let us say one thing first. If you have chest pain, severe trouble breathing or fainting, please call your emergency number now. Do the same for a drooping face, sudden weakness or slurred speech.',
-        pauseSec: 3,
-      },
-      {
-        text: 'And if you need a real person tonight, or you have thoughts of ending your life, please tap Help now and call. The people who answer are awake already. This hour is what they are there for.',
+        text: 'If you need a real person tonight, or you have thoughts of ending your life, please tap Help now and call. The people who answer are awake already. This hour is what they are there for.',
         pauseSec: 6,
       },
       {
@@ -35,7 +31,7 @@ export const COMPANY_UNTIL_MORNING = defineNightPractice({
         pauseSec: 12,
       },
       {
-        text: 'You may have been doing sums with the clock, working out how many hours are left. You could turn it away from you. The night will go by without being counted.',
+        text: 'If you have been doing sums with the clock, working out how many hours are left, turn it to face the wall. The night will go by without being counted.',
         pauseSec: 9,
       },
       {
@@ -131,7 +127,7 @@ export const COMPANY_UNTIL_MORNING = defineNightPractice({
         pauseSec: 13,
       },
       {
-        text: 'You can play this again, or lie down, or just go on sitting. The talking will stop here, gently, and leave you with the room.',
+        text: 'Lie down when you feel like it, or just go on sitting. The bread is rising, the oranges are on the road, and the blanket is here under your hand.',
         pauseSec: 6,
       },
     ],

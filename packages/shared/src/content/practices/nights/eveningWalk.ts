@@ -18,11 +18,7 @@ export const EVENING_WALK = defineNightPractice({
         pauseSec: 4,
       },
       {
-        text: 'One thing comes first. If you have chest pain, severe trouble breathing or fainting, please call your emergency number now. Do the same for a drooping face, sudden weakness or slurred speech.',
-        pauseSec: 4,
-      },
-      {
-        text: 'Otherwise, settle yourself, with your eyes open or shut. You do not need to see clear pictures. If you come to anything you do not care for, change it, or feel for your pillow and stop.',
+        text: 'Settle yourself, with your eyes open or shut. You do not need to see clear pictures. If you come to anything you do not care for, change it, or feel for your pillow and stop.',
         pauseSec: 8,
       },
       {

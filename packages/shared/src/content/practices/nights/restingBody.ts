@@ -19,11 +19,7 @@ export const RESTING_BODY = defineNightPractice({
         pauseSec: 4,
       },
       {
-        text: 'There is one thing to say before we settle. If you have chest pain, severe trouble breathing or fainting, please call your emergency number now. Do the same for a drooping face, sudden weakness or slurred speech.',
-        pauseSec: 4,
-      },
-      {
-        text: 'Otherwise, get as comfortable as tonight allows. Turn the pillow, or pull the cover higher. The light can be on or off, and your eyes can be open or shut.',
+        text: 'Get as comfortable as tonight allows. Turn the pillow, or pull the cover higher. The light can be on or off, and your eyes can be open or shut.',
         pauseSec: 10,
       },
       {
@@ -55,7 +51,7 @@ export const RESTING_BODY = defineNightPractice({
         pauseSec: 11,
       },
       {
-        text: 'Now come to your shoulders. They may have been up since the first thought of the day, braced for whatever was next.',
+        text: 'Now come to your shoulders. Perhaps they have been up since the first thought of the day, braced for whatever was next.',
         pauseSec: 6,
       },
       {
@@ -83,7 +79,7 @@ export const RESTING_BODY = defineNightPractice({
         pauseSec: 12,
       },
       {
-        text: 'By now your mind may have wandered off, to tomorrow or to long ago. It can keep its own hours. Whenever you want to join in again, we have got as far as your back.',
+        text: 'By now your mind has probably wandered off, to tomorrow or to long ago. It can keep its own hours. Whenever you want to join in again, we have got as far as your back.',
         pauseSec: 6,
       },
       {
