@@ -67,6 +67,7 @@ test('acceptance check 3: lessons are open', async () => {
 test('acceptance check 4: breathing', async () => {
   const { repository } = await launchWithRecords();
   await pressControl('Calm now');
+  await pressControl('Change');
   await pressControl('2 minutes');
   await pressControl(/^4-6/);
   await pressControl('Start');
@@ -81,6 +82,7 @@ test('acceptance check 4: breathing', async () => {
 test('acceptance check 5: breathing left early', async () => {
   const { repository } = await launchWithRecords();
   await pressControl('Calm now');
+  await pressControl('Change');
   await pressControl('3 minutes');
   await pressControl('Start');
   await advanceTime(30_000);

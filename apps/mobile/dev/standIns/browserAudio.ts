@@ -9,7 +9,7 @@ const audioUrls = import.meta.glob<string>('../../assets/audio/*.m4a', {
 });
 
 export const browserAudio: AudioService = {
-  async loadTrack(audioAsset) {
+  async loadTrack(audioAsset, { onStop }) {
     if (deviceState.getState().failAudio) throw new Error('Simulated audio failure.');
     const url = audioUrls[`../../assets/audio/${audioAsset}.m4a`];
     if (url === undefined) throw new Error(`No recording for audioAsset "${audioAsset}".`);
@@ -19,6 +19,7 @@ export const browserAudio: AudioService = {
       element.onloadedmetadata = resolve;
       element.onerror = reject;
     });
+    element.onended = onStop;
 
     return {
       play(startSec) {
@@ -28,6 +29,9 @@ export const browserAudio: AudioService = {
       },
       seek(positionSec) {
         element.currentTime = positionSec;
+      },
+      setSpeed(speed) {
+        element.playbackRate = speed;
       },
       getStatus: async () => ({ positionSec: element.currentTime, isPlaying: !element.paused }),
       release: () => element.pause(),

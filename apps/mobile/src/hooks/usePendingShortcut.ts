@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { Shortcut } from '@/services/shortcuts/Shortcuts';
@@ -12,6 +13,7 @@ import { useOpenHelpNow } from './useOpenHelpNow';
  */
 export function usePendingShortcut(): void {
   const { shortcuts } = useServices();
+  const navigation = useNavigation();
   const openHelpNow = useOpenHelpNow();
   const isHidden = useAccessMode() === 'hidden';
   const pendingShortcut = useTransientStore((state) => state.pendingShortcut);
@@ -20,6 +22,7 @@ export function usePendingShortcut(): void {
   const openShortcut = useEffectEvent((shortcut: Shortcut) => {
     updateTransientState({ pendingShortcut: null });
     if (shortcut === 'HelpNow') openHelpNow();
+    else navigation.navigate(shortcut);
   });
 
   useEffect(

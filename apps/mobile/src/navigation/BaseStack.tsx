@@ -1,12 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
-import { BreathingScreen } from '@/features/breathing';
-import { PracticeScreen } from '@/features/guides';
+import { BreathingScreen, CalmNowScreen } from '@/features/breathing';
 import { HelpNowScreen, SupportServicesScreen } from '@/features/help';
 import { ReadingScreen } from '@/features/library';
 import { CrashBoundary } from '@/features/recovery';
 import { usePendingShortcut } from '@/hooks';
+import { PracticeScreen } from '@/screens/PracticeScreen';
 import { useAppTheme } from '@/theme';
 
 import { Stack } from './Stack';
@@ -47,6 +47,7 @@ export function BaseStack({ children }: { children: ReactNode }) {
       {children}
       <Stack.Screen name="HelpNow" getComponent={() => HelpNowScreen} />
       <Stack.Screen name="SupportServices" getComponent={() => SupportServicesScreen} />
+      <Stack.Screen name="CalmNow" getComponent={() => CalmNowScreen} />
       <Stack.Screen name="Breathing" getComponent={() => BreathingScreen} />
       <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
       <Stack.Screen name="Reading" getComponent={() => ReadingScreen} />

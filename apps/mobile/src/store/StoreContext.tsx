@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Services } from '@/services/Services';
 
+import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createRecordStore, type RecordState } from './recordStore';
 import { createTransientStore, type TransientState } from './transientStore';
 
@@ -10,6 +11,7 @@ function createContextValue(services: Services) {
   return {
     services,
     recordStore: createRecordStore(services.repository),
+    playbackStore: createPlaybackStore(services.audio),
     transientStore: createTransientStore(),
   };
 }
@@ -33,6 +35,10 @@ export function useServices(): Services {
 
 export function useRecordStore<Selected>(selector: (state: RecordState) => Selected): Selected {
   return useStore(useStoreContext().recordStore, selector);
+}
+
+export function usePlaybackStore(): PlaybackStore {
+  return useStoreContext().playbackStore;
 }
 
 export function useTransientStore<Selected>(

@@ -1,3 +1,15 @@
+export {
+  isPlaybackActive,
+  selectPlayback,
+  type PlaybackSource,
+  type PlaybackState,
+} from './playbackStore';
 export type { RecordCache } from './recordCache';
 export type { ChangeFactory } from './recordStore';
-export { StoreProvider, useRecordStore, useServices, useTransientStore } from './StoreContext';
+export {
+  StoreProvider,
+  usePlaybackStore,
+  useRecordStore,
+  useServices,
+  useTransientStore,
+} from './StoreContext';

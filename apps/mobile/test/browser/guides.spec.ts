@@ -1,6 +1,8 @@
+import { getNarrationScript } from '@linden/shared';
 import { expect } from '@playwright/test';
 
 import { test } from './fixtures';
+import { expectInView } from './inView';
 import {
   getControl,
   getText,
@@ -18,7 +20,7 @@ test('a body scan plays its recording and restores its region after a reload', a
   await pressControls(page, 'Play');
   await getControl(page, /^0:0[2-9] of /).waitFor();
   await pressControls(page, 'Skip this part', 'Leave');
-  await expect.poll(() => listRecords(page, 'stepDraft')).toHaveLength(1);
+  await expect.poll(() => listRecords(page, 'playbackPosition')).toHaveLength(1);
 
   await page.reload();
   await openStep(page, 'L1S4');
@@ -26,17 +28,32 @@ test('a body scan plays its recording and restores its region after a reload', a
   await expect(getText(page, 'Your feet')).toBeVisible();
 });
 
-test('a caption change does not move the content below it', async ({ page }) => {
-  await launchWithRecords(page);
-  await openStep(page, 'L1S2');
+test('captions stay in view at one height, at the largest text on a small screen', async ({
+  page,
+}) => {
+  await launchApp(page);
+  await openScenario(page, {}, VARIANTS.smallLight);
+  await pressControls(page, 'Calm now', 'Short body scan');
 
-  const buttonOffsets = new Set();
+  const caption = page.getByTestId('caption');
+  const heights = new Set();
   for (let skipCount = 0; skipCount < 8; skipCount += 1) {
     await pressControls(page, 'Skip 15 seconds');
-    buttonOffsets.add((await getControl(page, 'Show transcript').boundingBox()).y);
+    await expectInView(caption);
+    heights.add((await caption.boundingBox()).height);
   }
 
-  expect(buttonOffsets.size).toBe(1);
+  expect(heights.size).toBe(1);
+});
+
+test('Show transcript brings the transcript into view on a small screen', async ({ page }) => {
+  await launchApp(page);
+  await openScenario(page, {}, VARIANTS.smallLight);
+
+  await pressControls(page, /^Hard moments/, /^The empty house/, 'Show transcript');
+
+  const [{ text }] = getNarrationScript('moment_empty_house').segments;
+  await expect(getText(page, text)).toBeInViewport({ ratio: 0.5 });
 });
 
 test('a hard moment shows Play without scrolling on a small screen', async ({ page }) => {

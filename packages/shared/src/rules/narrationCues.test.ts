@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { NARRATION_SCRIPTS } from '../content';
+import { listNarrationScripts } from '../content';
 import { getRecordingTiming } from '../recordings';
 import { createCaptionCues, createRegionCues, findActiveCue } from './narrationCues';
 
@@ -17,6 +17,17 @@ describe('createCaptionCues', () => {
     expect(cues.map((cue) => cue.text)).toEqual(expected);
   });
 
+  it('splits a sentence longer than maxLength at its comma', () => {
+    const segments = [
+      { text: 'When you are ready, look for one thing that is blue.', pauseSec: 2 },
+    ];
+
+    expect(createCaptionCues(segments, SINGLE_SEGMENT_TIMING, 40)).toMatchObject([
+      { text: 'When you are ready,' },
+      { text: 'look for one thing that is blue.' },
+    ]);
+  });
+
   it("excludes the segment's pause from the speech time", () => {
     const cues = createCaptionCues([{ text: 'One. Two.', pauseSec: 12 }], SINGLE_SEGMENT_TIMING);
 
@@ -24,8 +35,8 @@ describe('createCaptionCues', () => {
   });
 
   it('returns ascending cues for every recording', () => {
-    for (const { audioAsset, segments } of NARRATION_SCRIPTS) {
-      const cues = createCaptionCues(segments, getRecordingTiming(audioAsset));
+    for (const { audioAsset, segments } of listNarrationScripts()) {
+      const cues = createCaptionCues(segments, getRecordingTiming(audioAsset), 45);
       const startsSec = cues.map((cue) => cue.startSec);
 
       expect(startsSec).toEqual(startsSec.toSorted((first, second) => first - second));

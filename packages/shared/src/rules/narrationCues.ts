@@ -21,27 +21,46 @@ interface RegionCue extends Cue {
   endSec: number;
 }
 
+/** Halves text at a word boundary, preferring a comma, until every part fits maxLength. */
+function splitToFit(text: string, maxLength: number): string[] {
+  if (text.length <= maxLength) return [text];
+  const getCost = (index: number) =>
+    Math.abs(index - text.length / 2) - (text[index - 1] === ',' ? text.length / 4 : 0);
+  const [splitIndex] = Array.from(text.matchAll(/ /g), ({ index }) => index).sort(
+    (first, second) => getCost(first) - getCost(second)
+  );
+  if (splitIndex === undefined) return [text];
+  return [text.slice(0, splitIndex), text.slice(splitIndex + 1)].flatMap((part) =>
+    splitToFit(part, maxLength)
+  );
+}
+
 /**
- * Returns one cue per sentence. Only segments are timed, so a segment's speech time is divided
- * between its sentences in proportion to their length.
+ * Returns one cue per sentence, or several for a sentence longer than maxLength. Only segments are
+ * timed, so a segment's speech time is divided in proportion to the length of its text.
  */
 export function createCaptionCues(
   segments: readonly ScriptSegment[],
-  { segmentStartsSec, durationSec }: RecordingTiming
+  { segmentStartsSec, durationSec }: RecordingTiming,
+  maxLength = Infinity
 ): CaptionCue[] {
   return segments.flatMap((segment, segmentIndex) => {
     const startSec = segmentStartsSec[segmentIndex] ?? durationSec;
     const endSec = segmentStartsSec[segmentIndex + 1] ?? durationSec;
     const sentences = segment.text.split(SENTENCE_BOUNDARY);
     const silenceSec = segment.pauseSec + (sentences.length - 1) * SENTENCE_PAUSE_SEC;
-    const secPerCharacter = (endSec - startSec - silenceSec) / sentences.join('').length;
+    const secPerCharacter = Math.max(0, endSec - startSec - silenceSec) / sentences.join('').length;
 
-    return sentences.map((text, sentenceIndex) => {
+    return sentences.flatMap((sentence, sentenceIndex) => {
       const precedingSpeechSec =
         sentences.slice(0, sentenceIndex).join('').length * secPerCharacter;
       // A cue starts halfway through the preceding pause, which absorbs the estimate's error.
       const precedingSilenceSec = Math.max(0, sentenceIndex - 0.5) * SENTENCE_PAUSE_SEC;
-      return { text, startSec: startSec + precedingSpeechSec + precedingSilenceSec };
+      const sentenceStartSec = startSec + precedingSpeechSec + precedingSilenceSec;
+      return splitToFit(sentence, maxLength).map((text, partIndex, parts) => ({
+        text,
+        startSec: sentenceStartSec + parts.slice(0, partIndex).join(' ').length * secPerCharacter,
+      }));
     });
   });
 }

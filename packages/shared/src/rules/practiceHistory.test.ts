@@ -1,30 +1,45 @@
 import { createExerciseSession } from './exerciseSession';
 import { listHelpfulPractices } from './practiceHistory';
 
-const createSession = (practiceId, overrides = {}) =>
-  createExerciseSession({ kind: 'guided', practiceId, durationSec: 200, ...overrides });
+function createSession(year, intensityBefore, intensityAfter) {
+  const fields = { kind: 'guided', practiceId: 'paperwork', durationSec: 200, completed: true };
+  return createExerciseSession(
+    { ...fields, intensityBefore, intensityAfter },
+    new Date(year, 0, 1)
+  );
+}
+
 const listHelpfulIds = (favorites, sessions) =>
   listHelpfulPractices(favorites, sessions).map(({ id }) => id);
 
-test('ranks favorites, then lowered intensity, then repetition', () => {
-  const sessions = [
-    createSession('fiveSenses'),
-    createSession('fiveSenses'),
-    createSession('paperwork', { intensityBefore: 7, intensityAfter: 4 }),
-  ];
-  expect(listHelpfulIds([{ id: 'relief' }], sessions)).toEqual([
+test('ranks a marked practice before one that lowered intensity', () => {
+  expect(listHelpfulIds([{ id: 'relief' }], [createSession(2020, 7, 4)])).toEqual([
     'relief',
     'paperwork',
-    'fiveSenses',
   ]);
 });
 
-test('excludes a repeated practice that raised intensity', () => {
-  const session = createSession('paperwork', { intensityBefore: 4, intensityAfter: 7 });
-  expect(listHelpfulIds([], [session, session])).toEqual([]);
+test.each([
+  ['was only repeated', [createSession(2020, null, null), createSession(2021, null, null)]],
+  ['raised intensity', [createSession(2020, 4, 7)]],
+  ['has only an "after" rating', [createSession(2020, null, 2)]],
+  ['lowered intensity only to 8', [createSession(2020, 10, 8)]],
+  ['was last rated 8', [createSession(2020, 7, 2), createSession(2021, null, 8)]],
+  [
+    'was last rated 8, but for a session in the future',
+    [createSession(2999, 7, 2), createSession(2021, null, 8)],
+  ],
+])('excludes a practice that %s', (_description, sessions) => {
+  expect(listHelpfulIds([], sessions)).toEqual([]);
 });
 
-test('does not count sessions of a few seconds as repetition', () => {
-  const session = createSession('paperwork', { durationSec: 5 });
-  expect(listHelpfulIds([], [session, session])).toEqual([]);
+test('includes a practice that lowered intensity after an earlier high rating', () => {
+  const sessions = [createSession(2020, null, 9), createSession(2021, 7, 2)];
+  expect(listHelpfulIds([], sessions)).toEqual(['paperwork']);
+});
+
+test('includes a marked practice whatever its last rating', () => {
+  expect(listHelpfulIds([{ id: 'paperwork' }], [createSession(2020, 5, 10)])).toEqual([
+    'paperwork',
+  ]);
 });

@@ -1,28 +1,15 @@
-import { CALM_PRACTICES, HARD_MOMENTS, NIGHT_PRACTICES, type Practice } from '../content';
+import type { Practice } from '../content';
 import type { ExerciseSession, FavoritePractice } from '../records';
+import { getExerciseId, listExercises, type Exercise } from './exercises';
 
-const ALL_PRACTICES: readonly Practice[] = [...CALM_PRACTICES, ...HARD_MOMENTS, ...NIGHT_PRACTICES];
+const MIN_HIGH_INTENSITY = 8;
 
-/** A shorter session was only a look at the practice. */
-const MIN_VISIT_SEC = 60;
-
-export function hasReturnVisit(sessions: readonly ExerciseSession[]): boolean {
-  return (
-    sessions.filter((session) => session.completed || session.durationSec >= MIN_VISIT_SEC)
-      .length >= 2
-  );
+export function isHighIntensity(intensity: number | null): boolean {
+  return intensity !== null && intensity >= MIN_HIGH_INTENSITY;
 }
 
-export function listFavoritePractices(favorites: readonly FavoritePractice[]): Practice[] {
-  return ALL_PRACTICES.filter((practice) => favorites.some(({ id }) => id === practice.id));
-}
-
-function filterSessions(sessions: readonly ExerciseSession[], practice: Practice) {
-  return sessions.filter((session) => session.practiceId === practice.id);
-}
-
-export function listRepeatedPractices(sessions: readonly ExerciseSession[]): Practice[] {
-  return ALL_PRACTICES.filter((practice) => hasReturnVisit(filterSessions(sessions, practice)));
+export function listMarkedExercises(favorites: readonly FavoritePractice[]): Exercise[] {
+  return listExercises().filter((exercise) => favorites.some(({ id }) => id === exercise.id));
 }
 
 function sumIntensityChange(sessions: readonly ExerciseSession[]): number {
@@ -35,22 +22,37 @@ function sumIntensityChange(sessions: readonly ExerciseSession[]): number {
   );
 }
 
-/** Returns favorites, then practices that lowered intensity, then ones repeated without raising it. */
+function getLastIntensityAfter(sessions: readonly ExerciseSession[], now: Date): number | null {
+  // A time in the future comes from a wrong clock, so it never makes a session the latest.
+  const getRank = ({ startedAt }: ExerciseSession) =>
+    startedAt > now.toISOString() ? 0 : Date.parse(startedAt);
+  const [latest] = sessions
+    .filter(({ intensityAfter }) => intensityAfter !== null)
+    .sort((first, second) => getRank(second) - getRank(first));
+  return latest?.intensityAfter ?? null;
+}
+
+/** Returns the exercises that lowered intensity overall and did not last leave it high. */
+export function listEasingExercises(
+  sessions: readonly ExerciseSession[],
+  now = new Date()
+): Exercise[] {
+  return listExercises().filter(({ id }) => {
+    const ownSessions = sessions.filter((session) => getExerciseId(session) === id);
+    return (
+      sumIntensityChange(ownSessions) < 0 &&
+      !isHighIntensity(getLastIntensityAfter(ownSessions, now))
+    );
+  });
+}
+
+/** Returns the practices that may be said to have helped: marked ones first. */
 export function listHelpfulPractices(
   favorites: readonly FavoritePractice[],
   sessions: readonly ExerciseSession[]
 ): Practice[] {
-  const getChange = (practice: Practice) => sumIntensityChange(filterSessions(sessions, practice));
-  return [
-    ...new Set([
-      ...listFavoritePractices(favorites),
-      ...ALL_PRACTICES.filter((practice) => getChange(practice) < 0),
-      ...listRepeatedPractices(sessions).filter((practice) => getChange(practice) === 0),
-    ]),
-  ];
-}
-
-/** Looks up a stored practiceId, which is not guaranteed to name a practice. */
-export function findPractice(practiceId: string | null): Practice | undefined {
-  return ALL_PRACTICES.find(({ id }) => id === practiceId);
+  const practices = [...listMarkedExercises(favorites), ...listEasingExercises(sessions)].flatMap(
+    (exercise) => (exercise.type === 'practice' ? [exercise.practice] : [])
+  );
+  return [...new Set(practices)];
 }

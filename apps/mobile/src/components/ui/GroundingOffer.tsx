@@ -1,35 +1,46 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { useOpenHelpNow } from '@/hooks';
 import { gaps } from '@/theme';
+import type { StackRoutes } from '@/types/routes';
 
 import { AppButton } from './AppButton';
 import { Notice } from './Notice';
 import { Row } from './Stack';
 
+interface GroundingOfferProps {
+  /** The practice that she has just rated, which is not offered again. */
+  excludedPracticeId?: string | null | undefined;
+}
+
 /** Shown after the lowest mood, or after an intensity rating of 8 or more. */
-export function GroundingOffer() {
+export function GroundingOffer({ excludedPracticeId }: GroundingOfferProps) {
   const navigation = useNavigation();
+  const openHelpNow = useOpenHelpNow();
+
+  function openGrounding() {
+    const practiceId = excludedPracticeId === 'fiveSenses' ? 'shortBodyScan' : 'fiveSenses';
+    const params: StackRoutes['Practice'] = { practiceId, autoplay: true };
+    // navigate() would replace the practice that is open, so Back could not return to it.
+    navigation.dispatch(StackActions.push('Practice', params));
+  }
+
   return (
     <Notice
       icon="hand-heart-outline"
       tintName="peach"
       isAnnounced
-      message="That is a lot to feel. Grounding may help, or talking to someone."
+      message="That is a lot to carry on your own. Take two minutes to steady yourself, or talk to someone now."
     >
       <Row wraps gap={8}>
-        <AppButton
-          style={styles.button}
-          label="Try grounding"
-          onPress={() =>
-            navigation.navigate('Practice', { practiceId: 'fiveSenses', autoplay: true })
-          }
-        />
+        <AppButton style={styles.button} label="Try grounding" onPress={openGrounding} />
         <AppButton
           label="Open Help now"
           style={styles.button}
           variant="plain"
-          onPress={() => navigation.navigate('HelpNow')}
+          isRepeatable
+          onPress={openHelpNow}
         />
       </Row>
     </Notice>

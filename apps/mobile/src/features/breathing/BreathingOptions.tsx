@@ -1,6 +1,7 @@
 import { BREATHING_DURATIONS_MIN, BREATHING_PATTERNS } from '@linden/shared';
 
 import { ChoiceChip, ChoiceGroup, Column } from '@/components/ui';
+import { DurationChoices } from '@/features/sessions';
 import { createStyleHook, gaps } from '@/theme';
 
 import type { BreathingSettings } from './useBreathingSetup';
@@ -21,18 +22,12 @@ export function BreathingOptions({ settings, onChange }: BreathingOptionsProps) 
   const styles = useStyles();
   return (
     <Column gap={16}>
-      <ChoiceGroup label="Breathe gently for" role="radiogroup">
-        {BREATHING_DURATIONS_MIN.map((durationMin) => (
-          <ChoiceChip
-            key={durationMin}
-            role="radio"
-            label={`${durationMin} minutes`}
-            isSelected={settings.breathingDurationMin === durationMin}
-            onPress={() => onChange({ ...settings, breathingDurationMin: durationMin })}
-            style={styles.durationChip}
-          />
-        ))}
-      </ChoiceGroup>
+      <DurationChoices
+        label="Breathe gently for"
+        durationsMin={BREATHING_DURATIONS_MIN}
+        value={settings.breathingDurationMin}
+        onChange={(breathingDurationMin) => onChange({ ...settings, breathingDurationMin })}
+      />
       <ChoiceGroup label="Seconds in and out" role="radiogroup">
         {BREATHING_PATTERNS.map((pattern) => (
           <ChoiceChip
@@ -62,11 +57,6 @@ export function BreathingOptions({ settings, onChange }: BreathingOptionsProps) 
 }
 
 const useStyles = createStyleHook(({ isLargeText }) => ({
-  durationChip: {
-    flexGrow: 1,
-    minWidth: isLargeText ? '100%' : '25%',
-    paddingHorizontal: gaps[4],
-  },
   pairedChip: {
     flexGrow: 1,
     minWidth: isLargeText ? '100%' : '48%',

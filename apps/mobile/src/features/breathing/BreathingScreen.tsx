@@ -1,7 +1,8 @@
-import { formatMinutesSeconds, getBreathingPhase } from '@linden/shared';
+import { BREATHING_EXERCISE, formatMinutesSeconds, getBreathingPhase } from '@linden/shared';
 import { StyleSheet } from 'react-native';
 
 import { AppButton, AppText, Column, Page } from '@/components/ui';
+import { FavoriteSwitch } from '@/features/sessions';
 import { useAnnouncement, useCloseScreen, useKeepAwake } from '@/hooks';
 import { useAppTheme } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
@@ -9,8 +10,8 @@ import type { ScreenProps } from '@/types/routes';
 import { BreathingCircle } from './BreathingCircle';
 import { PhaseCounter } from './PhaseCounter';
 import { useBreathingCues, type BreathingState } from './useBreathingCues';
+import { useBreathingSession } from './useBreathingSession';
 import { useExerciseTimer } from './useExerciseTimer';
-import { useSessionCheckpoints } from './useSessionCheckpoints';
 
 const STATE_LABELS: Record<BreathingState, string> = {
   inhale: 'Breathe in',
@@ -36,7 +37,7 @@ export function BreathingScreen({ route }: ScreenProps<'Breathing'>) {
   useKeepAwake(timer.status === 'running');
   useAnnouncement(STATE_LABELS[state]);
   useBreathingCues(state, settings);
-  useSessionCheckpoints(timer, stepId);
+  useBreathingSession(timer, stepId);
 
   const buttonsByStatus = {
     running: <AppButton label="Pause" icon="pause" variant="secondary" onPress={pauseExercise} />,
@@ -76,6 +77,7 @@ export function BreathingScreen({ route }: ScreenProps<'Breathing'>) {
           </AppText>
         </Column>
       </Column>
+      {timer.status === 'finished' && <FavoriteSwitch exerciseId={BREATHING_EXERCISE.id} />}
     </Page>
   );
 }

@@ -1,8 +1,9 @@
-import type { StepOfType } from '@linden/shared';
+import { BREATHING_EXERCISE, type StepOfType } from '@linden/shared';
 import { useState } from 'react';
 
 import { AppButton, Paragraphs } from '@/components/ui';
 import { StepPage } from '@/features/lessons';
+import { FavoriteSwitch } from '@/features/sessions';
 
 import { BreathingOptions } from './BreathingOptions';
 import { useBreathingSetup } from './useBreathingSetup';
@@ -17,15 +18,23 @@ export function BreathingStep({ step }: { step: StepOfType<'breathing'> }) {
   }
 
   return (
-    <StepPage step={step} hasPrimaryAction={!hasStarted}>
+    <StepPage
+      step={step}
+      hasStarted={hasStarted}
+      hasPrimaryAction={!hasStarted}
+      footer={
+        <AppButton
+          label="Start"
+          icon="play"
+          variant={hasStarted ? 'secondary' : 'primary'}
+          isRepeatable
+          onPress={handleStart}
+        />
+      }
+    >
       <Paragraphs template={step.body} />
       <BreathingOptions settings={settings} onChange={setSettings} />
-      <AppButton
-        label="Start"
-        icon="play"
-        variant={hasStarted ? 'secondary' : 'primary'}
-        onPress={handleStart}
-      />
+      <FavoriteSwitch exerciseId={BREATHING_EXERCISE.id} />
     </StepPage>
   );
 }

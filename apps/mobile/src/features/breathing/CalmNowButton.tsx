@@ -1,8 +1,18 @@
 import { useState } from 'react';
 
-import { AppButton } from '@/components/ui';
+import { AppButton, ModalSheet } from '@/components/ui';
 
-import { CalmNowSheet } from './CalmNowSheet';
+import { useCalmNow } from './useCalmNow';
+
+/** Mounted on each opening, so that it starts from the settings last used anywhere in the app. */
+function CalmNowSheet({ onClose }: { onClose: () => void }) {
+  const { content, startButton } = useCalmNow(onClose);
+  return (
+    <ModalSheet isOpen title="Calm now" onClose={onClose} footer={startButton}>
+      {content}
+    </ModalSheet>
+  );
+}
 
 export function CalmNowButton() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);

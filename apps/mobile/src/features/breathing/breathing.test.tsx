@@ -18,7 +18,7 @@ async function startFromCalmNow(optionLabels = [], profileOverrides = {}) {
   const services = await launchWithRecords({
     profile: [{ ...DEFAULT_PROFILE, ...profileOverrides }],
   });
-  for (const label of ['Calm now', ...optionLabels, 'Start']) await pressControl(label);
+  for (const label of ['Calm now', 'Change', ...optionLabels, 'Start']) await pressControl(label);
   return services;
 }
 
@@ -39,6 +39,7 @@ describe('the Calm now sheet', () => {
   test('selects 2 minutes of 4-6 at first', async () => {
     await launchWithRecords();
     await pressControl('Calm now');
+    await pressControl('Change');
 
     expect(screen.getByLabelText('2 minutes')).toBeChecked();
     expect(screen.getByLabelText(/^4-6/)).toBeChecked();
@@ -48,10 +49,26 @@ describe('the Calm now sheet', () => {
     await startFromCalmNow(['5 minutes', /^4-4/, 'Vibration']);
     await pressControl('Stop');
     await pressControl('Calm now');
+    await pressControl('Change');
 
     expect(screen.getByLabelText('5 minutes')).toBeChecked();
     expect(screen.getByLabelText(/^4-4/)).toBeChecked();
     expect(screen.getByLabelText('Vibration')).toBeChecked();
+  });
+
+  test('shows no settings until Change', async () => {
+    await launchWithRecords();
+    await pressControl('Calm now');
+
+    expect(screen.getByText('Breathe gently for 2 minutes')).toBeOnTheScreen();
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+  });
+
+  test('has no link to What helps me while locked', async () => {
+    await launchWithRecords({ profile: [{ ...DEFAULT_PROFILE, lockEnabled: true }] });
+    await pressControl('Calm now');
+
+    expect(screen.queryByLabelText('What helps me')).toBeNull();
   });
 
   test('names the signs that need an emergency call', async () => {
@@ -203,13 +220,13 @@ describe('cues', () => {
   const startWithoutAnimation = (optionLabels) =>
     startFromCalmNow(optionLabels, { reduceMotion: true });
 
-  test('two minutes of 4-6 vibrate for 24 phases and the ending, in silence', async () => {
+  test('two minutes of 4-6 vibrate for 24 phases and the ending, which is also spoken', async () => {
     const services = await startWithoutAnimation(['Vibration']);
     await advanceThroughPhases(124);
 
     const expectedPhases = Array(12).fill(['inhale', 'exhale']).flat();
     expect(listVibrations(services)).toEqual([...expectedPhases, 'finish']);
-    expect(listPlayedRecordings(services)).toEqual([]);
+    expect(listPlayedRecordings(services)).toEqual(['cue_finish']);
   });
 
   test('with both options off, the only cue is the spoken ending', async () => {
@@ -227,6 +244,12 @@ describe('cues', () => {
     await advanceThroughPhases(10);
 
     expect(listPlayedRecordings(services)).toEqual(['cue_inhale', 'cue_exhale', 'cue_inhale']);
+  });
+
+  test('spoken cues mix with her own music', async () => {
+    const { audio } = await startWithoutAnimation(['Spoken cues']);
+
+    expect(audio.tracks).toMatchObject([{ mixesWithOthers: true }]);
   });
 
   test('Stop releases the recording that is playing', async () => {

@@ -1,36 +1,54 @@
 import type { StepOfType } from '@linden/shared';
 
 import { Paragraphs } from '@/components/ui';
-import { StepPage, useStepDraft } from '@/features/lessons';
+import { StepPage } from '@/features/lessons';
+import {
+  Transcript,
+  usePlayback,
+  usePlaybackState,
+  useRecordedPlayback,
+  type Playback,
+} from '@/features/player';
+import { FavoriteSwitch } from '@/features/sessions';
 
 import { BodyScanCard } from './bodyScan/BodyScanCard';
+import { GuideFooter } from './GuideFooter';
 import { GuideScene } from './GuideScene';
-import { Caption } from './player/Caption';
-import { PlayerControls } from './player/PlayerControls';
-import { Transcript } from './player/Transcript';
-import { usePlayback, usePlaybackState } from './player/usePlayback';
-import { useSessionWriter } from './sessions/useSessionWriter';
 
-export function AudioStep({ step }: { step: StepOfType<'audio' | 'bodyScan'> }) {
+interface AudioStepProps {
+  step: StepOfType<'audio' | 'bodyScan'>;
+}
+
+function AudioStepPage({ step, playback }: AudioStepProps & { playback: Playback }) {
   const isBodyScan = step.type === 'bodyScan';
-  const playback = usePlayback(step.audioAsset, useStepDraft(step.id)?.audioPositionSec);
+  const hasPlayed = usePlaybackState(playback, (state) => state.hasPlayed);
   const hasEnded = usePlaybackState(playback, (state) => state.status === 'ended');
-  const saveSession = useSessionWriter(
-    playback,
-    isBodyScan ? { kind: 'bodyScan', stepId: step.id } : null
-  );
 
   return (
     <StepPage
       step={step}
+      hasStarted={hasPlayed}
       hasPrimaryAction={!hasEnded}
-      footer={<PlayerControls playback={playback} />}
-      getDraft={() => ({ audioPositionSec: playback.store.getState().positionSec })}
-      beforeExit={saveSession}
+      footer={<GuideFooter playback={playback} isBodyScan={isBodyScan} />}
     >
       {isBodyScan ? <BodyScanCard playback={playback} /> : <GuideScene sceneId={step.lessonId} />}
-      <Caption playback={playback} placeholder={<Paragraphs template={step.body} />} />
+      {!hasPlayed && <Paragraphs template={step.body} />}
       <Transcript audioAsset={step.audioAsset} />
+      <FavoriteSwitch exerciseId={step.id} />
     </StepPage>
   );
+}
+
+function BodyScanStep({ step }: AudioStepProps) {
+  const { playback } = useRecordedPlayback(step.audioAsset, { kind: 'bodyScan', stepId: step.id });
+  return <AudioStepPage step={step} playback={playback} />;
+}
+
+function ListeningStep({ step }: AudioStepProps) {
+  return <AudioStepPage step={step} playback={usePlayback(step.audioAsset)} />;
+}
+
+/** Of the two types, only a body scan is stored as a session. */
+export function AudioStep({ step }: AudioStepProps) {
+  return step.type === 'bodyScan' ? <BodyScanStep step={step} /> : <ListeningStep step={step} />;
 }

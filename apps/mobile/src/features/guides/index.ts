@@ -1,7 +1,9 @@
 export { AudioStep } from './AudioStep';
 export { ContentWarningGate } from './ContentWarningGate';
 export { GuideScene } from './GuideScene';
+export { MakingRoomScreen } from './makingRoom/MakingRoomScreen';
 export { MakingRoomStep } from './makingRoom/MakingRoomStep';
-export { PracticeScreen } from './practices/PracticeScreen';
+export { CalmPracticePage } from './practices/CalmPracticePage';
+export { HardMomentPage } from './practices/HardMomentPage';
 export { ReadStep } from './readings/ReadStep';
 export { useReadingPlayer } from './readings/useReadingPlayer';

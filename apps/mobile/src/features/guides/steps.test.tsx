@@ -1,20 +1,19 @@
 import { getNarrationScript, getRecordingTiming, getStep } from '@linden/shared';
 import {
   advanceTime,
-  enterText,
   failNextWrite,
   launchWithRecords,
   openStep,
   pressControl,
   setAppState,
 } from '@test/appDriver';
+import { playForSeconds } from '@test/audioDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { screen } from '@testing-library/react-native';
 
 const READ_STEP = getStep('L1S1');
 const AUDIO_STEP = getStep('L1S2');
 const BODY_SCAN_STEP = getStep('L1S4');
-const MAKING_ROOM_STEP = getStep('L5S2');
 
 async function launchAtStep(step, recordLists) {
   const services = await launchWithRecords(recordLists);
@@ -24,11 +23,6 @@ async function launchAtStep(step, recordLists) {
 
 function reopenStep(step) {
   return pressControl(new RegExp(`^${step.title}`));
-}
-
-async function playForSeconds(durationSec, controlName = 'Play') {
-  await pressControl(controlName);
-  await advanceTime(durationSec * 1000);
 }
 
 function getDurationSec(step) {
@@ -294,136 +288,5 @@ describe('body scan step', () => {
     await pressControl('Mark complete');
 
     expect(await services.repository.exerciseSession.list()).toHaveLength(1);
-  });
-});
-
-describe('making room step', () => {
-  let services;
-
-  beforeEach(async () => {
-    services = await launchAtStep(MAKING_ROOM_STEP);
-  });
-
-  async function playGuide(durationSec) {
-    await pressControl('Sadness');
-    await pressControl('6 out of 10');
-    await playForSeconds(durationSec, 'Start the guide');
-  }
-
-  async function enterCustomEmotion(text) {
-    await pressControl('My own word');
-    await enterText('Your word for it', text);
-  }
-
-  it('requires an emotion', async () => {
-    await enterCustomEmotion('  ');
-    await pressControl('6 out of 10');
-
-    await pressControl('Start the guide');
-
-    expect(screen.getByText(/Please choose a feeling/)).toBeOnTheScreen();
-    expect(services.audio.tracks).toEqual([]);
-  });
-
-  it('requires the before rating', async () => {
-    await pressControl('Numb');
-
-    await pressControl('Start the guide');
-
-    expect(screen.getByText(/Please choose a number/)).toBeOnTheScreen();
-    expect(services.audio.tracks).toEqual([]);
-  });
-
-  it('stores the emotion and both ratings', async () => {
-    await playGuide(getDurationSec(MAKING_ROOM_STEP) + 1);
-    await pressControl('4 out of 10');
-
-    await pressControl('Mark complete');
-
-    expect(await services.repository.exerciseSession.list()).toMatchObject([
-      {
-        kind: 'makingRoom',
-        stepId: 'L5S2',
-        emotion: 'Sadness',
-        intensityBefore: 6,
-        intensityAfter: 4,
-        completed: true,
-      },
-    ]);
-  });
-
-  it('completes without the after rating', async () => {
-    await playGuide(getDurationSec(MAKING_ROOM_STEP) + 1);
-
-    await pressControl('Mark complete');
-
-    expect(await services.repository.exerciseSession.list()).toMatchObject([
-      { intensityAfter: null, completed: true },
-    ]);
-  });
-
-  it('accepts a custom emotion with a rating of 0', async () => {
-    await enterCustomEmotion(' Homesick ');
-    await pressControl('0 out of 10');
-    await playForSeconds(5, 'Start the guide');
-
-    await pressControl('Leave');
-
-    expect(await services.repository.exerciseSession.list()).toMatchObject([
-      { emotion: 'Homesick', intensityBefore: 0, completed: false },
-    ]);
-  });
-
-  it('keeps the safety banner for a custom emotion during the guide', async () => {
-    await enterCustomEmotion('I want to die');
-    await pressControl('9 out of 10');
-
-    await pressControl('Start the guide');
-
-    expect(screen.getByText('Find someone to talk to')).toBeOnTheScreen();
-  });
-
-  it.each([
-    [7, 0],
-    [8, 1],
-  ])('follows an after rating of %i with %i grounding offers', async (intensity, expectedCount) => {
-    await playGuide(5);
-    await pressControl('Pause');
-
-    await pressControl(`${intensity} out of 10`);
-
-    expect(screen.queryAllByLabelText('Try grounding')).toHaveLength(expectedCount);
-  });
-
-  it('restores the form after Leave', async () => {
-    await enterCustomEmotion('Homesick');
-    await pressControl('3 out of 10');
-    await pressControl('Leave');
-
-    await reopenStep(MAKING_ROOM_STEP);
-
-    expect(screen.getByDisplayValue('Homesick')).toBeOnTheScreen();
-    expect(screen.getByLabelText('3 out of 10')).toBeChecked();
-  });
-
-  it('restores the paused guide after Leave', async () => {
-    await playGuide(25);
-    await pressControl('Leave');
-
-    await reopenStep(MAKING_ROOM_STEP);
-
-    expect(screen.getByText('Sadness, 6 at the start')).toBeOnTheScreen();
-    expect(screen.getByText('0:25')).toBeOnTheScreen();
-    expect(countPlayingTracks(services)).toBe(0);
-  });
-
-  it('updates the same session when the emotion is changed', async () => {
-    await playGuide(5);
-    await pressControl('Change the feeling');
-    await pressControl('Anger');
-
-    await pressControl('Back');
-
-    expect(await services.repository.exerciseSession.list()).toMatchObject([{ emotion: 'Anger' }]);
   });
 });

@@ -1,32 +1,42 @@
-import { EMERGENCY_SIGNS_TEXT, NIGHT_PRACTICES } from '@linden/shared';
+import { getPractice, NIGHT_PRACTICES, NIGHT_SOUNDS } from '@linden/shared';
 
-import { AppText, CoverCard, Page } from '@/components/ui';
-import { formatPracticeLength } from '@/features/library';
-import { ThemeScope } from '@/theme';
-import type { ScreenProps } from '@/types/routes';
+import { Page, RowGroup, TitledSection } from '@/components/ui';
+import { PracticeRow } from '@/features/library';
+import { EmergencySigns } from '@/features/sessions';
+import { useNightPalette } from '@/theme';
 
-export function NightsScreen({ navigation }: ScreenProps<'Nights'>) {
+import { NightCard } from './NightCard';
+import { SoundRow } from './SoundRow';
+import { useLastNight } from './useLastNight';
+
+export function NightsScreen() {
+  const { hasChosen } = useLastNight();
+  useNightPalette();
+
   return (
-    <ThemeScope paletteName="night">
-      <Page title="Nights" subtitle="Each one ends softly, and then lets your phone sleep.">
-        {NIGHT_PRACTICES.map((practice) => (
-          <CoverCard
-            key={practice.id}
-            sceneId={practice.id}
-            accessibilityLabel={`${practice.title}. ${practice.summary} ${formatPracticeLength(practice)}`}
-            onPress={() => navigation.navigate('Practice', { practiceId: practice.id })}
-          >
-            <AppText variant="heading">{practice.title}</AppText>
-            <AppText color="textMuted">{practice.summary}</AppText>
-            <AppText variant="footnoteStrong" color="primaryText">
-              {formatPracticeLength(practice)}
-            </AppText>
-          </CoverCard>
-        ))}
-        <AppText variant="footnote" color="textMuted">
-          {EMERGENCY_SIGNS_TEXT}
-        </AppText>
-      </Page>
-    </ThemeScope>
+    <Page title="Nights" subtitle="A voice or a sound that fades out, then lets your phone sleep.">
+      {hasChosen && <NightCard />}
+      <RowGroup>
+        <PracticeRow
+          practice={getPractice('awakeAtNight')}
+          description="A few minutes to steady yourself"
+        />
+      </RowGroup>
+      <TitledSection title="A quiet voice">
+        <RowGroup>
+          {NIGHT_PRACTICES.map((practice) => (
+            <PracticeRow key={practice.id} practice={practice} description={practice.summary} />
+          ))}
+        </RowGroup>
+      </TitledSection>
+      <TitledSection title="A sound, with no words">
+        <RowGroup>
+          {NIGHT_SOUNDS.map((sound) => (
+            <SoundRow key={sound.id} sound={sound} />
+          ))}
+        </RowGroup>
+      </TitledSection>
+      <EmergencySigns />
+    </Page>
   );
 }

@@ -1,89 +1,71 @@
-import {
-  hasReturnVisit,
-  listFavoritePractices,
-  listRepeatedPractices,
-  type ExerciseSession,
-} from '@linden/shared';
-import { useNavigation } from '@react-navigation/native';
+import { listEasingExercises, listMarkedExercises, type Exercise } from '@linden/shared';
 
 import {
+  AppText,
   EmptyView,
-  LinkRow,
   Page,
-  QueryErrorNotice,
+  PagedList,
+  PageTitle,
   RowGroup,
   TitledSection,
 } from '@/components/ui';
-import { PracticeRow } from '@/features/library';
-import { usePreferences, useRecords } from '@/hooks';
+import { useRecords } from '@/hooks';
 
-import { hasRating, RatingHistory } from './RatingHistory';
+import { ExerciseRow } from './ExerciseRow';
+import { listRatedSessionPage } from './listRatedSessionPage';
+import { RatingCard } from './RatingCard';
 import { useSessionHistory } from './useSessionHistory';
 
-function BreathingRow() {
-  const navigation = useNavigation();
-  const { preferences } = usePreferences();
-  return (
-    <LinkRow
-      icon="weather-windy"
-      label="Easy breathing"
-      description={`${preferences.breathingDurationMin} minutes`}
-      onPress={() => navigation.navigate('Breathing', preferences)}
-    />
-  );
-}
+const EMPTY_MESSAGE =
+  'Choose "This helps me" on any practice to keep it here. If you rate a feeling lower after a practice, that one appears too.';
 
-function WhatHelpsSections({ sessions }: { sessions: readonly ExerciseSession[] }) {
-  const favorites = listFavoritePractices(useRecords('favoritePractice'));
-  const repeated = listRepeatedPractices(sessions).filter(
-    (practice) => !favorites.includes(practice)
-  );
-  const hasRepeatedBreathing = hasReturnVisit(sessions.filter(({ kind }) => kind === 'breathing'));
-  const hasRepeated = repeated.length > 0 || hasRepeatedBreathing;
-  const ratedSessions = sessions.filter(hasRating);
-
-  if (favorites.length === 0 && !hasRepeated && ratedSessions.length === 0) {
-    return (
-      <EmptyView
-        sceneId="emptyFavorites"
-        message={
-          'Choose "This helps me" on any practice to keep it here. The ones you come back to will appear too.'
-        }
-      />
-    );
-  }
+function ExerciseSection({ title, exercises }: { title: string; exercises: readonly Exercise[] }) {
+  if (exercises.length === 0) return null;
   return (
-    <>
-      {favorites.length > 0 && (
-        <TitledSection title="You marked these">
-          <RowGroup>
-            {favorites.map((practice) => (
-              <PracticeRow key={practice.id} practice={practice} />
-            ))}
-          </RowGroup>
-        </TitledSection>
-      )}
-      {hasRepeated && (
-        <TitledSection title="You came back to these">
-          <RowGroup>
-            {repeated.map((practice) => (
-              <PracticeRow key={practice.id} practice={practice} />
-            ))}
-            {hasRepeatedBreathing && <BreathingRow />}
-          </RowGroup>
-        </TitledSection>
-      )}
-      {ratedSessions.length > 0 && <RatingHistory sessions={ratedSessions} />}
-    </>
+    <TitledSection title={title}>
+      <RowGroup>
+        {exercises.map((exercise) => (
+          <ExerciseRow key={exercise.id} exercise={exercise} />
+        ))}
+      </RowGroup>
+    </TitledSection>
   );
 }
 
 export function WhatHelpsScreen() {
-  const { data: sessions, hasFailed, retry } = useSessionHistory();
+  const ratedSessions = useSessionHistory().data ?? [];
+  const marked = listMarkedExercises(useRecords('favoritePractice'));
+  const easing = listEasingExercises(ratedSessions).filter(
+    (exercise) => !marked.some(({ id }) => id === exercise.id)
+  );
+
   return (
-    <Page title="What helps me">
-      {hasFailed && <QueryErrorNotice onRetry={retry} />}
-      {sessions && <WhatHelpsSections sessions={sessions} />}
+    <Page isScrollable={false}>
+      <PagedList
+        recordType="exerciseSession"
+        loadPage={listRatedSessionPage}
+        renderItem={({ item }) => <RatingCard session={item} />}
+        header={
+          <>
+            <PageTitle title="What helps me" />
+            <ExerciseSection title="You marked these" exercises={marked} />
+            <ExerciseSection title="A feeling eased after these" exercises={easing} />
+            {ratedSessions.length > 0 && (
+              <TitledSection title="How strong it felt">
+                <AppText color="textMuted">
+                  These are your own notes, from 0 to 10. A feeling can grow when you give it room.
+                  That is no failure.
+                </AppText>
+              </TitledSection>
+            )}
+          </>
+        }
+        emptyView={
+          <>
+            {marked.length === 0 && <EmptyView sceneId="emptyFavorites" message={EMPTY_MESSAGE} />}
+          </>
+        }
+      />
     </Page>
   );
 }

@@ -1,16 +1,16 @@
 import { useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 
-const RECENT_SESSION_COUNT = 100;
+import { listRatedSessionPage } from './listRatedSessionPage';
 
-async function listRecentSessions(repository: Repository) {
-  const page = await repository.listExerciseSessionPage({
-    cursor: null,
-    limit: RECENT_SESSION_COUNT,
-  });
+const RATED_SESSION_COUNT = 100;
+
+async function listRatedSessions(repository: Repository) {
+  const page = await listRatedSessionPage(repository, { cursor: null, limit: RATED_SESSION_COUNT });
   return page.items;
 }
 
+/** Queries her latest rated sessions, from which the rules tell what has helped. */
 export function useSessionHistory() {
-  return useRepositoryQuery(['exerciseSession'], listRecentSessions);
+  return useRepositoryQuery(['exerciseSession'], listRatedSessions);
 }

@@ -1,11 +1,27 @@
+export interface TrackStatus {
+  /** Unreliable once the track has stopped: it can be 0. */
+  positionSec: number;
+  isPlaying: boolean;
+}
+
+/** Plays once. There is no pause, because both platforms restart a paused player by themselves. */
 export interface AudioTrack {
   play(startSec: number): void;
   seek(positionSec: number): void;
-  getStatus(): Promise<{ positionSec: number; isPlaying: boolean }>;
-  /** Stops playback and frees the player. There is no pause: iOS restarts paused players. */
+  /** Call it after play(): on Android it starts a player that is not playing. */
+  setSpeed(speed: number): void;
+  getStatus(): Promise<TrackStatus>;
+  /** Stops playback and frees the player. */
   release(): void;
 }
 
+export interface TrackOptions {
+  /** True to play over other apps' audio, false to stop it. */
+  mixesWithOthers: boolean;
+  /** Called when the track stops by itself. Not every stop is reported, so poll getStatus too. */
+  onStop: () => void;
+}
+
 export interface AudioService {
-  loadTrack(audioAsset: string): Promise<AudioTrack>;
+  loadTrack(audioAsset: string, options: TrackOptions): Promise<AudioTrack>;
 }

@@ -6,6 +6,10 @@ export type PracticeRoutes = {
     'breathingDurationMin' | 'breathingPattern' | 'spokenCuesEnabled' | 'vibrationEnabled'
   > & { stepId?: string };
   Practice: { practiceId: PracticeId; autoplay?: boolean };
+  CalmNow: undefined;
+  MakingRoom: undefined;
   Nights: undefined;
+  /** choiceId names a night practice or a night sound. */
+  NightPlayer: { choiceId: string; autoplay?: boolean };
   WhatHelps: undefined;
 };

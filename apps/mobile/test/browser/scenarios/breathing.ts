@@ -1,8 +1,17 @@
 import { getText, openStep, pressControls } from '../previewDriver';
 
 export const scenarios = [
-  { name: 'breathing-calm-now', open: (page) => pressControls(page, 'Calm now') },
-  { name: 'breathing-step', open: (page) => openStep(page, 'L1S3') },
+  {
+    name: 'breathing-calm-now',
+    open: (page) => pressControls(page, 'Calm now'),
+    inView: ['Start', 'Change'],
+  },
+  {
+    name: 'breathing-calm-now-settings',
+    open: (page) => pressControls(page, 'Calm now', 'Change'),
+    inView: ['Start'],
+  },
+  { name: 'breathing-step', open: (page) => openStep(page, 'L1S3'), inView: ['Start'] },
   {
     name: 'breathing-running',
     async open(page) {

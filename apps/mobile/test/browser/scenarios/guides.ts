@@ -1,8 +1,14 @@
+import { buildRecord, buildSaveChanges } from '../../fixtures/records';
 import { getControl, openStep, pressControls } from '../previewDriver';
 
 async function pauseAfterStart(page) {
   await getControl(page, /^0:(?!00)\d\d of /).waitFor();
   await pressControls(page, 'Pause');
+}
+
+function buildPositionChanges(audioAsset) {
+  const position = buildRecord('playbackPosition', { id: audioAsset, positionSec: 120 });
+  return buildSaveChanges({ playbackPosition: [position] });
 }
 
 export const scenarios = [
@@ -34,6 +40,7 @@ export const scenarios = [
       await openStep(page, 'L1S4');
       await pressControls(page, ...Array(5).fill('Skip this part'), 'Play');
     },
+    inView: ['Your shoulders', 'Skip this part', 'Pause'],
   },
   {
     name: 'guides-making-room-form',
@@ -50,6 +57,7 @@ export const scenarios = [
       await pauseAfterStart(page);
       await pressControls(page, '8 out of 10');
     },
+    inView: ['Try grounding', 'Open Help now'],
   },
   {
     name: 'guides-hard-moment',
@@ -65,8 +73,28 @@ export const scenarios = [
   },
   { name: 'guides-calm-practice', open: (page) => pressControls(page, 'Calm now', /^Five senses/) },
   {
-    name: 'guides-night',
-    open: (page) => pressControls(page, /^Hard moments/, 'Nights', /^An evening walk/, 'Play'),
+    name: 'guides-resume',
+    changes: buildPositionChanges('moment_empty_house'),
+    open: (page) => pressControls(page, /^Hard moments/, /^The empty house/),
+    inView: ['Going on from 2:00', 'Start again', 'Play'],
+  },
+  {
+    name: 'guides-resume-while-playing',
+    changes: buildPositionChanges('calm_short_body_scan'),
+    open: (page) => pressControls(page, 'Calm now', 'Short body scan'),
+    inView: ['Skip this part', 'Pause'],
+  },
+  {
+    name: 'guides-speed',
+    open: (page) => pressControls(page, 'Calm now', 'Five senses', /^Speed,/, 'Slower'),
+  },
+  {
+    name: 'guides-making-room-outside-lesson',
+    changes: buildSaveChanges({
+      favoritePractice: [buildRecord('favoritePractice', { id: 'makingRoom' })],
+    }),
+    open: (page) => pressControls(page, 'Calm now', 'What helps me', 'Making room'),
+    inView: ['Start the guide'],
   },
   { name: 'guides-reading', open: (page) => pressControls(page, 'Help now', /^Asking a doctor/) },
 ];

@@ -9,17 +9,21 @@ interface EmotionPickerProps {
 }
 
 export function EmotionPicker({ emotion, onChange }: EmotionPickerProps) {
-  const [customText, setCustomText] = useState(EMOTION_LABELS.includes(emotion) ? '' : emotion);
-  const [isCustom, setIsCustom] = useState(customText !== '');
+  const hasCustomText = emotion !== '' && !EMOTION_LABELS.includes(emotion);
+  const [isCustomChosen, setIsCustomChosen] = useState(hasCustomText);
+  // Kept while a label is selected, so that a stray tap does not lose her word.
+  const [previousText, setPreviousText] = useState('');
+  const isCustom = isCustomChosen || hasCustomText;
+  const customText = isCustom ? emotion : previousText;
 
   function selectLabel(label: string) {
-    setIsCustom(false);
+    setPreviousText(customText);
+    setIsCustomChosen(false);
     onChange(label);
   }
 
   function selectCustomText(text: string) {
-    setIsCustom(true);
-    setCustomText(text);
+    setIsCustomChosen(true);
     onChange(text);
   }
 

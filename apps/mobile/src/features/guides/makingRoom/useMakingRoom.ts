@@ -1,77 +1,90 @@
-import { getFieldError, isBlank, type StepOfType } from '@linden/shared';
-import { useState } from 'react';
+import { makingRoomSchemas } from '@linden/shared';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useStepDraft } from '@/features/lessons';
+import { useForm } from '@/components/forms';
+import { getStepDraftKey } from '@/features/lessons';
+import { usePlaybackState, useRecordedPlayback } from '@/features/player';
+import { useCurrentHour } from '@/hooks';
 
-import { usePlayback } from '../player/usePlayback';
-import type { ScrollRef } from '../ScrollIntoView';
-import { useSessionWriter } from '../sessions/useSessionWriter';
+const EMPTY_FORM = { emotion: '', intensityBefore: null };
 
 export type MakingRoomExercise = ReturnType<typeof useMakingRoom>;
 
-function findFirstError(emotion: string, intensityBefore: number | null) {
-  const emotionMessage = getFieldError('emotion', emotion);
-  if (emotionMessage !== null) return { field: 'emotion', message: emotionMessage } as const;
-  if (intensityBefore !== null) return null;
-  return { field: 'intensity', message: 'Please choose a number. A rough guess is fine.' } as const;
+/** The feeling and its "before" rating. A rating from an earlier day is asked for again. */
+function useFeelingForm(stepId: string | null) {
+  const form = useForm({
+    draftKey: stepId === null ? { form: 'makingRoom', subject: '' } : getStepDraftKey(stepId),
+    schemas: makingRoomSchemas,
+    initialValues: EMPTY_FORM,
+    isGuarded: false,
+  });
+  const { setValues } = form;
+  const { today } = useCurrentHour();
+  const [ratingDate, setRatingDate] = useState(form.restoredDraft?.localDate ?? today);
+
+  useEffect(() => {
+    if (ratingDate !== today) setValues({ intensityBefore: null });
+  }, [ratingDate, today, setValues]);
+
+  function rateBefore(intensityBefore: number) {
+    setRatingDate(today);
+    setValues({ intensityBefore });
+  }
+
+  return { form, rateBefore };
 }
 
-export function useMakingRoom(step: StepOfType<'makingRoom'>, scrollRef: ScrollRef) {
-  const draft = useStepDraft(step.id);
-  const playback = usePlayback(step.audioAsset, draft?.audioPositionSec);
-  const [emotion, setEmotion] = useState(draft?.emotion ?? '');
-  const [intensityBefore, setIntensityBefore] = useState(draft?.intensityBefore ?? null);
-  const [intensityAfter, setIntensityAfter] = useState<number | null>(null);
-  const [failedSubmitCount, setFailedSubmitCount] = useState(0);
-  const error = findFirstError(emotion, intensityBefore);
-  const [phase, setPhase] = useState<'form' | 'guide'>(() =>
-    error === null && playback.store.getState().positionSec > 0 ? 'guide' : 'form'
-  );
+/** The form holds her answers until she starts, and the session after. stepId is null outside the lesson. */
+export function useMakingRoom(audioAsset: string, stepId: string | null) {
+  const { form, rateBefore } = useFeelingForm(stepId);
+  const recording = useRecordedPlayback(audioAsset, { kind: 'makingRoom', stepId });
+  const { playback, recorder } = recording;
+  const { session } = recorder;
+  const hasEnded = usePlaybackState(playback, (state) => state.status === 'ended');
+  const hasPlayed = usePlaybackState(playback, (state) => state.hasPlayed);
+  const [isReading, setIsReading] = useState(false);
 
-  const choices = { emotion: isBlank(emotion) ? null : emotion, intensityBefore };
-  const saveSession = useSessionWriter(playback, {
-    kind: 'makingRoom',
-    stepId: step.id,
-    intensityAfter,
-    ...choices,
-  });
-
-  function changePhase(nextPhase: typeof phase) {
-    setPhase(nextPhase);
-    setFailedSubmitCount(0);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
-
-  function startGuide() {
+  function startGuide(mode: 'listen' | 'read') {
     Keyboard.dismiss();
-    if (error) {
-      setFailedSubmitCount(failedSubmitCount + 1);
-      return;
-    }
-    changePhase('guide');
-    playback.play();
+    const answers = form.validate();
+    if (!answers) return;
+    // A new session starts at the beginning. The player offers the earlier position.
+    if (!session && mode === 'listen') playback.seekTo(0);
+    recorder.updateSession(answers);
+    form.setValues(EMPTY_FORM);
+    setIsReading(mode === 'read');
+    if (mode === 'listen') playback.play();
   }
 
-  function editChoices() {
+  function editAnswers() {
     playback.pause();
-    changePhase('form');
+    form.setValues({
+      emotion: session?.emotion ?? '',
+      intensityBefore: session?.intensityBefore ?? null,
+    });
   }
 
+  function finishSession() {
+    playback.pause();
+    recorder.closeSession();
+    playback.reset();
+  }
+
+  const phase = session && !form.isDirty ? 'guide' : 'form';
   return {
-    playback,
-    phase,
-    emotion,
-    setEmotion,
-    intensityBefore,
-    setIntensityBefore,
-    intensityAfter,
-    setIntensityAfter,
-    error: failedSubmitCount > 0 ? error : null,
-    failedSubmitCount,
+    phase: recorder.isLoading ? 'loading' : phase,
+    form,
+    recording,
+    /** Replay returns to the form, because each session needs its own "before". */
+    playback: { ...playback, play: hasEnded ? finishSession : playback.play },
+    isFinished:
+      phase === 'guide' &&
+      (hasEnded || (!hasPlayed && isReading && recording.intensityAfter !== null)),
+    isReading,
+    rateBefore,
     startGuide,
-    editChoices,
-    saveSession,
-    getDraft: () => ({ ...choices, audioPositionSec: playback.store.getState().positionSec }),
-  };
+    editAnswers,
+    finishSession,
+  } as const;
 }

@@ -1,51 +1,38 @@
 import type { CalmPractice } from '@linden/shared';
-import { useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
 
 import { AppText, Page, Paragraphs } from '@/components/ui';
-import { useAccessMode } from '@/hooks';
+import { usePlaybackState, useRecordedPlayback } from '@/features/player';
+import { FavoriteSwitch } from '@/features/sessions';
 
 import { BodyScanCard } from '../bodyScan/BodyScanCard';
+import { GuideFooter } from '../GuideFooter';
 import { GuideScene } from '../GuideScene';
-import { Caption } from '../player/Caption';
-import { PlayerControls } from '../player/PlayerControls';
-import { Transcript } from '../player/Transcript';
-import { AfterRating } from '../sessions/AfterRating';
-import { useSessionWriter } from '../sessions/useSessionWriter';
-import { FavoriteSwitch } from './FavoriteSwitch';
-import { usePracticePlayback } from './usePracticePlayback';
+import { RatingAndTranscript } from '../ratings/RatingAndTranscript';
 
-export function CalmPracticePage({ practice }: { practice: CalmPractice }) {
+interface CalmPracticePageProps {
+  practice: CalmPractice;
+  autoplay: boolean;
+}
+
+export function CalmPracticePage({ practice, autoplay }: CalmPracticePageProps) {
   const isBodyScan = practice.id === 'shortBodyScan';
-  const isRestricted = useAccessMode() === 'restricted';
-  const scrollRef = useRef<ScrollView>(null);
-  const playback = usePracticePlayback(practice.audioAsset);
-  const [intensityAfter, setIntensityAfter] = useState<number | null>(null);
-  useSessionWriter(playback, {
-    kind: isBodyScan ? 'bodyScan' : 'quickCalm',
-    practiceId: practice.id,
-    intensityAfter,
-  });
+  const recording = useRecordedPlayback(
+    practice.audioAsset,
+    { kind: isBodyScan ? 'bodyScan' : 'quickCalm', practiceId: practice.id },
+    { autoplay }
+  );
+  const { playback } = recording;
+  const hasPlayed = usePlaybackState(playback, (state) => state.hasPlayed);
 
   return (
-    <Page scrollRef={scrollRef} footer={<PlayerControls playback={playback} />}>
+    <Page footer={<GuideFooter playback={playback} isBodyScan={isBodyScan} />}>
       <AppText variant="title" role="heading">
         {practice.title}
       </AppText>
       {isBodyScan ? <BodyScanCard playback={playback} /> : <GuideScene sceneId={practice.id} />}
-      <Caption playback={playback} placeholder={<Paragraphs template={practice.summary} />} />
-      {!isRestricted && (
-        <>
-          <AfterRating
-            playback={playback}
-            value={intensityAfter}
-            onChange={setIntensityAfter}
-            scrollRef={scrollRef}
-          />
-          <FavoriteSwitch practiceId={practice.id} />
-        </>
-      )}
-      <Transcript audioAsset={practice.audioAsset} />
+      {!hasPlayed && !autoplay && <Paragraphs template={practice.summary} />}
+      <RatingAndTranscript recording={recording} />
+      <FavoriteSwitch exerciseId={practice.id} />
     </Page>
   );
 }

@@ -1,67 +1,45 @@
 import type { HardMoment } from '@linden/shared';
-import { useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
 
 import { AppText, Page, Paragraphs } from '@/components/ui';
+import { usePlaybackState, useRecordedPlayback } from '@/features/player';
+import { EmergencySigns, FavoriteSwitch } from '@/features/sessions';
 import { useAccessMode } from '@/hooks';
+import { useNightPalette } from '@/theme';
 
+import { GuideFooter } from '../GuideFooter';
 import { GuideScene } from '../GuideScene';
-import { Caption } from '../player/Caption';
-import { PlayerControls } from '../player/PlayerControls';
-import { Transcript } from '../player/Transcript';
-import { usePlaybackState } from '../player/usePlayback';
-import { AfterRating } from '../sessions/AfterRating';
-import { BeforeRating } from '../sessions/BeforeRating';
-import { useSessionWriter } from '../sessions/useSessionWriter';
-import { FavoriteSwitch } from './FavoriteSwitch';
+import { BeforeRating } from '../ratings/BeforeRating';
+import { RatingAndTranscript } from '../ratings/RatingAndTranscript';
 import { FollowUpSection } from './FollowUpSection';
-import { usePracticePlayback } from './usePracticePlayback';
 
-export function HardMomentPage({ practice }: { practice: HardMoment }) {
+interface HardMomentPageProps {
+  practice: HardMoment;
+  autoplay: boolean;
+}
+
+export function HardMomentPage({ practice, autoplay }: HardMomentPageProps) {
   const isRestricted = useAccessMode() === 'restricted';
-  const scrollRef = useRef<ScrollView>(null);
-  const playback = usePracticePlayback(practice.audioAsset);
-  const hasEnded = usePlaybackState(playback, (state) => state.status === 'ended');
-  const [intensityBefore, setIntensityBefore] = useState<number | null>(null);
-  const [intensityAfter, setIntensityAfter] = useState<number | null>(null);
-  useSessionWriter(playback, {
-    kind: 'guided',
-    practiceId: practice.id,
-    intensityBefore,
-    intensityAfter,
-  });
+  const recording = useRecordedPlayback(
+    practice.audioAsset,
+    { kind: 'guided', practiceId: practice.id },
+    { autoplay }
+  );
+  const hasPlayed = usePlaybackState(recording.playback, (state) => state.hasPlayed);
+  const isForNight = practice.id === 'awakeAtNight';
+  useNightPalette(isForNight);
 
   return (
-    <Page
-      showsSafetyBanner={!isRestricted}
-      scrollRef={scrollRef}
-      footer={<PlayerControls playback={playback} />}
-    >
+    <Page footer={<GuideFooter playback={recording.playback} />}>
       <AppText variant="title" role="heading">
         {practice.title}
       </AppText>
       <GuideScene sceneId={practice.id} />
-      <Caption playback={playback} />
-      {!hasEnded && <Paragraphs template={practice.recognition} />}
-      {!isRestricted && (
-        <>
-          <BeforeRating
-            playback={playback}
-            value={intensityBefore}
-            onChange={setIntensityBefore}
-            scrollRef={scrollRef}
-          />
-          <AfterRating
-            playback={playback}
-            value={intensityAfter}
-            onChange={setIntensityAfter}
-            scrollRef={scrollRef}
-          />
-          <FollowUpSection followUp={practice.followUp} />
-          <FavoriteSwitch practiceId={practice.id} />
-        </>
-      )}
-      <Transcript audioAsset={practice.audioAsset} />
+      {!hasPlayed && <Paragraphs template={practice.recognition} />}
+      {isForNight && <EmergencySigns />}
+      {!isRestricted && <BeforeRating recording={recording} />}
+      <RatingAndTranscript recording={recording} />
+      {!isRestricted && <FollowUpSection followUp={practice.followUp} />}
+      <FavoriteSwitch exerciseId={practice.id} />
     </Page>
   );
 }

@@ -1,27 +1,29 @@
 import type { StepOfType } from '@linden/shared';
+import type { ReactNode } from 'react';
 
 import { Paragraphs } from '@/components/ui';
-import { StepPage, useStepDraft } from '@/features/lessons';
+import { StepPage } from '@/features/lessons';
+import { usePlaybackState } from '@/features/player';
 
 import { GuideScene } from '../GuideScene';
 import { useReadingPlayer } from './useReadingPlayer';
 
-export function ReadStep({ step }: { step: StepOfType<'read'> }) {
-  const draft = useStepDraft(step.id);
-  const { playback, listenButton, footer } = useReadingPlayer(
-    step.audioAsset,
-    draft?.audioPositionSec
-  );
+interface ReadStepProps {
+  step: StepOfType<'read'>;
+  /** Shown under the reading. */
+  children?: ReactNode;
+}
+
+export function ReadStep({ step, children }: ReadStepProps) {
+  const { playback, listenButton, footer } = useReadingPlayer(step.audioAsset);
+  const hasPlayed = usePlaybackState(playback, (state) => state.hasPlayed);
 
   return (
-    <StepPage
-      step={step}
-      footer={footer}
-      getDraft={() => ({ audioPositionSec: playback.store.getState().positionSec })}
-    >
+    <StepPage step={step} footer={footer} hasStarted={hasPlayed}>
       <GuideScene sceneId={step.sceneId} />
       {listenButton}
       <Paragraphs template={step.body} />
+      {children}
     </StepPage>
   );
 }

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 
 import { AppButton } from '@/components/ui';
-
-import { PlayerControls } from '../player/PlayerControls';
-import { usePlayback } from '../player/usePlayback';
+import { PlayerControls, usePlayback } from '@/features/player';
 
 /** Render listenButton above the text and footer in the page. The footer is null until Listen. */
-export function useReadingPlayer(audioAsset: string, initialPositionSec?: number | null) {
-  const playback = usePlayback(audioAsset, initialPositionSec);
+export function useReadingPlayer(audioAsset: string) {
+  const playback = usePlayback(audioAsset);
   const [isPlayerOpen, setIsPlayerOpen] = useState(false);
 
   function togglePlayer() {

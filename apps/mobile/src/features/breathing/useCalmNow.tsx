@@ -1,0 +1,81 @@
+import { CALM_PRACTICES, type CalmPracticeId } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
+
+import { AppButton, AppText, Column, Row } from '@/components/ui';
+import { EmergencySigns, SettingsDisclosure } from '@/features/sessions';
+import { useAccessMode } from '@/hooks';
+import { createStyleHook, gaps } from '@/theme';
+
+import { BreathingOptions } from './BreathingOptions';
+import { useBreathingSetup } from './useBreathingSetup';
+
+function OtherWays({ onLeave }: { onLeave: () => void }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isRestricted = useAccessMode() === 'restricted';
+
+  function openPractice(practiceId: CalmPracticeId) {
+    onLeave();
+    navigation.navigate('Practice', { practiceId, autoplay: true });
+  }
+
+  function openWhatHelps() {
+    onLeave();
+    navigation.navigate('WhatHelps');
+  }
+
+  return (
+    <Column gap={8} style={styles.otherWays}>
+      <AppText variant="bodyStrong" role="heading">
+        Other ways to steady yourself
+      </AppText>
+      <Row wraps gap={8}>
+        {CALM_PRACTICES.map((practice) => (
+          <AppButton
+            key={practice.id}
+            label={practice.title}
+            variant="secondary"
+            onPress={() => openPractice(practice.id)}
+            style={styles.button}
+          />
+        ))}
+        {!isRestricted && (
+          <AppButton
+            label="What helps me"
+            variant="secondary"
+            onPress={openWhatHelps}
+            style={styles.button}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+/** The content and the pinned button of Calm now. onLeave runs before each navigation. */
+export function useCalmNow(onLeave: () => void = () => {}) {
+  const { settings, setSettings, startBreathing } = useBreathingSetup();
+
+  function handleStart() {
+    onLeave();
+    startBreathing();
+  }
+
+  return {
+    startButton: <AppButton label="Start" icon="play" isRepeatable onPress={handleStart} />,
+    content: (
+      <>
+        <SettingsDisclosure summary={`Breathe gently for ${settings.breathingDurationMin} minutes`}>
+          <BreathingOptions settings={settings} onChange={setSettings} />
+        </SettingsDisclosure>
+        <OtherWays onLeave={onLeave} />
+        <EmergencySigns />
+      </>
+    ),
+  };
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  otherWays: { paddingTop: gaps[16], borderTopWidth: 1, borderTopColor: colors.divider },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: gaps[8] },
+}));

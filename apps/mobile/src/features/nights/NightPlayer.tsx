@@ -1,0 +1,92 @@
+import { NIGHT_PRACTICES, findSoundByAsset } from '@linden/shared';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Scene } from '@/components/illustrations';
+import { AppText, Column, Page } from '@/components/ui';
+import {
+  Caption,
+  PLAYER_MAX_SCALE,
+  PlayerControls,
+  Transcript,
+  usePlaybackState,
+} from '@/features/player';
+import { EmergencySigns, FavoriteSwitch } from '@/features/sessions';
+import { useProfile } from '@/hooks';
+import { useNightPalette } from '@/theme';
+import type { ScreenProps } from '@/types/routes';
+
+import { DarkScreenButton } from './DarkScreenButton';
+import { getNightChoice } from './nightChoices';
+import { NightOptions } from './NightOptions';
+import { useLockOnLeave } from './useLockOnLeave';
+import { useNightPlayback } from './useNightPlayback';
+
+function describeRemainder(remainingMin: number): string {
+  if (remainingMin === 0) return 'Finished';
+  return remainingMin === 1 ? '1 minute left' : `${remainingMin} minutes left`;
+}
+
+function findTitle(audioAsset: string): string | undefined {
+  const practice = NIGHT_PRACTICES.find((candidate) => candidate.audioAsset === audioAsset);
+  return (practice ?? findSoundByAsset(audioAsset))?.title;
+}
+
+export function NightPlayer({
+  choiceId,
+  autoplay = false,
+}: ScreenProps<'NightPlayer'>['route']['params']) {
+  const choice = getNightChoice(choiceId);
+  const { playback, remainingMin, settings, setSettings } = useNightPlayback(choice, autoplay);
+  const { audioAsset, isSpeech } = usePlaybackState(playback, (state) => state.item);
+  const currentTitle = findTitle(audioAsset);
+  const isLockEnabled = useProfile().profile?.lockEnabled ?? false;
+  // After Dark screen the phone lies unlocked, and anyone may pick it up.
+  const [isUnattended, setIsUnattended] = useState(false);
+
+  useNightPalette();
+  useLockOnLeave(isUnattended, () => setIsUnattended(false));
+
+  const progress = (
+    <AppText
+      role="timer"
+      color="textMuted"
+      isCentered={!isSpeech}
+      maxScale={PLAYER_MAX_SCALE}
+      style={styles.progress}
+    >
+      {describeRemainder(remainingMin)}
+    </AppText>
+  );
+  return (
+    <Page
+      footer={
+        <>
+          <Caption playback={playback} />
+          <DarkScreenButton playback={playback} onDarken={() => setIsUnattended(isLockEnabled)} />
+          <PlayerControls playback={playback} progress={progress} />
+        </>
+      }
+    >
+      <Column gap={4}>
+        <AppText variant="title" role="heading">
+          {choice.title}
+        </AppText>
+        <AppText color="textMuted">
+          {currentTitle === choice.title ? choice.summary : `Now: ${currentTitle}`}
+        </AppText>
+      </Column>
+      <Scene sceneId={choice.id} style={styles.scene} />
+      <NightOptions isSound={choice.isSound} settings={settings} onChange={setSettings} />
+      <EmergencySigns />
+      {isSpeech && <Transcript audioAsset={audioAsset} />}
+      {!isUnattended && <FavoriteSwitch exerciseId={choice.id} />}
+    </Page>
+  );
+}
+
+export function NightPlayerScreen({ route: { params } }: ScreenProps<'NightPlayer'>) {
+  return <NightPlayer key={params.choiceId} {...params} />;
+}
+
+const styles = StyleSheet.create({ progress: { flex: 1 }, scene: { aspectRatio: 2.8 } });

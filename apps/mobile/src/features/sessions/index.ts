@@ -1,0 +1,5 @@
+export { DurationChoices } from './DurationChoices';
+export { EmergencySigns } from './EmergencySigns';
+export { FavoriteSwitch } from './FavoriteSwitch';
+export { SettingsDisclosure } from './SettingsDisclosure';
+export { useSessionRecorder, type SessionSubject } from './useSessionRecorder';

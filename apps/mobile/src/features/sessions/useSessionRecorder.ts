@@ -1,0 +1,86 @@
+import { canContinueSession, createExerciseSession, type ExerciseSession } from '@linden/shared';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { presentSessionRetry, useAccessMode, useAppStateListener, useCommit } from '@/hooks';
+import { useServices } from '@/store';
+
+export type SessionSubject = Pick<ExerciseSession, 'kind'> &
+  Partial<Pick<ExerciseSession, 'stepId' | 'practiceId'>>;
+
+type SessionChanges = Partial<
+  Pick<
+    ExerciseSession,
+    'durationSec' | 'completed' | 'emotion' | 'intensityBefore' | 'intensityAfter'
+  >
+>;
+
+/**
+ * The only writer of ExerciseSession. The first update starts a session, and later ones rewrite it
+ * until it is closed or its day has passed. Nothing is written while access is restricted.
+ */
+export function useSessionRecorder(
+  subject: SessionSubject,
+  resumedSessionId: string | null = null
+) {
+  const { repository } = useServices();
+  const commit = useCommit();
+  const isRestricted = useAccessMode() === 'restricted';
+  const [session, setSession] = useState<ExerciseSession | null>(null);
+  const [isLoading, setIsLoading] = useState(resumedSessionId !== null);
+  // One slot per session, so that a late retry writes that session's latest state.
+  const slotRef = useRef({ session });
+
+  function replaceSession(nextSession: ExerciseSession | null) {
+    slotRef.current = { session: nextSession };
+    setSession(nextSession);
+  }
+
+  function saveSlot(slot: typeof slotRef.current) {
+    if (isRestricted || !slot.session) return;
+    commit([{ operation: 'save', type: 'exerciseSession', record: slot.session }]).catch(() =>
+      presentSessionRetry(() => saveSlot(slot))
+    );
+  }
+
+  function updateSession(changes: SessionChanges) {
+    const slot = slotRef.current;
+    const startedAt = new Date(Date.now() - (changes.durationSec ?? 0) * 1000);
+    slot.session = {
+      ...(slot.session ?? createExerciseSession(subject, startedAt)),
+      ...changes,
+      updatedAt: new Date().toISOString(),
+    };
+    setSession(slot.session);
+    saveSlot(slot);
+  }
+
+  const resumeSession = useEffectEvent((stored: ExerciseSession | null) => {
+    const isSameSubject = stored?.stepId === (subject.stepId ?? null);
+    if (isSameSubject && !slotRef.current.session && canContinueSession(stored, new Date())) {
+      replaceSession(stored);
+    }
+    setIsLoading(false);
+  });
+  useEffect(() => {
+    if (resumedSessionId === null) return;
+    repository.exerciseSession.get(resumedSessionId).then(
+      (stored) => resumeSession(stored),
+      () => resumeSession(null)
+    );
+  }, [repository, resumedSessionId]);
+
+  useAppStateListener((appState) => {
+    if (appState === 'active' && session && !canContinueSession(session, new Date())) {
+      replaceSession(null);
+    }
+  });
+
+  return {
+    session,
+    isLoading,
+    /** Unlike `session`, reflects updates made since the last render. */
+    getSession: () => slotRef.current.session,
+    updateSession,
+    closeSession: () => replaceSession(null),
+  };
+}

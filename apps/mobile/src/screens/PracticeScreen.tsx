@@ -1,0 +1,23 @@
+import { getPractice } from '@linden/shared';
+
+import { CalmPracticePage, ContentWarningGate, HardMomentPage } from '@/features/guides';
+import { NightPlayer } from '@/features/nights';
+import type { ScreenProps } from '@/types/routes';
+
+/** Navigating here from this screen replaces its params, so each page is keyed by practice. */
+export function PracticeScreen({ route }: ScreenProps<'Practice'>) {
+  const { practiceId, autoplay = false } = route.params;
+  const practice = getPractice(practiceId);
+  switch (practice.category) {
+    case 'hardMoment':
+      return (
+        <ContentWarningGate key={practiceId} content={practice}>
+          <HardMomentPage practice={practice} autoplay={autoplay} />
+        </ContentWarningGate>
+      );
+    case 'calm':
+      return <CalmPracticePage key={practiceId} practice={practice} autoplay={autoplay} />;
+    case 'night':
+      return <NightPlayer key={practiceId} choiceId={practiceId} autoplay={autoplay} />;
+  }
+}

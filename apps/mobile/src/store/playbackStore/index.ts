@@ -1,0 +1,2 @@
+export { createPlaybackStore, selectPlayback, type PlaybackStore } from './createPlaybackStore';
+export { isPlaybackActive, type PlaybackSource, type PlaybackState } from './playbackState';

@@ -1,0 +1,41 @@
+import { buildRecord, buildSaveChanges } from '../../fixtures/records';
+import { pressControls } from '../previewDriver';
+
+const openNights = (page, ...names) => pressControls(page, /^Hard moments/, /^Nights/, ...names);
+
+export const scenarios = [
+  {
+    name: 'nights-last-choice',
+    changes: buildSaveChanges({ playbackSettings: [buildRecord('playbackSettings')] }),
+    open: (page) => openNights(page),
+    inView: [/^Play for 60 minutes/],
+  },
+  {
+    name: 'nights-recording',
+    open: (page) => openNights(page, /^An evening walk/),
+    inView: ['Play'],
+  },
+  {
+    name: 'nights-options',
+    open: (page) => openNights(page, /^An evening walk/, 'Change', 'The sea'),
+  },
+  {
+    name: 'nights-recording-playing',
+    open: (page) => openNights(page, /^An evening walk/, 'Play'),
+    inView: ['Pause', 'Dark screen'],
+  },
+  {
+    name: 'nights-sound-playing',
+    open: (page) => openNights(page, /^Rain/, 'Play'),
+    inView: ['Pause', 'Dark screen'],
+  },
+  {
+    name: 'nights-dark-screen-instructions',
+    open: (page) => openNights(page, /^Rain/, 'Play', 'Dark screen'),
+    inView: ['Go dark'],
+  },
+  {
+    name: 'nights-dark-screen',
+    open: (page) => openNights(page, /^Rain/, 'Play', 'Dark screen', 'Go dark'),
+  },
+];
