@@ -34,6 +34,8 @@ async function resetApp(changes: RecordChange[], deviceOverrides: object = {}) {
   flushSync(() => appRoot.render(null));
   // Lets the writes that screens start on unmount reach the database first.
   await new Promise((resolve) => setTimeout(resolve));
+  // A player starts its second write only when its first has ended, which this read waits for.
+  await Promise.allSettled([browserServices.repository.profile.list()]);
   deviceState.setState(deviceState.getInitialState());
   await browserServices.settingsCache.clear();
   await browserServices.repository.eraseAll();

@@ -31,7 +31,7 @@ export function GroundingOffer({ excludedPracticeId }: GroundingOfferProps) {
       icon="hand-heart-outline"
       tintName="peach"
       isAnnounced
-      message="That is a lot to carry on your own. Take two minutes to steady yourself, or talk to someone now."
+      message="That is a lot to carry alone. Steady yourself, or talk to someone now."
     >
       <Row wraps gap={8}>
         <AppButton style={styles.button} label="Try grounding" onPress={openGrounding} />

@@ -42,7 +42,8 @@ function OtherWays({ onLeave }: { onLeave: () => void }) {
         {!isRestricted && (
           <AppButton
             label="What helps me"
-            variant="secondary"
+            icon="heart-outline"
+            variant="plain"
             onPress={openWhatHelps}
             style={styles.button}
           />

@@ -18,14 +18,24 @@ export function ContentWarningGate({ content, children }: ContentWarningGateProp
   if (content.contentWarning === undefined || isAccepted) return children;
 
   return (
-    <Page>
+    <Page
+      footer={
+        <>
+          <AppButton label="Continue" onPress={() => setIsAccepted(true)} />
+          <AppButton label="Skip this" variant="secondary" onPress={closeScreen} />
+        </>
+      }
+    >
       <AppText variant="title" role="heading">
         {content.title}
       </AppText>
       <GuideScene sceneId={content.id} />
-      <Notice icon="information-outline" tintName="sky" message={content.contentWarning} />
-      <AppButton label="Continue" onPress={() => setIsAccepted(true)} />
-      <AppButton label="Skip this" variant="secondary" onPress={closeScreen} />
+      <Notice
+        isAnnounced
+        icon="information-outline"
+        tintName="sky"
+        message={content.contentWarning}
+      />
     </Page>
   );
 }

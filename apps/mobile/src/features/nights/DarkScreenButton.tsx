@@ -8,7 +8,7 @@ import { isPlaybackActive } from '@/store';
 import { DarkScreen } from './DarkScreen';
 
 const INSTRUCTIONS =
-  'Do not lock your phone, or the sound will stop. Just put it down. It will go to sleep when the sound ends. Touch the screen to see the buttons again.';
+  'Locking it stops the sound. Just put it down, and it will sleep by itself at the end.';
 
 interface DarkScreenButtonProps {
   playback: Playback;
@@ -43,7 +43,7 @@ export function DarkScreenButton({ playback, onDarken }: DarkScreenButtonProps) 
       )}
       <ConfirmDialog
         isOpen={mode === 'instructions'}
-        title="Before it goes dark"
+        title="Do not lock your phone"
         message={INSTRUCTIONS}
         confirmLabel="Go dark"
         cancelLabel="Not now"

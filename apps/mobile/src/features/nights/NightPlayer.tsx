@@ -13,7 +13,7 @@ import {
 } from '@/features/player';
 import { EmergencySigns, FavoriteSwitch } from '@/features/sessions';
 import { useProfile } from '@/hooks';
-import { useNightPalette } from '@/theme';
+import { useAppTheme, useNightPalette } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
 import { DarkScreenButton } from './DarkScreenButton';
@@ -24,6 +24,7 @@ import { useNightPlayback } from './useNightPlayback';
 
 function describeRemainder(remainingMin: number): string {
   if (remainingMin === 0) return 'Finished';
+  if (remainingMin > 10) return `About ${Math.round(remainingMin / 5) * 5} minutes left`;
   return remainingMin === 1 ? '1 minute left' : `${remainingMin} minutes left`;
 }
 
@@ -40,6 +41,7 @@ export function NightPlayer({
   const { playback, remainingMin, settings, setSettings } = useNightPlayback(choice, autoplay);
   const { audioAsset, isSpeech } = usePlaybackState(playback, (state) => state.item);
   const currentTitle = findTitle(audioAsset);
+  const { isLargeText } = useAppTheme();
   const isLockEnabled = useProfile().profile?.lockEnabled ?? false;
   // After Dark screen the phone lies unlocked, and anyone may pick it up.
   const [isUnattended, setIsUnattended] = useState(false);
@@ -76,7 +78,7 @@ export function NightPlayer({
           {currentTitle === choice.title ? choice.summary : `Now: ${currentTitle}`}
         </AppText>
       </Column>
-      <Scene sceneId={choice.id} style={styles.scene} />
+      {!isLargeText && <Scene sceneId={choice.id} style={styles.scene} />}
       <NightOptions isSound={choice.isSound} settings={settings} onChange={setSettings} />
       <EmergencySigns />
       {isSpeech && <Transcript audioAsset={audioAsset} />}

@@ -1,5 +1,6 @@
-import { Surface } from '@/components/ui';
-import type { Playback } from '@/features/player';
+import { Reveal, Surface } from '@/components/ui';
+import { usePlaybackState, type Playback } from '@/features/player';
+import { isPlaybackActive } from '@/store';
 import { createStyleHook, gaps } from '@/theme';
 
 import { BodyOutline } from './BodyOutline';
@@ -8,13 +9,15 @@ import { useRegionCue } from './useRegionCue';
 export function BodyScanCard({ playback }: { playback: Playback }) {
   const styles = useStyles();
   return (
-    <Surface tintName="teal" style={styles.card}>
-      <BodyOutline region={useRegionCue(playback).region} style={styles.outline} />
-    </Surface>
+    <Reveal isActive={usePlaybackState(playback, isPlaybackActive)}>
+      <Surface tintName="teal" style={styles.card}>
+        <BodyOutline region={useRegionCue(playback).region} style={styles.outline} />
+      </Surface>
+    </Reveal>
   );
 }
 
 const useStyles = createStyleHook(({ isLargeText }) => ({
   card: { paddingVertical: gaps[4] },
-  outline: { height: isLargeText ? 160 : 280 },
+  outline: { height: isLargeText ? 132 : 280 },
 }));
