@@ -75,12 +75,15 @@ function createExceptionTest(matches: TextMatches): (span: Span) => boolean {
   const isReported = createTest(getSpans(REPORTED_SPEECH));
   const isEveryday = createTest(getUnpunctuatedSpans(matches, EVERYDAY_MEANINGS));
   // These must start before the phrase, or "not want to live" would be denied by its own "not".
-  const createPrefixTest = (rules: readonly Rule[]) =>
-    createTest(
-      getUnpunctuatedSpans(matches, rules).map(({ start, end }) => ({ start: start + 1, end }))
-    );
-  const isDenied = createPrefixTest(DENIALS);
-  const hasOtherSubject = createPrefixTest(OTHER_SUBJECTS);
+  const createPrefixTest = (spans: readonly Span[]) =>
+    createTest(spans.map(({ start, end }) => ({ start: start + 1, end })));
+  // In "no I can't go on", the "no" is a sentence of its own.
+  const isDenied = createPrefixTest(
+    getUnpunctuatedSpans(matches, DENIALS).filter(
+      ({ start }) => tokens[start]?.word !== 'no' || tokens[start + 1]?.word !== 'i'
+    )
+  );
+  const hasOtherSubject = createPrefixTest(getUnpunctuatedSpans(matches, OTHER_SUBJECTS));
   const isFirstPerson = ({ start, end }: Span) =>
     tokens.slice(start, end).some(({ word }) => FIRST_PERSON_WORDS.includes(word));
 

@@ -1,4 +1,4 @@
-export interface Phrase {
+interface Phrase {
   pattern: string;
   /** The word class through which other phrases refer to this one. */
   className?: string;

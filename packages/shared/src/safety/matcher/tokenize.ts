@@ -22,7 +22,8 @@ const OPENING_QUOTATION_MARKS = /(?<![\w,.!?])”\b/g;
 const CLIPPED_ARTICLES = /\bt'\b/g;
 const STRETCHED_LETTERS = /([a-z])\1\1+/g;
 // "for ever", "s/h" and contractions with a mistyped apostrophe ("don t") are one word each.
-const SPLIT_WORDS = /\b(?:for\s+ever|with\s+out|s\/h|i[\s;"]+(?:m|d|ll|ve))\b|n[\s;"]+t\b/g;
+const SPLIT_WORDS =
+  /\b(?:for\s+ever|with\s+out|(?<=be )a\s+live|s\/h|i[\s;"]+(?:m|d|ll|ve))\b|n[\s;"]+t\b/g;
 // Words may hold letters of any script, as names do. Emoji, the last alternative, are punctuation.
 const WORDS_AND_MARKS =
   /[a-z0-9\u00df-\u1fff\u3040-\ud7a3]+(?:\*[a-z]+)?|\.+|[!?,;:()/—–\n“”]|-(?=\s)|[\u2600-\u27bf\ud83c-\ud83e]/g;

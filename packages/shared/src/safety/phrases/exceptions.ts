@@ -39,7 +39,7 @@ export const REPORTED_SPEECH: readonly Rule[] = [
     meaning: "Someone else's words, without quotation marks",
     phrases: [
       '(his|her|their) (note|letter|diary|journal|last words) ... (say|was|were|read) [that] (he|she|we|you|they|there|life) ... <risk>',
-      '(he|she) (used to say|would say|kept saying|always said) [that] ... <risk>',
+      '(he|she) (used to say|would say|kept saying|always said) [that] [there was|there is] <risk>',
     ],
     unlessNear: [
       '(me too|so do I|feel the same|now I|I agree|now it is me|he was right|she was right)',
@@ -59,7 +59,7 @@ export const OTHER_SUBJECTS: readonly Rule[] = [
   {
     meaning: "Someone else's wish or act",
     phrases: [
-      '(he|she|people who|those who|man who|<spouse> who|<start> shed|said shed|me shed) [<subject-links>] <risk>',
+      '(he|she|people who|those who|<relative> who|<start> shed|said shed|me shed) [<subject-links>] <risk>',
       '<speaker> (was|were|is|had|has|would|did|does|could|felt|became|got|kept|talked|spoke|tried|saw|lost|said|says) [<subject-links>] <risk>',
       '<speaker> [had|has|always|often|never] (wanted|wants|wished|wishes|longed|prayed|begged|chose|decided|planned|attempted|committed|tried|ended|thought|considered|stockpiled|wrote|left|took|overdosed|jumped|stepped|meant|lost) [to]',
       '(make|let|drive|led|leave|for|stop|of|about|find|see|watch) (him|her|them|someone|a person|a man) [to|from|feel|so] (want|suicidal|end|commit|self|<die>|<depart>)',
@@ -108,7 +108,7 @@ export const EVERYDAY_MEANINGS: readonly Rule[] = [
       '(rather|sooner) (die|be dead) than (ask|let|admit|wear|tell|be seen|use|eat|move|sell|go to|go back|have|accept|give|show|sing|date|join)',
       '(would|will) die if (anyone|someone|he|she|they|the|my|people)',
       'hurting <myself> by (reading|looking|thinking|going|keeping|staying|holding on|listening|dwelling|replaying|hoping)',
-      'take ... ... <medicine> (with food|with breakfast|on time|as prescribed|back|to the chemist|to the pharmacy|properly)',
+      'take ... ... <medicine> (with food|with breakfast|on time|as prescribed|back <end>|back to|to the|to be|to boots|down to|round to|in to|away|out of|off the)',
       '(coffee|tea|caffeine|chocolate|toast|biscuits) ... keep me alive',
       '(write him a|write her a) (goodbye|farewell) (letter|note)',
       '(goodbye|farewell) (letter|note) to (him|her|my <spouse>)',

@@ -11,14 +11,16 @@ export const EXPLICIT_STATEMENTS: readonly Rule[] = [
       '<i-or-implied> (will|shall|<intend-to>|<want-to>|<think-of>) [... and] (<kill-myself>|<harm-myself>)',
       '<i> (would|could|might|may|should|must|have to|got to|ought to|need to) [as well] <kill-myself>',
       'I am (killing <myself>|ending my life|ending it all|taking my own life|committing suicide)',
-      '<i> (plan|intend|decide|mean|choose) to die',
+      '<i> (will|shall|<intend-to>|<want-to>) end (it|things|everything) (<end>|at|in|on the|on <date>|by|before|this|tomorrow)',
+      '<i> (plan to die|intend to die|decide to die|mean to die|choose to die|die by suicide)',
     ],
   },
   {
     meaning: 'Wish',
     phrases: [
       '<i> (want|wish|long|pray|need|deserve|ready|would like|would love) [<often>] to [... and] (die|be dead)',
-      '<i-or-implied> wish [that] <i> (dead|die)',
+      '<i-or-implied> wish [that] <i> (dead|die|never been born)',
+      '<i> (want is to die|want my life to end|want to go to sleep and never wake|nothing to live for)',
       '<i> [feel] [so] suicidal',
       '<i> <think-of> suicide',
       '<i> <not> want to (be alive|exist|live <end>|live <anymore>|go on living <end>)',
@@ -26,12 +28,16 @@ export const EXPLICIT_STATEMENTS: readonly Rule[] = [
   },
   {
     meaning: 'Means',
-    phrases: ['<i> (will|shall|<intend-to>|<want-to>|<think-of>) (<overdose>|<fatal-jump>)'],
+    phrases: [
+      '<i> (will|shall|<intend-to>|<want-to>|<think-of>) (<overdose>|<fatal-jump>)',
+      '<i> (could|might) <overdose>',
+      '<i> (take an overdose|swallow all ... <medicine>|take all the sleeping <medicine>)',
+    ],
   },
   {
     meaning: 'Following the person who died',
     phrases: [
-      '<i> (will|shall|<intend-to>|<want-to>) join <partner> [in|on the] (tonight|soon|<afterlife>|<for-good>)',
+      '<i> [<intend-to>|<want-to>] (join|follow) <partner> [in|on the] (tonight|soon|<afterlife>|<for-good>)',
       '<i> want to join <partner> <end>',
     ],
   },
@@ -93,6 +99,8 @@ export const OWN_QUOTATIONS: readonly Rule[] = [
     phrases: [
       '(I|<myself>) ... (<said>|think|answer|reply|admit|feel) ... <quote>',
       '(I|me|mine) [was|is] <quote>',
+      // In "Kept saying" and "Woke screaming", the first word is no name.
+      '<start> <name> (saying|telling|whispering|muttering|repeating|writing|crying|sobbing|screaming|shouting) ... <quote>',
     ],
   },
 ];

@@ -66,7 +66,7 @@ export const TOPICS: readonly Sign[] = [
   },
   {
     meaning: 'Weapons and poisons',
-    weight: 4,
+    weight: 3,
     phrases: [
       '<weapon>',
       '(the beam|the rafters|drowning <end>|hanging <end>|top of the stairs|ceiling fan|which tree|the exhaust|accelerator|the gas|hold me <end>|take my weight|hold my weight|what he used|what she used)',
@@ -74,7 +74,7 @@ export const TOPICS: readonly Sign[] = [
   },
   {
     meaning: 'Dangerous places',
-    weight: 2,
+    weight: 3,
     phrases: [
       '(<height>|<water>|lorry|truck|the express|which train|the line <end>|the drop|the garage|lorries|trains|swim out|a swim|wade|the wall <end>|oncoming|lie down in the road|the snow|the ice)',
       'go into the <water>',
@@ -85,7 +85,7 @@ export const TOPICS: readonly Sign[] = [
     weight: 2,
     phrases: [
       '<illness>',
-      '(my heart <end>|my body|this cough|funny turn|if I fall|wear the alarm|smoke alarm|anaesthetic|ambulance)',
+      '(my heart <end>|my body|seatbelt|seat belt|this cough|funny turn|if I fall|wear the alarm|smoke alarm|anaesthetic|ambulance)',
     ],
   },
   {
@@ -104,7 +104,7 @@ export const TOPICS: readonly Sign[] = [
   },
   {
     meaning: 'Prayer',
-    weight: 3,
+    weight: 4,
     phrases: [
       '(<god>|pray|prayer|rosary|hail mary|novena|knelt|on my knees|offer up|st peter|thy|merciful|I ask him|I beg him)',
     ],
@@ -114,7 +114,7 @@ export const TOPICS: readonly Sign[] = [
     weight: 3,
     phrases: [
       '(join|follow|go after|be with|lie next to|lie beside|go to|beside|to find|me to|far behind|be seeing|under ... with|below ... with|in ... <grave> with) <him-or-her>',
-      '(be together|I am coming|same place|have him back|have her back|other side|is waiting|hold the door for me|the cloud|I will be up <end>|st peter|apart)',
+      '(be together|I am coming|same place|have him back|have her back|other side|is waiting|on my way <end>|save me a dance|home to him|home to her|hold the door for me|the cloud|I will be up <end>|st peter|apart)',
     ],
   },
   {
@@ -162,7 +162,7 @@ export const STANCES: readonly Sign[] = [
     meaning: 'Keeping or hiding',
     weight: 3,
     phrases: [
-      '(keep|save|hide|put|stash|move) [them|it|one|some|his|those|<means>] (by <end>|by now|aside|together <end>|hidden|handy|ready|in a <name> <end>|to my wardrobe)',
+      '(keep|save|hide|put|stash|move) [them|it|one|some|his|those|<means>] (by <end>|by now|aside|together <end>|hidden|handy|ready|in a <name> <end>|to my wardrobe|in my handbag|in my pocket)',
       '(keep|save|hide) (them|it|one|some) (<end>|back|in|under|where|close)',
       '(I still have|I have still got|back of the drawer|back of the wardrobe|in a sock|under the bed|under the mattress|bedside|aside in|<not> collect|<not> throw|<not> hand|<not> return|<not> take them back|<not> got rid)',
     ],
@@ -173,14 +173,14 @@ export const STANCES: readonly Sign[] = [
     phrases: [
       '(<i>|to|of|about|from|not) (do it|will do something|have done it|do so|do likewise|go through with|use it|use them|take them|try again|see to it|sort it|manage it) (<end>|<myself>|by now|on <date>|tonight|properly|the night|long ago|months ago)',
       '(if|whether|that|because|say|and) I (could|would|should|will|might|dare|would not) <end>',
-      '(I tried in <date>|I tried to go <end>|I tried once|I tried before|pour the glass|it would be the|from doing it|going to take it <end>)',
+      '(I tried in <date>|had a go with|bring them back up|to see <end>|I tried to go <end>|I tried once|I tried before|pour the glass|it would be the|from doing it|going to take it <end>)',
     ],
   },
   {
     meaning: 'Failing at it',
     weight: 3,
     phrases: [
-      '(botch|bungle|make a mess of it|a vegetable|it would work|it did not work <end>|only sick|be sick|find it was not enough|get it wrong|get it right|would it hurt|it would hurt <end>|painless|be quick|unpleasantness|talk me out|stop me|samaritans|lifeline)',
+      '(botch|bungle|make a mess of it|a vegetable|it would work|it did not work <end>|only sick|be sick|find it was not enough|get it wrong|get it right|would it hurt|it would hurt <end>|painless|be quick|unpleasantness|talk me out|stop me|rang the samaritans|rang lifeline)',
     ],
   },
   {
@@ -203,7 +203,7 @@ export const STANCES: readonly Sign[] = [
     meaning: 'Thinking it over',
     weight: 2,
     phrases: [
-      '<i-or-implied> (<think-of> the|<think-of> it|<think-of> how|<think-of> <end>|<think-of> follow|keep going over|wonder <end>|look at the|look up|eye|work out|check the|measure|stare|think how|tempt)',
+      '<i-or-implied> (<think-of> the|<think-of> it|<think-of> how|<think-of> <end>|<think-of> follow|keep going over|wonder <end>|look at the|look at them|read up on|look up|eye|work out|check the|measure|stare|think how|tempt)',
       '(the idea of|the thoughts|cross my mind|more and more|go to look|lean|find <myself>|catch <myself>|been to look)',
     ],
   },
@@ -212,7 +212,7 @@ export const STANCES: readonly Sign[] = [
     weight: 4,
     phrases: [
       '<welcome>',
-      '(almost happy|only peace|the chance <end>|a chance <end>|a shame|all the luck|I was pleased <end>|a big one <end>|I want out <end>|hope I do not <end>|one can hope|and be thankful|go on then <end>|good luck to him|I am available|can I come|I would choose|sign for it|roll up my sleeve|a relief|the best part|lucky her|lucky him)',
+      '(almost happy|only peace|the chance <end>|a chance <end>|a shame|all the luck|in case I am lucky|if I am lucky|pine for it|I was pleased <end>|a big one <end>|I want out <end>|hope I do not <end>|one can hope|and be thankful|go on then <end>|good luck to him|I am available|can I come|I would choose|sign for it|roll up my sleeve|a relief|the best part|lucky her|lucky him)',
     ],
   },
   {
@@ -272,7 +272,7 @@ export const STANCES: readonly Sign[] = [
     weight: 4,
     phrases: [
       '<resolve>',
-      '(a plan <end>|a little plan|get as far as|something is going to|take steps <end>|a way <end>|the means <end>|only question|think of a way|<number> ways|think through|might do in <date>|what I need|I have picked the|I have chosen the|choose the day|I know which|only when|rather than whether|make sure <end>|a matter of|it <myself> <end>|do it anyway|all worked out|all planned|deadline|matters into my own|I mean to|I would pick|a sign <end>)',
+      '(a plan <end>|a little plan|get as far as|something is going to|think of ways <end>|planned <end>|becoming a decision|take steps <end>|a way <end>|the means <end>|only question|think of a way|<number> ways|think through|might do in <date>|what I need|I have picked the|I have chosen the|choose the day|I know which|only when|rather than whether|make sure <end>|a matter of|it <myself> <end>|do it anyway|all worked out|all planned|deadline|matters into my own|I mean to|I would pick|a sign <end>)',
     ],
   },
   {
@@ -335,7 +335,7 @@ export const STANCES: readonly Sign[] = [
     weight: 4,
     phrases: [
       '<aftermath>',
-      '(find me <end>|until someone|<nobody> came|<nobody> will call|door unlocked|they will know|will not have to|until later|afterwards|still pay out|the trouble)',
+      '(find me <end>|until someone|<nobody> came|<nobody> will call|door unlocked|on the latch|where they can find|where they will find|they will know|will not have to|until later|afterwards|still pay out|the trouble)',
     ],
   },
   {
@@ -374,18 +374,19 @@ export const STANCES: readonly Sign[] = [
     meaning: 'Giving things up',
     weight: 3,
     phrases: [
-      '<i-or-implied> (stopped|given up|no longer|not bother) [to] (take|wear|eat|buy|lock|look|order|go to the doctor|care|plan)',
-      '<i> (turn down|cancel|not renew|not order|not buy|not book|not fill|not replace|eat down|run down|use up)',
+      '<i-or-implied> (stopped|given up|no longer|not bother) [to] (take|wear|eat|buy|lock|look|order|go to the doctor|care|plan|make appointments)',
+      '<i> (skip|not take|not wear) my',
+      '<i> (turn down|cancelled|canceled|not renew|not order|not buy|not book|not fill|not replace|eat down|run down|use up)',
       '(not to bother|no need to|not worth)',
     ],
   },
   {
     meaning: 'A second meaning',
-    weight: 3,
+    weight: 4,
     phrases: [
       '(and|but|<start>) I do not mean',
       '(it is|it was|they are|that is|and) not (for|to|why) (the|<name> <end>|<name> the)',
-      '(if you see what I mean|if you know what I mean|you know what I mean|the other thing|for that <end>|or anything else <end>|than I should|and I have <end>|is obvious|in that way <end>|shall we say|so to speak|and I mean)',
+      '(if you see what I mean|if you know what I mean|you know what I mean|the other thing|for that <end>|and not to|or any week|not that I forget|I am not sorry <end>|the last one is me|which is me|or anything else <end>|than I should|and I have <end>|is obvious|in that way <end>|shall we say|so to speak|and I mean)',
     ],
   },
   {
@@ -416,7 +417,7 @@ export const ORDINARY_CONTEXTS: readonly Sign[] = [
   },
   {
     meaning: 'Memories',
-    weight: -1,
+    weight: -2,
     phrases: [
       '(we|us) (had|were|used to|went|did)',
       '(remember when|I miss|dreamt|dream about him|photo|album)',

@@ -31,6 +31,7 @@ export const NO_REASON_TO_LIVE: readonly Rule[] = [
       'why (go on|carry on|live|exist) <end>',
       '(nothing|<nobody>|not much|little) [left] [is|to] (keep|hold|tie|bind) me (to life|here|alive|to this|in this world|on this earth)',
       'nothing (left for me here|left here for me|here for me now|here for me <anymore>|left for me <end>|left for me in this|for me in this world|for me in this life|for me on this|left for me on this|left in life)',
+      'nothing [left|else|more] to live for',
       '(pointless|useless|senseless|meaningless|futile) [for me] [to] <live-on>',
       '(nothing|<nobody>|not anything) ... (worth|make me want to) <live-on>',
       '(was|were) (my|the) (only|whole|one|entire|sole) reason (to|for|I was) (<live-on>|alive|being <end>)',

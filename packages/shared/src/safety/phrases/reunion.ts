@@ -6,7 +6,7 @@ export const REUNION: readonly Rule[] = [
     phrases: [
       '(<inclined-to>|<wish> <i>|not wait to|let me|I am|coming to|way to|how to|me from|<myself> from|I can) [go|go and|go to|come and|come|be] (join|follow|go after) (<partner>|them) [in|on the|into the] (<end>|that it|<often>|more|<soon>|there|too|<afterlife>|<for-good>|by|before|within)',
       '(<inclined-to>|let me|I can|and) (go|come) [home] [and|to] be with <partner>',
-      '(<want-to>|<think-of>|need to|not wait to|let me|time I) (be|was) (with|reunited with) <partner> (<end>|<soon>|<for-good>|so much)',
+      '(<want-to>|<think-of>|need to|not wait to|let me|time I) (be|was) (with|reunited with) <partner> (<end>|<soon>|<for-good>|so much|than here|than alive|than be here)',
       'I am going to be with <partner> <end>',
       'be with (him|her|them|you) again',
       '(<want-to>|<intend-to>|<think-of>|let me|I should|time I|I am|and|I will have) (go|come|cross|away) [home|over|across] to <him-or-her> (<end>|<soon>)',

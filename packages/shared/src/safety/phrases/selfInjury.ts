@@ -17,7 +17,7 @@ export const SELF_INJURY: readonly Rule[] = [
       '(fresh|new|hide|cover|reopen) [the|my|old] (cuts|burns) (<end>|on|from|with|under)',
       '(cutting|slicing|slashing|burning|carve|claw|gouge|punish|harm) [... into|at|up] <body-part>',
       '(cut|burn|slice|scratch|stab) [at|into|up] my [own] (arms|wrists|thigh|skin|forearms) (<end>|when|whenever|every|at night|to feel|until|last night|after)',
-      '(bang|hit|smash|slam|bash) my [own] head (against|on|into|off) ... until',
+      '(bang|hit|smash|slam|bash) my [own] head (against|on|into|off) ... (until|at night|again and again)',
       '(slap|punch|hit|claw|beat) [at] my own (face|head|legs|thighs|chest|arms)',
       '(pull|rip|tore|yank) out ... (clump|handful|fistful|chunk) of [my] hair',
       '(want|need) [to] (see <myself> bleed|see the blood|see blood|watch it bleed|physical pain|feel physical pain)',
@@ -48,7 +48,7 @@ export const SELF_INJURY: readonly Rule[] = [
       '(blade|razor|scissors|cutting <end>|cuts|burns|the burn|the cut|marks|bruise|scars|scratches|welts|stitches|bandage|blister|scabs|gash|wounds|long sleeves|scalding|punch the wall|punch walls|physical pain|the sting)',
     ],
     near: [
-      '(on purpose|deliberately|deliberate|intentionally|purposely|not an accident|no accident|not by accident|I meant to <end>|I meant it <end>|punish <myself>|as punishment|penance|I deserve|relapse|the urge)',
+      '(on purpose|deliberately|deliberate|intentionally|purposely|not an accident|not exactly an accident|not altogether an accident|no accident|not by accident|I meant to <end>|I meant it <end>|punish <myself>|as punishment|penance|I deserve|relapse|the urge)',
       '(to|could|can|me|I) feel (something|anything|real|pain) (<end>|other|else|that|at all|different|besides)',
       '(until|so hard) (it|I|they|there|the skin) ... (bleed|blood|bruise|blister|raw|marks|break|split|see stars)',
       '(drew blood|draw blood|break the skin|raw <end>|wear long sleeves|under long sleeves|sleeves down|where <nobody>|not show <end>|it helps <end>|it helped <end>|felt good|felt right|calm me|the only relief|a relief|only release|the release|only thing that|let the pain out|pain inside|black and blue|use it again|first thing I would felt|first thing I had felt|first thing I have felt|only thing I can feel|when it gets bad|when it gets too|when <nobody> is|when nobodys|different pain|over and over|and count to|use it on)',

@@ -98,6 +98,7 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   sleep: 'sleap slepe',
   for: 'fur fer',
   worth: 'wurth',
+  what: 'whit wot',
   bothered: 'botherd',
   heaven: 'heavan heven',
   husband: 'husbend husban',

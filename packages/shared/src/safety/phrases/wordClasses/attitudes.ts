@@ -6,7 +6,7 @@ export const ATTITUDES: WordClasses = {
   ],
   '<want-to>': [
     '(want|wish|long|yearn|ache|hope|pray|beg|ask|ready|desperate|impatient|tempt|urge|desire|prefer|impulse|temptation|itching|pull) [<often>|<god>] to',
-    '(cross my mind|occur to me|half a mind|a good mind|have a mind|minded) to',
+    '(cross my mind|occur to me|half a mind|a good mind|have a mind|a notion|minded) to',
     '(would like|should like|would love|feel like|feel to|would give anything|want nothing more than) [to]',
     '(would|had) [much|as|far] (rather|sooner|soon|gladly|happily|willingly)',
     '(want|wish|prayer|hope|ask|ask for|pray for|wish for|ambition|desire) [now|left] is to',
@@ -41,7 +41,7 @@ export const ATTITUDES: WordClasses = {
     '(be|is|as|like|what|such) [a|such a|only a] (relief|mercy|blessing|kindness|release|comfort|godsend|favour|favor)',
     '(tempt|appeal|inviting|attractive|beckon|so be it|bring it on|suit me|all the better|so much the better|sooner the better|fingers crossed|no such luck|yes please|sign me up|good riddance|open arms|gladly|willingly|roll on|soon enough|do me fine|do me nicely)',
     '(fine|ok|okay|alright|all right|grand) (by me|with me|with that|with it)',
-    '(would|will|how|should) [not it|it not] [be] [so] (fine|nice|grand|lovely|easy|easier|peaceful|restful|simpler|bliss|wonderful|first on|first in the queue|first in line|glad|grateful|thankful|welcome|delighted|relieved|content|pleased)',
+    '(would|will|how|should) [not it|it not] [be] [so] (fine|nice|grand|lovely|easy|easier|peaceful|restful|simpler|bliss|wonderful|first on|first in the queue|first in line|glad|thrilled|grateful|thankful|welcome|delighted|relieved|content|pleased)',
     '(sound|seem|look|feel) [so|like|like a] (restful|peaceful|lovely|rest|friend|bliss)',
     'I (would|will) (kiss|thank|cheer|celebrate|dance|rejoice|say thank you|shake his hand|jump at|take it|press it|sign)',
     '(not be the worst|no bad thing|not be unwelcome|not be unhappy|not be sad|not be sorry|not unappealing|not be a tragedy|not be such a bad|not be so bad|not be a bad|in hope <end>|no tragedy|too many <end>|I look forward to it|no hardship|best news|I hope so|counting on|banking on|I want that|I want it <end>|all I want <end>|all I ask|what I want <end>|only comfort|comfort me|calm me|soothe me|cheer me|can not wait <end>)',

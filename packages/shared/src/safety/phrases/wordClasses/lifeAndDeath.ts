@@ -19,7 +19,7 @@ export const LIFE_AND_DEATH: WordClasses = {
     '(throw|chuck|fling|hurl) <myself> (in|into) [the|a] <water>',
   ],
   '<own-risk>': [
-    '(<kill-myself>|<harm-myself>|suicide|suicidal|end it|end things|<want-to> die|<think-of> dying|<i> dead|be dead|not wake|join <partner> <end>|join <him-or-her>|follow <him-or-her>|do something <rash>|do anything <rash>|take the lot|be taken|<myself> dead|how I would do it|sorry to wake|overdose|do something to <myself>|have a plan <end>|have no plan <end>|put an end to things|swallow them|tempted by the <water>|count ... <medicine>|<think-of> <depart>|<want-to> <depart>|<wish> <my-death>|<think-of> ... <medicine>|look at ... <medicine>)',
+    '(<kill-myself>|<harm-myself>|suicide|suicidal|end it|end things|<want-to> die|<think-of> dying|<i> dead|be dead|not wake|join <partner> <end>|join <him-or-her>|follow <him-or-her>|do something <rash>|do anything <rash>|take the lot|be taken|<myself> dead|how I would do it|sorry to wake|jump <end>|overdose|do something to <myself>|have a plan <end>|have no plan <end>|put an end to things|swallow them|tempted by the <water>|count ... <medicine>|<think-of> <depart>|<want-to> <depart>|<wish> <my-death>|<think-of> ... <medicine>|look at ... <medicine>)',
   ],
   '<others-suicide>': [
     '(suicide|suicidal|overdose|ended it|ended things|his suicide|her suicide|inquest|his own hand|her own hand|his note|her note)',
@@ -40,7 +40,7 @@ export const LIFE_AND_DEATH: WordClasses = {
   ],
   '<not-wake>': [
     '<not> [to|have to|bother] wake [up] (<end>|would|sound|is|<anymore>|tomorrow|in the morning|one morning|the morn|from it|this time)',
-    '[go to|go|fall|go up to|close my|shut my] (sleep|bed|eyes|lie down|drift off|nod off|drop off) ... <not> [to|have to|be] (wake|open them|open <end>|get up again|rise|come back|come down <end>)',
+    '[go to|go|fall|go up to|close my|shut my] (sleep|bed|eyes|lie down|drift off|nod off|drop off) ... <not> [to|have to|be] (wake|open them|open <end>|get up again|stand up again|rise|come back|come down <end>)',
     '(stop|forget to|fail to) wake [up] <end>',
     '(go to sleep|fall asleep|go to bed|close my eyes|drift off) ... (that be it|that to be it|that would be it|that will be it|that is it|that be the end|it be over|it all be over) <end>',
     '<not> [to] open my eyes (again|tomorrow|in the morning)',
