@@ -143,3 +143,9 @@ body {
 #app [aria-hidden='true']:has([aria-label='Help now']) {
   visibility: hidden;
 }
+
+/* A covered screen keeps its layout, as on a phone. Otherwise its list collapses and loses its place. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -50,6 +50,7 @@ export function RecyclingList<Item>(
       <FlashList
         maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         renderScrollComponent={PageScrollView}
+        scrollEventThrottle={16}
         CellRendererComponent={ListCell}
         {...listProps}
       />

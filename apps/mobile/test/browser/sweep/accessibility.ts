@@ -13,14 +13,15 @@ function findSmallTargets() {
   return [...document.querySelectorAll(selector)]
     .filter(
       (element) =>
-        element.checkVisibility() && Math.min(element.offsetWidth, element.offsetHeight) < 48
+        element.checkVisibility({ visibilityProperty: true }) &&
+        Math.min(element.offsetWidth, element.offsetHeight) < 48
     )
     .map((element) => element.ariaLabel ?? element.outerHTML);
 }
 
 function findHorizontalOverflow() {
   const visibleElements = [...document.querySelectorAll('html, body *')].filter((element) =>
-    element.checkVisibility()
+    element.checkVisibility({ visibilityProperty: true })
   );
   return visibleElements
     .filter((element) => {
