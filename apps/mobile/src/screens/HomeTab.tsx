@@ -1,9 +1,7 @@
 import { getGreetingForHour, isNightHour, isRecentLowestMood } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
 
-import { AppText, GroundingOffer, LinkRow, Page, RowGroup } from '@/components/ui';
+import { AppText, GroundingOffer, LinkRow, Page, Reveal, RowGroup } from '@/components/ui';
 import { CalmNowButton } from '@/features/breathing';
 import { CheckInPrompt, useLatestCheckIn } from '@/features/checkIns';
 import { ContinueCard, OverallProgressCard } from '@/features/lessons';
@@ -22,23 +20,20 @@ function Greeting({ hour }: { hour: number }) {
 
 export function HomeTab() {
   const navigation = useNavigation();
-  const scrollRef = useRef<ScrollView>(null);
   const { today, hour, now } = useCurrentHour();
   const latestCheckIn = useLatestCheckIn();
   const hasLowestMood = latestCheckIn !== undefined && isRecentLowestMood(latestCheckIn, now);
   const suggestion = hasLowestMood ? (
-    <GroundingOffer />
+    <Reveal>
+      <GroundingOffer />
+    </Reveal>
   ) : (
     <HomeSuggestion today={today} hour={hour} latestCheckIn={latestCheckIn} />
   );
   const isSuggestionFirst = hasLowestMood || isNightHour(hour);
 
-  useEffect(() => {
-    if (hasLowestMood) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [hasLowestMood]);
-
   return (
-    <Page scrollRef={scrollRef} footer={<CalmNowButton />}>
+    <Page footer={<CalmNowButton />}>
       <Greeting hour={hour} />
       {isSuggestionFirst && suggestion}
       <ContinueCard />

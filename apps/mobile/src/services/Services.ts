@@ -25,6 +25,6 @@ export interface Services {
   notifications: NotificationScheduler;
   repository: Repository;
   settingsCache: SettingsCache;
-  systemAppearance?: SystemAppearance;
+  systemAppearance: SystemAppearance;
   shortcuts: Shortcuts;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Scene, type IllustrationId } from '@/components/illustrations';
-import { gaps } from '@/theme';
+import { gaps, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Column } from './Stack';
@@ -16,9 +16,11 @@ interface EmptyViewProps {
 
 /** An illustration and a centred message, for empty, locked and error states. */
 export function EmptyView({ sceneId, title, message, children }: EmptyViewProps) {
+  const { isLargeText } = useAppTheme();
   return (
     <Column gap={16} style={styles.container}>
-      <Scene sceneId={sceneId} />
+      {/* With large text, the picture would push the message out of view. */}
+      {!isLargeText && <Scene sceneId={sceneId} />}
       {title !== undefined && (
         <AppText variant="title" role="heading" isCentered>
           {title}

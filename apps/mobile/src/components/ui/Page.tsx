@@ -6,7 +6,6 @@ import {
   View,
   type LayoutChangeEvent,
   type ScrollView,
-  type ViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -53,10 +52,6 @@ interface PageProps {
   isScrollable?: boolean;
   /** @deprecated Use Reveal. */
   scrollRef?: RefObject<ScrollView | null> | undefined;
-  /** @deprecated Use useIsPageCramped. */
-  onFrameLayout?: ViewProps['onLayout'];
-  /** @deprecated Inputs fit the viewport by themselves. */
-  onViewportLayout?: ViewProps['onLayout'];
   /** @deprecated Ignored. */
   showsSafetyBanner?: boolean;
   /** Pinned below the content and above the keyboard. */
@@ -75,8 +70,6 @@ export function Page({
   background = 'page',
   isScrollable = true,
   scrollRef,
-  onFrameLayout,
-  onViewportLayout,
   footer,
   children,
 }: PageProps) {
@@ -102,7 +95,6 @@ export function Page({
   function handleFrameLayout(event: LayoutChangeEvent) {
     const { height } = event.nativeEvent.layout;
     if (height > 0) setIsCramped(height < CRAMPED_FRAME_HEIGHT);
-    onFrameLayout?.(event);
   }
 
   const content = isScrollable ? (
@@ -110,7 +102,6 @@ export function Page({
       ref={scrollRef}
       // Lets a hardware keyboard scroll a page that has no controls.
       tabIndex={0}
-      onLayout={onViewportLayout}
       contentContainerStyle={[styles.column, styles.content]}
     >
       {title !== undefined && <PageTitle title={title} subtitle={subtitle} />}

@@ -22,7 +22,9 @@ export function PageHeader({ backLabel }: { backLabel: string }) {
   );
 
   return (
-    <Row style={[styles.header, isCramped && styles.crampedHeader]}>
+    <Row
+      style={[styles.header, isCramped && [styles.crampedHeader, { borderColor: colors.divider }]]}
+    >
       {hasBackButton ? (
         <Touchable accessibilityLabel={backLabel} onPress={closeScreen} style={styles.back}>
           <Glyph name="chevron-left" color={colors.primaryText} size={32} />
@@ -49,7 +51,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: layoutMetrics.gutter,
   },
-  crampedHeader: { height: layoutMetrics.controlHeight },
+  crampedHeader: { height: layoutMetrics.touchTarget + gaps[8], borderBottomWidth: 1 },
   back: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { formatCount } from '@linden/shared';
 import { useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { createStyleHook, layoutMetrics } from '@/theme';
+import { createStyleHook } from '@/theme';
 
 import { AppText } from './AppText';
 import { BaseTextInput } from './BaseTextInput';
@@ -20,10 +20,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'accessibilityLabel' | 'ed
   onLimitExceeded?: (refusedText: string) => void;
   hint?: string;
   error?: string | null;
-  /** @deprecated Ignored. */
-  showsSafetyBanner?: boolean;
-  /** Grows to the height that the parent leaves. */
-  fillsParent?: boolean;
 }
 
 export function TextField({
@@ -34,7 +30,6 @@ export function TextField({
   onLimitExceeded,
   hint,
   error = null,
-  fillsParent = false,
   style,
   ...inputProps
 }: TextFieldProps) {
@@ -57,7 +52,7 @@ export function TextField({
   }
 
   return (
-    <Column gap={8} style={fillsParent && styles.fill}>
+    <Column gap={8}>
       <AppText variant="bodyStrong">{label}</AppText>
       {hint !== undefined && (
         <AppText variant="footnote" color="textMuted">
@@ -68,7 +63,7 @@ export function TextField({
         accessibilityLabel={label}
         value={value}
         onChangeText={handleChangeText}
-        style={[fillsParent && styles.fill, message !== null && styles.invalid, style]}
+        style={[message !== null && styles.invalid, style]}
         {...inputProps}
       />
       {value.length >= maxLength * COUNTER_THRESHOLD && (
@@ -82,7 +77,6 @@ export function TextField({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  fill: { flex: 1, minHeight: layoutMetrics.controlHeight },
   invalid: { borderColor: colors.errorText },
   counter: { textAlign: 'right' },
 }));

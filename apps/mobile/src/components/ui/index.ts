@@ -19,11 +19,8 @@ export { Paragraphs } from './Paragraphs';
 export { ProgressTrack } from './ProgressTrack';
 export { QueryErrorNotice } from './QueryErrorNotice';
 export { RecyclingList } from './RecyclingList';
-export { PageScrollView } from './reveal/PageScrollView';
 export { Reveal } from './reveal/Reveal';
 export { RowGroup } from './RowGroup';
-/** @deprecated Page shows the banner. */
-export const SafetyBanner: (props: { isCompact?: boolean }) => null = () => null;
 export { SearchInput } from './SearchInput';
 export { Column, Row } from './Stack';
 export { Surface, TouchableSurface } from './Surface';
@@ -32,3 +29,5 @@ export { TitledSection } from './TitledSection';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { useIsPageCramped } from './useIsPageCramped';
+/** @deprecated Page shows the banner. */
+export const SafetyBanner = () => null;

@@ -53,7 +53,7 @@ export function ProfileTheme({ children }: { children: ReactNode }) {
     void AccessibilityInfo.isReduceMotionEnabled().then(setSystemReduceMotion);
   }, []);
 
-  useEffect(() => systemAppearance?.setColorScheme(colorScheme), [systemAppearance, colorScheme]);
+  useEffect(() => systemAppearance.setColorScheme(colorScheme), [systemAppearance, colorScheme]);
 
   return (
     <ThemeScope

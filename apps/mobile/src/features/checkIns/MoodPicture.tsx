@@ -11,9 +11,9 @@ const SIZE = 56;
 
 /** A decorative landscape with the mood's weather. */
 export const MoodPicture = memo(function MoodPicture({ mood }: { mood: number }) {
-  const { isDark, tints } = useAppTheme();
+  const { isDark, isNight, tints } = useAppTheme();
   const { tintName, Weather } = getMoodOption(mood);
-  const colors = getSceneColors(tintName, isDark);
+  const colors = getSceneColors(tintName, isDark, isNight);
 
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.zenith }]}>

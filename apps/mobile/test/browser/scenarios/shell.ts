@@ -1,16 +1,27 @@
 import { createSampleData } from '../../../dev/sampleData';
-import { getControl, getText, pressControls, setDeviceState } from '../previewDriver';
+import { getControl, openKeyboard, pressControls, setDeviceState } from '../previewDriver';
+
+const SAFETY_BANNER = /Find someone to talk to$/;
 
 export const scenarios = [
   { name: 'welcome', profile: { onboardingDone: false } },
+  {
+    name: 'welcome-safety-banner',
+    profile: { onboardingDone: false },
+    async open(page) {
+      await getControl(page, /^First name/).fill('I want to die');
+      await openKeyboard(page);
+    },
+    inView: [SAFETY_BANNER, 'Begin'],
+  },
   {
     name: 'welcome-reminders-denied',
     profile: { onboardingDone: false },
     async open(page) {
       await setDeviceState(page, { denyNotifications: true });
       await pressControls(page, /^Reminders/);
-      await getText(page, 'Open phone Settings').scrollIntoViewIfNeeded();
     },
+    inView: [/^Your phone is not allowing/],
   },
   { name: 'startup-error', device: { failReads: true } },
   { name: 'lock', profile: { lockEnabled: true } },
@@ -24,7 +35,9 @@ export const scenarios = [
       await pressControls(page, 'Save');
       await getControl(page, 'Try grounding').waitFor();
     },
+    inView: [SAFETY_BANNER, 'Calm now'],
   },
+  { name: 'home-night', changes: createSampleData(), time: '2027-01-09T03:00' },
   { name: 'lessons', changes: createSampleData(), open: (page) => pressControls(page, 'Lessons') },
   {
     name: 'lesson-detail',
@@ -35,6 +48,7 @@ export const scenarios = [
   {
     name: 'settings-reminders',
     open: (page) => pressControls(page, 'Settings', /^Reminders/, 'Sunday', /^Time,/),
+    inView: ['Choose a time'],
   },
   {
     name: 'settings-nickname-save-failed',
@@ -51,5 +65,6 @@ export const scenarios = [
   {
     name: 'settings-erase',
     open: (page) => pressControls(page, 'Settings', 'Erase all data', 'Erase everything'),
+    inView: ['Please type ERASE in capital letters.'],
   },
 ];

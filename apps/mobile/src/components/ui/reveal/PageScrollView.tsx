@@ -14,7 +14,7 @@ import { RevealContext } from './Reveal';
 /** The visible height of the enclosing scroll view. */
 export const ViewportHeightContext = createContext(Infinity);
 
-/** The scroll view that Reveal moves. A FlashList takes it as its renderScrollComponent. */
+/** The scroll view that Reveal moves. */
 export function PageScrollView({
   ref,
   onLayout,

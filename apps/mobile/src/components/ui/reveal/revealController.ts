@@ -11,8 +11,8 @@ type ScrollViewHandle = ScrollView & { getInnerViewRef: () => Measurable | null 
 export interface RevealTarget {
   elementRef: RefObject<Measurable | null>;
   /**
-   * Every kind is revealed on request, and stays in view when the viewport shrinks. Once she has
-   * scrolled away, an input returns at the next resize, and an error at the next press in the footer.
+   * Every kind is revealed on request, and stays in view when the viewport shrinks. An input or an
+   * error returns then even if she had scrolled away from it.
    */
   kind: 'content' | 'error' | 'input';
 }
@@ -52,19 +52,26 @@ export function createRevealController() {
       measureSpan(scrollView.getInnerViewRef()),
       ...Array.from(targets, async ([{ elementRef, kind }, batch]) => ({
         ...(await measureSpan(elementRef.current)),
-        isRequired: batch === currentBatch || kind === 'input',
+        isRequested: batch === currentBatch,
+        kind,
         rank: getRank(kind, batch),
       })),
     ]);
     const startOffset = viewport.top - content.top;
     const previousViewport = { top: startOffset, height: previousViewportHeight };
+    const hasGrown = viewport.height > previousViewportHeight;
     previousViewportHeight = viewport.height;
 
     // When not all of them fit, the last one wins: the highest rank, and within it the topmost.
     const offset = measured
       .filter(({ height }) => height > 0)
       .map((span) => ({ ...span, top: span.top - content.top }))
-      .filter((span) => span.isRequired || getRevealOffset(previousViewport, span) === startOffset)
+      .filter(
+        (span) =>
+          span.isRequested ||
+          (span.kind !== 'content' && !hasGrown) ||
+          getRevealOffset(previousViewport, span) === startOffset
+      )
       .sort((left, right) => left.rank - right.rank || right.top - left.top)
       .reduce((top, span) => getRevealOffset({ top, height: viewport.height }, span), startOffset);
     if (offset !== startOffset && scrollView === mountedScrollView)
