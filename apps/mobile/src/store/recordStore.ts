@@ -11,6 +11,7 @@ import {
 } from '@linden/shared';
 import { createStore } from 'zustand';
 
+import { listAllRecords } from '@/services/repository/listAllRecords';
 import type { Repository, RescueResult } from '@/services/repository/Repository';
 
 import { EMPTY_CACHE, readCache, updateCache, type RecordCache } from './recordCache';
@@ -100,11 +101,8 @@ export function createRecordStore(repository: Repository) {
 
       restore: (records, onProgress) =>
         enqueueWrite(async () => {
-          const stored = await repository.readSnapshot(
-            RECORD_TYPES,
-            scaleProgress(onProgress, 0, 0.3)
-          );
-          const { changes, conflictCount } = await mergeBackup(stored.records, records, new Date());
+          const stored = await listAllRecords(repository, scaleProgress(onProgress, 0, 0.3));
+          const { changes, conflictCount } = await mergeBackup(stored, records, new Date());
           await repository.importChanges(changes, scaleProgress(onProgress, 0.3, 1));
           publishWrite(updateCache(get().cache, changes), RECORD_TYPES);
           return { conflictCount };

@@ -67,6 +67,16 @@ describe.each(RECORD_TYPES)('a zeroed root page of table %s', (damagedType) => {
   });
 });
 
+test('a zeroed page of entry text is reported, even the last page of a long entry', async () => {
+  const database = createTemporaryDatabase();
+  const entry = buildRecord('journalEntry', { text: `${'a'.repeat(6000)}THE END` });
+  await database.connect().repository.journalEntry.save(entry);
+  const bytes = database.readAllBytes();
+  zeroPage(bytes, Math.ceil(bytes.indexOf('THE END') / PAGE_SIZE_BYTES));
+  const { repository } = createDatabaseFrom(bytes).connect();
+  await expect(repository.journalEntry.get(entry.id)).rejects.toThrow(DamagedDatabaseError);
+});
+
 describe('a rescue', () => {
   test.each(['journalEntry', 'journalSearch', 'journalEntryByOrder', 'compactionRequest'])(
     'loses nothing when the root page of %s, which holds no record, is zeroed',

@@ -144,12 +144,5 @@ export function createMemoryRepository(): Repository {
       const page = selectPage('journalEntry', entries, request);
       return { ...page, items: page.items.map((entry) => summarizeJournalEntry(entry, terms)) };
     },
-    listThoughtNotePage: (request) => createCollection('thoughtNote').listPage(request),
-    listCheckInPage: (request) => createCollection('checkIn').listPage(request),
-    listExerciseSessionPage: (request) => createCollection('exerciseSession').listPage(request),
-    listMoodsBetween: async (startDate, endDate) =>
-      listRecords('checkIn', { localDate: { min: startDate, max: endDate } })
-        .map(({ localDate, mood }) => ({ localDate, mood }))
-        .sort((left, right) => compareValues(Object.values(left), Object.values(right))),
   };
 }

@@ -8,14 +8,14 @@ test('the charted range is 30 days including today', () => {
 
 test('calculateDailyMoods returns the mean of each day, oldest first', () => {
   const checkIns = [
-    { localDate: '2026-06-03', mood: 1 },
-    { localDate: '2026-06-01', mood: 5 },
-    { localDate: '2026-06-03', mood: 4 },
+    { localDate: '2026-06-03', mood: 1, count: 2 },
+    { localDate: '2026-06-01', mood: 5, count: 1 },
+    { localDate: '2026-06-03', mood: 4, count: 1 },
   ];
 
   expect(calculateDailyMoods(checkIns)).toEqual([
     { localDate: '2026-06-01', meanMood: 5 },
-    { localDate: '2026-06-03', meanMood: 2.5 },
+    { localDate: '2026-06-03', meanMood: 2 },
   ]);
 });
 
@@ -23,6 +23,7 @@ test('calculateDailyMoods is independent of input order', () => {
   const checkIn = fc.record({
     localDate: fc.constantFrom('2026-12-31', '2027-01-01', '2027-01-02'),
     mood: fc.integer({ min: 1, max: 5 }),
+    count: fc.integer({ min: 1, max: 3 }),
   });
   fc.assert(
     fc.property(fc.array(checkIn), (checkIns) => {

@@ -18,12 +18,12 @@ export function getMoodChartStartDate(today: LocalDate): LocalDate {
 
 /** Returns one mean for each local day that has a check-in, oldest first. */
 export function calculateDailyMoods(
-  checkIns: readonly Pick<CheckIn, 'localDate' | 'mood'>[]
+  moodCounts: readonly (Pick<CheckIn, 'localDate' | 'mood'> & { count: number })[]
 ): DailyMood[] {
   const totalsByDate = new Map<LocalDate, { sum: number; count: number }>();
-  for (const { localDate, mood } of checkIns) {
-    const { sum, count } = totalsByDate.get(localDate) ?? { sum: 0, count: 0 };
-    totalsByDate.set(localDate, { sum: sum + mood, count: count + 1 });
+  for (const { localDate, mood, count } of moodCounts) {
+    const total = totalsByDate.get(localDate) ?? { sum: 0, count: 0 };
+    totalsByDate.set(localDate, { sum: total.sum + mood * count, count: total.count + count });
   }
   return [...totalsByDate]
     .map(([localDate, { sum, count }]) => ({ localDate, meanMood: sum / count }))

@@ -52,9 +52,7 @@ export function SaveBackupScreen() {
         <EmptyView
           sceneId="backup"
           title={title}
-          message={
-            'On a new phone, install Linden and tap "Used Linden before?" It shows you what to do.'
-          }
+          message={'On a new phone, install Linden and tap "Used Linden before?"'}
         >
           {damagedCount > 0 && (
             <Notice

@@ -14,7 +14,11 @@ export function MoodTrendCard() {
   const startDate = getMoodChartStartDate(today);
   const listDailyMoods = useCallback(
     async (repository: Repository) =>
-      calculateDailyMoods(await repository.listMoodsBetween(startDate, today)),
+      calculateDailyMoods(
+        await repository.checkIn.countBy(['localDate', 'mood'], {
+          localDate: { min: startDate, max: today },
+        })
+      ),
     [startDate, today]
   );
   const { data: dailyMoods, hasFailed, retry } = useRepositoryQuery(['checkIn'], listDailyMoods);

@@ -11,9 +11,10 @@ export const EntryRow = memo(function EntryRow(entry: JournalEntrySummary) {
   const navigation = useNavigation();
   const dateText = formatDateWithWeekday(entry.localDate);
   const title = getEntryTitle(entry);
+  const parts = entry.excerpt ?? [{ text: entry.firstLine, isMatch: false }];
   return (
     <TouchableSurface
-      accessibilityLabel={`${dateText}, ${title}, ${entry.firstLine}`}
+      accessibilityLabel={`${dateText}, ${title}, ${parts.map(({ text }) => text).join('')}`}
       onPress={() => navigation.navigate('JournalEditor', { entryId: entry.id })}
       style={styles.row}
     >
@@ -24,7 +25,15 @@ export const EntryRow = memo(function EntryRow(entry: JournalEntrySummary) {
         {title}
       </AppText>
       <AppText color="textMuted" numberOfLines={2}>
-        {entry.firstLine}
+        {parts.map(({ text, isMatch }, index) =>
+          isMatch ? (
+            <AppText key={index} variant="bodyStrong">
+              {text}
+            </AppText>
+          ) : (
+            text
+          )
+        )}
       </AppText>
     </TouchableSurface>
   );

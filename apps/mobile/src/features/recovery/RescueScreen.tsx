@@ -20,21 +20,21 @@ function ResultPage({ result, onContinue }: { result: RescueResult; onContinue: 
   useAnnouncement(description);
   return (
     <Page
-      title="Ready to use again"
+      title="Rescue finished"
       subtitle={description}
       footer={<AppButton label="Continue" onPress={onContinue} />}
     >
+      <Notice
+        icon="file-clock-outline"
+        tintName="amber"
+        message={`The damaged file stays on this phone for ${DAMAGED_FILE_RETENTION_DAYS} days. You can remove it sooner in Settings.`}
+      />
       <Notice
         icon="archive-outline"
         tintName="sky"
         message={
           'If anything is missing, you can restore a backup. Go to Settings, then "Move to a new phone".'
         }
-      />
-      <Notice
-        icon="file-clock-outline"
-        tintName="amber"
-        message={`The damaged file stays on this phone for ${DAMAGED_FILE_RETENTION_DAYS} days. You can remove it sooner in Settings.`}
       />
       {result.isProfileReplaced && (
         <Notice

@@ -1,17 +1,13 @@
 import type {
-  CheckIn,
+  AnyRecord,
   ExcerptPart,
-  ExerciseSession,
   FieldName,
   JournalEntry,
-  LocalDate,
   ProgressListener,
   RecordChange,
   RecordLists,
   RecordMap,
   RecordType,
-  ThoughtNote,
-  AnyRecord,
 } from '@linden/shared';
 
 export interface PageRequest {
@@ -114,17 +110,6 @@ export interface Repository extends RecordCollections {
     searchText: string,
     filter?: RecordFilter<JournalEntry>
   ): Promise<Page<JournalEntrySummary>>;
-  /** @deprecated Use thoughtNote.listPage. */
-  listThoughtNotePage(request: PageRequest): Promise<Page<ThoughtNote>>;
-  /** @deprecated Use checkIn.listPage. */
-  listCheckInPage(request: PageRequest): Promise<Page<CheckIn>>;
-  /** @deprecated Use exerciseSession.listPage. */
-  listExerciseSessionPage(request: PageRequest): Promise<Page<ExerciseSession>>;
-  /** Both dates are inclusive. */
-  listMoodsBetween(
-    startDate: LocalDate,
-    endDate: LocalDate
-  ): Promise<Pick<CheckIn, 'localDate' | 'mood'>[]>;
 }
 
 /** Thrown by open() when a newer release of the app wrote the database. */

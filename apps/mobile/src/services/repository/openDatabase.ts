@@ -17,7 +17,7 @@ const CONNECTION_PRAGMAS = [
 ];
 
 // The phone's binding gives a message but no result code.
-const CORRUPTION_MESSAGE = /malformed|not a database/;
+const CORRUPTION_MESSAGE = /malformed|not a database|unsupported file format/;
 /** A migration that fails like this would fail at every launch. */
 const UNEXPECTED_CONTENT_MESSAGE = /already exists|no such table|constraint failed/;
 

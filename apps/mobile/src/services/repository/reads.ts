@@ -10,8 +10,14 @@ import {
   type RecordType,
 } from '@linden/shared';
 
-import { joinConditions, type SqlCondition } from './conditions';
-import { UnreadableRecordError, type Page, type PageRequest, type Snapshot } from './Repository';
+import { buildFilterConditions, joinConditions, type SqlCondition } from './conditions';
+import {
+  DamagedDatabaseError,
+  UnreadableRecordError,
+  type Page,
+  type PageRequest,
+  type Snapshot,
+} from './Repository';
 import { decodeRow, quoteNames } from './rows';
 import type { SqlConnection, SqlRow, SqlValue } from './SqlDriver';
 
@@ -34,7 +40,15 @@ function createCursor(type: RecordType, row: SqlRow): string {
   return JSON.stringify(listSortColumns(type).map((column) => row[column]));
 }
 
-function selectRows(
+/** SQLite reads a zeroed last overflow page without an error. No valid text contains NUL. */
+function buildZeroByteTest(type: RecordType): string {
+  const tests = getDeclaration(type).writingFields.map(
+    (field) => `instr(CAST("${field}" AS BLOB), x'00')`
+  );
+  return tests.join(' OR ') || 'FALSE';
+}
+
+async function selectRows(
   connection: SqlConnection,
   type: RecordType,
   { conditions = [], direction, cursor, limit = NO_LIMIT }: RowRange
@@ -50,10 +64,15 @@ function selectRows(
   }
   const predicate = joinConditions([...cursorConditions, ...conditions]);
   const ordering = sortColumns.map((column) => `"${column}" ${direction}`).join(', ');
-  return connection.query({
-    sql: `SELECT * FROM "${type}" WHERE ${predicate.sql} ORDER BY ${ordering} LIMIT ?`,
+  const rows = await connection.query({
+    sql: `SELECT *, ${buildZeroByteTest(type)} AS hasZeroByte FROM "${type}"
+      WHERE ${predicate.sql} ORDER BY ${ordering} LIMIT ?`,
     params: [...predicate.params, limit],
   });
+  if (rows.some((row) => row.hasZeroByte)) {
+    throw new DamagedDatabaseError(`A text in table ${type} contains a zero byte`);
+  }
+  return rows;
 }
 
 function parseRow<Type extends RecordType>(type: Type, row: SqlRow): RecordMap[Type] | null {
@@ -65,10 +84,8 @@ export async function getRecord<Type extends RecordType>(
   type: Type,
   key: string
 ): Promise<RecordMap[Type] | null> {
-  const [row] = await connection.query({
-    sql: `SELECT * FROM "${type}" WHERE "${getDeclaration(type).key}" = ?`,
-    params: [key],
-  });
+  const conditions = buildFilterConditions({ [getDeclaration(type).key]: key });
+  const [row] = await selectRows(connection, type, { conditions, direction: 'ASC' });
   if (!row) return null;
   const record = parseRow(type, row);
   if (!record) throw new UnreadableRecordError(`Row ${key} of table ${type} fails validation`);

@@ -66,19 +66,5 @@ export function createSqlRepository(driver: SqlDriver): Repository {
       const page = await listRecordPage(database, 'journalEntry', request, conditions);
       return { ...page, items: page.items.map((entry) => summarizeJournalEntry(entry, terms)) };
     },
-    listThoughtNotePage: (request) => collections.thoughtNote.listPage(request),
-    listCheckInPage: (request) => collections.checkIn.listPage(request),
-    listExerciseSessionPage: (request) => collections.exerciseSession.listPage(request),
-
-    async listMoodsBetween(startDate, endDate) {
-      const rows = await database.query({
-        // The last two conditions skip invalid rows.
-        sql: `SELECT localDate, mood FROM checkIn
-          WHERE localDate BETWEEN ? AND ? AND date(localDate) = localDate AND mood BETWEEN 1 AND 5
-          ORDER BY localDate, mood`,
-        params: [startDate, endDate],
-      });
-      return rows.map((row) => ({ localDate: String(row.localDate), mood: Number(row.mood) }));
-    },
   };
 }

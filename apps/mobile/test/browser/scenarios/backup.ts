@@ -89,7 +89,7 @@ export const scenarios = [
       await openRescue(page, 'Rescue my writing');
       await getControl(page, 'Continue').waitFor();
     },
-    inView: [/^Linden saved 1 journal entry/],
+    inView: [/^Linden saved 1 journal entry/, /^The damaged file stays/],
   },
   {
     name: 'backup-damaged-file',

@@ -1,11 +1,13 @@
 import {
   SLICE_SIZE,
   type AnyRecord,
+  type Conversion,
   type RawRecordLists,
   type SliceReporter,
   type Upgrade,
 } from '@linden/shared';
 
+import { DamagedDatabaseError } from '../Repository';
 import { buildInsert, decodeRow, quoteNames } from '../rows';
 import type { SqlConnection, SqlRow } from '../SqlDriver';
 import type { TableDefinition } from './Migration';
@@ -47,6 +49,17 @@ export async function rebuildTables(
   const executeSql = (sql: string) => connection.query({ sql });
   const lookup = await readLookup(connection, upgrade);
 
+  function convertRecord(conversion: Conversion, record: AnyRecord): AnyRecord[] {
+    try {
+      return [conversion.convert(record, lookup)].flat() as AnyRecord[];
+    } catch (error) {
+      // A retry would fail again, whereas a rescue skips the row.
+      throw new DamagedDatabaseError(
+        `A ${conversion.from} row cannot be converted: ${String(error)}`
+      );
+    }
+  }
+
   async function fillTable(type: string, table: string): Promise<void> {
     const conversion = upgrade.conversions[type];
     const columnTypes = upgrade.previousColumnTypes[conversion?.from ?? type];
@@ -59,9 +72,7 @@ export async function rebuildTables(
       return;
     }
     await forEachRowSlice(connection, conversion.from, reportSlice, async (rows) => {
-      const records = rows.flatMap((row) =>
-        conversion.convert(decodeRow(row, columnTypes), lookup)
-      ) as AnyRecord[];
+      const records = rows.flatMap((row) => convertRecord(conversion, decodeRow(row, columnTypes)));
       if (records.length > 0) await connection.query(buildInsert(table, columns, records));
     });
   }
