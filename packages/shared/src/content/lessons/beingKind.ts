@@ -111,6 +111,7 @@ A letter comforts some people and upsets others. You can mark this step complete
       be kind to myself, self compassion, self care, hard on myself, beating myself up, guilt,
       feel guilty, survivor guilt, should have been me, regrets, bad wife,
       wasnt a good enough wife, lost my patience with him, took him for granted, failure,
-      forgive myself`,
+      forgive myself, wish i had been kinder, nicer to him, shouted at him, nagged him,
+      was horrible to him, things i said, we argued, guilty for being alive`,
   }),
 };

@@ -74,6 +74,7 @@ If you would rather leave your breath alone, stroke your arm up and down at the 
   loadDetails: () => ({
     searchTerms: `
       grounding, ground myself, come back to the present, waves of grief, stages of grief,
-      what is grief, how to cope, coping skills`,
+      what is grief, how to cope, coping skills, what is normal, am i grieving right,
+      grieving process`,
   }),
 };

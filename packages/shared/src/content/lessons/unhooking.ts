@@ -95,6 +95,7 @@ If it is about debt, losing your home or someone hurting you, please tell a pers
   loadDetails: () => ({
     searchTerms: `
       unhooking, if only, what ifs, overthinking, ruminating, negative thoughts,
-      thoughts going round and round, blame myself`,
+      thoughts going round and round, blame myself, cant stop thinking, mind wont stop,
+      going over and over, obsessing`,
   }),
 };

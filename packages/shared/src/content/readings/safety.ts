@@ -59,7 +59,8 @@ If you have thoughts of ending your life, say that first, and ask to be seen tod
         should i see a doctor, gp, physician, nurse, clinic, appointment,
         what to say to the doctor, professional help, need a therapist, therapy, counselling,
         counsellor, grief counseling, psychologist, psychiatrist, mental health, referral,
-        antidepressants, medication, not coping`,
+        antidepressants, medication, not coping, struggling, need professional help,
+        getting worse, see someone about it`,
     }),
   }),
 ];

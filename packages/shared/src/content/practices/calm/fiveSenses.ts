@@ -12,7 +12,7 @@ export const FIVE_SENSES = defineCalmPractice({
     searchTerms: `
       calm down, calm me down, need to calm down now, grounding exercise, ground myself, 54321,
       overwhelmed, too much, freaking out, spiralling, panicking, anxious right now, stressed,
-      quick exercise, mindfulness, steady`,
+      quick exercise, mindfulness, steady, everything is too much, cant cope`,
     segments: [
       {
         text: 'Look straight ahead, and pick one thing. Say what it is, and what colour it is.',

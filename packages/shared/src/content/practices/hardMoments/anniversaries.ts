@@ -25,7 +25,8 @@ export const ANNIVERSARIES = defineHardMoment({
       new years eve, easter, valentines day, mothers day, fathers day, diwali, eid, hanukkah,
       passover, holi, karva chauth, barsi, yahrzeit, months mind, matariki, festival,
       festive season, special days, special occasions, dreading the date, all the firsts,
-      how to mark the day`,
+      how to mark the day, holidays, death anniversary, deathiversary, would have been,
+      day he died is coming up, bank holiday, long weekend, shraddh, ramadan`,
     segments: [
       {
         text: 'There is a date on your mind, still to come or already here. Sometimes the weather or the light tells you, before the calendar does.',

@@ -7,7 +7,7 @@ export const ASKING_WHY = defineHardMoment({
   summary: 'For the question that will not stop after a suicide or sudden death.',
   audioAsset: 'moment_asking_why',
   scene: { artwork: 'HeronInMist', tint: 'sky' },
-  topicIds: ['circumstances', 'guiltAndAnger'],
+  topicIds: ['guiltAndAnger', 'circumstances'],
   suitableMonths: ANY_MONTH,
   circumstanceIds: ['suicide', 'suddenDeath'],
   contentWarning:

@@ -19,11 +19,11 @@ export const AWAKE_AT_NIGHT = defineHardMoment({
   },
   loadDetails: () => ({
     searchTerms: `
-      cant sleep, cant get back to sleep, wake up at 3am, 2am, 4am, three in the morning,
-      middle of the night, small hours, early hours, wide awake, lying awake, keep waking up,
-      up all night, insomnia, sleepless, scared at night, night panic, nights are the worst,
-      mind racing at night, brain wont switch off, tossing and turning, wake up and remember,
-      waking too early`,
+      cant sleep, cant get back to sleep, wake up at 3 am, middle of the night, small hours,
+      early hours, wide awake, lying awake, keep waking up, up all night, insomnia, sleepless,
+      scared at night, night panic, nights are the worst, mind racing at night,
+      brain wont switch off, tossing and turning, wake up and remember, waking too early,
+      wake up and he is not there, reach for him in bed, dread the nights, hate nights, no sleep`,
     segments: [
       {
         text: 'It is the middle of the night, and you are awake. If there is a lamp within reach, you could switch it on.',

@@ -23,7 +23,9 @@ export const BELONGINGS = defineHardMoment({
       sorting through, wardrobe, closet, shed, garage, shoes, coat, toothbrush, possessions,
       get rid of, throw away, give away, donate, charity shop, op shop, goodwill, thrift store,
       declutter, cant part with, wedding ring, take off my ring, still wear my ring,
-      wedding band, jewellery, mangalsutra, keepsake`,
+      wedding band, jewellery, mangalsutra, keepsake, sleep with his shirt, wear his jumper,
+      sweater, pillow, smells of him, cant wash the sheets, his tools, his car, his chair,
+      his room, left everything as it was`,
     segments: [
       {
         text: "Choose just one thing. Let it be something of your partner's, or something from your life together. It does not need to be the hardest one.",

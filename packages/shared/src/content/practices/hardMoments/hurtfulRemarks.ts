@@ -24,7 +24,8 @@ export const HURTFUL_REMARKS = defineHardMoment({
       he is in a better place, everything happens for a reason, at least he, you are still young,
       stay strong, time heals, platitudes, cliches, unwanted advice, compared it to divorce,
       friend upset me, sister said, people dont understand, what do i say back,
-      sick of being asked how are you`,
+      sick of being asked how are you, keep telling me to move on, people keep saying, be strong,
+      know how you feel, things people say, mother in law is nasty, comments, offended`,
     segments: [
       {
         text: 'It probably took them five seconds to say. You have been hearing it ever since, while you wash up, or while you try to sleep.',

@@ -26,7 +26,10 @@ export const IMAGES_OF_DEATH = defineHardMoment({
       keep seeing him dead, his face when he died, i found him, found his body, did cpr,
       watched him die, last breath, final moments, reliving it, replaying that day,
       replaying the night he died, cant get the picture out of my head, cant unsee it,
-      intrusive thoughts, every time i close my eyes, haunted, ambulance, sirens, paramedics`,
+      intrusive thoughts, every time i close my eyes, haunted, ambulance, sirens, paramedics,
+      cant stop thinking about the day he died, cant stop thinking about how he died,
+      moment he died, died in my arms, died in front of me, images in my head,
+      plays over and over, see him lying there, on the floor, horror`,
     segments: [
       {
         text: 'Keep your eyes open for this one. You will not be asked to look at the picture, or to tell what happened. You can stop whenever you want.',

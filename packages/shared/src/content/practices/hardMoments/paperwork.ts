@@ -22,7 +22,8 @@ export const PAPERWORK = defineHardMoment({
       cant face the post, unopened mail, pile of letters, forms, admin, sadmin,
       overwhelmed by paperwork, bills, cant pay the bills, worried about money, money worries,
       finances, financial, broke, cant afford, one income, lost his income, make ends meet, debt,
-      mortgage, rent, bank, tax, budget, putting it off`,
+      mortgage, rent, bank, tax, budget, putting it off, no money, short of money,
+      how will i manage financially, he left me in debt, he handled the money, envelopes`,
     segments: [
       {
         text: 'Somewhere near you there is a pile of letters, or a list of messages you have not opened. We are not going to deal with the pile. We are going to look at one.',

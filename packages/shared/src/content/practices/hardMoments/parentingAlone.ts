@@ -7,7 +7,7 @@ export const PARENTING_ALONE = defineHardMoment({
   summary: 'One honest sentence for your child, and one adult for you.',
   audioAsset: 'moment_parenting_alone',
   scene: { artwork: 'ShelteredSapling', tint: 'amber' },
-  topicIds: ['circumstances', 'familyAndFriends'],
+  topicIds: ['familyAndFriends', 'circumstances'],
   suitableMonths: ANY_MONTH,
   circumstanceIds: ['children'],
   recognition:

@@ -23,7 +23,9 @@ export const PARTNERS_JOB = defineHardMoment({
       maintenance, jobs around the house, chores, something broke, broken, boiler, furnace,
       geyser, leak, plumbing, fuse, light bulb, mow the lawn, mower, garden, yard, gutters, snow,
       car trouble, tyre, bins, trash, computer, handyman, tradie, feel useless, helpless,
-      never done it before`,
+      never done it before, never paid a bill, he did the cooking, cant cook,
+      cant do it all myself, everything falls on me, tap, roof, power cut, load shedding,
+      walk the dog, pets`,
     segments: [
       {
         text: 'If you have a tool or a set of instructions in your hand, put it down for now. Give your fingers a shake. If anything about the job is unsafe, step away and call for help first.',

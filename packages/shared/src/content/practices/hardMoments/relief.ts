@@ -7,7 +7,7 @@ export const RELIEF = defineHardMoment({
   summary: 'For when the caring was long, or life together was hard.',
   audioAsset: 'moment_relief',
   scene: { artwork: 'ClearingRain', tint: 'rose' },
-  topicIds: ['circumstances', 'guiltAndAnger'],
+  topicIds: ['guiltAndAnger', 'circumstances'],
   suitableMonths: ANY_MONTH,
   circumstanceIds: ['longIllness'],
   recognition:
@@ -24,7 +24,8 @@ export const RELIEF = defineHardMoment({
       glad he is dead, wished he would die, wanted it to end, feel free, freedom, dont miss him,
       didnt love him, unhappy marriage, difficult marriage, bad marriage,
       complicated relationship, he was abusive, abuse, controlling, violent, he hit me,
-      mixed feelings, am i a bad person`,
+      mixed feelings, am i a bad person, feel lighter, weight lifted, happier without him,
+      life is easier now, glad he isnt suffering, narcissist`,
     segments: [
       {
         text: 'Here is something that seldom gets said at a funeral. When a person dies, the one who was nearest may feel relief.',

@@ -23,7 +23,8 @@ export const SHARING_NEWS = defineHardMoment({
       want to tell him, wish i could tell him, miss talking to him, went to call him,
       picked up the phone, keep texting him, no one to tell, nobody to share things with,
       good news, he is missing everything, he will never meet the new grandchild, graduation,
-      my best friend, soulmate`,
+      my best friend, soulmate, miss my husband, still love him, ache for him, need him,
+      wish he was here, would give anything`,
     segments: [
       {
         text: 'For a second, you were going to tell your partner. The words were all lined up. And then you remembered.',

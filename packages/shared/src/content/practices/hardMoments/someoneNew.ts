@@ -24,7 +24,9 @@ export const SOMEONE_NEW = defineHardMoment({
       fall in love again, will i ever love again, remarry, marry again, companion,
       feels like cheating, betraying him, disloyal, guilty for laughing, guilty for being happy,
       guilty for having fun, enjoyed myself, good day, moving on, slept with someone, sex,
-      widows fire`,
+      widows fire, see someone else, seeing someone, asked me out, like another man,
+      kids dont approve, ok to be happy, smile again, laughed and felt bad,
+      dont want anyone else`,
     segments: [
       {
         text: 'Something in you sat up and took an interest. Maybe you laughed until you had to wipe your eyes. Maybe you wanted to be held, or caught yourself hoping that a certain person would call.',

@@ -24,7 +24,8 @@ export const WAVE_IN_PUBLIC = defineHardMoment({
       grocery store, shopping, tesco, walmart, woolies, mall, on the bus, on the train,
       crying in the car, crying at work, in church, meltdown, lost it in front of everyone,
       embarrassed, our song came on, music sets me off, triggered, triggers, grief attack,
-      ambush, hit me out of nowhere, comes in waves, hold it together`,
+      ambush, hit me out of nowhere, comes in waves, hold it together, cried at the checkout,
+      queue, restaurant, cry in front of people`,
     segments: [
       {
         text: 'Press your heels down into your shoes. Nobody can see you doing it. Keep pressing, a little harder than you need to.',

@@ -19,10 +19,9 @@ export const YEARS_LATER = defineHardMoment({
   loadDetails: () => ({
     searchTerms: `
       grief came back, hit me again, years on, years ago, after all these years, three years,
-      four years, five years, ten years, twenty years, still miss him, still hurts,
-      still crying after years, thought i was over it, thought i was doing better,
-      back to square one, setback, going backwards, relapse, delayed grief, feels like yesterday,
-      long time ago`,
+      five years, still miss him, still hurts, still crying after years, thought i was over it,
+      thought i was doing better, back to square one, setback, going backwards, relapse,
+      delayed grief, feels like yesterday, long time ago`,
     segments: [
       {
         text: 'It has been a long time, and here it is again. It can come with a smell, or a wedding, or a birthday your partner never reached. Often it gives no reason.',

@@ -30,10 +30,10 @@ It hurts to think that they won't remember. Start a box, with pictures, a sweate
       sources: [SOURCES.nhsChildren, SOURCES.nhsChildReactions],
       searchTerms: `
         toddler, baby, infant, newborn, pregnant, preschooler, little one, small children,
-        young kids, 2 year old, 3 year old, 4 year old, 5 year old, keeps asking for daddy,
-        where is daddy, when is daddy coming home, asks for papa, doesnt understand,
-        too young to remember, wont remember her dad, never know his father, clingy, tantrums,
-        wetting the bed, nursery, daycare, creche, kindergarten, kindy`,
+        young kids, 2 year old, keeps asking for daddy, where is daddy,
+        when is daddy coming home, asks for papa, doesnt understand, too young to remember,
+        wont remember her dad, never know his father, clingy, tantrums, wetting the bed, nursery,
+        daycare, creche, kindergarten, kindy`,
     }),
   }),
   defineReading({
@@ -65,8 +65,7 @@ See a doctor about drink, drugs, missed school, or weeks of shutting everyone ou
       nextIds: ['parentingAlone', 'talkingWithChildren', 'supportServices'],
       sources: [SOURCES.nhsChildren, SOURCES.nhsChildReactions],
       searchTerms: `
-        teenager, teen, teenage son, teenage daughter, adolescent, 12 year old, 13 year old,
-        14 year old, 15 year old, 16 year old, 17 year old, son wont talk,
+        teenager, teen, teenage son, teenage daughter, adolescent, 12 year old, son wont talk,
         daughter wont talk about her dad, shuts me out, stays in his room, acting out, angry son,
         moody, withdrawn, refusing school, skipping school, grades, exams, high school, college,
         letter to the school, tell the teacher, worried about my son, daughter is self harming`,

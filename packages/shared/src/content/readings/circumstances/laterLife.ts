@@ -27,11 +27,11 @@ And leave the top shelf to someone else. People like to be asked for something t
       sources: [SOURCES.nhsFalls, SOURCES.hscFalls],
       searchTerms: `
         cant manage on my own, managing alone, coping on my own at my age, elderly,
-        old and alone, getting old, senior, pensioner, im 75, im 80, im 85, im 90,
-        what if i fall, had a fall, scared of falling, who do i call, who will look after me,
-        he was my carer, i dont drive, he did the driving, transport, getting to appointments,
-        getting the shopping, stairs, frail, disabled, mobility, home help, aged care,
-        meals on wheels, personal alarm, stay independent, no family nearby`,
+        old and alone, getting old, senior, pensioner, im 75, what if i fall, had a fall,
+        scared of falling, who do i call, who will look after me, he was my carer, i dont drive,
+        he did the driving, transport, getting to appointments, getting the shopping, stairs,
+        frail, disabled, mobility, home help, aged care, meals on wheels, personal alarm,
+        stay independent, no family nearby`,
     }),
   }),
   defineReading({
@@ -56,9 +56,8 @@ You are also the only keeper of a great many stories. Tell one. Choose somebody 
       nextIds: ['smallMemory', 'loneliness', 'managingAlone'],
       sources: [SOURCES.niaSpouse],
       searchTerms: `
-        married 50 years, married for 60 years, together 40 years, 45 years, 55 years,
-        fifty years, sixty years, forty years, golden wedding, lifetime together,
-        whole life together, all my adult life, childhood sweetheart,
+        married 50 years, married for 60 years, together 40 years, fifty years, golden wedding,
+        lifetime together, whole life together, all my adult life, childhood sweetheart,
         together since we were teenagers, since i was 18, never known life without him,
         half of me is gone, other half, too old to start again, he had a good innings,
         good long life, all my friends are dead, old age`,

@@ -29,7 +29,9 @@ If you want a goodbye, you can make one, however long it has been. Go somewhere 
         he was fine that morning, dropped dead, collapsed, died of a heart attack,
         cardiac arrest, aneurysm, he had a stroke, died in his sleep, accident, car crash,
         killed, drowned, murdered, too young, last words, we had a fight,
-        argument before he died, never told him i loved him`,
+        argument before he died, never told him i loved him, never came home,
+        went to work and never came back, gone in minutes, happened so fast, so quickly,
+        no time to prepare, motorbike, road accident, knock on the door`,
     }),
   }),
   defineReading({
@@ -59,7 +61,8 @@ There are groups for people bereaved by drink or drugs. You can tell the good pa
         heroin, opioids, cocaine, meth, he was an addict, addiction, he was an alcoholic,
         his drinking, drank himself to death, died from alcohol, alcoholism, liver failure,
         cirrhosis, people judge, judged, judgement, say it was his own fault,
-        brought it on himself, ashamed of how he died, stigma, no sympathy, did i enable him`,
+        brought it on himself, ashamed of how he died, stigma, no sympathy, did i enable him,
+        he drank, his drug use, junkie, pills killed him`,
     }),
   }),
 ];

@@ -32,7 +32,9 @@ If the blame has got inside you, tell a doctor. If it ever says that you don't d
         died by suicide, his suicide, suicide widow, suicide loss, bereaved by suicide, survivor,
         hanged himself, shot himself, his family blame me, people blame me,
         blame myself for his suicide, was it my fault, should have seen the signs,
-        could have stopped him, we argued before, stigma, shame, ashamed, gossip, sin`,
+        could have stopped him, we argued before, stigma, shame, ashamed, gossip, sin,
+        hung himself, drove him to it, in laws blame me, say it was my fault, chose to leave,
+        chose to die`,
     }),
   }),
   defineReading({
@@ -70,7 +72,8 @@ Even a good answer can leave you shaking. Ring someone afterwards. If there is n
         people ask how he died, keep asking what happened, how did he die,
         what do i say when people ask, what to tell people, how to tell people it was suicide,
         dont want to say how he died, nosy questions, prying, want details,
-        lied about how he died, cause of death, keep it private`,
+        lied about how he died, cause of death, keep it private, asked how it happened,
+        asks how he died, curious`,
     }),
   }),
   defineReading({
@@ -107,7 +110,7 @@ A doctor or a children's grief service can help you prepare. If a child talks of
         tell my son his dad took his own life, tell my daughter how her father died,
         explain suicide to a child, kids dont know it was suicide,
         should i tell the kids the truth, lied to the children, dad died by suicide,
-        what to tell the school`,
+        what to tell the school, kids think it was an accident, how daddy died`,
     }),
   }),
   defineReading({

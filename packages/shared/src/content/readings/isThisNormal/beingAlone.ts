@@ -29,7 +29,9 @@ Short of that, spare yourself where you can. Ask to see a friend alone. Go to th
         old couples holding hands, couples everywhere, everyone else has someone,
         friends still have their husbands, friends complain about their husbands,
         married friends, happy families, bitter, resent other people, going to a wedding alone,
-        facebook, social media, why them and not us, unfair`,
+        facebook, social media, why them and not us, unfair, hurts to see couples,
+        see others with their husbands, sister and her husband, other peoples anniversaries,
+        they get to grow old together`,
     }),
   }),
   defineReading({
@@ -90,7 +92,8 @@ Tonight, lock up once, and say out loud, "That is locked." It gives you somethin
         live by myself, sleeping alone in the house, noises at night, every noise, burglars,
         intruder, break in, dont feel safe, unsafe, security, keep checking the locks, doors,
         vulnerable, what if i get ill, what if something happens to me, nobody would know,
-        who will find me, dying alone`,
+        who will find me, dying alone, creaks, nervous at night, sleep with the light on,
+        woman alone`,
     }),
   }),
   defineReading({

@@ -30,7 +30,8 @@ Nobody here is going to ask you to forgive.`,
         resent him, resentment, he left me with this mess, abandoned, how could he leave me,
         he wouldnt go to the doctor, didnt look after himself, cant forgive him,
         angry at everyone, irritable, short tempered, snapping at people, want to scream,
-        not fair`,
+        not fair, why did he leave me, blame him, annoyed, fuming, temper, lashing out,
+        how dare he, selfish, stubborn`,
     }),
   }),
   defineReading({
@@ -54,7 +55,7 @@ An app can't tell you what would have happened. But you can put the facts in ord
 The care team can go through it with you, even long after. Ask them, and take a friend.
 
 If guilt keeps you awake, or says you deserve to suffer, tell your own doctor.`,
-      nextIds: ['leaf', 'L4', 'notThereAtTheEnd'],
+      nextIds: ['L2', 'L4', 'notThereAtTheEnd'],
       sources: [SOURCES.nhsGrief],
       searchTerms: `
         guilt, feel guilty, my fault, blame myself, cant forgive myself, should have done more,
@@ -64,7 +65,9 @@ If guilt keeps you awake, or says you deserve to suffer, tell your own doctor.`,
         turned off life support, switched off the machine, ventilator, dnr, stopped treatment,
         chemo, surgery, morphine, did i kill him, hospice, put him in a care home, nursing home,
         let him down, doctors made a mistake, angry at the hospital, negligence, misdiagnosed,
-        regret`,
+        regret, if only, what if i had, didnt do enough, didnt realise how ill he was,
+        ignored the signs, cpr didnt work, couldnt save him, pulled the plug, withdrew care,
+        feeding tube, wanted to die at home, broke my promise, second opinion`,
     }),
   }),
   defineReading({
@@ -88,7 +91,7 @@ Choose one of those. Pick a time when you were there, and it mattered that you w
 If you are stuck in that hour most days, or keep picturing it, tell a doctor.
 
 Whatever you meant to say can still be said aloud.`,
-      nextIds: ['unsaidLetter', 'leaf', 'treatmentGuilt'],
+      nextIds: ['unsaidLetter', 'L2', 'treatmentGuilt'],
       sources: [SOURCES.nhsGrief],
       searchTerms: `
         wasnt there, wasnt there when he died, wasnt with him, not with him at the end,
@@ -96,7 +99,8 @@ Whatever you meant to say can still be said aloud.`,
         went home, fell asleep, was asleep when he died, got there too late,
         didnt make it in time, should have been there, wasnt holding his hand,
         not allowed to visit, covid, lockdown, icu, i was away, was he scared, did he know,
-        guilt, didnt say goodbye`,
+        guilt, didnt say goodbye, he was alone when he died, popped out, nipped out,
+        only gone ten minutes, missed it by minutes, not by his side, bedside, wasnt in the room`,
     }),
   }),
   defineReading({
@@ -155,7 +159,9 @@ If it is about money, get advice before you pay or sign. If it could affect your
         he was cheating on me, unfaithful, infidelity, another woman, other woman, mistress,
         found messages on his phone, texts, emails, love letters, porn, he lied, lies,
         double life, secret child, second family, hidden debt, gambling, hid money, betrayed,
-        betrayal, didnt really know him, was our marriage a lie`,
+        betrayal, didnt really know him, was our marriage a lie, debts i didnt know about,
+        credit cards i never knew about, loans he never told me about, kept it from me, hiding,
+        behind my back, dating app, he had a girlfriend`,
     }),
   }),
 ];

@@ -27,7 +27,9 @@ Confusion that comes on all at once is different. For that, call your emergency 
         keep forgetting things, forget everything, cant remember anything, memory loss,
         bad memory, memory is terrible, losing things, lost my keys, cant concentrate,
         concentration, cant focus, cant think straight, cant read, cant make decisions, confused,
-        muddled, scatterbrained, am i getting dementia, losing my mind, going crazy, going mad`,
+        muddled, scatterbrained, am i getting dementia, losing my mind, going crazy, going mad,
+        forget stuff, forget appointments, cant find words, head is all over the place,
+        too many decisions, cotton wool`,
     }),
   }),
   defineReading({
@@ -56,7 +58,8 @@ And never wait out a pain in your chest, however much it feels like heartbreak. 
         everything hurts, aching all over, sore, physical pain, physical symptoms, headaches,
         migraine, back pain, joints, upset stomach, nausea, feel sick, keep getting ill, unwell,
         run down, hair falling out, blood pressure, can grief make you ill,
-        broken heart syndrome, chest hurts, chest pain, heavy chest`,
+        broken heart syndrome, chest hurts, chest pain, heavy chest, throwing up, vomiting,
+        diarrhoea, lump in my throat, heavy legs, rash, shingles, colds, health, lethargic`,
     }),
   }),
   defineReading({

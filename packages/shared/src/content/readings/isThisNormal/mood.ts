@@ -30,7 +30,9 @@ If you have thoughts of ending your life, tell someone today. Tap Help now for n
         cant get out of bed, stay in bed all day, no motivation, cant be bothered,
         lost interest in everything, dont enjoy anything, no joy, nothing matters, pointless,
         whats the point, not showering, cant function, black hole, will i ever be happy again,
-        antidepressants`,
+        antidepressants, dont see the point, no point, hate my life, dont want to get up,
+        struggling, not getting dressed, letting myself go, house is a mess,
+        dont care about anything, everything is an effort, life is over, no future, gloomy, blue`,
     }),
   }),
   defineReading({
@@ -59,7 +61,9 @@ See a doctor if fear is spoiling your sleep, keeping you indoors, or running mos
         butterflies, wake up with dread, morning anxiety, mornings are the worst, doom,
         something bad will happen, scared, scared of everything, scared of the future,
         scared someone else will die, scared my kids will die, scared of dying, health anxiety,
-        scared to leave the house, scared to drive, lost my confidence`,
+        scared to leave the house, scared to drive, lost my confidence, fear, uneasy, restless,
+        cant settle, cant sit still, stress, overthinking, what will happen to me,
+        worry about my health, ghabrahat`,
     }),
   }),
   defineReading({
@@ -117,7 +121,9 @@ If you both draw a blank, see a doctor. Say, "It has not eased. Could this be pr
         when will it stop hurting, will the pain ever end, does it ever get easier,
         will it get better, cant move on, cant get over it, cant let go, cant accept it,
         still grieving, still not over it, grieving too long, should i be better by now,
-        years and still cant function, think about him constantly`,
+        years and still cant function, think about him constantly, when does the pain stop,
+        when will i feel normal again, when will i feel better, how long does it take,
+        will i always feel like this, timeline`,
     }),
   }),
 ];

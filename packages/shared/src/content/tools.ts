@@ -1,0 +1,172 @@
+import type { PieceDeclaration } from './declarations';
+
+interface ToolDeclaration extends PieceDeclaration<string> {
+  kind: 'tool';
+  /** The app type-checks these three against its icons, tints and parameterless routes. */
+  icon: string;
+  tint: string;
+  routeName: string;
+}
+
+/** Screens that Find support lists, finds and links to from readings. */
+export const TOOLS = [
+  {
+    kind: 'tool',
+    id: 'helpNow',
+    title: 'Help now',
+    summary: 'Crisis lines and emergency numbers. Talk to someone now.',
+    icon: 'lifebuoy',
+    tint: 'peach',
+    routeName: 'HelpNow',
+    topicIds: [],
+    loadDetails: () => ({
+      searchTerms: `
+        help, help me, i need help now, urgent, emergency, crisis, crisis line, helpline,
+        hotline, phone number, call someone, talk to someone right now, samaritans, lifeline,
+        988, 999, 911, 111, 000, 112, desperate, cant cope, cant take any more,
+        cant do this anymore, unbearable, in danger, chest pain, chest hurts,
+        having a heart attack, having a stroke, fainted, slurred speech, numb arm,
+        is anyone there`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'supportServices',
+    title: 'People who can help',
+    summary: 'Grief helplines, and groups for widows.',
+    icon: 'account-group-outline',
+    tint: 'peach',
+    routeName: 'SupportServices',
+    topicIds: ['earlyDays', 'anxietyAndDepression', 'beingAlone'],
+    loadDetails: () => ({
+      searchTerms: `
+        someone to talk to, need to talk, real person, support group, grief group, widows group,
+        group near me, meet other widows, young widows, widowed young, bereavement support,
+        grief helpline, counselling, counsellor, grief counseling, therapy, therapist, charity,
+        cruse, griefline, too young to be a widow, widow at 30, in my thirties, forties,
+        others like me, people who understand, who can i talk to, where can i get help`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'breathing',
+    title: 'Calm now',
+    summary: 'Slow breathing, or another way to steady yourself.',
+    icon: 'weather-windy',
+    tint: 'teal',
+    routeName: 'CalmNow',
+    topicIds: ['anxietyAndDepression'],
+    loadDetails: () => ({
+      searchTerms: `
+        breathing, breathing exercise, breathe, deep breaths, calm down, calm me, calming, relax,
+        panicking now, overwhelmed, stressed`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'makingRoom',
+    title: 'Make room for a feeling',
+    summary: 'Stay with one feeling for a few minutes, then rest.',
+    icon: 'weather-partly-rainy',
+    tint: 'violet',
+    routeName: 'MakingRoom',
+    topicIds: ['guiltAndAnger', 'memoriesAndYears'],
+    loadDetails: () => ({
+      searchTerms: `
+        making room, sit with my feelings, let it out, so sad, sadness, sorrow, it hurts so much,
+        pain is unbearable, heartache, heartbroken, my heart is broken, big emotions,
+        overwhelming grief, anger, longing`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'nights',
+    title: 'Nights',
+    summary: 'A quiet voice or a soft sound to fall asleep to.',
+    icon: 'weather-night',
+    tint: 'violet',
+    routeName: 'Nights',
+    topicIds: ['sleepAndHealth', 'earlyDays'],
+    loadDetails: () => ({
+      searchTerms: `
+        cant sleep, help me sleep, fall asleep, insomnia, night time, bedtime, sleep sounds,
+        white noise, rain, sea, ocean, nature sounds, music for sleep, sleep timer`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'whatHelps',
+    title: 'What helps me',
+    summary: 'The practices that you have marked.',
+    icon: 'heart-outline',
+    tint: 'rose',
+    routeName: 'WhatHelps',
+    topicIds: ['anxietyAndDepression'],
+    loadDetails: () => ({
+      searchTerms: `
+        favourites, favorites, saved, bookmarks, what helped before, my ratings, bad day,
+        hard day`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'safetyPlan',
+    title: 'My safety plan',
+    summary: 'Your own steps for a very bad time.',
+    icon: 'shield-outline',
+    tint: 'peach',
+    routeName: 'SafetyPlan',
+    topicIds: ['anxietyAndDepression'],
+    loadDetails: () => ({
+      searchTerms: `
+        safety plan, crisis plan, keep myself safe, warning signs, suicidal thoughts, self harm`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'values',
+    title: 'Values & Actions',
+    summary: 'Choose what matters, and plan one small thing.',
+    icon: 'sprout-outline',
+    tint: 'amber',
+    routeName: 'Values',
+    topicIds: ['memoriesAndYears'],
+    loadDetails: () => ({
+      searchTerms: `
+        my values, my actions, what matters, goals, small steps, plan my day, routine,
+        find a purpose, things to do, hobbies, volunteering, something to look forward to,
+        get out of the house, keep busy, join a club, exercise, try something new`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'checkIn',
+    title: 'Check in',
+    summary: 'Note how today is, in a few taps.',
+    icon: 'weather-partly-cloudy',
+    tint: 'sky',
+    routeName: 'CheckIn',
+    topicIds: [],
+    loadDetails: () => ({
+      searchTerms: `
+        track my mood, mood tracker, mood diary, log how i feel`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'freeEntry',
+    title: 'Write in your journal',
+    summary: 'A blank page that stays on this phone.',
+    icon: 'notebook-outline',
+    tint: 'teal',
+    routeName: 'JournalEditor',
+    topicIds: [],
+    loadDetails: () => ({
+      searchTerms: `
+        journal, journaling, diary, write it down, write my feelings, vent, get it off my chest,
+        writing prompts`,
+    }),
+  },
+] as const satisfies readonly ToolDeclaration[];
+
+export type Tool = (typeof TOOLS)[number];
