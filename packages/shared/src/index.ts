@@ -1,6 +1,7 @@
 export * from './backup';
 export * from './content';
 export * from './drafts';
+export * from './findSupport';
 export * from './countries';
 export * from './recordings';
 export * from './records';

@@ -13,6 +13,7 @@ export { useAsyncAction } from './useAsyncAction';
 export { useCloseScreen } from './useCloseScreen';
 export { useCommit } from './useCommit';
 export { useCurrentHour } from './useCurrentHour';
+export { useDebouncedValue } from './useDebouncedValue';
 export { useIsLocked } from './useIsLocked';
 export { useIsScreenVisible } from './useIsScreenVisible';
 export { useKeepAwake } from './useKeepAwake';

@@ -38,7 +38,7 @@ interface NarratedDeclaration<Id extends string, Details> extends PieceDeclarati
 
 interface ReadingDetails {
   body: TemplateText;
-  /** Ids of the pieces offered after the body, most relevant first. */
+  /** Ids of the pieces offered after the body, most relevant first. `helpNow` is a button. */
   nextIds: readonly string[];
   /** Words meant for someone else, which can be shared as text. */
   message?: { label: string; text: TemplateText };
@@ -47,8 +47,8 @@ interface ReadingDetails {
 }
 
 interface ReadingDeclaration<Id extends string> extends NarratedDeclaration<Id, ReadingDetails> {
-  /** Also lists the reading in Help now (`safety`) or in Practical readings. */
-  category?: 'safety' | 'practical';
+  /** Also lists the reading in Help now. */
+  category?: 'safety';
 }
 
 type PracticeDeclaration<Id extends string> = NarratedDeclaration<

@@ -14,4 +14,4 @@ export { getDeclaredScene, type SceneId } from './scenes';
 export { NARRATION_SCRIPTS, getNarrationScript, listNarrationScripts } from './scripts';
 export { isPieceSuitable } from './suitability';
 export { renderTemplate, splitParagraphs } from './templates';
-export { TOPICS, type Topic, type TopicId } from './topics';
+export { TOPICS, getTopic, type TopicId } from './topics';

@@ -5,6 +5,8 @@ interface TopicDeclaration {
   title: string;
   summary: string;
   scene: SceneDeclaration;
+  /** Set on a long topic, whose page can be narrowed to one section. */
+  filterLabel?: string;
 }
 
 export const TOPICS = [
@@ -12,6 +14,7 @@ export const TOPICS = [
     id: 'isThisNormal',
     title: 'Is this normal?',
     summary: 'Straight answers to the things that are hard to ask.',
+    filterLabel: 'What is it about?',
     scene: { artwork: 'HillsideVillage', tint: 'teal' },
   },
   {
@@ -65,11 +68,18 @@ export const TOPICS = [
   {
     id: 'circumstances',
     title: 'Your own situation',
-    summary: 'No two widows have the same story. Open only what fits yours.',
+    summary: 'No two widows have the same story.',
+    filterLabel: 'What fits yours?',
     scene: { artwork: 'BranchingPaths', tint: 'violet' },
   },
 ] as const satisfies readonly TopicDeclaration[];
 
-export type Topic = (typeof TOPICS)[number];
+type Topic = (typeof TOPICS)[number];
 
 export type TopicId = Topic['id'];
+
+export function getTopic(id: TopicId): Topic {
+  const topic = TOPICS.find((candidate) => candidate.id === id);
+  if (!topic) throw new Error(`Unknown topic id: ${id}`);
+  return topic;
+}

@@ -1,3 +1,3 @@
 export { getPiece, type Piece } from './pieces';
 export { indexNextPieces, searchPieces } from './searchPieces';
-export { listTopicSections, type TopicSection } from './topicSections';
+export { listTopicSections } from './topicSections';

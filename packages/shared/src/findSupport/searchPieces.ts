@@ -24,7 +24,10 @@ function indexPendingPieces(maxCount: number) {
 
 /** Builds a small part of the index ahead of the first search. Returns whether any part remains. */
 export function indexNextPieces(): boolean {
-  return indexPendingPieces(PIECES_PER_BATCH).pendingPieces.length > 0;
+  if (indexPendingPieces(PIECES_PER_BATCH).pendingPieces.length > 0) return true;
+  // Compiles the phrase list, which would otherwise delay the first keystroke.
+  mentionsSelfHarm('');
+  return false;
 }
 
 function presumesSuicide(piece: Piece): boolean {

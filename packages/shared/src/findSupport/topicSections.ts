@@ -1,7 +1,7 @@
 import { CIRCUMSTANCES, TOPICS, type TopicId } from '../content';
 import { listPieces, type Piece } from './pieces';
 
-export interface TopicSection {
+interface TopicSection {
   title: string;
   pieces: Piece[];
 }

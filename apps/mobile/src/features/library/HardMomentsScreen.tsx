@@ -30,10 +30,10 @@ export function HardMomentsScreen({ navigation }: ScreenProps<'HardMoments'>) {
           onPress={() => navigation.navigate('WhatHelps')}
         />
         <LinkRow
-          icon="book-open-page-variant-outline"
+          icon="magnify"
           tintName="sky"
-          label="Practical readings"
-          onPress={() => navigation.navigate('Readings')}
+          label="Find support"
+          onPress={() => navigation.navigate('FindSupport')}
         />
       </RowGroup>
       {LESSONS.map(({ id }) => (

@@ -2,12 +2,17 @@ import { getReading, type Reading } from '@linden/shared';
 
 import { AppButton, AppText, Page, Paragraphs } from '@/components/ui';
 import { ContentWarningGate, GuideScene, useReadingPlayer } from '@/features/guides';
-import { useOpenHelpNow } from '@/hooks';
+import { useAccessMode, useOpenHelpNow } from '@/hooks';
 import type { ScreenProps } from '@/types/routes';
+
+import { MessageCard } from './MessageCard';
+import { NextPieces } from './NextPieces';
 
 function ReadingPage({ reading }: { reading: Reading }) {
   const openHelpNow = useOpenHelpNow();
+  const isRestricted = useAccessMode() === 'restricted';
   const { listenButton, footer } = useReadingPlayer(reading.audioAsset);
+  const { body, message, nextIds } = reading.loadDetails();
 
   return (
     <Page footer={footer}>
@@ -16,9 +21,15 @@ function ReadingPage({ reading }: { reading: Reading }) {
       </AppText>
       <GuideScene sceneId={reading.id} />
       {listenButton}
-      <Paragraphs template={reading.loadDetails().body} />
-      {reading.category === 'safety' && (
-        <AppButton label="Open Help now" icon="lifebuoy" onPress={openHelpNow} />
+      <Paragraphs template={body} />
+      {nextIds.includes('helpNow') && (
+        <AppButton label="Open Help now" icon="lifebuoy" isRepeatable onPress={openHelpNow} />
+      )}
+      {!isRestricted && (
+        <>
+          {message && <MessageCard {...message} />}
+          <NextPieces pieceIds={nextIds.filter((id) => id !== 'helpNow')} />
+        </>
       )}
     </Page>
   );

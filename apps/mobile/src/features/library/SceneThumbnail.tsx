@@ -1,19 +1,19 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Scene, type IllustrationId } from '@/components/illustrations';
 import { radii, useAppTheme } from '@/theme';
 
+/** Keeps a list of scenes from delaying its first frame. `style` must determine the size. */
+export function DeferredScene(sceneProps: ComponentProps<typeof Scene>) {
+  const isReady = useDeferredValue(true, false);
+  return isReady ? <Scene {...sceneProps} /> : <View style={sceneProps.style} />;
+}
+
 /** Decorative, so it gives up its width when the text is large. */
 export function SceneThumbnail({ sceneId }: { sceneId: IllustrationId }) {
-  // Deferred, so that a list of scenes does not delay its screen's first frame.
-  const isReady = useDeferredValue(true, false);
   if (useAppTheme().isLargeText) return null;
-  return isReady ? (
-    <Scene sceneId={sceneId} style={styles.thumbnail} />
-  ) : (
-    <View style={styles.thumbnail} />
-  );
+  return <DeferredScene sceneId={sceneId} style={styles.thumbnail} />;
 }
 
 const styles = StyleSheet.create({

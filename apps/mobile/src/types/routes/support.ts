@@ -1,7 +1,8 @@
-import type { ReadingId } from '@linden/shared';
+import type { ReadingId, TopicId } from '@linden/shared';
 
 export type SupportRoutes = {
   HardMoments: undefined;
-  Readings: undefined;
+  FindSupport: undefined;
+  Topic: { topicId: TopicId };
   Reading: { readingId: ReadingId };
 };

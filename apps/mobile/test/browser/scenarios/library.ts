@@ -14,10 +14,6 @@ export const scenarios = [
   { name: 'library-hard-moments', open: (page) => pressControls(page, /^Hard moments/) },
   { name: 'library-nights', open: (page) => pressControls(page, /^Hard moments/, 'Nights') },
   {
-    name: 'library-readings',
-    open: (page) => pressControls(page, /^Hard moments/, 'Practical readings'),
-  },
-  {
     name: 'library-what-helps-empty',
     open: (page) => pressControls(page, /^Hard moments/, 'What helps me'),
   },

@@ -3,7 +3,6 @@ import { ANY_MONTH, defineReading } from '../declarations';
 export const PRACTICAL_READINGS = [
   defineReading({
     id: 'firstWeeks',
-    category: 'practical',
     title: 'The first weeks',
     summary: 'What needs doing, and what can wait.',
     audioAsset: 'reading_first_weeks',
@@ -37,7 +36,6 @@ Beyond that, eat a little and rest when you can. Getting to the evening is a ful
   }),
   defineReading({
     id: 'sleepAndEating',
-    category: 'practical',
     title: 'Sleep and eating',
     summary: 'For when the bed is too wide and the table too quiet.',
     audioAsset: 'reading_sleep_and_eating',
@@ -70,7 +68,6 @@ If your clothes are getting loose, or the bad nights go on, please tell a doctor
   }),
   defineReading({
     id: 'paperworkAndScams',
-    category: 'practical',
     title: 'Paperwork and scams',
     summary: 'One envelope at a time, and no one gets to rush you.',
     audioAsset: 'reading_paperwork_and_scams',
@@ -108,7 +105,6 @@ Before you sign something or pay a debt, you can ask a trained adviser. Ask soon
   }),
   defineReading({
     id: 'talkingWithChildren',
-    category: 'practical',
     title: 'Talking with children',
     summary: 'Plain, true words for any child in your life.',
     audioAsset: 'reading_talking_with_children',
@@ -143,7 +139,6 @@ Let the school know. If a child stays withdrawn, see a doctor. If they talk of w
   }),
   defineReading({
     id: 'loneliness',
-    category: 'practical',
     title: 'The lonely hours',
     summary: 'When there is no one to tell the small things to.',
     audioAsset: 'reading_loneliness',
@@ -177,7 +172,6 @@ And when you do go out, you could leave a lamp on to come home to.`,
   }),
   defineReading({
     id: 'helpFromOthers',
-    category: 'practical',
     title: 'How others can help',
     summary: 'What to ask for, and words to show a friend.',
     audioAsset: 'reading_help_from_others',

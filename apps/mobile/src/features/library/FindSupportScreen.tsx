@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { Page, PageTitle, SearchInput, useIsPageCramped } from '@/components/ui';
+import { useAppTheme } from '@/theme';
+
+import { SearchResults } from './SearchResults';
+import { TopicGrid } from './TopicGrid';
+import { usePieceSearch } from './usePieceSearch';
+
+/** Gives up its space to the first result when the keyboard covers most of the page. */
+function CollapsibleTitle() {
+  return !useIsPageCramped() && <PageTitle title="Find support" />;
+}
+
+export function FindSupportScreen() {
+  const { isLargeText } = useAppTheme();
+  const [query, setQuery] = useState('');
+  const results = usePieceSearch(query);
+
+  return (
+    <Page>
+      <CollapsibleTitle />
+      <SearchInput
+        accessibilityLabel="Search in your own words"
+        placeholder={isLargeText ? 'Search' : 'Search in your own words'}
+        value={query}
+        onChangeText={setQuery}
+      />
+      {results && <SearchResults pieces={results} />}
+      {!results?.length && <TopicGrid />}
+    </Page>
+  );
+}
