@@ -1,5 +1,6 @@
 import {
   CALM_PRACTICES,
+  CIRCUMSTANCES,
   CRISIS_GUIDANCE,
   ELSEWHERE_GUIDANCE,
   EMERGENCY_SIGNS_TEXT,
@@ -10,11 +11,14 @@ import {
   NIGHT_PRACTICES,
   READINGS,
   SAFETY_PLAN_PARTS,
+  TOPICS,
   type HardMoment,
   type NarrationScript,
   type Step,
 } from '../../src/content';
 import { STEPS } from '../../src/content/lessons';
+import { TOOLS } from '../../src/content/tools';
+import { TOPIC_PROMPTS } from '../../src/content/topicPrompts';
 
 interface ContentItem {
   id: string;
@@ -81,6 +85,16 @@ export const CONTENT_ITEMS: readonly ContentItem[] = [
     labels: [],
     prose: [getTranscript(script)],
   })),
+  ...Object.entries({ TOPICS, TOOLS, TOPIC_PROMPTS }).map(([id, items]) => ({
+    id,
+    labels: items.map((item) => item.title),
+    prose: items.map((item) => item.summary),
+  })),
+  {
+    id: 'CIRCUMSTANCES',
+    labels: CIRCUMSTANCES.map((circumstance) => circumstance.title),
+    prose: CIRCUMSTANCES.map((circumstance) => circumstance.label),
+  },
   ...JOURNAL_PROMPT_THEMES.map((theme) => ({
     id: `${theme.title} prompts`,
     labels: [theme.title],
