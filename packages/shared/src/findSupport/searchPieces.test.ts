@@ -10,8 +10,6 @@ function searchIds(query) {
 describe('ranking', () => {
   it.each([
     ['cant sleep', 'sleepAndEating'],
-    ['I keep seeing him', 'sensingPresence'],
-    ['I keep seeing her', 'sensingPresence'],
     ['bank', 'paperworkAndScams'],
     ['scared at night', 'fearOfLivingAlone'],
     ['cant cry', 'cannotCry'],
@@ -22,6 +20,10 @@ describe('ranking', () => {
     ['in-laws want my house', 'relativesClaimHome'],
   ])('ranks first for "%s": %s', (query, expectedId) => {
     expect(searchIds(query)[0]).toBe(expectedId);
+  });
+
+  it.each(['I keep seeing him', 'I keep seeing her'])('offers both meanings of "%s"', (query) => {
+    expect(searchIds(query).slice(0, 2).sort()).toEqual(['imagesOfDeath', 'sensingPresence']);
   });
 
   it.each([

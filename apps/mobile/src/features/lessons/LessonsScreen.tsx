@@ -25,12 +25,28 @@ function LessonCard({ lesson }: { lesson: Lesson }) {
   );
 }
 
+function FindSupportCard() {
+  const navigation = useNavigation();
+  const summary = 'Answers on sleep, guilt, money, family and more.';
+  return (
+    <CoverCard
+      sceneId="isThisNormal"
+      accessibilityLabel={`Find support. ${summary}`}
+      onPress={() => navigation.navigate('FindSupport')}
+    >
+      <AppText variant="title">Find support</AppText>
+      <AppText color="textMuted">{summary}</AppText>
+    </CoverCard>
+  );
+}
+
 export function LessonsScreen() {
   return (
     <Page title="Lessons" subtitle="Take them in any order, at your own pace.">
       {LESSONS.map((lesson) => (
         <LessonCard key={lesson.id} lesson={lesson} />
       ))}
+      <FindSupportCard />
     </Page>
   );
 }

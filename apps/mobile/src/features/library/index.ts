@@ -1,4 +1,3 @@
-export { FindSupportCard } from './FindSupportCard';
 export { FindSupportScreen } from './FindSupportScreen';
 export { HardMomentsScreen } from './HardMomentsScreen';
 export { formatPracticeLength, PracticeRow } from './PracticeRow';

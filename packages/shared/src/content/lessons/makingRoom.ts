@@ -109,6 +109,6 @@ If you have thoughts of ending your life, please tell someone today. You can tap
   loadDetails: () => ({
     searchTerms: `
       sadness, feelings, emotions, avoiding my feelings, keeping busy, pushing it down,
-      mood swings, up and down, rollercoaster, acceptance, break from grief`,
+      mood swings, up and down, rollercoaster, acceptance, break from grief, making room`,
   }),
 };
