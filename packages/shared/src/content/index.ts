@@ -13,5 +13,5 @@ export { READINGS, getReading, type Reading, type ReadingId } from './readings';
 export { getDeclaredScene, type SceneId } from './scenes';
 export { NARRATION_SCRIPTS, getNarrationScript, listNarrationScripts } from './scripts';
 export { isPieceSuitable } from './suitability';
-export { renderTemplate, splitParagraphs } from './templates';
+export { renderMessage, renderTemplate, splitParagraphs } from './templates';
 export { TOPICS, getTopic, type TopicId } from './topics';

@@ -10,6 +10,11 @@ export function renderTemplate(text: TemplateText, partnerName: string | null): 
   });
 }
 
+/** Renders words that the user sends, where the fallback is "my partner". */
+export function renderMessage(text: TemplateText, partnerName: string | null): string {
+  return renderTemplate(text, partnerName?.trim() ? partnerName : 'my partner');
+}
+
 /** Splits `text` at blank lines into trimmed, non-empty paragraphs. */
 export function splitParagraphs(text: string): string[] {
   return text

@@ -90,7 +90,8 @@ export const TOOLS = [
     loadDetails: () => ({
       searchTerms: `
         cant sleep, help me sleep, fall asleep, insomnia, night time, bedtime, sleep sounds,
-        white noise, rain, sea, ocean, nature sounds, music for sleep, sleep timer`,
+        white noise, rain, sea, ocean, nature sounds, music for sleep, sleep timer, wind, hum,
+        fan`,
     }),
   },
   {

@@ -13,8 +13,7 @@ export const TOPICS = [
   {
     id: 'isThisNormal',
     title: 'Is this normal?',
-    summary: 'Straight answers to the things that are hard to ask.',
-    filterLabel: 'What is it about?',
+    summary: 'Straight answers to what is hard to ask.',
     scene: { artwork: 'HillsideVillage', tint: 'teal' },
   },
   {

@@ -4,7 +4,7 @@ import { appendNgrams, createAnalyzer, replacePhrases, splitWords } from './anal
 import type { Piece } from './pieces';
 import { createVocabulary } from './spelling';
 
-const FIELD_BOOSTS = { title: 0.45, searchTerms: 1, text: 0.2 };
+const FIELD_BOOSTS = { title: 0.45, searchTerms: 1, wholePhrases: 0.5, text: 0.2 };
 const TERM_SEPARATOR = ',';
 /** A result that scores less than this share of the best result is dropped. */
 const MIN_RELATIVE_SCORE = 0.3;
@@ -46,14 +46,15 @@ export function createPieceIndex() {
   }
 
   function addPiece(piece: Piece) {
-    const phrases = replacePhrases(piece.loadDetails().searchTerms).split(',');
+    const phrases = replacePhrases(piece.loadDetails().searchTerms)
+      .split(',')
+      .map((phrase) => registerWords(phrase, 'searchTerms'));
     piecesById.set(piece.id, piece);
     miniSearch.add({
       id: piece.id,
       title: appendNgrams(registerWords(piece.title, 'title')).join(TERM_SEPARATOR),
-      searchTerms: phrases
-        .flatMap((phrase) => appendNgrams(registerWords(phrase, 'searchTerms')))
-        .join(TERM_SEPARATOR),
+      searchTerms: phrases.flatMap(appendNgrams).join(TERM_SEPARATOR),
+      wholePhrases: phrases.map((terms) => terms.join(' ')).join(TERM_SEPARATOR),
       text: [...new Set(registerWords(getPieceText(piece), 'text'))].join(TERM_SEPARATOR),
     });
   }

@@ -15,7 +15,8 @@ export const WEAK_WORDS = `
   grief grieve widow loss lost lose know think say tell take come stop help cope deal handle normal
   ok every everything everyone anything people life year month week one own last first long way
   hard bad good well right wrong see look find put give try start new old other same only left myself
-  wish ask someone face happen`;
+  wish ask someone face happen thought today through next two
+  hate anyone`;
 
 /** One group a line. Each word is indexed and searched as the first of its group. */
 export const SYNONYM_GROUPS = `

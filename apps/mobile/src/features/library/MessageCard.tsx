@@ -1,22 +1,23 @@
-import type { TemplateText } from '@linden/shared';
+import { renderMessage, type TemplateText } from '@linden/shared';
 
-import { AppButton, AppText, Paragraphs, Surface } from '@/components/ui';
-import { useSharing, useTemplateRenderer } from '@/hooks';
+import { AppButton, AppText, Surface } from '@/components/ui';
+import { useRecords, useSharing } from '@/hooks';
 
 /** Words meant for someone else. What is shown is exactly what is shared. */
 export function MessageCard({ label, text }: { label: string; text: TemplateText }) {
   const { shareText } = useSharing();
-  const renderText = useTemplateRenderer();
+  const [lossDetails] = useRecords('lossDetails');
+  const message = renderMessage(text, lossDetails?.partnerName ?? null);
   return (
     <Surface tintName="sky">
       <AppText variant="heading" role="heading">
         {label}
       </AppText>
-      <Paragraphs template={text} />
+      <AppText variant="prose">{message}</AppText>
       <AppButton
         label="Share these words"
         icon="share-variant-outline"
-        onPress={() => void shareText(renderText(text))}
+        onPress={() => void shareText(message)}
       />
       <AppText variant="footnote">
         You choose who gets them. In a text or email, you can change them first.

@@ -1,17 +1,17 @@
 import type { Piece } from '@linden/shared';
-import { memo, type ComponentProps } from 'react';
+import { memo } from 'react';
 
 import { LinkRow, RowGroup } from '@/components/ui';
 import { useTemplateRenderer } from '@/hooks';
 import type { TintName } from '@/theme';
 
-import { SceneThumbnail } from './SceneThumbnail';
+import { GlyphThumbnail, SceneThumbnail } from './SceneThumbnail';
 import { useOpenPiece } from './useOpenPiece';
 
-function getRowPicture(piece: Piece): Partial<ComponentProps<typeof LinkRow>> {
-  if (piece.kind === 'tool') return { icon: piece.icon, tintName: piece.tint };
-  if (piece.kind === 'prompt') return { icon: 'pencil-outline', tintName: 'teal' };
-  return { leading: <SceneThumbnail sceneId={piece.id} /> };
+function PieceThumbnail({ piece }: { piece: Piece }) {
+  if (piece.kind === 'tool') return <GlyphThumbnail icon={piece.icon} tintName={piece.tint} />;
+  if (piece.kind === 'prompt') return <GlyphThumbnail icon="pencil-outline" tintName="teal" />;
+  return <SceneThumbnail sceneId={piece.id} />;
 }
 
 // Memoized, so that a keystroke renders only the results that are new.
@@ -20,7 +20,7 @@ const PieceRow = memo(function PieceRow({ piece }: { piece: Piece }) {
   const renderText = useTemplateRenderer();
   return (
     <LinkRow
-      {...getRowPicture(piece)}
+      leading={<PieceThumbnail piece={piece} />}
       label={piece.kind === 'lesson' ? `Lesson ${piece.order}: ${piece.title}` : piece.title}
       description={renderText(piece.summary)}
       onPress={() => openPiece(piece)}

@@ -1,8 +1,9 @@
 import { useDeferredValue, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Glyph, type GlyphName } from '@/components/icons/Glyph';
 import { Scene, type IllustrationId } from '@/components/illustrations';
-import { radii, useAppTheme } from '@/theme';
+import { radii, useAppTheme, type TintName } from '@/theme';
 
 /** Keeps a list of scenes from delaying its first frame. `style` must determine the size. */
 export function DeferredScene(sceneProps: ComponentProps<typeof Scene>) {
@@ -16,6 +17,18 @@ export function SceneThumbnail({ sceneId }: { sceneId: IllustrationId }) {
   return <DeferredScene sceneId={sceneId} style={styles.thumbnail} />;
 }
 
+/** Stands in for a scene, so that the text of mixed rows lines up. */
+export function GlyphThumbnail({ icon, tintName }: { icon: GlyphName; tintName: TintName }) {
+  const { tints, isLargeText } = useAppTheme();
+  if (isLargeText) return null;
+  return (
+    <View style={[styles.thumbnail, styles.centered, { backgroundColor: tints[tintName].muted }]}>
+      <Glyph name={icon} color={tints[tintName].foreground} size={30} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   thumbnail: { width: 64, height: 64, borderRadius: radii.control },
+  centered: { alignItems: 'center', justifyContent: 'center' },
 });

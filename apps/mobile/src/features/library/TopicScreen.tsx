@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { Scene } from '@/components/illustrations';
 import { ChoiceChip, ChoiceGroup, Page, Reveal, TitledSection } from '@/components/ui';
+import { useAppTheme } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
 import { PieceList } from './PieceList';
 
 export function TopicScreen({ route }: ScreenProps<'Topic'>) {
+  const { isLargeText } = useAppTheme();
   const topic = getTopic(route.params.topicId);
   const sections = listTopicSections(topic.id);
   const [selectedTitle, setSelectedTitle] = useState<string | null>(null);
@@ -28,7 +30,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>) {
           ))}
         </ChoiceGroup>
       ) : (
-        <Scene sceneId={topic.id} style={styles.cover} />
+        !isLargeText && <Scene sceneId={topic.id} style={styles.cover} />
       )}
       {sections
         .filter(({ title }) => selectedTitle === null || title === selectedTitle)

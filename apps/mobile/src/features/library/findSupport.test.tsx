@@ -51,7 +51,7 @@ describe('topics', () => {
     const services = await openFindSupport(PARTNER_RECORDS);
     await pressControl('Memories and years ahead');
     await pressControl(/^One small memory/);
-    await enterText('Your entry', 'Whistling on the stairs');
+    await enterText('Your words', 'Whistling on the stairs');
     await pressControl('Save');
 
     expect(await services.repository.journalEntry.list()).toMatchObject([
@@ -116,6 +116,15 @@ describe('a reading', () => {
     expect(services.files.shareText.mock.calls).toEqual([
       [expect.stringMatching(/^I need to let you know that Sam has died\./)],
     ]);
+  });
+
+  test('says "my partner" in its message when no name was given', async () => {
+    const services = await openSearchResult('teenager', /^Grieving teenagers/);
+    await pressControl('Share these words');
+
+    expect(services.files.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('that my partner has died')
+    );
   });
 
   test('about suicide shows its warning before its body', async () => {

@@ -112,6 +112,6 @@ A letter comforts some people and upsets others. You can mark this step complete
       feel guilty, survivor guilt, should have been me, regrets, bad wife,
       wasnt a good enough wife, lost my patience with him, took him for granted, failure,
       forgive myself, wish i had been kinder, nicer to him, shouted at him, nagged him,
-      was horrible to him, things i said, we argued, guilty for being alive`,
+      was horrible to him, things i said, we argued, guilty for being alive, wish it had been me`,
   }),
 };

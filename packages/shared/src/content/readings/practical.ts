@@ -31,7 +31,7 @@ Beyond that, eat a little and rest when you can. Getting to the evening is a ful
         arranging the funeral, after the funeral, undertaker, funeral home, register the death,
         visitors, in shock, early days, leftover medicines, what happens next,
         dont know what to do, last month, wake, eulogy, sympathy cards, thank you notes,
-        tell people he died, what now`,
+        tell people he died, what now, who do i need to tell, casseroles`,
     }),
   }),
   defineReading({
@@ -63,7 +63,7 @@ If your clothes are getting loose, or the bad nights go on, please tell a doctor
         eating alone, meals, dinner, living on toast, food, food tastes of nothing, junk food,
         skipping meals, bed is too big, dread going to bed, dread bedtime, sleep all day,
         barely sleeping, only sleep a few hours, shopping for one, lost a stone, lost pounds,
-        kilos, clothes are loose`,
+        kilos, clothes are loose, sleep, eating, appetite`,
     }),
   }),
   defineReading({
@@ -134,7 +134,7 @@ Let the school know. If a child stays withdrawn, see a doctor. If they talk of w
         grandchildren, grandkids, grandson, granddaughter, grandad, grandpa,
         should children go to the funeral, school, 6 year old, worried about my kids,
         kids arent coping, child scared i will die, son keeps crying, daughter misses her dad,
-        support my children`,
+        support my children, children`,
     }),
   }),
   defineReading({

@@ -11,7 +11,7 @@ export const SHORT_BODY_SCAN = defineCalmPractice({
   loadDetails: () => ({
     searchTerms: `
       relax, relaxation, cant relax, tense, tension, tight shoulders, clenched jaw, wound up,
-      stress, meditation, meditate, mindfulness, unwind, calm down`,
+      stress, meditation, meditate, mindfulness, unwind, calm down, body scan`,
     segments: [
       {
         text: 'Stay just as you are, with your eyes open if you like. We will visit six places in your body. You can skip any of them.',

@@ -26,7 +26,8 @@ export const ANNIVERSARIES = defineHardMoment({
       passover, holi, karva chauth, barsi, yahrzeit, months mind, matariki, festival,
       festive season, special days, special occasions, dreading the date, all the firsts,
       how to mark the day, holidays, death anniversary, deathiversary, would have been,
-      day he died is coming up, bank holiday, long weekend, shraddh, ramadan`,
+      day he died is coming up, bank holiday, long weekend, shraddh, ramadan, christmas,
+      anniversary, birthday`,
     segments: [
       {
         text: 'There is a date on your mind, still to come or already here. Sometimes the weather or the light tells you, before the calendar does.',

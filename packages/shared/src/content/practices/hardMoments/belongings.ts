@@ -25,7 +25,8 @@ export const BELONGINGS = defineHardMoment({
       declutter, cant part with, wedding ring, take off my ring, still wear my ring,
       wedding band, jewellery, mangalsutra, keepsake, sleep with his shirt, wear his jumper,
       sweater, pillow, smells of him, cant wash the sheets, his tools, his car, his chair,
-      his room, left everything as it was`,
+      his room, left everything as it was, clothes, his side of the wardrobe,
+      cant go in the bedroom, ring`,
     segments: [
       {
         text: "Choose just one thing. Let it be something of your partner's, or something from your life together. It does not need to be the hardest one.",

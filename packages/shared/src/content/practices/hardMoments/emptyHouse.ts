@@ -24,7 +24,7 @@ export const EMPTY_HOUSE = defineHardMoment({
       empty chair, empty flat, apartment, evenings are the worst, lonely evenings,
       waiting for him to come home, expect him to walk through the door, key in the door,
       cant stand being in the house, rattling around, four walls, dog keeps waiting for him, cat,
-      set the table for two, two cups`,
+      set the table for two, two cups, quiet, silence`,
     segments: [
       {
         text: 'A home has its own kind of quiet when someone is missing from it. You knew the sounds that person made, without ever trying to learn them. Your ears may still be waiting.',

@@ -25,7 +25,7 @@ export const LEFT_OUT = defineHardMoment({
       invisible, forgotten, people cross the road, everyone has moved on, dont fit in,
       dont belong, social life, everyone has gone back to normal, life goes on for everyone else,
       support has dried up, where did everyone go, friends dont come round,
-      friends treat me differently, left out`,
+      friends treat me differently, left out, spare part, friends, nobody bothers`,
     segments: [
       {
         text: 'There are many ways to be left out. You hear about the dinner after it has happened. Or the cards go to someone else, and you are spoken of as a friend.',

@@ -23,7 +23,8 @@ export const PAPERWORK = defineHardMoment({
       overwhelmed by paperwork, bills, cant pay the bills, worried about money, money worries,
       finances, financial, broke, cant afford, one income, lost his income, make ends meet, debt,
       mortgage, rent, bank, tax, budget, putting it off, no money, short of money,
-      how will i manage financially, he left me in debt, he handled the money, envelopes`,
+      how will i manage financially, he left me in debt, he handled the money, envelopes, money,
+      paperwork`,
     segments: [
       {
         text: 'Somewhere near you there is a pile of letters, or a list of messages you have not opened. We are not going to deal with the pile. We are going to look at one.',

@@ -25,7 +25,7 @@ export const RELIEF = defineHardMoment({
       didnt love him, unhappy marriage, difficult marriage, bad marriage,
       complicated relationship, he was abusive, abuse, controlling, violent, he hit me,
       mixed feelings, am i a bad person, feel lighter, weight lifted, happier without him,
-      life is easier now, glad he isnt suffering, narcissist`,
+      life is easier now, glad he isnt suffering, narcissist, relief, relieved`,
     segments: [
       {
         text: 'Here is something that seldom gets said at a funeral. When a person dies, the one who was nearest may feel relief.',

@@ -26,7 +26,7 @@ export const SOMEONE_NEW = defineHardMoment({
       guilty for having fun, enjoyed myself, good day, moving on, slept with someone, sex,
       widows fire, see someone else, seeing someone, asked me out, like another man,
       kids dont approve, ok to be happy, smile again, laughed and felt bad,
-      dont want anyone else`,
+      dont want anyone else, dating, laughing, happy`,
     segments: [
       {
         text: 'Something in you sat up and took an interest. Maybe you laughed until you had to wipe your eyes. Maybe you wanted to be held, or caught yourself hoping that a certain person would call.',

@@ -28,7 +28,7 @@ You do not bring bad luck. And no custom makes it right to hurt you, lock you in
         functions, bad luck, unlucky, inauspicious, bad omen, cursed, witch,
         what will people say, society, community, elders, family pressure, family expects,
         in laws, mother in law, in laws control me, pressure to remarry, marry his brother,
-        telling me how to grieve`,
+        telling me how to grieve, lobola, puja, sasural, mother in law blames me`,
     }),
   }),
   defineReading({

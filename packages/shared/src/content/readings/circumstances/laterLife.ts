@@ -31,7 +31,7 @@ And leave the top shelf to someone else. People like to be asked for something t
         scared of falling, who do i call, who will look after me, he was my carer, i dont drive,
         he did the driving, transport, getting to appointments, getting the shopping, stairs,
         frail, disabled, mobility, home help, aged care, meals on wheels, personal alarm,
-        stay independent, no family nearby`,
+        stay independent, no family nearby, i fell, falls, cant drive`,
     }),
   }),
   defineReading({

@@ -62,7 +62,7 @@ There are groups for people bereaved by drink or drugs. You can tell the good pa
         his drinking, drank himself to death, died from alcohol, alcoholism, liver failure,
         cirrhosis, people judge, judged, judgement, say it was his own fault,
         brought it on himself, ashamed of how he died, stigma, no sympathy, did i enable him,
-        he drank, his drug use, junkie, pills killed him`,
+        he drank, his drug use, junkie, pills killed him, od, overdose`,
     }),
   }),
 ];

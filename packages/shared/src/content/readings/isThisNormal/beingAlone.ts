@@ -31,7 +31,7 @@ Short of that, spare yourself where you can. Ask to see a friend alone. Go to th
         married friends, happy families, bitter, resent other people, going to a wedding alone,
         facebook, social media, why them and not us, unfair, hurts to see couples,
         see others with their husbands, sister and her husband, other peoples anniversaries,
-        they get to grow old together`,
+        they get to grow old together, couples`,
     }),
   }),
   defineReading({
@@ -59,7 +59,7 @@ Nothing will be the same as {partner}. But warmth and weight still count for som
         miss his hugs, cuddles, kisses, his arms around me, holding hands, nobody touches me,
         skin hunger, touch starved, affection, physical contact, closeness, intimacy, sex,
         miss sex, sexual feelings, sex drive, libido, desire, horny, frustrated, masturbation,
-        widows fire, making love`,
+        widows fire, making love, touch, hug`,
     }),
   }),
   defineReading({
@@ -120,7 +120,7 @@ If the day comes, take pictures before you pack. Don't tidy first. Get the coats
         downsizing, house is too big, cant afford the house, mortgage, rent, relocate,
         shifting house, move nearer my daughter, move in with my son, retirement village, condo,
         sell the farm, leave our home, too many memories in this house, stay or go, fresh start,
-        big decisions, regret moving`,
+        big decisions, regret moving, moving`,
     }),
   }),
 ];

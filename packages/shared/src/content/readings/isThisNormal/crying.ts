@@ -28,7 +28,7 @@ And when people tell you how well you are coping, here is an answer. "It doesn't
         cant cry, havent cried, not crying, didnt cry at the funeral, why cant i cry,
         unable to cry, no tears, tears wont come, dry eyed, not sad enough,
         not grieving properly, coping too well, am i cold, heartless, bottling it up,
-        whats wrong with me`,
+        whats wrong with me, dont feel sad`,
     }),
   }),
   defineReading({

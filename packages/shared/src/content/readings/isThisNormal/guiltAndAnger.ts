@@ -131,7 +131,7 @@ Keep the parts that still hold you, such as the singing, the food or the people.
         dont believe anymore, doubt, cant pray, prayer, prayers werent answered, church,
         cant go to mass, mosque, temple, synagogue, gurdwara, allah, jesus, bhagwan, religion,
         religious, spiritual, priest, pastor, heaven, is he in heaven, afterlife,
-        where is he now, his soul, will i see him again, being punished, karma, why me`,
+        where is he now, his soul, will i see him again, being punished, karma, why me, faith`,
     }),
   }),
   defineReading({

@@ -29,7 +29,7 @@ Confusion that comes on all at once is different. For that, call your emergency 
         concentration, cant focus, cant think straight, cant read, cant make decisions, confused,
         muddled, scatterbrained, am i getting dementia, losing my mind, going crazy, going mad,
         forget stuff, forget appointments, cant find words, head is all over the place,
-        too many decisions, cotton wool`,
+        too many decisions, cotton wool, train of thought, cant remember where i put things, fog`,
     }),
   }),
   defineReading({
@@ -88,7 +88,7 @@ Tell a doctor if nightmares keep coming for a month, replay the death, or make y
         dream, dream about him, dreamt he was alive, dreaming of him, bad dreams, nightmares,
         night terrors, vivid dreams, same dream, dream he left me, dream he is angry,
         wake up crying, wake up screaming, scared to go to sleep, never dream about him,
-        why dont i dream of him, he doesnt come in my dreams`,
+        why dont i dream of him, he doesnt come in my dreams, dreaming`,
     }),
   }),
   defineReading({

@@ -30,7 +30,8 @@ As for talking to {partner}, that is just as common. People say good night, ask 
         still talk to my dead husband, talk to his photo, hallucinations, ghost, spirit,
         signs from him, feathers, robin, visit, watching over me, going mad, going crazy,
         is it weird that i talk to him, speak to him, chat to him, say goodnight,
-        feel him around me, he is with me, lights flicker, medium, psychic`,
+        feel him around me, he is with me, lights flicker, medium, psychic, trying to contact me,
+        message from him, signs`,
     }),
   }),
   defineReading({
@@ -64,7 +65,7 @@ Then listen to yourself this week. Some of those old sayings are coming out of y
         forgetting his voice, forget his face, cant remember his voice, cant remember his laugh,
         cant picture him, losing his smell, memories fading, slipping away, losing him again,
         feels further away, keep his memory alive, remember him, honour him, photos,
-        cant look at pictures, videos, voicemail, memory box`,
+        cant look at pictures, videos, voicemail, memory box, forgetting him, memories`,
     }),
   }),
   defineReading({

@@ -63,7 +63,7 @@ See a doctor if fear is spoiling your sleep, keeping you indoors, or running mos
         scared someone else will die, scared my kids will die, scared of dying, health anxiety,
         scared to leave the house, scared to drive, lost my confidence, fear, uneasy, restless,
         cant settle, cant sit still, stress, overthinking, what will happen to me,
-        worry about my health, ghabrahat`,
+        worry about my health, ghabrahat, havent left the house, agoraphobia, worry`,
     }),
   }),
   defineReading({
