@@ -1,4 +1,4 @@
-import { pressControls } from '../previewDriver';
+import { openKeyboard, pressControls } from '../previewDriver';
 
 const SEARCH_LABEL = 'Search in your own words';
 
@@ -31,6 +31,13 @@ export const scenarios = [
     name: 'support-results-suicide',
     open: (page) => searchFor(page, 'he killed himself'),
     inView: [/^Help now, Crisis/],
+  },
+  {
+    name: 'support-keyboard',
+    open: async (page) => {
+      await searchFor(page, 'he killed himself');
+      await openKeyboard(page);
+    },
   },
   { name: 'support-topic', open: (page) => openFindSupport(page, 'Guilt and anger') },
   { name: 'support-topic-normal', open: (page) => openFindSupport(page, 'Is this normal?') },
