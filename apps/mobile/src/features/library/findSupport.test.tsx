@@ -1,5 +1,5 @@
 import { PRACTICES, READINGS } from '@linden/shared';
-import { enterText, launchWithRecords, pressControl } from '@test/appDriver';
+import { enterText, launchWithRecords, openStep, pressControl } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { openHelpNowWhileLocked } from '@test/helpDriver';
 import { screen } from '@testing-library/react-native';
@@ -36,6 +36,13 @@ describe('topics', () => {
 
     expect(screen.getByLabelText(/^Paperwork and scams/)).toBeVisible();
     expect(screen.getByLabelText(/^Paperwork and money/)).toBeVisible();
+  });
+
+  test('the practice on paperwork leads to the reading', async () => {
+    await openSearchResult('envelope', /^Paperwork and money/);
+    await pressControl(/^More about this/);
+
+    expect(screen.getByLabelText(/^Paperwork and scams/)).toBeVisible();
   });
 
   test('choosing a circumstance hides the others', async () => {
@@ -101,6 +108,22 @@ describe('search', () => {
 });
 
 describe('a reading', () => {
+  test('in a lesson leads to the pieces that it names', async () => {
+    await launchWithRecords();
+    await openStep('L5S6');
+    await pressControl(/^Asking a doctor for help/);
+
+    expect(screen.getByRole('heading', { name: 'Asking a doctor for help' })).toBeVisible();
+  });
+
+  test('leads to Making room outside its lesson', async () => {
+    await openSearchResult('furious', /^Angry with the person/);
+    await pressControl(/^Make room for a feeling/);
+
+    expect(screen.getByLabelText('Anger')).toBeVisible();
+    expect(screen.queryByLabelText('Mark complete')).toBeNull();
+  });
+
   test('Back from a linked reading returns to the first', async () => {
     await openSearchResult('cant cry', /^I can't cry/);
     await pressControl(/^Feeling numb/);

@@ -1,5 +1,6 @@
 export { FindSupportScreen } from './FindSupportScreen';
 export { HardMomentsScreen } from './HardMomentsScreen';
+export { NextPieces } from './NextPieces';
 export { formatPracticeLength, PracticeRow } from './PracticeRow';
 export { ReadingList } from './ReadingList';
 export { ReadingScreen } from './ReadingScreen';

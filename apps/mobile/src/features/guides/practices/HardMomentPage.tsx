@@ -1,6 +1,7 @@
-import type { HardMoment } from '@linden/shared';
+import { getTopic, type HardMoment, type TopicId } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
 
-import { AppText, Page, Paragraphs } from '@/components/ui';
+import { AppText, LinkRow, Page, Paragraphs, RowGroup } from '@/components/ui';
 import { usePlaybackState, useRecordedPlayback } from '@/features/player';
 import { EmergencySigns, FavoriteSwitch } from '@/features/sessions';
 import { useAccessMode } from '@/hooks';
@@ -11,6 +12,21 @@ import { GuideScene } from '../GuideScene';
 import { BeforeRating } from '../ratings/BeforeRating';
 import { RatingAndTranscript } from '../ratings/RatingAndTranscript';
 import { FollowUpSection } from './FollowUpSection';
+
+function TopicLink({ topicId }: { topicId: TopicId }) {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <LinkRow
+        icon="book-open-page-variant-outline"
+        tintName="sky"
+        label="More about this"
+        description={getTopic(topicId).title}
+        onPress={() => navigation.navigate('Topic', { topicId })}
+      />
+    </RowGroup>
+  );
+}
 
 interface HardMomentPageProps {
   practice: HardMoment;
@@ -25,6 +41,7 @@ export function HardMomentPage({ practice, autoplay }: HardMomentPageProps) {
     { autoplay }
   );
   const hasPlayed = usePlaybackState(recording.playback, (state) => state.hasPlayed);
+  const [topicId] = practice.topicIds;
   const isForNight = practice.id === 'awakeAtNight';
   useNightPalette(isForNight);
 
@@ -40,6 +57,7 @@ export function HardMomentPage({ practice, autoplay }: HardMomentPageProps) {
       <RatingAndTranscript recording={recording} />
       {!isRestricted && <FollowUpSection followUp={practice.followUp} />}
       <FavoriteSwitch exerciseId={practice.id} />
+      {!isRestricted && topicId && <TopicLink topicId={topicId} />}
     </Page>
   );
 }
