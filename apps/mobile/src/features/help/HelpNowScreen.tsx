@@ -13,7 +13,7 @@ export function HelpNowScreen({ navigation, route }: ScreenProps<'HelpNow'>) {
   const isRestricted = useAccessMode() === 'restricted';
   return (
     <Page
-      key={route.params?.visitId}
+      key={route.params.visitId}
       title="Help now"
       subtitle="Linden is not an emergency service. These people can help."
     >

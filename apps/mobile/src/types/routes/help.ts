@@ -2,7 +2,7 @@ import type { SafetyPlanItem } from '@linden/shared';
 
 export type HelpRoutes = {
   /** Open with useOpenHelpNow. A new visitId resets the page. */
-  HelpNow: { visitId: string } | undefined;
+  HelpNow: { visitId: string };
   SupportServices: undefined;
   NumberSources: undefined;
   ContactEditor: { contactId: string } | undefined;
