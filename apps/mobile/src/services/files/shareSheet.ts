@@ -9,12 +9,10 @@ const ANDROID_APPLICATION_ID = 'app.linden.mobile';
 // iOS never presents the share sheet while a confirmation dialog is still being dismissed.
 const DIALOG_DISMISSAL_MS = 150;
 
-let isLocked = false;
+let currentLockState: LockState = 'disabled';
 
 export function setLockState(lockState: LockState): void {
-  isLocked = lockState === 'locked';
-  // SceneDelegate reads this, to dismiss the share sheet when the app enters the background.
-  if (Platform.OS === 'ios') Settings.set({ isLockEnabled: lockState !== 'disabled' });
+  currentLockState = lockState;
 }
 
 function waitUntilActive(): Promise<void> {
@@ -32,7 +30,9 @@ function waitUntilActive(): Promise<void> {
 /** Resolves once the user is back, with whether the system reported a share. */
 export async function openShareSheet(content: ShareOptions): Promise<boolean> {
   await new Promise<void>((resolve) => setTimeout(resolve, DIALOG_DISMISSAL_MS));
-  if (isLocked) throw new Error('Cannot open the share sheet while the app is locked.');
+  if (currentLockState === 'locked') throw new Error('Cannot open the share sheet while locked.');
+  // SceneDelegate reads this, to dismiss the share sheet when the app enters the background.
+  if (Platform.OS === 'ios') Settings.set({ isLockEnabled: currentLockState !== 'disabled' });
 
   const { success } = await Share.open({
     ...content,

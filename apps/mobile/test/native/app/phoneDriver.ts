@@ -93,6 +93,11 @@ export function openShareSheet(controlName) {
   );
 }
 
+export async function openExportSheet() {
+  await pressControl(/^Export journal/);
+  return openShareSheet('Export');
+}
+
 export function grantNotifications() {
   const authorizationStatus = AUTHORIZATION_STATUS.authorized;
   Object.assign(device.notifee.state, { authorizationStatus, hasPrompted: true });

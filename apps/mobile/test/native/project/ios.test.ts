@@ -69,6 +69,11 @@ test('the icon shortcuts have the URLs that the app handles', () => {
   expect(resolveShortcuts(urls)).toEqual(['CalmNow', 'HelpNow']);
 });
 
+test('the share adapter sets the key that the scene delegate reads', () => {
+  const [key] = listCaptures(readText('ios/Linden/SceneDelegate.swift'), /forKey: "(\w+)"/g);
+  expect(readText('src/services/files/shareSheet.ts')).toContain(`Settings.set({ ${key}:`);
+});
+
 test('the version matches package.json', () => {
   expect(listCaptures(readText(PROJECT_PATH), /MARKETING_VERSION = (.+);/g)).toEqual([
     version,

@@ -11,8 +11,8 @@ import {
   launchPhone,
   leaveApp,
   LOCKED_RECORDS,
+  openExportSheet,
   openPermissionDialog,
-  openShareSheet,
   openSystemDialog,
 } from '../phoneDriver';
 
@@ -32,7 +32,7 @@ describe.each([
   {
     name: 'share sheet',
     result: { success: false },
-    openDialog: () => pressControl(/^Export journal/).then(() => openShareSheet('Export')),
+    openDialog: openExportSheet,
   },
 ])('under the $name, the lock', ({ openDialog, result }) => {
   let closeDialog;
@@ -96,12 +96,15 @@ describe('the lock', () => {
   });
 
   if (!isAndroid) {
-    test('tells the scene delegate whether to dismiss the share sheet', async () => {
-      await openSettings();
-      expect(device.userDefaults.isLockEnabled).toBe(true);
-      await pressControl(/^Lock Linden/);
+    test.each([true, false])(
+      'tells the scene delegate under a share sheet that isLockEnabled=%s',
+      async (isLockEnabled) => {
+        await openSettings();
+        if (!isLockEnabled) await pressControl(/^Lock Linden/);
+        await openExportSheet();
 
-      expect(device.userDefaults.isLockEnabled).toBe(false);
-    });
+        expect(device.userDefaults).toEqual({ isLockEnabled });
+      }
+    );
   }
 });

@@ -1,7 +1,14 @@
 import { advanceTime, pressControl } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 
-import { device, isAndroid, launchPhone, leaveApp, openShareSheet } from '../phoneDriver';
+import {
+  device,
+  isAndroid,
+  launchPhone,
+  leaveApp,
+  openExportSheet,
+  openShareSheet,
+} from '../phoneDriver';
 
 const ENTRY = buildRecord('journalEntry', { text: 'José planted them 🌿' });
 const CANCELLED_RESULT = { success: false, message: 'CANCELED' };
@@ -15,8 +22,7 @@ describe('a share reported as cancelled', () => {
   });
 
   test('leaves nothing of a journal export', async () => {
-    await pressControl(/^Export journal/);
-    const closeSheet = await openShareSheet('Export');
+    const closeSheet = await openExportSheet();
     expect(readStoredFiles()).toContain(ENTRY.text);
     await closeSheet(CANCELLED_RESULT);
 
