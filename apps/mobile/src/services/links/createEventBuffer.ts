@@ -1,4 +1,4 @@
-export interface EventBuffer<Event> {
+interface EventBuffer<Event> {
   emit: (event: Event) => void;
   /** Returns a function that unsubscribes. */
   subscribe: (listener: (event: Event) => void) => () => void;

@@ -36,14 +36,9 @@ export async function mountRoot(launchUrl?: string) {
   await advanceTime(0);
 }
 
-export function storeRecords(recordLists = {}) {
-  return getRepository().applyChanges(
-    buildSaveChanges({ profile: [DEFAULT_PROFILE], ...recordLists })
-  );
-}
-
 export async function launchPhone(recordLists = {}, launchUrl?: string) {
-  await storeRecords(recordLists);
+  const changes = buildSaveChanges({ profile: [DEFAULT_PROFILE], ...recordLists });
+  await getRepository().applyChanges(changes);
   await mountRoot(launchUrl);
 }
 

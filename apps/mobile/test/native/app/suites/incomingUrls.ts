@@ -64,6 +64,7 @@ describe('a backup', () => {
 });
 
 describe.each([
+  { url: 'linden://calm-now', queryScreen: () => screen.queryByLabelText('Start') },
   { url: 'linden://help-now', queryScreen: () => screen.queryByText(/not an emergency service/) },
 ])('the shortcut $url', ({ url, queryScreen }) => {
   test('opens before Begin', async () => {
@@ -87,6 +88,13 @@ describe.each([
 
     expect(queryScreen()).toBeNull();
   });
+});
+
+test('a shortcut stays open when the lock is on but the passcode is gone', async () => {
+  device.biometrics.state.hasPasscode = false;
+  await launchPhone(LOCKED_RECORDS, 'linden://calm-now');
+
+  expect(screen.getByLabelText('Start')).toBeVisible();
 });
 
 test('no other link opens anything', async () => {
