@@ -441,6 +441,7 @@ describe('the length limit', () => {
     const services = await openNewEntry();
     await enterText(FIELD_LABEL, `${keptText}remem`);
     for (const letter of 'ber') await enterText(FIELD_LABEL, `${keptText}remem${letter}`);
+    await advanceTime(1000);
     await pressControl('Go on in a new entry');
 
     expect(screen.getByDisplayValue('remember')).toBeVisible();

@@ -75,6 +75,18 @@ export const scenarios = [
     },
   },
   {
+    name: 'draft-undo-beside-a-message',
+    async open(page) {
+      await pressControls(page, 'Journal');
+      for (const exitControls of [['Back', 'Discard'], ['Save']]) {
+        await pressControls(page, 'New entry');
+        await getControl(page, 'Your words').fill('A quiet day.');
+        await pressControls(page, ...exitControls);
+      }
+      await pressControls(page, 'Home');
+    },
+  },
+  {
     name: 'draft-near-the-limit',
     async open(page) {
       await pressControls(page, 'Journal', 'New entry');

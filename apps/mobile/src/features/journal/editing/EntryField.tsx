@@ -1,5 +1,4 @@
-import { extendRefusedText, getFieldError, MAX_LENGTH, normalizeText } from '@linden/shared';
-import { useState } from 'react';
+import { getFieldError, MAX_LENGTH, normalizeText } from '@linden/shared';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,16 +6,22 @@ import { BaseTextInput, Column, FieldError } from '@/components/ui';
 
 import { OverflowDialog } from './OverflowDialog';
 import type { EntryForm } from './useEntryForm';
+import { useRefusedInput } from './useRefusedInput';
 
 export function EntryField({ form }: { form: EntryForm }) {
   const text = useStore(form.store, (state) => state.values.text);
   const showsErrors = useStore(form.store, (state) => state.showsErrors);
-  const [refusedText, setRefusedText] = useState<string | null>(null);
+  const { refusedText, refuseInput, clearRefusal } = useRefusedInput();
 
   function changeText(input: string) {
     const nextText = normalizeText(input);
-    if (nextText.length <= MAX_LENGTH.journalText) form.setValues({ text: nextText });
-    else setRefusedText((previous) => extendRefusedText(text, previous ?? text, nextText));
+    if (nextText.length > MAX_LENGTH.journalText) {
+      refuseInput(text, nextText);
+      return;
+    }
+    // An open offer stays, since dismissing the keyboard can commit an autocorrection.
+    if (refusedText === null) clearRefusal();
+    form.setValues({ text: nextText });
   }
 
   return (
@@ -33,7 +38,7 @@ export function EntryField({ form }: { form: EntryForm }) {
       <OverflowDialog
         refusedText={refusedText}
         onContinue={form.continueInNewEntry}
-        onClose={() => setRefusedText(null)}
+        onClose={clearRefusal}
       />
     </Column>
   );

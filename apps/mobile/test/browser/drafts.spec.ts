@@ -1,0 +1,33 @@
+import { expect } from '@playwright/test';
+
+import { buildRecord, buildSaveChanges } from '../fixtures/records';
+import { test } from './fixtures';
+import { getControl, launchWithRecords, listRecords, pressControls } from './previewDriver';
+
+test('a word typed across the length limit moves whole to a new entry', async ({ page }) => {
+  const keptText = 'word '.repeat(1999);
+  await launchWithRecords(page);
+  await pressControls(page, 'Journal', 'New entry');
+  await getControl(page, 'Your words').fill(keptText);
+  await page.keyboard.type('remember');
+  await pressControls(page, 'Go on in a new entry');
+
+  await expect(getControl(page, 'Your words')).toHaveValue('remember');
+  expect(await listRecords(page, 'journalEntry')).toMatchObject([
+    { text: keptText },
+    { text: 'remember' },
+  ]);
+});
+
+test('an overtyped entry goes back to its last save after a reload', async ({ page }) => {
+  const entry = buildRecord('journalEntry', { text: 'The roses came out.' });
+  await launchWithRecords(page, buildSaveChanges({ journalEntry: [entry] }));
+  await pressControls(page, 'Journal', /The roses came out/);
+  await getControl(page, 'Your words').fill('xyz');
+  await pressControls(page, 'Help now');
+  await expect.poll(() => listRecords(page, 'journalEntry')).toMatchObject([{ text: 'xyz' }]);
+  await page.reload();
+  await pressControls(page, 'Journal', /xyz/, 'Go back to what I last saved');
+
+  await expect(getControl(page, 'Your words')).toHaveValue(entry.text);
+});
