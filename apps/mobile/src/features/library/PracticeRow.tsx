@@ -5,7 +5,7 @@ import { LinkRow } from '@/components/ui';
 
 import { SceneThumbnail } from './SceneThumbnail';
 
-export function formatPracticeLength({ audioAsset }: Practice): string {
+function formatPracticeLength({ audioAsset }: Practice): string {
   return `${Math.round(getRecordingTiming(audioAsset).durationSec / 60)} minutes`;
 }
 

@@ -1,7 +1,7 @@
 export { FindSupportScreen } from './FindSupportScreen';
 export { HardMomentsScreen } from './HardMomentsScreen';
 export { NextPieces } from './NextPieces';
-export { formatPracticeLength, PracticeRow } from './PracticeRow';
+export { PracticeRow } from './PracticeRow';
 export { ReadingList } from './ReadingList';
 export { ReadingScreen } from './ReadingScreen';
 export { SceneThumbnail } from './SceneThumbnail';
