@@ -1,12 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useReducer, useState, type ReactNode, type RefObject } from 'react';
-import {
-  KeyboardAvoidingView,
-  StatusBar,
-  View,
-  type LayoutChangeEvent,
-  type ScrollView,
-} from 'react-native';
+import { useContext, useReducer, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsScreenVisible } from '@/hooks';
@@ -50,10 +44,6 @@ interface PageProps {
   background?: 'page' | 'card';
   /** Set to false when the child scrolls itself. The child then sets its own padding and title. */
   isScrollable?: boolean;
-  /** @deprecated Use Reveal. */
-  scrollRef?: RefObject<ScrollView | null> | undefined;
-  /** @deprecated Ignored. */
-  showsSafetyBanner?: boolean;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -69,7 +59,6 @@ export function Page({
   backLabel = 'Back',
   background = 'page',
   isScrollable = true,
-  scrollRef,
   footer,
   children,
 }: PageProps) {
@@ -99,7 +88,6 @@ export function Page({
 
   const content = isScrollable ? (
     <PageScrollView
-      ref={scrollRef}
       // Lets a hardware keyboard scroll a page that has no controls.
       tabIndex={0}
       contentContainerStyle={[styles.column, styles.content]}

@@ -29,5 +29,3 @@ export { TitledSection } from './TitledSection';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { useIsPageCramped } from './useIsPageCramped';
-/** @deprecated Page shows the banner. */
-export const SafetyBanner = () => null;

@@ -1,6 +1,6 @@
 import { getLesson, type Step } from '@linden/shared';
-import type { ReactNode, RefObject } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppButton, AppText, Column, Page } from '@/components/ui';
 import { LESSON_TINTS, gaps, useAppTheme } from '@/theme';
@@ -12,7 +12,6 @@ interface StepPageProps extends StepExitOptions {
   /** Set while the step shows a primary button of its own, so that Mark complete is secondary. */
   hasPrimaryAction?: boolean;
   footer?: ReactNode;
-  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -21,7 +20,6 @@ export function StepPage({
   step,
   hasPrimaryAction = false,
   footer,
-  scrollRef,
   children,
   ...exitOptions
 }: StepPageProps) {
@@ -30,7 +28,7 @@ export function StepPage({
   const exitStep = useStepExit(step.id, exitOptions);
 
   return (
-    <Page footer={footer} scrollRef={scrollRef}>
+    <Page footer={footer}>
       <Column gap={4}>
         <AppText variant="footnoteStrong" style={{ color: tint.foreground }}>
           {`${lesson.title}, step ${step.order} of ${lesson.steps.length}`}
