@@ -30,7 +30,6 @@ export * from './rules/reframeThought';
 export * from './rules/reminders';
 export * from './rules/safetyPlan';
 export * from './rules/search';
-export * from './rules/stepDraft';
 export * from './rules/suggestion';
 export * from './rules/time';
 export * from './rules/upcomingDate';

@@ -91,6 +91,13 @@ test('a journal step resumes its entry', async () => {
   expect(screen.getByDisplayValue(/roses came out today/)).toBeVisible();
 });
 
+test('Making room has its feeling back', async () => {
+  await launchUpgraded();
+  await openStep('L5S2');
+
+  expect(screen.getByLabelText('Numb')).toBeChecked();
+});
+
 test('a plan item, whose section version 1 did not store, is offered in a section', async () => {
   await launchUpgraded();
   await pressControls(['Help now', /^My safety plan/, /^2\./, 'Use it here']);

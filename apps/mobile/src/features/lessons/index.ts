@@ -4,4 +4,3 @@ export { LessonsScreen } from './LessonsScreen';
 export { OverallProgressCard } from './OverallProgressCard';
 export { getStepDraftKey } from './stepChanges';
 export { StepPage } from './StepPage';
-export { useStepDraft } from './useStepRecords';

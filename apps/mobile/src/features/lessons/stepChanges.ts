@@ -30,7 +30,6 @@ export function buildStepCompletion(stepId: string, cache: RecordCache): RecordC
   const record = completeStep(stepId, cache.stepProgress, new Date().toISOString());
   return [
     { operation: 'save', type: 'stepProgress', record },
-    { operation: 'delete', type: 'stepDraft', id: stepId },
     ...cache.draft.filter(({ subject }) => subject === stepId).map(buildDraftDelete),
   ];
 }

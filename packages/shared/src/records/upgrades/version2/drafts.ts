@@ -41,4 +41,5 @@ function convertStepDraft(stepDraft: StepDraftV1): Draft[] {
 
 export const draftConversions = {
   draft: convertFrom('stepDraft', convertStepDraft),
+  stepDraft: null,
 } satisfies Conversions;
