@@ -11,7 +11,7 @@ export type * from './practices';
 export { CALM_PRACTICES, HARD_MOMENTS, NIGHT_PRACTICES, PRACTICES, getPractice } from './practices';
 export { READINGS, getReading, type Reading, type ReadingId } from './readings';
 export { getDeclaredScene, type SceneId } from './scenes';
-export { NARRATION_SCRIPTS, getNarrationScript, listNarrationScripts } from './scripts';
+export { getNarrationScript, listNarrationScripts } from './scripts';
 export { isPieceSuitable } from './suitability';
 export { renderMessage, renderTemplate, splitParagraphs } from './templates';
 export { TOPICS, getTopic, type TopicId } from './topics';

@@ -1,8 +1,8 @@
-import { NARRATION_SCRIPTS } from '../content';
+import { listNarrationScripts } from '../content';
 import { getRecordingTiming } from '.';
 
 describe('getRecordingTiming', () => {
-  it.each(NARRATION_SCRIPTS)('returns one offset per segment of $audioAsset', (script) => {
+  it.each(listNarrationScripts())('returns one offset per segment of $audioAsset', (script) => {
     expect(getRecordingTiming(script.audioAsset).segmentStartsSec).toHaveLength(
       script.segments.length
     );

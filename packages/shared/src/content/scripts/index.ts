@@ -49,9 +49,6 @@ export function listNarrationScripts(): NarrationScript[] {
   return listScriptSources().map(loadScript);
 }
 
-/** Superseded by listNarrationScripts. */
-export const NARRATION_SCRIPTS = /* @__PURE__ */ listNarrationScripts();
-
 export function getNarrationScript(audioAsset: string): NarrationScript {
   const source = listScriptSources().find((candidate) => candidate.audioAsset === audioAsset);
   if (!source) throw new Error(`Unknown audioAsset: ${audioAsset}`);
