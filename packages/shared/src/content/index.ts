@@ -7,6 +7,7 @@ export { JOURNAL_PROMPT_THEMES } from './journalPrompts';
 export { EMOTION_LABELS, VALUE_LABELS } from './labels';
 export { LESSONS, getLesson, getStep } from './lessons';
 export type { Lesson } from './lessons/types';
+export { WEEKLY_NOTES, type WeeklyNote } from './notes';
 export type * from './practices';
 export { CALM_PRACTICES, HARD_MOMENTS, NIGHT_PRACTICES, PRACTICES, getPractice } from './practices';
 export { READINGS, getReading, type Reading, type ReadingId } from './readings';

@@ -12,6 +12,7 @@ import {
   READINGS,
   SAFETY_PLAN_PARTS,
   TOPICS,
+  WEEKLY_NOTES,
   type HardMoment,
   type NarrationScript,
   type Step,
@@ -80,6 +81,11 @@ export const CONTENT_ITEMS: readonly ContentItem[] = [
     const { message } = loadDetails();
     return message ? { id: `${id} message`, labels: [message.label], prose: [message.text] } : [];
   }),
+  ...WEEKLY_NOTES.map(({ id, title, nextStep, loadBody }) => ({
+    id: `note ${id}`,
+    labels: [title, nextStep.type === 'action' ? nextStep.actionText : ''],
+    prose: [loadBody(), nextStep.type === 'journal' ? nextStep.prompt : ''],
+  })),
   ...listNarrationScripts().map((script) => ({
     id: script.audioAsset,
     labels: [],

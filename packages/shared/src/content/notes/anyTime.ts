@@ -9,7 +9,7 @@ export const ANY_TIME_NOTES: readonly NoteDeclaration[] = [
       type: 'journal',
       prompt: 'What do you miss today? Make it as small and exact as you can.',
     },
-    loadBody: () => `"I miss {partner}" is so big that there is nowhere to take hold of it.
+    loadBody: () => `Missing {partner} is so big that there is nowhere to take hold of it.
 
 On any one day, it is usually something smaller. The sound of someone else moving about. A look across a room that meant, shall we go? Having a person to tell that the bus was late.
 
@@ -25,7 +25,7 @@ Today's will be different from last week's. See if you can find it. Now and then
       actionText: 'Tonight, set out what I need for the first ten minutes of tomorrow',
     },
     loadBody:
-      () => `Mornings can be the worst. There is a second or two before you remember, and then the whole day is standing there.
+      () => `Mornings can be the worst. You open your eyes, and the whole day is standing there.
 
 That is no time to be making choices, so make them the night before. Put something warm where your hand will find it. Set out a cup. Decide on three moves, always the same, such as feet, curtains, water.
 
@@ -42,21 +42,21 @@ Don't ask yourself how you feel until you have done all three. The answer you ge
     loadBody:
       () => `A song does not knock. Three notes in a shop, and you are in a car years ago with the windows down.
 
-Some widows can't have music on at all, and stick to talk. Some play the same track every night, because it is the one sure way to cry.
+Some widows can't have music on at all, and stick to talk radio. Some play the same track every night, because it is the one sure way to cry.
 
 If you want to hear one of the dangerous ones, choose the time yourself. Sit down for it, and know what you will do when it ends. And if you just miss having a tune about the place, try a kind that neither of you ever listened to.`,
   },
   {
     id: 'howToAsk',
-    title: 'How to ask',
+    title: 'How to ask for help',
     theme: 'dailyLife',
     nextStep: { type: 'reading', readingId: 'helpFromOthers' },
     loadBody:
-      () => `"Let me know if you need anything" leaves you with all the work. You have to think of the thing, judge if it is too much, and then ring up and be a nuisance.
+      () => `"Let me know if you need anything" leaves you with all the work. You have to think of the thing, judge if it is too much, and then call, feeling like a nuisance.
 
 Turn it round for a moment. If a friend asked you for a lift on Tuesday at ten, would you mind? You would most likely be glad to be told what to do.
 
-A good request has a job, a day and an end. "Could you look at my tap on Saturday? It'll take ten minutes." If they can't, it is about Saturday. Try the next person.`,
+A good request has a job, a day and an end. "Could you look at my tap on Saturday? It'll take ten minutes." If they can't, it only means that they are busy. Try the next person.`,
   },
   {
     id: 'photographs',
@@ -67,7 +67,7 @@ A good request has a job, a day and an end. "Could you look at my tap on Saturda
       prompt: 'Choose one photograph. What happened just before it was taken, and just after?',
     },
     loadBody:
-      () => `In some homes they are on every wall. In others they are face down in a drawer, for now. Both are ways of minding very much.
+      () => `In some homes they are on every wall. In others they are face down in a drawer, for now. Either is all right.
 
 The posed ones often say the least. The one that gets you is blurred, with {partner} at the edge, doing something else. And there are never enough of you together, because one of you was holding the camera.
 
@@ -86,7 +86,7 @@ A picture keeps only what things looked like. You are the one who knows that it 
 
 Get ready while you are well. Keep some tins of soup, some tissues and a clean set of sheets where you can reach them. Have a way to charge the phone by the bed. Give someone a key.
 
-Then make a deal with a friend, good in both directions. Whoever is ill says so on the first day, and the other rings morning and night. You have lost the person who would have said, "That needs a doctor." So if you are wondering whether to call one, call.`,
+Then make a deal with a friend, good in both directions. Whoever is ill says so on the first day, and the other calls morning and night. You have lost the person who would have said, "That needs a doctor." If you wonder whether to call one, call. If it seems serious, call your emergency number.`,
   },
   {
     id: 'talkingOutLoud',
@@ -95,13 +95,13 @@ Then make a deal with a friend, good in both directions. Whoever is ill says so 
     nextStep: { type: 'journal', prompt: 'What would you like to tell {partner} today?' },
     loadBody: () => `"Well, where did you put it?" "You'd have hated that." "Good night."
 
-A great many widows talk to the person who died. They do it in the car, at the sink, or to a photo on the way past. Some believe that they are heard. Some are sure that they are not, and do it anyway. Others try it once, feel silly, and prefer to keep quiet.
+A great many widows talk to the person who died. Some believe that they are heard. Some are sure that they are not, and do it anyway. It does not suit everyone.
 
 It was a long conversation, and it was cut off in the middle. If you have more to say, there is nothing odd about saying it. Complaints are allowed.`,
   },
   {
     id: 'smallPleasures',
-    title: 'One thing that was not awful',
+    title: 'Small pleasures',
     theme: 'dailyLife',
     nextStep: {
       type: 'action',
@@ -125,7 +125,7 @@ When one comes, stay for it. Ten seconds is about right. You can be wretched bef
       actionText: 'Put one scrap of handwriting, or one message, somewhere safe',
     },
     loadBody:
-      () => `It turns up when you are looking for something else. A phone number on an envelope. A label on a fuse. Eggs, stamps, light bulb.
+      () => `That handwriting turns up when you are looking for something else. A phone number on an envelope. A list that says eggs, stamps, light bulb.
 
 It was never meant to be kept, and that is its power. A card was written for an occasion, but this is just {partner}, on some ordinary day, thinking about eggs.
 
@@ -142,9 +142,7 @@ Have one place for such finds, so that you don't have to decide each time. Take 
     loadBody:
       () => `One friend will clear a gutter but bolts if you cry. One will listen for hours and never notice that there is no food in the house. One says nothing about it at all, and takes you to see a stupid film.
 
-It is easy to be let down by each of them in turn. It works better to go to each for what they have got. You would not ask for stamps at the fish counter.
-
-Think through who you know, and what each is good for. If there is a gap, a group or a helpline can fill it.`,
+It is easy to be let down by each of them in turn. It works better to go to each for what they have got. If there is a gap, a group or a helpline can fill it.`,
   },
   {
     id: 'touch',
@@ -156,7 +154,7 @@ Think through who you know, and what each is good for. If there is a gap, a grou
 
 The skin notices when it stops. It can be a real ache, and missing sex can be part of it, though few people will ever ask you about that.
 
-Nothing else is the same, but some things take the edge off. There is a heavy blanket, a warm bath, an animal, having your hair washed. And when a friend hugs you, it is fine to say, "A bit longer."`,
+Nothing else is the same, but some things bring a little comfort. There is a heavy blanket, a warm bath, an animal, having your hair washed. And when a friend hugs you, it is fine to say, "A bit longer."`,
   },
   {
     id: 'theHardestHour',
@@ -182,7 +180,7 @@ Since you know when it is coming, you can get there first. Put the lights on bef
     loadBody:
       () => `Every home has its own language. There is a name for the remote control, and one for the people next door. There is a word that somebody once got wrong, and it stayed wrong for good. There is whatever you were called when no one else was there.
 
-You are now the only one who speaks it. One of those words comes to your lips, and you would have to explain, and it wouldn't be funny.
+Some of it, only you speak now. One of those words comes to your lips, and you would have to explain, and it wouldn't be funny.
 
 When a language is down to its last speaker, someone usually comes and makes a dictionary. Yours might run to a page.`,
   },
@@ -196,11 +194,9 @@ When a language is down to its last speaker, someone usually comes and makes a d
       actionText: 'Have my first drink of the day outside, or by an open window',
     },
     loadBody:
-      () => `Here is a dull fact that is some use. The body sets its clock by light, and most of all by light in the morning. Even a grey sky is far brighter than a lit room.
+      () => `The body sets its clock by light, and most of all by light in the morning. Even a grey sky is far brighter than a lit room.
 
-Grief keeps people indoors, with the curtains half drawn, dozing at three and awake at four. After a while the body has no idea what time it is.
-
-So take your first drink to the step, the balcony or an open window. A coat over your night things is fine. Stay until the cup is empty.`,
+Grief keeps people indoors, with the curtains half drawn, dozing at three and awake at four. Take your first drink to the step, the balcony or an open window. A coat over your night things is fine. Stay until the cup is empty.`,
   },
   {
     id: 'sayingTheName',
@@ -212,11 +208,11 @@ So take your first drink to the step, the balcony or an open window. A coat over
       actionText: "Tell someone whether I like to hear my partner's name",
     },
     loadBody:
-      () => `You can see people steering round it. They get near a story with {partner} in it, and swerve, and talk about the traffic. They are afraid of reminding you, as if it had slipped your mind.
+      () => `You can see people steering round the name. They get near a story with {partner} in it, and swerve, and talk about the traffic. They are afraid of reminding you, as if it had slipped your mind.
 
-They will take their cue from you. If you want the name said, say it first, in passing, and carry on. Or be blunt. "I like it when you talk about {partner}. If I cry, you haven't done any harm."
+They will take their cue from you. If you want the name said, say it first, in passing, and carry on. Or be blunt. "I like hearing that name. If I cry, you haven't done any harm."
 
-And on days when you would rather not, "Tell me about you" will turn almost anyone.`,
+And on days when you would rather not, "Tell me about you" will change the subject.`,
   },
   {
     id: 'clumsyThings',
@@ -228,7 +224,7 @@ And on days when you would rather not, "Tell me about you" will turn almost anyo
 
 Most of it is panic. They open their mouths and something falls out. Knowing that does not stop it stinging, and the perfect reply only comes at midnight.
 
-Keep one that fits all cases. "That's not how it is for me." Then find another widow, and swap the worst you have had. It can be very cheering.`,
+Keep one that fits all cases. "That's not how it is for me." If you know another widow, tell them what was said. You won't have to explain why it hurt.`,
   },
   {
     id: 'smell',
@@ -241,23 +237,23 @@ Keep one that fits all cases. "That's not how it is for me." Then find another w
     loadBody:
       () => `Soap, engine oil, mints, wet wool. Nothing brings a person back so fast, or with so little warning. For a moment it is more like meeting than remembering.
 
-That is why so many widows have a shirt that they will not wash, and why it is such a blow when one day it only smells of cupboard.
+That is why so many widows have a shirt that they will not wash.
 
 A smell can't be kept for ever, but much of it was made of things that can be found again. Note down which soap it was, and which brand of coffee. Then it is there on a shelf in a shop, if you ever want it.`,
   },
   {
     id: 'theLeastADayNeeds',
-    title: 'The least a day needs',
+    title: 'Getting through a very bad day',
     theme: 'dailyLife',
     nextStep: { type: 'journal', prompt: 'On a very bad day, what three things are enough?' },
     loadBody:
       () => `Some days are not going to be any good, and you can tell by nine. It helps to have settled in advance what counts as enough.
 
-Here is one list. Drink something. Eat something. Take the pills you are meant to take. Feed anyone who depends on you. Let one person know that it is a bad day.
+Here is one list. Drink something. Eat something. Keep to your usual medicine, if you have any. Feed anyone who depends on you. Let one person know that it is a bad day.
 
-Getting dressed is extra. So is the post.
+Getting dressed is extra. So is opening letters.
 
-When those are done, the day has been done properly, and you can stop. If most days are like this, or you start to feel that you can't go on, tap Help now and talk to someone.`,
+When those are done, you have done enough for today. If most days are like this, or you start to feel that you can't go on, tap Help now and talk to someone.`,
   },
   {
     id: 'twoFeelingsAtOnce',
@@ -270,9 +266,9 @@ When those are done, the day has been done properly, and you can stop. If most d
     loadBody:
       () => `You want company and you want them all to go home. You would give anything for one more day, and you like having the window open at night. You are grateful, and you feel robbed.
 
-It is tempting to ask which is the real one, and to feel like a fraud about the other. Listen for the word but. It makes the second half cancel the first.
+It is tempting to ask which is the real one, and to feel like a fraud about the other. Listen for the word "but". It makes the second half cancel the first.
 
-Try it with and. "I loved {partner}, and it was often hard." "I had a nice time, and I cried in the car." Both halves get to stay.`,
+Try "and" instead. "There was love, and it was often hard." "I had a nice time, and I cried in the car." Both halves get to stay.`,
   },
   {
     id: 'timeOff',
@@ -284,11 +280,11 @@ Try it with and. "I loved {partner}, and it was often hard." "I had a nice time,
       actionText: 'Spend an hour on something easy that has nothing to do with grief',
     },
     loadBody:
-      () => `Quiz shows. Jigsaws. Books where the vicar did it. Long films of people cleaning rugs.
+      () => `Quiz shows. Jigsaws. A book you have read before. Long videos of people cleaning rugs.
 
-If you have been ashamed of how much of this you get through, here is some news. People who study grief have found that we swing toward the pain and then away, many times a day, and that the swinging away is part of how we bear it. No one can look at it all the time.
+There is no shame in any of it. People who study grief have found that we swing toward the pain and then away, many times a day, and that the swinging away is part of how we bear it. No one can look at it all the time.
 
-So choose your rubbish with pride, and keep some in stock. It is wise to have a friend check first that nobody's partner dies in it.`,
+Keep a few easy things in stock. With a new film, ask a friend to check first that nobody's partner dies in it.`,
   },
   {
     id: 'storiesOthersHave',
@@ -308,7 +304,7 @@ If you would like them, ask in a way that is easy to answer. "Any memories?" mak
   },
   {
     id: 'somethingAlive',
-    title: 'Something alive',
+    title: 'A plant, a bird or a tree',
     theme: 'dailyLife',
     nextStep: {
       type: 'action',
@@ -320,7 +316,7 @@ If you would like them, ask in a way that is easy to answer. "Any memories?" mak
 
 Living things are restful company. They don't ask how you are. They have their own business, and it is slightly different each time you check, which gives you a reason to check.
 
-If it wilts, that means nothing at all. Get another carrot.`,
+If the carrot wilts, that is only what carrots do.`,
   },
   {
     id: 'love',
@@ -331,7 +327,7 @@ If it wilts, that means nothing at all. Get another carrot.`,
       prompt: 'What did you do for {partner} that was your way of saying it?',
     },
     loadBody:
-      () => `Love is mostly errands. You buy the right kind of tea. You save the crossword, or warm the car, or keep quiet about the hat. Even in a hard match, there is a lot of it about.
+      () => `Love is mostly errands. You buy the right kind of tea. You save the crossword, or leave a light on.
 
 Then the person dies, and the errands keep occurring to you. You see something and think, I must get that. Your hands are full, with nowhere to put it down.
 
@@ -358,11 +354,11 @@ Then, some afternoon, sit and listen. Find out which click is the fridge. At nig
       prompt: 'What do you wish you could ask {partner}? What is your best guess at the answer?',
     },
     loadBody:
-      () => `Who is that, second from the left? What was the name of the place where the car broke down? What went into the sauce? Were you happy?
+      () => `Who is that, second from the left? What was the name of the place where the car broke down? What went into the sauce? What did you first think of me?
 
 The questions keep coming, small and large mixed up together. You had half of the memories each, and never thought to make copies. No couple does. It would have taken another whole life.
 
-A few can be answered by an old friend, or the back of a photo. For the rest, there is your own guess. It is worth more than you think, as no one alive has studied the subject for longer.`,
+A few can be answered by an old friend, or the back of a photo. For some, you can make a good guess. Some will stay open, and those can be written down too.`,
   },
   {
     id: 'hope',
@@ -375,8 +371,8 @@ A few can be answered by an old friend, or the back of a photo. For the rest, th
     loadBody:
       () => `Hope is a big word, and people tend to bring it round like a cake that you did not ask for. Perhaps you can't picture being glad about the future. You can leave that alone.
 
-There is a smaller kind, and it doesn't feel like much. It is buying green bananas. It is wondering who did it, in the book, or how the baby next door will turn out.
+There is a smaller kind, and it doesn't feel like much. It is buying fruit that is not ripe yet. It is wondering how the book ends, or how the baby next door will turn out.
 
-Each of those assumes a little bit of next week. See if you catch yourself at it. And if you look and find none, please say so to someone today. Help now has people to ring.`,
+Each of those assumes a little bit of next week. See if you catch yourself at it. And if you look and find none, please say so to someone today. Tap Help now for people to call.`,
   },
 ];

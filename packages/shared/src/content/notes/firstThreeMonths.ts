@@ -22,7 +22,7 @@ News this big goes in slowly. When everything seems far off, pick up something n
     loadBody:
       () => `Bread and butter counts. So does a banana, a cup of soup, cold rice, or cereal at four in the afternoon. Eating it standing up counts.
 
-Grief can switch hunger off, so waiting until you feel like food is a poor plan. Tie it to something that happens anyway. When the news comes on, eat a little. When you take your pills, drink the whole glass of water.
+Grief can switch hunger off, so waiting until you feel like food is a poor plan. Tie it to something that happens anyway. When the news comes on, eat a little. When you brush your teeth, drink some water. If you can hardly eat at all, tell a doctor.
 
 And if anyone asks what they can bring, say small portions, in a dish they don't want back.`,
   },
@@ -63,7 +63,7 @@ That last one is worth saying often. Company tends to come all at once, and you 
 
 So you have to say it, and watch their face change, and then help them with their shock while your own comes back.
 
-It is a little easier with the words ready. Make them short, and put the way out on the end. "I'm sorry to tell you that {partner} died. I can't talk about it here, but it's good to see you." Try it aloud once at home. Then, when it happens, you can say it and keep walking.`,
+It is a little easier with the words ready. Make them short, and put the way out on the end. Say that {partner} has died. Then say, "I can't talk about it here, but it's good to see you." Try it aloud once at home. When it happens, you can say it and keep walking.`,
   },
   {
     id: 'oneForm',
@@ -88,7 +88,7 @@ After that the office is shut for the day.`,
 
 You learned to expect {partner} one day at a time, over and over, until it needed no thought. That kind of knowing is not undone by being told. It has to be wrong a great many times first, and each time hurts.
 
-None of this means that your mind is going. It is among the most common things that widows report, and among the least often mentioned.`,
+None of this means that your mind is going. It is very common, though few people talk about it.`,
   },
   {
     id: 'yourOwnHealth',
@@ -100,13 +100,14 @@ None of this means that your mind is going. It is among the most common things t
       valueLabel: 'Health',
       actionText: 'Book a visit to my own doctor, and tell them my partner died',
     },
-    loadBody: () => `Does your own doctor know that {partner} died? Often no one has told them.
+    loadBody:
+      () => `Does your own doctor know that {partner} died? It is not always in your records, and it is never too late to mention.
 
 It is worth a visit just to say so. Grief is hard on sleep, on blood pressure and on the heart. It is also when people run out of their own pills, miss a test, or put a new pain down to sadness.
 
-Write down what you have noticed, and take the list with you. Let the doctor decide what is grief and what is something else.
+Write down what you have noticed, and take the list with you.
 
-Chest pain or a struggle to breathe can't wait for a visit. Call your emergency number.`,
+Some things can't wait. For chest pain, a struggle to breathe, fainting, a drooping face, sudden weakness or slurred speech, call your emergency number.`,
   },
   {
     id: 'tearsKeepNoTimetable',
@@ -119,7 +120,7 @@ Chest pain or a struggle to breathe can't wait for a visit. Call your emergency 
 
 People watch a widow's face and draw conclusions. Perhaps you have been watching it too.
 
-But how much a person cries depends on their body, on how they were brought up, and on who is in the room. It tells you very little about what they have lost. You can stop checking.`,
+But how much a person cries depends on their body, on how they were brought up, and on who is in the room. It tells you very little about what they have lost. Tears or none, you have nothing to prove.`,
   },
   {
     id: 'decisionsThatCanWait',
@@ -140,14 +141,14 @@ Now and then the answer is a real cost, and it is time to get proper advice. Far
     suitsAnyTime: true,
     nextStep: {
       type: 'journal',
-      prompt: 'What did you know at the time? Leave out everything that you learned later.',
+      prompt: 'What would you say to a friend who kept thinking "if only"?',
     },
     loadBody:
-      () => `If only I had noticed. If only I had rung sooner, or stayed, or said it differently.
+      () => `If only I had noticed. If only I had called sooner, or stayed, or said it differently.
 
-The mind goes back and back, hunting for the turn that would have led somewhere else. And each time, it takes along something you did not have then. It knows the ending. So one small sign now stands out in red, when on the day it was one of a hundred things.
+The mind goes back and back, hunting for the turn that would have led somewhere else. And each time, it takes along something you did not have then. It knows the ending. Everything looks different in that light.
 
-Arguing with the thought seldom stops it. It can help to set down what you really knew that morning, how tired you were, and what else you had to see to.`,
+Arguing with the thought seldom stops it. When it comes, try naming it. "There is the if only again." If it will not leave you alone, tell a doctor or someone you trust.`,
   },
   {
     id: 'keysInTheFridge',
@@ -160,7 +161,7 @@ Arguing with the thought seldom stops it. It can help to set down what you reall
 
 Grief takes up a great deal of attention, and poor sleep takes much of the rest. So let paper do the remembering. Keep one notebook, and one bowl for keys and glasses. Set a timer whenever you turn on the stove or run a bath. Take extra care on stairs and roads.
 
-If it keeps getting worse, or it frightens you, tell a doctor.`,
+Grief is not the only cause. If this is new, gets worse or frightens you, tell a doctor.`,
   },
   {
     id: 'leftWhereTheyWere',

@@ -9,9 +9,9 @@ export const LATER_NOTES: readonly NoteDeclaration[] = [
     loadBody:
       () => `Plenty of widows say that the second year was worse than the first. They tend to say it quietly, and only to each other.
 
-At the start there is so much to get through, and each thing is a kind of task. Later the same dates come round again, and you see that they always will. The question changes from how to last until Friday to what all these Fridays are for.
+At the start there is so much to get through, and each thing is a kind of task. Later the same dates come round again, and you see that they always will. The question changes from how to get through the week to how to live now.
 
-That is a bigger question, and a slow one. If you are asking it, at whatever point, you have not slipped backwards. There was simply no time to ask it before.`,
+That is a bigger question, and a slow one. If you are asking it, at whatever point, you have not slipped backwards. If it leaves you feeling hopeless, tell a doctor.`,
   },
   {
     id: 'doingSoWell',
@@ -23,7 +23,7 @@ That is a bigger question, and a slow one. If you are asking it, at whatever poi
 
 Much of it is real, too. But they see you from ten until four, and not when you put your key in the door.
 
-It gets harder to bring up as time passes, because you fear the look that says, still? So tell them how to take it. "Nothing's wrong, and I don't need cheering up. I'm just missing {partner} a lot this week, and I wanted someone to know."`,
+It gets harder to bring up as time passes, because you fear the look that says, "Still?" Tell them how to take it. "Nothing's wrong, and I don't need cheering up. The grief is just heavy this week, and I wanted someone to know."`,
   },
   {
     id: 'fadingDetail',
@@ -31,9 +31,9 @@ It gets harder to bring up as time passes, because you fear the look that says, 
     theme: 'loss',
     nextStep: { type: 'reading', readingId: 'fearOfForgetting' },
     loadBody:
-      () => `Which side was the parting? How did that laugh start? You reach for something you knew as well as your own name, and it isn't there. It can feel like a second death, and one you were meant to prevent.
+      () => `What did those hands look like? How did that laugh start? You reach for something you knew as well as your own name, and it isn't there. It can feel like a second death, and one you were meant to prevent.
 
-Memory does badly under orders. Try to call up a face and you get a photograph. It does better from the side. Think of {partner} doing something, like carrying a tray, or hunting for keys, or calling up the stairs.
+Memory can't be forced. Try to call up a face and you get a photograph. Instead, think of {partner} doing something, like carrying a tray, or hunting for keys, or calling up the stairs.
 
 When a scrap comes back, write it down that day, however small. One scrap often has another caught on it.`,
   },
@@ -61,9 +61,7 @@ Test one. Buy the other kind of bread. Sit in the other chair. Some things will 
     loadBody:
       () => `The shop on the corner has changed hands. Someone has had a baby, and someone has left someone, just as you both said they would. There are things in the headlines that {partner} never heard of.
 
-It piles up. Each bit of news is one more way that the world has gone on, and the best listener you had for it is missing. You often know exactly what the comment would have been.
-
-Some widows give a report now and then, out loud or on paper. Where would you start? What would get the biggest reaction?`,
+It piles up. Each bit of news is one more way that the world has gone on, and the person you would have told is missing. You often know exactly what the comment would have been. If you gave a report, where would you start?`,
   },
   {
     id: 'aNightAway',
@@ -83,11 +81,11 @@ Before you leave, make the bed and put something nice in the cupboard. Coming ba
   },
   {
     id: 'outOfNowhere',
-    title: 'Out of nowhere',
+    title: 'When grief comes out of nowhere',
     theme: 'loss',
     nextStep: { type: 'practice', practiceId: 'fiveSenses' },
     loadBody:
-      () => `You had been all right for weeks. Then a stranger on the bus cleared their throat in a certain way, and it was as bad as the first day.
+      () => `You can be having a steady day. Then a stranger on the bus clears their throat in a certain way, and it is as bad as the first day.
 
 Time does not seem to make these moments much weaker. What changes for most people is the gap between them, and how soon they can stand up afterwards.
 
@@ -95,7 +93,7 @@ You also know something now that you didn't at the start. You have been in this 
   },
   {
     id: 'peopleWhoNeverKnew',
-    title: 'People who never knew you as two',
+    title: 'Friends who never met your partner',
     theme: 'dailyLife',
     nextStep: {
       type: 'journal',
@@ -104,7 +102,7 @@ You also know something now that you didn't at the start. You have been in this 
     loadBody:
       () => `Sooner or later you have friends who never met {partner}. To them you are a person who comes alone, and always has.
 
-It can be restful. Nobody tilts their head at you. It can also feel as if they have started a book in the middle, and don't know that there were other chapters.
+It can be restful. Nobody gives you the pitying look. It can also feel as if they have started a book in the middle, and don't know that there were other chapters.
 
 You choose when to tell them, and how much. It often goes best as part of some other story, with the name dropped in. That way they get to meet a person who once got locked in a museum, say, before they hear about a death.`,
   },
@@ -116,9 +114,7 @@ You choose when to tell them, and how much. It often goes best as part of some o
     loadBody:
       () => `You hear yourself say it, in just that tone. Or you notice that you have checked the back door twice, which used to annoy you so much.
 
-People who share a life rub off on each other. By now it is hard to tell who first folded towels that way, or who started calling the car by its name. You worry about what you are forgetting, and all the while your hands are doing an impression.
-
-Keep an eye out this week, and see how many you can catch. Someone who knew you both could probably add a few.`,
+People who share a life rub off on each other. It is hard to tell who first folded towels that way, or who started calling the car by its name. You worry about what you are forgetting, and all the while your hands remember.`,
   },
   {
     id: 'changingARoom',
@@ -134,7 +130,7 @@ Keep an eye out this week, and see how many you can catch. Someone who knew you 
 
 A home can slowly turn into a museum, with you as the guard. Yet the two of you changed things all the time. It only stopped on one particular day, and that day's layout was never meant to be final.
 
-Take a picture of it as it is. Then move the lamp. Leave it a week, since anything looks wrong at first. If you still hate it, you know exactly where it went.`,
+Take a picture of it as it is. Then move the lamp. Leave it a week, since anything looks wrong at first. If you still hate it, the picture shows how to put it back.`,
   },
   {
     id: 'growingOlderAlone',
@@ -142,27 +138,27 @@ Take a picture of it as it is. Then move the lamp. Leave it a week, since anythi
     theme: 'loss',
     nextStep: { type: 'journal', prompt: 'What would {partner} notice first about you now?' },
     loadBody:
-      () => `You have different glasses now. There are lines that {partner} never saw, and a coat, and perhaps a new hip. The face in the frame stays just as it was.
+      () => `A new haircut, new glasses, a line or two that {partner} never saw. The face in the frame stays just as it was.
 
 It is an odd sort of gap, and it widens by a day each day. If you were the younger one, there can even come a birthday when you draw level.
 
-Part of what you lost is the person who remembered you young, and could still see that when looking at you. Is there anyone left who knew you then? It could be a good week to ring them.`,
+Part of what you lost is the person who remembered you as you were when you met, and could still see that when looking at you. Is there anyone left who knew you then? It could be a good week to call them.`,
   },
   {
     id: 'noticingSomeone',
-    title: 'If you notice someone',
+    title: 'If you are drawn to someone new',
     theme: 'dailyLife',
     nextStep: { type: 'practice', practiceId: 'someoneNew' },
     loadBody:
-      () => `It may never happen. But one day you might find that you have changed your top because a certain person will be there.
+      () => `You may never be drawn to anyone new. But one day you might find that you have dressed with care because a certain person will be there.
 
 Widows describe feeling sixteen and ninety at once, and unfaithful as well. Wanting company, or sex, or someone to save up stories for, takes nothing from what came before. Nor does it commit you to more than a coffee.
 
-Go at your own speed. Meet where there are people, and tell a friend. Anyone worth having can bear to hear the name of {partner}. Anyone who asks for money is to be dropped.`,
+Go at your own speed. Meet where there are people, and tell a friend. Anyone worth having can bear to hear {partner}'s name. If anyone asks for money, say no and tell someone you trust.`,
   },
   {
     id: 'aDayWithout',
-    title: 'The day you forgot to remember',
+    title: 'When a day passes without grief',
     theme: 'loss',
     nextStep: { type: 'journal', prompt: 'When does {partner} come to mind now, without hurting?' },
     loadBody:
@@ -170,11 +166,11 @@ Go at your own speed. Meet where there are people, and tell a friend. Anyone wor
 
 Once you would have given anything for an hour's rest from it. Now that it comes, you feel sick.
 
-Think back to when you were both alive and busy. Whole days passed when you hardly gave each other a thought, and neither of you called that betrayal. You took each other for granted, in the good sense. Something like that can come back.`,
+Think back to when the two of you were busy. Whole days passed when you hardly gave each other a thought, and neither of you called that betrayal. You took each other for granted, in the good sense. Something like that can come back.`,
   },
   {
     id: 'noOneNew',
-    title: 'Not looking, thank you',
+    title: 'Not wanting a new partner',
     theme: 'dailyLife',
     nextStep: { type: 'journal', prompt: 'What do you like about running your own days?' },
     loadBody:
@@ -182,7 +178,7 @@ Think back to when you were both alive and busy. Whole days passed when you hard
 
 Some widows feel that they are still married. Some did years of looking after another person, and have no wish to start again. Some have found that they like the whole bed. None of them is stuck.
 
-A life can be full of love with no romance in it. It does take some arranging, since one person used to cover so many jobs. You need someone for films, someone for bad news, and someone with a ladder. Is any of those posts vacant?`,
+A life can be full of love with no romance in it. It does take some arranging, since one person used to cover so many jobs. You need someone for films, someone for bad news, and someone with a ladder. Which of those are you short of?`,
   },
   {
     id: 'seeingItWhole',
@@ -193,18 +189,18 @@ A life can be full of love with no romance in it. It does take some arranging, s
       prompt: 'What do you understand now about your life together that you did not see then?',
     },
     loadBody:
-      () => `From inside, you could never see the shape of it. It was just Tuesday, and then Wednesday.
+      () => `From inside a life together, you can't see its shape. It was just Tuesday, and then Wednesday.
 
 With distance, things stand out. You see how much {partner} quietly did, now that it goes undone. Or you see how much you gave up, and how careful you had to be. Often it is both, and it can be upsetting to have new feelings about someone who can't answer.
 
-The story you told at the funeral was the one you had that week. You are allowed to keep working on it for as long as you like.`,
+The story you told at the funeral was the one you had that week. It can keep changing. If you were hurt or afraid at home, a helpline can still help with that.`,
   },
   {
     id: 'stayOrMove',
     title: 'Stay or move?',
     theme: 'dailyLife',
     nextStep: { type: 'reading', readingId: 'movingHouse' },
-    loadBody: () => `Try asking it as two questions.
+    loadBody: () => `Whether to move is really two questions.
 
 First, leave {partner} out of it. If you were shown this place today, with these stairs, these bills and these neighbours, would you take it? Could you manage here with a broken ankle?
 
@@ -223,9 +219,7 @@ Not everyone gets a choice. If you have one, staying can be a real decision too,
     loadBody:
       () => `It was only a toaster. But you bought it together, and {partner} knew the trick with the lever, and now you are crying at the dump.
 
-One by one, the things you shared get used up. The car goes, and the towels, and the last jar with that writing on the label. Each new thing is one that {partner} never touched.
-
-You can keep a piece without keeping the whole. A key, a button or a square of cloth takes up no space. And it is quite all right to say thank you to a toaster.`,
+One by one, the things you shared get used up. The car goes, and the towels, and the last jar with that writing on the label. Each new thing is one that {partner} never touched. It is quite all right to say thank you to a toaster.`,
   },
   {
     id: 'theWordWidow',
@@ -233,7 +227,7 @@ You can keep a piece without keeping the whole. A key, a button or a square of c
     theme: 'dailyLife',
     nextStep: { type: 'journal', prompt: 'Write "I am" five times, and finish it five ways.' },
     loadBody:
-      () => `Some can't bear it. It sounds like black cloth and spiders. Others hold on to it, because single would leave out the most important part.
+      () => `Some can't bear the word. It sounds like somebody else. Others hold on to it, because "single" would leave out the most important part.
 
 It is a useful word at times. It gets you through a phone call, and it helps you find the others. But it names you by one thing that happened, and it can crowd out the rest.
 
@@ -241,7 +235,7 @@ You were someone before you ever met {partner}. You became someone else in those
   },
   {
     id: 'visitingOrNot',
-    title: 'Visiting, or not',
+    title: 'The grave or the ashes',
     theme: 'loss',
     nextStep: { type: 'reading', readingId: 'ashesAndGrave' },
     loadBody:
@@ -290,11 +284,11 @@ If there is a funeral, ask someone to go with you, and sit near the door. It is 
         'What are you trying to decide? Write it as if you were telling someone across the table.',
     },
     loadBody:
-      () => `Half the time you did not even take the advice. You just needed to say it to someone, and hear a grunt, and then you knew what you thought. And if it went wrong, it was partly their fault.
+      () => `You used to ask {partner}, and half the time you did not even take the advice. You just needed to say it to someone, and hear a grunt, and then you knew what you thought. And if it went wrong, it was partly their fault.
 
-With no one there, choosing a phone can take a month.
+Without that, choosing a phone can take a month.
 
-Borrow an ear. Tell a friend, "I don't want an opinion, I only want to say this out loud." For small things, give yourself until Friday, then pick. Some choices will turn out badly. So did some of the ones you made together.`,
+Borrow an ear. Tell a friend, "I don't want an opinion, I only want to say this out loud." Big things can often wait. For small ones, sleep on it, then pick. Some choices will turn out badly. So did some of the ones you made together.`,
   },
   {
     id: 'whenItHasNotEased',
@@ -320,9 +314,7 @@ If you know that from the inside, it is no failure of will. Doctors have a name 
     loadBody:
       () => `Look at the next three months. Is there anything there but the dentist and other people's plans?
 
-After a death, many people stop looking far ahead. They have seen what can happen to plans. It is a sensible way to get through, and it can outstay its use, until every week is just something to be finished.
-
-Write in one thing, for no reason but that you would like it. A concert, a class, a visit, a boat. Half of the good is in the weeks before, when it is sitting there and you catch sight of it.`,
+It is hard to look ahead when you have seen what can happen to plans. Even so, write in one thing, for no reason but that you would like it. A concert, a class, a visit, a boat. Half of the good is in the weeks before, when it is sitting there and you catch sight of it.`,
   },
   {
     id: 'whatYouCarryOn',
@@ -330,9 +322,9 @@ Write in one thing, for no reason but that you would like it. A concert, a class
     theme: 'loss',
     nextStep: { type: 'journal', prompt: 'What mattered to {partner} that matters to you too?' },
     loadBody:
-      () => `There is no need for a bench or a fund. Most of what outlasts a person is smaller than that. Someone still feeds those birds, or tips too much, or makes the soup that way.
+      () => `There is no need for a grand memorial. Most of what outlasts a person is smaller than that. Someone still feeds those birds, or tips too much, or makes the soup that way.
 
-You were left a whole heap of things that {partner} cared about, and you can't keep them all going. You are not obliged to follow the team. Pick the one or two that you would be sorry to see vanish from the world.
+You were left a whole heap of things that {partner} cared about, and you can't keep them all going. Pick the one or two that you would be sorry to see vanish from the world.
 
 Then show somebody else how it is done, and tell them where you got it.`,
   },
@@ -342,7 +334,7 @@ Then show somebody else how it is done, and tell them where you got it.`,
     theme: 'dailyLife',
     nextStep: { type: 'journal', prompt: 'List what you have learned to do since {partner} died.' },
     loadBody:
-      () => `You would hand it all back tomorrow. Let's be clear about that first. No one gets to tell you that this has been good for you.
+      () => `You did not ask to learn any of this. No one gets to tell you that this has been good for you.
 
 Still, there are things you do now without thinking that once had you in tears. You know where the water turns off. You have argued with a company and won. You have walked into a full room by yourself, and sat through nights that you thought would never end.
 

@@ -14,16 +14,16 @@ export const TO_ONE_YEAR_NOTES: readonly NoteDeclaration[] = [
 
 These are not on any calendar, so you can't brace for them. That is why a small one can flatten you when you sailed through a big one.
 
-You have been through dozens by now, with no witness. They deserve to be written down somewhere, even if only here.`,
+Most of them pass with no witness. They deserve to be written down somewhere, even if only here.`,
   },
   {
     id: 'friendsWhoWentQuiet',
     title: 'The friend who went quiet',
     theme: 'dailyLife',
     nextStep: { type: 'practice', practiceId: 'leftOut' },
-    loadBody: () => `There is usually one, and it is often someone you would have bet on.
+    loadBody: () => `Sometimes the friend who goes quiet is the one you would have bet on.
 
-Perhaps they did not know what to say, and left it a week, and then were ashamed of the week. Perhaps you remind them of what could happen in their own house. Whatever the cause, it is a second loss, and you are entitled to mind.
+Perhaps they did not know what to say, and left it a week, and then were ashamed of the week. Perhaps you remind them of what could happen in their own house. Whatever the cause, it is a second loss, and no wonder it hurts.
 
 Do you want them back? If so, a light message gives them a way in. "I miss you. No need to say anything wise." If you don't, spend the effort on the people who turned up.`,
   },
@@ -48,7 +48,7 @@ Check the pockets. Leave the box for giving by the door for a week, in case you 
     loadBody:
       () => `Every couple splits the world in two. One knows the tax, or the fuse box, or how to cook the rice. The other never has to learn.
 
-So you are meeting some things as a beginner, at an age when you thought you were done with that, and with the teacher gone. No wonder a flashing light can bring you to tears.
+Now you are meeting some things as a beginner, and can't ask the one who knew. No wonder a flashing light can bring you to tears.
 
 When someone offers to do it, ask them to show you instead, with your hands on it and theirs in their pockets. Write the steps in your own words. Tape them to the thing itself.`,
   },
@@ -63,9 +63,9 @@ When someone offers to do it, ask them to show you instead, with your hands on i
     loadBody:
       () => `You laughed, properly, the old way. Perhaps a whole afternoon went by and you enjoyed it. Then on the way home it hit you, as if you had left someone waiting in the rain.
 
-Pain can come to feel like the last job you do for {partner}, so that time off seems disloyal. But see what happened. You had the afternoon, and nothing was taken away. You remember all that you did before.
+Pain can come to feel like the last job you do for {partner}, so that time off seems disloyal. But see what happened. You had the afternoon, and nothing was taken away. Every memory is still there.
 
-The guilt will probably turn up after the next good day too. Go anyway.`,
+The guilt will probably turn up after the next good day too. Have the day anyway.`,
   },
   {
     id: 'unexpectedPeople',
@@ -77,9 +77,7 @@ The guilt will probably turn up after the next good day too. Go anyway.`,
       actionText: 'Tell someone that a small thing they did helped',
     },
     loadBody:
-      () => `A neighbour you only used to nod to has been taking your rubbish out. Someone from years ago writes every few weeks, and never minds if you don't reply. The person at the chemist remembers your name.
-
-Grief shuffles an address book. Those who step forward have often been through something themselves, though they don't always say so.
+      () => `A neighbour you only used to nod to has been taking your rubbish out. Someone from years ago writes every few weeks, and never minds if you don't reply. The person at the pharmacy remembers your name.
 
 It is easy to look past them while you are watching for the ones you counted on. One of them could be a real friend in the making. Next time, keep them talking a minute longer.`,
   },
@@ -103,6 +101,7 @@ Other people like to treat it as a signal. They glance at your hand to see how y
     id: 'invitations',
     title: 'Saying yes, with a way out',
     theme: 'dailyLife',
+    suitsAnyTime: true,
     nextStep: {
       type: 'action',
       valueLabel: 'Courage',
@@ -117,14 +116,14 @@ Then sort out your own way home, so that you are not waiting on someone else's g
   },
   {
     id: 'notASaint',
-    title: 'The whole person',
+    title: 'Remembering the faults too',
     theme: 'loss',
     suitsAnyTime: true,
     nextStep: { type: 'journal', prompt: 'What did {partner} do that drove you up the wall?' },
     loadBody:
       () => `To hear people talk, {partner} never sulked, never told the same story twice, and never once made you late.
 
-It is kindly meant. But you shared your days with a real person, and this polished one can feel like a stranger. If there were serious hurts, all the praise can leave you very alone with them.
+It is kindly meant. But you shared your days with a real person, and this polished one can feel like a stranger. If there were serious hurts, all the praise can leave you very alone with them. A helpline will listen to those too.
 
 You are the one who knows the rest. The noise while eating. The thing that never got fixed. The subject that could not be raised. Some of it you miss, to your surprise, and some of it you don't miss at all.`,
   },
@@ -147,7 +146,7 @@ Settle it at home, before the next form. Most people are touched to be asked. Pu
   },
   {
     id: 'otherPeoplesGrief',
-    title: 'Other people miss a different person',
+    title: 'When others grieve differently',
     theme: 'loss',
     suitsAnyTime: true,
     nextStep: {
@@ -156,7 +155,7 @@ Settle it at home, before the next form. Most people are touched to be asked. Pu
       actionText: 'Ask someone else what they miss most',
     },
     loadBody:
-      () => `One person wants to talk about {partner} all the time. Another leaves the room. Someone has firm views about the stone, or wants the watch, or seems to think their loss is the biggest.
+      () => `One person wants to talk about {partner} all the time. Another leaves the room. Someone has firm views about the headstone, or wants the watch, or seems to think their loss is the biggest.
 
 Each of them knew someone slightly different, from school, or work, or across a dinner table. And their bad days seldom fall on yours. So people who could be a comfort to each other end up sore.
 
@@ -164,7 +163,7 @@ You can't do their grieving, and you need not match it. Sometimes a plain questi
   },
   {
     id: 'tableOfCouples',
-    title: 'Five at a table for six',
+    title: 'Being out with couples',
     theme: 'dailyLife',
     nextStep: { type: 'reading', readingId: 'envyOfCouples' },
     loadBody:
@@ -183,9 +182,7 @@ Some friendships that were built for four work better rebuilt for two. See one o
     loadBody:
       () => `There was going to be a trip, or a smaller place, or just more time once things settled down. Maybe you were going to get along better.
 
-No one else can see this part of the loss. There are no photos of it, and nothing to pack in a box. Yet you had been there so often in your mind that you knew where the chairs would go.
-
-It makes sense to grieve for years that never happened. One day you might do a piece of it yourself, or you might never want to. For now, give it a page.`,
+No one else can see this part of the loss. There are no photos of it, and nothing to pack in a box. Yet you had been there so often in your mind that you knew where the chairs would go. It makes sense to grieve for years that never happened.`,
   },
   {
     id: 'gettingThingsFixed',
@@ -198,7 +195,7 @@ It makes sense to grieve for years that never happened. One day you might do a p
       actionText: 'Ask a neighbour who they trust for repairs',
     },
     loadBody:
-      () => `Something is dripping, and a stranger is in your kitchen, sucking their teeth and naming a price.
+      () => `Something is dripping, and a stranger is in your kitchen, shaking their head and naming a price.
 
 A few habits help. Get names from people you know, before anything breaks. Never hire someone who just knocks at the door. Ask for the price in writing. Have a friend drop in while they are there, and don't feel bound to mention that you are a widow.
 
@@ -208,14 +205,13 @@ You have also lost a useful line, the one about having to talk it over at home. 
     id: 'unfinishedArgument',
     title: 'The argument you never finished',
     theme: 'loss',
-    suitsAnyTime: true,
     nextStep: {
       type: 'journal',
       prompt:
         'Write your side to {partner}. Then, if you want, write what you think the reply would be.',
     },
     loadBody:
-      () => `Nearly every couple has one on the go. It could be about money, or a relative, or something said years ago in a car. You both assumed there would be time to come back to it.
+      () => `Nearly every couple has an argument that never got finished. It could be about money, or a relative, or something said years ago in a car. You both assumed there would be time to come back to it.
 
 Now you have the last word, and it is no use to you.
 
@@ -223,7 +219,7 @@ Perhaps you want to say sorry. Perhaps you are still waiting to hear it. A death
   },
   {
     id: 'toTheCornerAndBack',
-    title: 'To the corner and back',
+    title: 'Getting out for a few minutes',
     theme: 'dailyLife',
     suitsAnyTime: true,
     nextStep: {
@@ -236,11 +232,11 @@ Perhaps you want to say sorry. Perhaps you are still waiting to hear it. A death
 
 Pick a mark that is almost silly, such as the corner, or the end of the hall. Use a stick or wheels if that is how you get about. Wear what you have on. When you reach the mark, you are free to turn round.
 
-You will be just as bereaved when you get back. But you will have used your legs and seen a dog, and the day will have a before and an after.`,
+It won't change what has happened. But you will have moved, and seen something else, and the day will have a before and an after.`,
   },
   {
     id: 'theLongWayRound',
-    title: 'The place you go around',
+    title: 'Places you avoid',
     theme: 'loss',
     nextStep: {
       type: 'journal',
@@ -251,7 +247,7 @@ You will be just as bereaved when you get back. But you will have used your legs
 
 Some of those places you will never need again, and good riddance. Others were yours too, and you liked them. It is a pity to lose the park as well as {partner}.
 
-If there is one you want back, go at it in pieces. Pass the gate with a friend. Another day, go in for five minutes. The first time is usually the worst, so don't judge by that one.`,
+If there is one you want back, go at it in pieces. Pass the gate with a friend. Another day, go in for five minutes. Leave whenever you like. If a place brings back the death itself, talk to a doctor first.`,
   },
   {
     id: 'cookingForYourself',
@@ -265,7 +261,7 @@ If there is one you want back, go at it in pieces. Pass the gate with a friend. 
     loadBody:
       () => `Was there something you stopped making because {partner} couldn't stand it? Fish, perhaps, or anything with garlic?
 
-Cooking can seem pointless with no one to say that it's nice. Toast takes over. So once this week, make a real dish, chosen by nobody but you. If you were never the cook, an egg with something green beside it is a real dish.
+Cooking can seem pointless with no one to say that it's nice. Toast takes over. Once this week, try making a real dish, chosen by nobody but you. If you were never the cook, an egg with something green beside it is a real dish.
 
 Use a plate you like. Sit wherever is easiest, with a voice on the radio if that helps. If you make enough for two out of habit, that is tomorrow taken care of.`,
   },
@@ -273,6 +269,7 @@ Use a plate you like. Sit wherever is easiest, with a voice on the radio if that
     id: 'yourOwnBirthday',
     title: 'When your own birthday comes',
     theme: 'loss',
+    suitsAnyTime: true,
     nextStep: {
       type: 'action',
       valueLabel: 'Kindness',
@@ -286,34 +283,32 @@ Whenever it next comes round, people will be unsure what you want, so tell them.
   },
   {
     id: 'theEveningGlass',
-    title: 'The evening glass',
+    title: 'Drinking in the evening',
     theme: 'dailyLife',
     suitsAnyTime: true,
     nextStep: { type: 'reading', readingId: 'drinkingMore' },
     loadBody:
-      () => `It marks the end of the day, and it takes the edge off. With no one sharing the bottle, it is also hard to see how fast it goes. The same can be true of pills for sleep, or of anything that makes an evening shorter.
+      () => `A drink marks the end of the day, and takes the edge off. It is easy to miss how fast the bottle goes. Pills for sleep can creep up in the same way.
 
 If that is you, just count for a week. Make a mark on a scrap of paper each time, with no scolding. Note how you slept.
 
-If the number surprises you, show it to a doctor. They hear this every day. If you drink a lot, see them before you stop, as stopping suddenly can be dangerous.`,
+If you lean on either, tell a doctor without waiting for the count. They hear this every day. If you drink a lot or take the pills often, see them before you stop, as stopping suddenly can be dangerous.`,
   },
   {
     id: 'partnersBirthday',
     title: 'A birthday with no one to give to',
     theme: 'loss',
+    suitsAnyTime: true,
     nextStep: { type: 'journal', prompt: "Tell the story of one of {partner}'s birthdays." },
     loadBody:
-      () => `You will still see the perfect present. It will be in a shop window, in the right size, after all those years when you couldn't think of a thing.
+      () => `You will still see the perfect present. It will be in a shop window, in the right size, after all the times when you couldn't think of a thing.
 
-Of all the dates, this one has least to do with the death. It belongs to the whole life, including the part before you met. Some widows find that makes it the easiest one to share. They cook the favourite meal, or ring someone who remembers {partner} at twenty. Some buy the present and give it away.
-
-Others let the day go by like any other, and know what it is.`,
+Of all the dates, this one has least to do with the death. It belongs to the whole life, including the part before you met. Cook the favourite meal, or buy the present and give it away. Or let the day go by quietly.`,
   },
   {
     id: 'sayingNo',
     title: 'Saying no',
     theme: 'dailyLife',
-    suitsAnyTime: true,
     nextStep: {
       type: 'action',
       valueLabel: 'Independence',
@@ -328,7 +323,7 @@ Try it with no reason attached, because a reason gives them something to solve. 
   },
   {
     id: 'thisTimeBefore',
-    title: 'The weeks before the date',
+    title: 'The weeks before the anniversary',
     theme: 'loss',
     nextStep: { type: 'practice', practiceId: 'shortBodyScan' },
     loadBody:
@@ -348,15 +343,15 @@ Whenever that stretch comes, treat it like bad weather that has been forecast. T
       actionText: 'Tell one person which date will be hard, and what would help',
     },
     loadBody:
-      () => `It is carved so deep in you that it seems impossible anyone could forget. But even good friends tend to remember only the month. Those who do know often keep quiet, for fear of reminding you.
+      () => `The date is carved so deep in you that it seems impossible anyone could forget. But even good friends tend to remember only the month. Those who do know often keep quiet, unsure what to say.
 
 So the day comes, the phone is silent, and it feels like a verdict.
 
-Don't set them a test that they don't know they are taking. A week or two ahead, send a line. "The twelfth is the day {partner} died. Would you ring me that evening?" The call is worth just as much when you have asked for it.`,
+Don't set them a test that they don't know they are taking. A week or two ahead, send a line. Give the date that {partner} died, and ask, "Would you call me that evening?" The call is worth just as much when you have asked for it.`,
   },
   {
     id: 'theDayItself',
-    title: 'What to do on the day itself',
+    title: 'What to do on the anniversary',
     theme: 'loss',
     nextStep: { type: 'practice', practiceId: 'anniversaries' },
     loadBody:
@@ -364,19 +359,20 @@ Don't set them a test that they don't know they are taking. A week or two ahead,
 
 Give the remembering a time and a place. Light something, go somewhere, or play one song. Then have a plain thing to do next, with food in it.
 
-Make a second plan that you could manage from bed, and choose between them that morning. And if you feel nothing much when it comes, you have not missed it. Feelings are bad at appointments.`,
+Make a second plan that you could manage from bed, and choose between them that morning. And if you feel nothing much when it comes, you have done nothing wrong.`,
   },
   {
     id: 'theDayAfter',
     title: 'The day after a big day',
     theme: 'dailyLife',
+    suitsAnyTime: true,
     nextStep: {
       type: 'action',
       valueLabel: 'Kindness',
       actionText: 'Plan something easy for the day after a hard date',
     },
     loadBody:
-      () => `You saw it coming, you gathered yourself, and you got through. People were kind. Then you wake the next morning, and there is no prize. {Partner} is still dead, and the sink is full.
+      () => `You saw it coming, you gathered yourself, and you managed. People were kind. Then you wake the next morning, and {partner} is still not here, and there is another day to get through.
 
 This slump catches a lot of widows out. Without meaning to, they had been treating the date as the top of a hill.
 

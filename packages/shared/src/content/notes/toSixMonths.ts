@@ -25,9 +25,9 @@ Look back through the cards and messages for the ones that say, "If there is any
     loadBody:
       () => `It can be frightening to feel worse than you did at the start. You got through the funeral and the forms. Why is it now that you can't get your shoes on?
 
-Often the numbness has worn off, as it does after the dentist. Until then, {partner} could almost have been away on a trip. Then a day comes when you understand the word never.
+Often the numbness has worn off, as it does after the dentist. Until then, {partner} could almost have been away on a trip. Then a day comes when you understand the word "never".
 
-This is a well known part of grief, and it tends to come just as others expect you to pick up. Tell one of them the truth. If you feel hopeless, tell a doctor as well.`,
+This is a well known part of grief, and it tends to come just as others expect you to feel better. Tell one of them the truth. If you feel hopeless, tell a doctor, or tap Help now to find someone today.`,
   },
   {
     id: 'tiredToTheBone',
@@ -58,7 +58,7 @@ Anger has energy, and it likes a job. Scrub a pan. Walk fast. Write the letter, 
   },
   {
     id: 'halfSpeed',
-    title: 'When people are counting on you',
+    title: 'Work, and people who count on you',
     theme: 'dailyLife',
     nextStep: {
       type: 'action',
@@ -68,7 +68,7 @@ Anger has energy, and it likes a job. Scrub a pan. Walk fast. Write the letter, 
     loadBody:
       () => `Most of us are expected somewhere. There is a job, or a person to look after, or a hall that won't get unlocked unless we go.
 
-It can be a relief. For an hour or two you know what you are for. Then you make a mistake that you would never have made before, and have to go and stand in the toilets.
+It can be a relief. For an hour or two you know what to do. Then you make a mistake that you would never have made before, and have to leave the room.
 
 People find it easier to help with something exact. Tell them which part you can still do well, which part needs checking, and which part someone else had better take for now. Say when you will look at it again.`,
   },
@@ -81,9 +81,9 @@ People find it easier to help with something exact. Tell them which part you can
     loadBody:
       () => `"We usually go in the morning." "That's our bank." It is out before you hear it, and then you wonder whether to go back and correct yourself.
 
-Such small words, and there is one in nearly every sentence. Is it likes or liked? Is it our bed or mine?
+Such small words, and there is one in nearly every sentence. Is it "likes" or "liked"? Is it "our bed" or "my bed"?
 
-No one is marking your grammar. A great deal is still ours, in any case. The years are, and the jokes, and the mistakes you made together. Some widows use both words for the rest of their days, one for the shopping and one for the stories.`,
+Say whichever comes. A great deal is still "ours", in any case. The years are, and the jokes, and the mistakes you made together. Some widows use both words for the rest of their days, one for the shopping and one for the stories.`,
   },
   {
     id: 'howAreYou',
@@ -97,7 +97,7 @@ No one is marking your grammar. A great deal is still ours, in any case. The yea
     },
     loadBody: () => `It helps to keep three answers, like three sizes of bag.
 
-The small one is for the person at the till. "Not too bad, thanks." It is only a way of saying hello.
+The small one is for the person at the checkout. "Not too bad, thanks." It is only a way of saying hello.
 
 The middle one is for people who mean it but are on their way somewhere. "Up and down. Thank you for asking."
 
@@ -112,7 +112,7 @@ The large one is the truth, and it needs a chair and twenty minutes. The danger 
     loadBody:
       () => `Somewhere a computer still believes that {partner} is due for an eye test. Another would like to offer a very good rate on a loan.
 
-It can spoil a whole morning. And yet when you ring up and get the name taken off, that hurts as well. It feels like rubbing a person out, one list at a time, with your own hand.
+It can spoil a whole morning. And yet when you call and get the name taken off, that hurts as well. It feels like erasing a person, one list at a time, with your own hand.
 
 Anything about money needs dealing with, and a friend can sit by you while you do. As for the rest, if you like seeing that name come through the door, let the catalogue keep coming.`,
   },
@@ -120,12 +120,11 @@ Anything about money needs dealing with, and a friend can sit by you while you d
     id: 'theFoodShop',
     title: 'Shopping for food',
     theme: 'dailyLife',
-    suitsAnyTime: true,
     nextStep: { type: 'practice', practiceId: 'waveInPublic' },
     loadBody:
       () => `No one warns you about the supermarket. Your hand goes out for the kind of jam that only {partner} ate. Everything comes in the wrong size. And they are playing that song.
 
-Go at a quiet hour, with a list of five things. Try a different shop, where the shelves know nothing about you. Have it delivered, or go with someone who can push.
+Go at a quiet hour, with a list of five things. Try a different shop, where the shelves know nothing about you. Have it delivered, or take someone with you.
 
 If it comes over you anyway, leave the basket and get some air. The staff find baskets in odd places every day, and they just put the things back.`,
   },
@@ -138,7 +137,7 @@ If it comes over you anyway, leave the basket and get some air. The staff find b
     loadBody:
       () => `In the dream, {partner} is in the kitchen, and there has been some mistake. Then you wake and have to be told all over again.
 
-Or the dream is a horrid one, and stays on you until lunch. Or you go to bed hoping for a glimpse and get nothing, while a cousin rings to say they had a lovely visit.
+Or the dream is a horrid one, and stays on you until lunch. Or you go to bed hoping for a glimpse and get nothing, while a cousin calls to tell you about a lovely one.
 
 We don't choose any of it, and it is no test of love. After a good one, jot down a few words, because they fade fast. After a bad one, put on a light and say what day it is.`,
   },
@@ -183,9 +182,9 @@ When it starts, say what you actually know, in the dullest words you can find. "
       actionText: 'Put one fixed thing into my hardest day of the week',
     },
     loadBody:
-      () => `For a lot of widows it is Sunday. Offices are shut, friends are with their families, and it feels rude to ring. For you it could be Friday night, or whichever day the two of you did nothing much, together.
+      () => `For a lot of widows it is Sunday. Offices are shut, friends are with their families, and it feels rude to phone. For you it could be Friday night, or whichever day the two of you did nothing much, together.
 
-A whole empty day is hard to cross. Two halves are easier. So put one fixed thing in the middle, and have it be the same each week, to save deciding. A swim, a service, a market, a call at two.
+A whole empty day is hard to cross. Two halves are easier. Put one fixed thing in the middle, and have it be the same each week, to save deciding. A swim, a service, a market, a call at two.
 
 Somebody else you know dreads that day as well. Who has been on their own for a while?`,
   },
