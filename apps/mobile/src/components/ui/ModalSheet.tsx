@@ -21,6 +21,8 @@ interface SheetProps {
   onClose: () => void;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
+  /** Skips the slide, for a sheet whose button is wanted at once. The backdrop still fades in. */
+  isInstant?: boolean;
   children: ReactNode;
 }
 
@@ -43,7 +45,7 @@ function SheetScrollView({ children }: { children: ReactNode }) {
   );
 }
 
-function OpenSheet({ title, onClose, footer, children }: SheetProps) {
+function OpenSheet({ title, onClose, footer, isInstant = false, children }: SheetProps) {
   const styles = useStyles();
   const { colors, reduceMotion } = useAppTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
@@ -53,9 +55,12 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps) {
   return (
     <ActionSheet
       ref={sheetRef}
-      animated={!reduceMotion}
+      animated={!reduceMotion && !isInstant}
       openAnimationConfig={OPEN_SPRING}
       disableElevation
+      // Each adds an animated view, and the first also calls into JavaScript on every frame.
+      drawUnderStatusBar={false}
+      overdrawEnabled={false}
       overlayColor={colors.backdrop}
       defaultOverlayOpacity={1}
       backdropProps={{ role: 'button', 'aria-label': 'Dismiss', tabIndex: -1 }}

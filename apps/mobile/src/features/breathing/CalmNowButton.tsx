@@ -8,7 +8,7 @@ import { useCalmNow } from './useCalmNow';
 function CalmNowSheet({ onClose }: { onClose: () => void }) {
   const { content, startButton } = useCalmNow(onClose);
   return (
-    <ModalSheet isOpen title="Calm now" onClose={onClose} footer={startButton}>
+    <ModalSheet isOpen isInstant title="Calm now" onClose={onClose} footer={startButton}>
       {content}
     </ModalSheet>
   );

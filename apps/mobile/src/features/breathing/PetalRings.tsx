@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -56,6 +56,10 @@ export const PetalRings = memo(function PetalRings({
 }: Pick<AnimatedLayerProps, 'expansion'>) {
   const { colors, tints, isDark } = useAppTheme();
   const highlightColor = getSceneColors('teal', isDark).light;
+  // Deferred, so that some forty SVG nodes do not delay the first cue.
+  const isReady = useDeferredValue(true, false);
+  if (!isReady) return <View style={styles.frame} />;
+
   return (
     <View aria-hidden testID="breathing-circle" style={styles.frame}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>

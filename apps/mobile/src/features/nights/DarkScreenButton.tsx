@@ -8,7 +8,7 @@ import { isPlaybackActive } from '@/store';
 import { DarkScreen } from './DarkScreen';
 
 const INSTRUCTIONS =
-  'Locking it stops the sound. Just put it down, and it will sleep by itself at the end.';
+  'Locking it stops the sound. Just put it down. A touch brings back the buttons.';
 
 interface DarkScreenButtonProps {
   playback: Playback;
