@@ -54,8 +54,8 @@ function AnimatedLayer({
 export const PetalRings = memo(function PetalRings({
   expansion,
 }: Pick<AnimatedLayerProps, 'expansion'>) {
-  const { colors, tints, isDark } = useAppTheme();
-  const highlightColor = getSceneColors('teal', isDark).light;
+  const { colors, tints, isDark, isNight } = useAppTheme();
+  const highlightColor = getSceneColors('teal', isDark, isNight).light;
   // Deferred, so that some forty SVG nodes do not delay the first cue.
   const isReady = useDeferredValue(true, false);
   if (!isReady) return <View style={styles.frame} />;

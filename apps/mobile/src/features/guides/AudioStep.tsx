@@ -4,6 +4,7 @@ import { Paragraphs } from '@/components/ui';
 import { StepPage } from '@/features/lessons';
 import {
   Transcript,
+  useHasStarted,
   usePlayback,
   usePlaybackState,
   useRecordedPlayback,
@@ -21,18 +22,18 @@ interface AudioStepProps {
 
 function AudioStepPage({ step, playback }: AudioStepProps & { playback: Playback }) {
   const isBodyScan = step.type === 'bodyScan';
-  const hasPlayed = usePlaybackState(playback, (state) => state.hasPlayed);
+  const hasStarted = useHasStarted(playback);
   const hasEnded = usePlaybackState(playback, (state) => state.status === 'ended');
 
   return (
     <StepPage
       step={step}
-      hasStarted={hasPlayed}
+      hasStarted={hasStarted}
       hasPrimaryAction={!hasEnded}
       footer={<GuideFooter playback={playback} isBodyScan={isBodyScan} />}
     >
       {isBodyScan ? <BodyScanCard playback={playback} /> : <GuideScene sceneId={step.lessonId} />}
-      {!hasPlayed && <Paragraphs template={step.body} />}
+      {!hasStarted && <Paragraphs template={step.body} />}
       <Transcript audioAsset={step.audioAsset} />
       <FavoriteSwitch exerciseId={step.id} />
     </StepPage>

@@ -1,5 +1,4 @@
 import { NIGHT_PRACTICES, findSoundByAsset } from '@linden/shared';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Scene } from '@/components/illustrations';
@@ -12,7 +11,6 @@ import {
   usePlaybackState,
 } from '@/features/player';
 import { EmergencySigns, FavoriteSwitch } from '@/features/sessions';
-import { useProfile } from '@/hooks';
 import { useAppTheme, useNightPalette } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
@@ -42,12 +40,9 @@ export function NightPlayer({
   const { audioAsset, isSpeech } = usePlaybackState(playback, (state) => state.item);
   const currentTitle = findTitle(audioAsset);
   const { isLargeText } = useAppTheme();
-  const isLockEnabled = useProfile().profile?.lockEnabled ?? false;
   // After Dark screen the phone lies unlocked, and anyone may pick it up.
-  const [isUnattended, setIsUnattended] = useState(false);
-
+  const { isArmed: isUnattended, armLock } = useLockOnLeave();
   useNightPalette();
-  useLockOnLeave(isUnattended, () => setIsUnattended(false));
 
   const progress = (
     <AppText
@@ -65,7 +60,7 @@ export function NightPlayer({
       footer={
         <>
           <Caption playback={playback} />
-          <DarkScreenButton playback={playback} onDarken={() => setIsUnattended(isLockEnabled)} />
+          <DarkScreenButton playback={playback} onDarken={armLock} />
           <PlayerControls playback={playback} progress={progress} />
         </>
       }

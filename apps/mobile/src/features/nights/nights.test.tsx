@@ -172,6 +172,16 @@ describe('Dark screen', () => {
       expect(screen.getByText('Linden is locked')).toBeOnTheScreen();
     });
 
+    it('does not ask twice when the phone has slept meanwhile', async () => {
+      await setAppState('background');
+      await setAppState('active');
+      await pressControl('Unlock');
+
+      await pressControl('Back');
+
+      expect(screen.getByRole('heading', { name: 'Nights' })).toBeOnTheScreen();
+    });
+
     it('opens Help now above the lock screen', async () => {
       await pressFaintHelpNow();
       expect(screen.getByRole('heading', { name: 'Help now' })).toBeOnTheScreen();

@@ -1,20 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useLockApp } from '@/hooks';
+import { useIsLocked, useLockApp, useProfile } from '@/hooks';
 
 /**
- * While armed, locks the app as soon as this screen is left. Locking any earlier would cover the
+ * Once armed, locks the app as soon as this screen is left. Locking any earlier would cover the
  * screen, which pauses its playback.
  */
-export function useLockOnLeave(isArmed: boolean, onLock: () => void): void {
+export function useLockOnLeave() {
+  const [isArmed, setIsArmed] = useState(false);
   const navigation = useNavigation();
   const lockApp = useLockApp();
+  const isLockEnabled = useProfile().profile?.lockEnabled ?? false;
+  // However the app came to be locked, unlocking it once is enough.
+  if (useIsLocked() && isArmed) setIsArmed(false);
 
   const handleLeave = useEffectEvent(() => {
     const isHelpNow = navigation.getState()?.routes.at(-1)?.name === 'HelpNow';
     lockApp(isHelpNow ? 'HelpNow' : undefined);
-    onLock();
   });
 
   useEffect(() => {
@@ -30,4 +33,6 @@ export function useLockOnLeave(isArmed: boolean, onLock: () => void): void {
       for (const unsubscribe of unsubscribers) unsubscribe();
     };
   }, [isArmed, navigation]);
+
+  return { isArmed, armLock: () => setIsArmed(isLockEnabled) };
 }

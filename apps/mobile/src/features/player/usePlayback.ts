@@ -46,6 +46,11 @@ export function usePlaybackState<Selected>(
   return useStore(usePlaybackStore(), (state) => selector(selectPlayback(state, source)));
 }
 
+/** True from the first press of Play, unless the recording fails to load. */
+export function useHasStarted(playback: Playback): boolean {
+  return usePlaybackState(playback, (state) => state.hasPlayed || isPlaybackActive(state));
+}
+
 export function usePlaybackSpeed(): number {
   return useStore(usePlaybackStore(), (state) => state.speed);
 }

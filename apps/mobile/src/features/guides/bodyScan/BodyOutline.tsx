@@ -17,8 +17,8 @@ import { BACK_DETAIL_PATH, BODY_PATH, BODY_VIEW_BOX, REGION_ELLIPSES } from './b
 const FADE_IN_DURATION_MS = 900;
 
 function RegionGlow({ region }: { region: BodyRegion }) {
-  const { isDark, reduceMotion } = useAppTheme();
-  const { gold } = getSceneColors('teal', isDark);
+  const { isDark, isNight, reduceMotion } = useAppTheme();
+  const { gold } = getSceneColors('teal', isDark, isNight);
   // useId's delimiters are invalid inside url(#id).
   const idPrefix = useId().replace(/\W/g, '');
   const opacity = useSharedValue(reduceMotion ? 1 : 0);

@@ -1,6 +1,7 @@
-import { getRecordingTiming, getStep } from '@linden/shared';
+import { getRecordingTiming, getStep, parseBackup } from '@linden/shared';
 import { enterText, launchWithRecords, openStep, pressControl, setAppState } from '@test/appDriver';
 import { listPlayingAssets, playForSeconds, skipTime } from '@test/audioDriver';
+import backupV1 from '@test/fixtures/backup-v1.json';
 import { buildRecord } from '@test/fixtures/records';
 import { killAndRelaunch } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';
@@ -236,4 +237,32 @@ it('stores a session outside the lesson, and no progress', async () => {
     { kind: 'makingRoom', stepId: null, emotion: 'Sadness', completed: true },
   ]);
   expect(await repository.stepProgress.list()).toEqual([]);
+});
+
+describe('a step left in version 1', () => {
+  beforeEach(async () => {
+    const draft = {
+      ...backupV1.records.stepDraft[0],
+      stepId: STEP.id,
+      audioPositionSec: 40,
+      intensityBefore: 6,
+      updatedAt: new Date().toISOString(),
+    };
+    const records = { ...backupV1.records, stepDraft: [draft] };
+    const upgrade = parseBackup(JSON.stringify({ ...backupV1, records }));
+    await skipTime(1000);
+    const { draft: drafts, playbackPosition } = (await upgrade).backup.records;
+    await launchWithRecords({ draft: drafts, playbackPosition });
+    await openStep(STEP.id);
+  });
+
+  it('keeps its rating', () => {
+    expect(screen.getByLabelText('6 out of 10')).toBeChecked();
+  });
+
+  it('offers its position', async () => {
+    await pressControl('Start the guide');
+
+    expect(screen.getByText('You stopped at 0:40')).toBeOnTheScreen();
+  });
 });

@@ -1,7 +1,7 @@
 import type { CalmPractice } from '@linden/shared';
 
 import { AppText, Page, Paragraphs } from '@/components/ui';
-import { usePlaybackState, useRecordedPlayback } from '@/features/player';
+import { useHasStarted, useRecordedPlayback } from '@/features/player';
 import { FavoriteSwitch } from '@/features/sessions';
 
 import { BodyScanCard } from '../bodyScan/BodyScanCard';
@@ -22,7 +22,7 @@ export function CalmPracticePage({ practice, autoplay }: CalmPracticePageProps) 
     { autoplay }
   );
   const { playback } = recording;
-  const hasPlayed = usePlaybackState(playback, (state) => state.hasPlayed);
+  const hasStarted = useHasStarted(playback);
 
   return (
     <Page footer={<GuideFooter playback={playback} isBodyScan={isBodyScan} />}>
@@ -30,7 +30,7 @@ export function CalmPracticePage({ practice, autoplay }: CalmPracticePageProps) 
         {practice.title}
       </AppText>
       {isBodyScan ? <BodyScanCard playback={playback} /> : <GuideScene sceneId={practice.id} />}
-      {!hasPlayed && !autoplay && <Paragraphs template={practice.summary} />}
+      {!hasStarted && !autoplay && <Paragraphs template={practice.summary} />}
       <RatingAndTranscript recording={recording} />
       <FavoriteSwitch exerciseId={practice.id} />
     </Page>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { AppButton, Reveal } from '@/components/ui';
-import { usePlaybackState, type RecordedPlayback } from '@/features/player';
+import { useHasStarted, type RecordedPlayback } from '@/features/player';
 
 import { IntensityScale } from './IntensityScale';
 
@@ -12,9 +12,9 @@ export function BeforeRating({
   recording: RecordedPlayback;
 }) {
   const { session, updateSession } = recorder;
-  const hasPlayed = usePlaybackState(playback, (state) => state.hasPlayed);
+  const hasStarted = useHasStarted(playback);
   const [isExpanded, setIsExpanded] = useState(false);
-  if (hasPlayed || (session?.durationSec ?? 0) > 0) return null;
+  if (hasStarted || (session?.durationSec ?? 0) > 0) return null;
 
   return isExpanded ? (
     <Reveal>
