@@ -1,12 +1,16 @@
+import { Scene } from '@/components/illustrations';
 import { Page } from '@/components/ui';
+import { useAppTheme } from '@/theme';
 
 import { useCalmNow } from './useCalmNow';
 
 /** Calm now as a route, for callers that cannot present its sheet, such as the icon's shortcut. */
 export function CalmNowScreen() {
   const { content, startButton } = useCalmNow();
+  const { isLargeText } = useAppTheme();
   return (
     <Page title="Calm now" footer={startButton}>
+      {!isLargeText && <Scene sceneId="welcome" />}
       {content}
     </Page>
   );
