@@ -16,7 +16,7 @@ export type ValidValues<Schemas extends FormSchemas> = {
   [Name in keyof Schemas]: z.output<Schemas[Name]>;
 };
 
-export type FormErrors<Schemas extends FormSchemas> = Record<keyof Schemas, string | null>;
+type FormErrors<Schemas extends FormSchemas> = Record<keyof Schemas, string | null>;
 
 /** The schema of a choice that starts as null and must be made before saving. */
 export function requireChoice<Choice>(schema: z.ZodType<Choice>, message: string) {
