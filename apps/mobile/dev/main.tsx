@@ -9,6 +9,7 @@ import { zeroRootPage } from './database/workerSqliteDriver';
 import { DeveloperPanel } from './DeveloperPanel';
 import { deviceState } from './deviceState';
 import { SimulatedScreen } from './SimulatedScreen';
+import { setPermissionAsked } from './standIns/browserNotifications';
 import { browserServices } from './standIns/browserServices';
 import './preview.css';
 
@@ -40,6 +41,7 @@ async function resetApp(changes: RecordChange[], deviceOverrides: object = {}) {
   await browserServices.settingsCache.clear();
   await browserServices.repository.eraseAll();
   await browserServices.repository.applyChanges(changes);
+  setPermissionAsked(changes.some(({ type }) => type === 'reminderSetting'));
   deviceState.setState(deviceOverrides);
   renderApp();
 }

@@ -7,13 +7,17 @@ const WAS_ASKED_KEY = 'linden.wasAskedForNotifications';
 const { getState, setState } = deviceState;
 
 async function hasPermission() {
-  return localStorage.getItem(WAS_ASKED_KEY) !== null && !getState().denyNotifications;
+  return localStorage.getItem(WAS_ASKED_KEY) === 'true' && !getState().denyNotifications;
+}
+
+export function setPermissionAsked(wasAsked: boolean): void {
+  localStorage.setItem(WAS_ASKED_KEY, String(wasAsked));
 }
 
 export const browserNotifications: NotificationScheduler = {
   hasPermission,
   requestPermission() {
-    localStorage.setItem(WAS_ASKED_KEY, 'true');
+    setPermissionAsked(true);
     return hasPermission();
   },
   openSystemSettings: async () => location.assign('#panel'),
