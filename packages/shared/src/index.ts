@@ -1,4 +1,5 @@
 export * from './backup';
+export * from './companion';
 export * from './content';
 export * from './drafts';
 export * from './findSupport';
@@ -30,8 +31,6 @@ export * from './rules/reframeThought';
 export * from './rules/reminders';
 export * from './rules/safetyPlan';
 export * from './rules/search';
-export * from './rules/suggestion';
 export * from './rules/time';
-export * from './rules/upcomingDate';
 export * from './rules/values';
 export * from './safety';

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { AppText, GroundingOffer, LinkRow, Page, Reveal, RowGroup } from '@/components/ui';
 import { CalmNowButton } from '@/features/breathing';
 import { CheckInPrompt, useLatestCheckIn } from '@/features/checkIns';
-import { ContinueCard, OverallProgressCard } from '@/features/lessons';
+import { ContinueCard, OverallProgressCard } from '@/features/home';
 import { HomeSuggestion } from '@/features/suggestions';
 import { useCurrentHour, useProfile } from '@/hooks';
 

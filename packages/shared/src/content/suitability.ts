@@ -1,5 +1,4 @@
 import type { CircumstanceId } from './circumstances';
-import type { Practice } from './practices';
 import type { Reading } from './readings';
 
 interface Situation {
@@ -8,8 +7,13 @@ interface Situation {
   circumstanceIds: readonly CircumstanceId[];
 }
 
+export type SuitabilityRules = Pick<
+  Reading,
+  'suitableMonths' | 'circumstanceIds' | 'isOnRequestOnly'
+>;
+
 /** Whether `piece` may be suggested unprompted. A null monthCount admits only any-time pieces. */
-export function isPieceSuitable(piece: Reading | Practice, situation: Situation): boolean {
+export function isPieceSuitable(piece: SuitabilityRules, situation: Situation): boolean {
   const { from, until } = piece.suitableMonths;
   const { monthCount, circumstanceIds } = situation;
   const suitsMonth =

@@ -16,10 +16,11 @@ test('getLossPeriod inverts estimateLossDate on any day', () => {
 test.each([
   [-1, 'Less than a month'],
   [30, 'Less than a month'],
-  [31, '1 to 6 months'],
+  [31, '1 to 3 months'],
+  [92, '3 to 6 months'],
   [183, '6 to 12 months'],
-  [365, '1 to 3 years'],
-  [1096, 'More than 3 years'],
+  [365, '1 to 2 years'],
+  [731, 'More than 2 years'],
 ])('%i days after the estimated date, the period is "%s"', (dayCount, expectedLabel) => {
   expect(getLossPeriod('2027-01-08', addDays('2027-01-08', dayCount)).label).toBe(expectedLabel);
 });

@@ -48,13 +48,13 @@ test("a name typed before adding a date is kept, and used in the date's label", 
 test('the selected period follows the age of the stored estimate', async () => {
   await launchAboutYou({ lossDetails: [LOSS_DETAILS] });
 
-  expect(screen.getByLabelText('1 to 3 years')).toBeChecked();
+  expect(screen.getByLabelText('1 to 2 years')).toBeChecked();
 });
 
 test('reselecting the stored period keeps the stored estimate', async () => {
   const { repository } = await launchAboutYou({ lossDetails: [LOSS_DETAILS] });
-  await pressControl('1 to 6 months');
-  await pressControl('1 to 3 years');
+  await pressControl('1 to 3 months');
+  await pressControl('1 to 2 years');
   await pressControl('Save');
 
   expect(await repository.lossDetails.list()).toMatchObject([{ estimatedLossDate: '2025-11-27' }]);

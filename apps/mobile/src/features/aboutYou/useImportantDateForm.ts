@@ -22,7 +22,7 @@ export function useImportantDateForm(importantDateId: string | undefined) {
   const saveDate = () =>
     void form.save((fields) => {
       const updatedAt = new Date().toISOString();
-      const defaults = { id, dismissedOccurrence: null, createdAt: updatedAt };
+      const defaults = { id, dismissedOccurrence: null, plan: null, createdAt: updatedAt };
       const record = { ...(storedRecord ?? defaults), ...fields, updatedAt };
       return [{ operation: 'save', type: 'importantDate', record }];
     });

@@ -17,6 +17,7 @@ import { useCurrentHour, useRecords } from '@/hooks';
 const SCHEMAS = {
   partnerName: fieldSchemas.partnerName,
   estimatedLossDate: recordSchemas.lossDetails.shape.estimatedLossDate,
+  circumstanceIds: recordSchemas.lossDetails.shape.circumstanceIds,
 };
 
 function buildChanges(fields: ValidValues<typeof SCHEMAS>): RecordChange[] {
@@ -39,7 +40,11 @@ export function useLossDetailsForm() {
   const form = useForm({
     draftKey: { form: 'lossDetails', subject: '' },
     schemas: SCHEMAS,
-    initialValues: { partnerName: lossDetails?.partnerName ?? '', estimatedLossDate: storedDate },
+    initialValues: {
+      partnerName: lossDetails?.partnerName ?? '',
+      estimatedLossDate: storedDate,
+      circumstanceIds: lossDetails?.circumstanceIds ?? [],
+    },
   });
   const { estimatedLossDate } = form.values;
 

@@ -1,5 +1,6 @@
 export { ContactEditorScreen } from './contacts/ContactEditorScreen';
 export { ContactList } from './contacts/ContactList';
+export { CountryGate } from './countries/CountryGate';
 export { CrisisLines } from './countries/CrisisLines';
 export { NumberSourcesScreen } from './countries/NumberSourcesScreen';
 export { SupportServicesScreen } from './countries/SupportServicesScreen';

@@ -8,7 +8,7 @@ import type { TintName } from '@/theme';
 import { GlyphThumbnail, SceneThumbnail } from './SceneThumbnail';
 import { useOpenPiece } from './useOpenPiece';
 
-function PieceThumbnail({ piece }: { piece: Piece }) {
+export function PieceThumbnail({ piece }: { piece: Piece }) {
   if (piece.kind === 'tool') return <GlyphThumbnail icon={piece.icon} tintName={piece.tint} />;
   if (piece.kind === 'prompt') return <GlyphThumbnail icon="pencil-outline" tintName="teal" />;
   return <SceneThumbnail sceneId={piece.id} />;

@@ -1,3 +1,4 @@
+export { getActionDraftKey } from './actionDraftKey';
 export { ActionEditorScreen } from './ActionEditorScreen';
 export { ValuePickerScreen } from './ValuePickerScreen';
 export { ValuesScreen } from './ValuesScreen';

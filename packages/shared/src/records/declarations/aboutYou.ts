@@ -1,10 +1,24 @@
 import { z } from 'zod/v3';
 
-import { id, localDate, singletonFields, timestamp } from '../commonFields';
+import { CIRCUMSTANCES, type CircumstanceId } from '../../content/circumstances';
+import { id, localDate, shortText, singletonFields, timestamp } from '../commonFields';
 import { declareRecord, declareSettings } from '../declareRecord';
 import { fieldSchemas } from '../fields';
 import { keepNewer } from '../mergeRules';
 import { getValueLabelKey } from '../valueLabelKey';
+
+const circumstanceId = z.enum(
+  CIRCUMSTANCES.map((circumstance) => circumstance.id) as [CircumstanceId, ...CircumstanceId[]]
+);
+
+const planChoice = shortText.nullable();
+
+export const dayPlanFields = {
+  company: planChoice,
+  activity: planChoice,
+  fallback: planChoice,
+  note: fieldSchemas.checkInNote,
+};
 
 export const aboutYouRecords = {
   lossDetails: declareSettings({
@@ -13,9 +27,10 @@ export const aboutYouRecords = {
       partnerName: fieldSchemas.partnerName.nullable(),
       /** Derived from "about how long ago", so that the answer ages. Never shown as a date. */
       estimatedLossDate: localDate.nullable(),
+      circumstanceIds: z.array(circumstanceId).max(CIRCUMSTANCES.length),
     }),
-    defaults: { partnerName: null, estimatedLossDate: null },
-    columnTypes: {},
+    defaults: { partnerName: null, estimatedLossDate: null, circumstanceIds: [] },
+    columnTypes: { circumstanceIds: 'json' },
     writingFields: ['partnerName'],
   }),
 
@@ -27,14 +42,16 @@ export const aboutYouRecords = {
       date: localDate,
       /** The occurrence whose offer on Home was dismissed. */
       dismissedOccurrence: localDate.nullable(),
+      /** Applies to one occurrence only. */
+      plan: z.object({ occurrence: localDate, ...dayPlanFields }).nullable(),
       createdAt: timestamp,
       updatedAt: timestamp,
     }),
     key: 'id',
     order: ['createdAt'],
-    columnTypes: {},
+    columnTypes: { plan: 'json' },
     isCached: true,
-    writingFields: ['label'],
+    writingFields: ['label', 'plan'],
     backup: {
       merge: keepNewer,
       getIdentity: ({ date, label }) => `${date.slice('YYYY-'.length)} ${getValueLabelKey(label)}`,

@@ -1,6 +1,7 @@
 import { aboutYouRecords } from './aboutYou';
 import { backupRecords } from './backup';
 import { checkInRecords } from './checkIns';
+import { companionRecords } from './companion';
 import { draftRecords } from './drafts';
 import { helpRecords } from './help';
 import { journalRecords } from './journal';
@@ -11,6 +12,7 @@ import { valueRecords } from './values';
 
 export * from './aboutYou';
 export * from './checkIns';
+export * from './companion';
 export * from './drafts';
 export * from './help';
 export * from './journal';
@@ -30,5 +32,6 @@ export const declarations = {
   ...practiceRecords,
   ...helpRecords,
   ...aboutYouRecords,
+  ...companionRecords,
   ...draftRecords,
 };

@@ -1,11 +1,13 @@
 import type { RecordType } from '../../types';
 import type { Version1Type } from '../version1';
+import { aboutYouConversions } from './aboutYou';
 import type { AllConversions } from './convertFrom';
 import { draftConversions } from './drafts';
 import { journalConversions } from './journal';
 import { practiceConversions } from './practices';
 
 export const VERSION_2_CONVERSIONS = {
+  ...aboutYouConversions,
   ...draftConversions,
   ...journalConversions,
   ...practiceConversions,

@@ -1,5 +1,5 @@
 import type { ImportantDate } from '../records';
-import { countDaysBetween, parseLocalDate, toLocalDate, type LocalDate } from './localDate';
+import { countDaysBetween, parseLocalDate, toLocalDate, type LocalDate } from '../rules/localDate';
 
 const NOTICE_DAYS = 7;
 

@@ -1,7 +1,7 @@
 import type { Practice, PracticeId } from '../content';
 import type { CheckIn, ImportantDate } from '../records';
-import { isNightHour } from './greeting';
-import { countDaysBetween, type LocalDate } from './localDate';
+import { isNightHour } from '../rules/greeting';
+import { countDaysBetween, type LocalDate } from '../rules/localDate';
 import { findUpcomingDate, type UpcomingDate } from './upcomingDate';
 
 const RECENT_LOSS_DAYS = 180;

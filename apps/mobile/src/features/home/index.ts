@@ -1,0 +1,2 @@
+export { ContinueCard } from './ContinueCard';
+export { OverallProgressCard } from './OverallProgressCard';
