@@ -115,7 +115,10 @@ export async function extractRecords(
   for (const table of listRecordTables(layout)) {
     // Page 0 does not exist, so a table without a schema row counts as damaged.
     const pageNumbers = listTerminalPages(file, rootPages.get(table.type) ?? 0);
-    if (!pageNumbers.every((number) => unassignedPages.has(number))) damagedTables.push(table);
+    const isIntact = pageNumbers.every((pageNumber) =>
+      unassignedPages.get(pageNumber)?.every((values) => values.length === table.columnCount)
+    );
+    if (!isIntact) damagedTables.push(table);
     for (const pageNumber of pageNumbers) await assignPage(pageNumber, table);
   }
   // secure_delete zeroes every freed page, so no deleted row is among these.

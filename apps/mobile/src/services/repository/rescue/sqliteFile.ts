@@ -14,6 +14,9 @@ const SERIAL_TYPE = { null: 0, float: 7, one: 9, firstText: 13 };
 const NUMBER_SIZES = [0, 1, 2, 3, 4, 6, 8, 8, 0, 0];
 const DEFAULT_PAGE_SIZE = 4096;
 const PAGE_NUMBER_SIZE = 4;
+// These two bound the work on a page of garbage. No row of a record comes near either.
+const MIN_CELL_SIZE = 4;
+const MAX_PAYLOAD_SIZE = 200_000;
 /** The zeros of a lost overflow page, and any multi-byte character that they cut short. */
 const LOST_TEXT_PATTERN = /([\xc0-\xff][\x80-\xbf]*)?\0.*/s;
 
@@ -84,7 +87,7 @@ export function parseSqliteFile(bytes: string) {
 
   function listCellOffsets(pageNumber: number, headerSize: number): number[] {
     const cellCount = readPageField(pageNumber, PAGE_HEADER.cellCount, 2);
-    return Array.from({ length: cellCount * 2 < pageSize ? cellCount : 0 }, (_, index) =>
+    return Array.from({ length: Math.min(cellCount, pageSize / MIN_CELL_SIZE) }, (_, index) =>
       readPageField(pageNumber, headerSize + index * 2, 2)
     );
   }
@@ -101,7 +104,7 @@ export function parseSqliteFile(bytes: string) {
   /** The part of the payload on or after a lost overflow page reads as zeros. */
   function readPayload(page: string, cellOffset: number): string {
     const { value: size, end: rowIdOffset } = readVarint(page, cellOffset);
-    if (size > bytes.length) throw new RangeError(`Payload size ${size} exceeds the file size`);
+    if (size > MAX_PAYLOAD_SIZE) throw new RangeError(`Payload size ${size} is over the limit`);
     const start = readVarint(page, rowIdOffset).end;
     const end = start + getLocalSize(size);
     let payload = page.slice(start, end);
@@ -136,12 +139,12 @@ export function parseSqliteFile(bytes: string) {
       ];
     },
 
-    /** Returns the column values of each row on a leaf page that can be decoded. */
+    /** Returns the column values of each row on a leaf page: none for a row that is damaged. */
     readRows(pageNumber: number): SqlValue[][] {
       const page = getPage(pageNumber);
-      return listCellOffsets(pageNumber, PAGE_HEADER.leafSize).flatMap((offset) => {
+      return listCellOffsets(pageNumber, PAGE_HEADER.leafSize).map((offset) => {
         try {
-          return [decodeRecord(readPayload(page, offset))];
+          return decodeRecord(readPayload(page, offset));
         } catch {
           return [];
         }
