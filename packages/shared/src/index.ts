@@ -1,4 +1,5 @@
 export * from './backup';
+export * from './care';
 export * from './companion';
 export * from './content';
 export * from './drafts';

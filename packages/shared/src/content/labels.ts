@@ -26,3 +26,6 @@ export const EMOTION_LABELS: readonly string[] = [
   'Numb',
   'Not sure',
 ];
+
+/** The words for moods 1 to 5. */
+export const MOOD_LABELS = ['Very hard', 'Hard', 'Getting by', 'All right', 'Good'] as const;

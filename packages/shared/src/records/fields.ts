@@ -13,6 +13,8 @@ export const MAX_LENGTH = {
   checkInNote: 500,
   phone: 20,
   safetyPlanText: 200,
+  doctorRequest: 140,
+  avoidanceText: 100,
 } as const;
 
 export const MIN_TEXT_SCALE = 1;
@@ -60,6 +62,7 @@ export const fieldSchemas = {
   nickname: createTextSchema(MAX_LENGTH.nickname, normalizeLine),
   partnerName: createTextSchema(MAX_LENGTH.partnerName, normalizeLine),
   checkInNote: createTextSchema(MAX_LENGTH.checkInNote, normalizeText),
+  doctorRequest: createTextSchema(MAX_LENGTH.doctorRequest, normalizeLine),
   journalText: requireText(
     createTextSchema(MAX_LENGTH.journalText, normalizeText),
     'There is nothing to save yet. One word is enough.'
@@ -75,6 +78,10 @@ export const fieldSchemas = {
   safetyPlanText: requireText(
     createTextSchema(MAX_LENGTH.safetyPlanText, normalizeLine),
     'Please write a few words first.'
+  ),
+  avoidanceText: requireText(
+    createTextSchema(MAX_LENGTH.avoidanceText, normalizeLine),
+    'Please write a few words, or choose an idea.'
   ),
   valueLabel: requireText(labelSchema, 'Please write a word for what matters to you.'),
   emotion: requireText(labelSchema, 'Please choose a feeling, or write your own.'),

@@ -17,6 +17,19 @@ import {
   type NarrationScript,
   type Step,
 } from '../../src/content';
+import {
+  AVOIDANCE_GUIDANCE,
+  AVOIDED_KINDS,
+  DOCTOR_NOTE_GUIDANCE,
+  DOCTOR_QUESTIONS,
+  DOCTOR_REQUESTS,
+  LOSS_PERIOD_PROMPT,
+  NOT_EASED_GUIDANCE,
+  NOT_EASED_PARTS,
+  SUPERVISION_REASONS,
+  WEEK_GUIDANCE,
+  WEEK_SLOTS,
+} from '../../src/content/care';
 import { STEPS } from '../../src/content/lessons';
 import { TOOLS } from '../../src/content/tools';
 import { TOPIC_PROMPTS } from '../../src/content/topicPrompts';
@@ -110,6 +123,40 @@ export const CONTENT_ITEMS: readonly ContentItem[] = [
     id,
     labels: [part.title, ...part.suggestions],
     prose: [part.question],
+  })),
+  {
+    id: 'DOCTOR_QUESTIONS',
+    labels: DOCTOR_QUESTIONS.flatMap(({ topic, answers }) => [
+      topic,
+      ...answers.map((answer) => answer.label),
+    ]),
+    prose: [
+      LOSS_PERIOD_PROMPT,
+      ...DOCTOR_QUESTIONS.flatMap(({ prompt, hint }) => [prompt, hint ?? '']),
+    ],
+  },
+  { id: 'DOCTOR_REQUESTS', labels: [], prose: DOCTOR_REQUESTS.map((request) => request.label) },
+  ...Object.entries({
+    DOCTOR_NOTE_GUIDANCE,
+    NOT_EASED_GUIDANCE,
+    SUPERVISION_REASONS,
+    WEEK_GUIDANCE,
+    AVOIDANCE_GUIDANCE,
+  }).map(([id, texts]) => ({ id, labels: [], prose: Object.values<string>(texts) })),
+  ...Object.values(NOT_EASED_PARTS).map(({ title, summary }) => ({
+    id: title,
+    labels: [title],
+    prose: [summary],
+  })),
+  ...Object.entries(WEEK_SLOTS).map(([id, { title, prompt, ideas }]) => ({
+    id: `${id} slot`,
+    labels: [title, ...ideas.flatMap((idea) => [idea.text, idea.smallerText])],
+    prose: [prompt],
+  })),
+  ...AVOIDED_KINDS.map(({ id, label, examples, stepIdeas }) => ({
+    id: `avoided ${id}`,
+    labels: [label, ...examples],
+    prose: stepIdeas.map((idea) => `${idea}.`),
   })),
   { id: 'crisis guidance', labels: [], prose: [...CRISIS_GUIDANCE, ELSEWHERE_GUIDANCE] },
   { id: 'EMERGENCY_SIGNS_TEXT', labels: [], prose: [EMERGENCY_SIGNS_TEXT] },

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { BackupRoutes } from './backup';
+import type { CareRoutes } from './care';
 import type { CheckInRoutes } from './checkIns';
 import type { CompanionRoutes } from './companion';
 import type { HelpRoutes } from './help';
@@ -14,6 +15,7 @@ export type { TabRoutes } from './shell';
 
 export type StackRoutes = ShellRoutes &
   BackupRoutes &
+  CareRoutes &
   CheckInRoutes &
   CompanionRoutes &
   HelpRoutes &

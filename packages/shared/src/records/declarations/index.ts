@@ -1,5 +1,6 @@
 import { aboutYouRecords } from './aboutYou';
 import { backupRecords } from './backup';
+import { careRecords } from './care';
 import { checkInRecords } from './checkIns';
 import { companionRecords } from './companion';
 import { draftRecords } from './drafts';
@@ -11,6 +12,7 @@ import { settingsRecords } from './settings';
 import { valueRecords } from './values';
 
 export * from './aboutYou';
+export * from './care';
 export * from './checkIns';
 export * from './companion';
 export * from './drafts';
@@ -33,5 +35,6 @@ export const declarations = {
   ...helpRecords,
   ...aboutYouRecords,
   ...companionRecords,
+  ...careRecords,
   ...draftRecords,
 };

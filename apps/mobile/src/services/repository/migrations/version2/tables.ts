@@ -2,6 +2,7 @@ import type { TypeRebuiltInVersion2 } from '@linden/shared';
 
 import type { TableDefinition } from '../Migration';
 import { backupTables } from './backup';
+import { careTables } from './care';
 import { checkInTables } from './checkIns';
 import { companionTables } from './companion';
 import { draftTables } from './drafts';
@@ -11,6 +12,7 @@ import { valueTables } from './values';
 
 export const VERSION_2_TABLES: Record<TypeRebuiltInVersion2, TableDefinition> = {
   ...backupTables,
+  ...careTables,
   ...checkInTables,
   ...companionTables,
   ...draftTables,

@@ -1,0 +1,15 @@
+import { SUICIDE_QUESTION_ID } from '../content/care';
+import type { DoctorNote } from '../records';
+import { countDaysBetween, type LocalDate } from '../rules/localDate';
+
+const EDITABLE_DAY_COUNT = 7;
+
+/** True for any answer but "No" to the question on suicide. Skipping is not an answer. */
+export function isCrisisAnswer(questionId: string, answerId: string | null): boolean {
+  return questionId === SUICIDE_QUESTION_ID && answerId !== null && answerId !== 'no';
+}
+
+/** A note keeps its date, so answers changed much later would mislead a doctor. */
+export function canEditDoctorNote({ localDate }: DoctorNote, today: LocalDate): boolean {
+  return countDaysBetween(localDate, today) < EDITABLE_DAY_COUNT;
+}

@@ -1,0 +1,4 @@
+export * from './avoidance';
+export * from './doctorNote';
+export * from './myWeek';
+export * from './notEased';
