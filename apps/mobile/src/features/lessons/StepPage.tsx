@@ -1,34 +1,57 @@
 import { getLesson, type Step } from '@linden/shared';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppButton, AppText, Column, Page } from '@/components/ui';
-import { LESSON_TINTS, gaps, useAppTheme } from '@/theme';
+import { LESSON_TINTS, useAppTheme } from '@/theme';
 
+import { FooterNote } from './FooterNote';
+import { SecondaryActions, type SecondaryAction } from './SecondaryActions';
 import { useStepExit, type StepExitOptions } from './useStepExit';
 
 interface StepPageProps extends StepExitOptions {
   step: Step;
-  /** Set while the step shows a primary button of its own, so that Mark complete is secondary. */
+  /** The step's own controls, pinned until isWorkDone. */
+  footer: ReactNode;
+  /** Makes Mark complete the pinned main button, in place of footer. */
+  isWorkDone?: boolean;
+  /** @deprecated Ignored. Use isWorkDone. */
   hasPrimaryAction?: boolean;
-  footer?: ReactNode;
+  /** One short line above the main button, such as where her work was saved. */
+  note?: string | null;
+  /** Offered beside Leave once isWorkDone. */
+  repeatAction?: SecondaryAction | null;
   children: ReactNode;
 }
 
-/** The frame of every step type: its title, then the content, then Mark complete and Leave. */
+/** The frame of every step type. Its one pinned main button is always the next thing to do. */
 export function StepPage({
   step,
-  hasPrimaryAction = false,
   footer,
+  isWorkDone = false,
+  note = null,
+  repeatAction = null,
   children,
   ...exitOptions
 }: StepPageProps) {
   const lesson = getLesson(step.lessonId);
   const tint = useAppTheme().tints[LESSON_TINTS[lesson.id]];
   const exitStep = useStepExit(step.id, exitOptions);
+  const completeAction = { label: 'Mark complete', onPress: () => exitStep('complete') };
+  const secondaryActions = [
+    { label: 'Leave', onPress: () => exitStep('leave') },
+    isWorkDone ? repeatAction : completeAction,
+  ].filter((action) => action !== null);
 
   return (
-    <Page footer={footer}>
+    <Page
+      footer={
+        <>
+          <FooterNote text={note} />
+          {isWorkDone ? <AppButton icon="check" {...completeAction} /> : footer}
+          <SecondaryActions placement="footer" actions={secondaryActions} />
+        </>
+      }
+    >
       <Column gap={4}>
         <AppText variant="footnoteStrong" style={{ color: tint.foreground }}>
           {`${lesson.title}, step ${step.order} of ${lesson.steps.length}`}
@@ -39,17 +62,7 @@ export function StepPage({
       </Column>
       {exitOptions.form?.notices}
       {children}
-      <Column gap={8} style={styles.exitButtons}>
-        <AppButton
-          label="Mark complete"
-          icon="check"
-          variant={hasPrimaryAction ? 'secondary' : 'primary'}
-          onPress={() => exitStep('complete')}
-        />
-        <AppButton label="Leave" variant="plain" onPress={() => exitStep('leave')} />
-      </Column>
+      <SecondaryActions placement="content" actions={secondaryActions} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ exitButtons: { marginTop: 'auto', paddingTop: gaps[8] } });

@@ -19,6 +19,8 @@ export function ValuesStep({ step }: { step: StepOfType<'values'> }) {
   return (
     <StepPage
       step={step}
+      footer={null}
+      isWorkDone
       form={customValueForm}
       hasStarted={values.length !== initialValueCount}
       beforeExit={async (reason) => reason === 'leave' || customValueForm.savePendingText()}
