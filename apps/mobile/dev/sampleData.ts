@@ -1,4 +1,4 @@
-import { addDays, CHECK_IN_TAGS, toLocalDate, type RecordSave } from '@linden/shared';
+import { addDays, CHECK_IN_TAGS, toLocalDate, toLocalTime, type RecordSave } from '@linden/shared';
 
 const MS_PER_DAY = 86_400_000;
 const MAX_HISTORY_DAYS = 3650;
@@ -70,7 +70,7 @@ export function createSampleHistory(
       {
         operation: 'save',
         type: 'checkIn',
-        record: { ...common, mood, tags, note, at: timestamp },
+        record: { ...common, mood, tags, note, localTime: toLocalTime(date), at: timestamp },
       },
     ];
   }).flat();

@@ -1,6 +1,7 @@
 export * from './backup';
 export * from './care';
 export * from './companion';
+export * from './checkIns';
 export * from './content';
 export * from './drafts';
 export * from './findSupport';

@@ -1,9 +1,9 @@
+import { MOOD_LABELS } from '../content/labels';
 import type { CheckIn } from '../records';
-import { addDays, type LocalDate } from './localDate';
+import type { LocalDate } from './localDate';
 
-export const MOOD_CHART_DAY_COUNT = 30;
+export const MOODS = { veryHard: 1, hard: 2, gettingBy: 3, allRight: 4, good: 5 } as const;
 
-const LOWEST_MOOD = 1;
 const GROUNDING_OFFER_DURATION_MS = 3_600_000;
 
 export interface DailyMood {
@@ -11,9 +11,10 @@ export interface DailyMood {
   meanMood: number;
 }
 
-/** The charted range ends on today, inclusive. */
-export function getMoodChartStartDate(today: LocalDate): LocalDate {
-  return addDays(today, 1 - MOOD_CHART_DAY_COUNT);
+export function getMoodLabel(mood: number): string {
+  const label = MOOD_LABELS[mood - 1];
+  if (!label) throw new RangeError(`mood must be an integer from 1 to 5, received ${mood}.`);
+  return label;
 }
 
 /** Returns one mean for each local day that has a check-in, oldest first. */
@@ -30,9 +31,18 @@ export function calculateDailyMoods(
     .sort((first, second) => (first.localDate < second.localDate ? -1 : 1));
 }
 
+export function calculateMeanMood(dailyMoods: readonly DailyMood[]): number {
+  return dailyMoods.reduce((sum, { meanMood }) => sum + meanMood, 0) / dailyMoods.length;
+}
+
+/** Returns the mood nearest to meanMood. A tie goes to the harder one. */
+export function roundMood(meanMood: number): number {
+  return Math.ceil(meanMood - 0.5);
+}
+
 /** True within an hour of a check-in with the lowest mood. */
 export function isRecentLowestMood({ mood, at }: Pick<CheckIn, 'mood' | 'at'>, now: Date): boolean {
   // now can precede at when the caller sampled the clock before the save.
   const differenceMs = Math.abs(now.getTime() - Date.parse(at));
-  return mood === LOWEST_MOOD && differenceMs < GROUNDING_OFFER_DURATION_MS;
+  return mood === MOODS.veryHard && differenceMs < GROUNDING_OFFER_DURATION_MS;
 }

@@ -1,37 +1,54 @@
-import { CHECK_IN_TAGS, formatDateWithWeekday, MAX_LENGTH } from '@linden/shared';
+import {
+  addDays,
+  CHECK_IN_TAGS,
+  MAX_LENGTH,
+  resolveCheckInMoment,
+  type LocalDate,
+} from '@linden/shared';
 import type { PropsWithChildren } from 'react';
 
 import {
   AppButton,
   ChoiceChip,
   ChoiceGroup,
+  Column,
   DeleteButton,
   FieldError,
   Page,
+  PageTitle,
   TextField,
 } from '@/components/ui';
+import { useCurrentHour } from '@/hooks';
 
-import { formatCheckInTime, TAG_LABELS } from './labels';
+import { TAG_LABELS } from './labels';
+import { MomentField } from './MomentField';
 import { MoodPicker } from './MoodPicker';
 import { useCheckInForm, type CheckInFormOptions } from './useCheckInForm';
 
-function getPageTitles({ storedCheckIn, moment }: CheckInFormOptions) {
-  if (!moment) return { title: 'How is today?', subtitle: 'Choose the closest one.' };
-  return {
-    title: storedCheckIn ? 'Edit check-in' : 'How was that day?',
-    subtitle: `${formatDateWithWeekday(moment.localDate)}, ${formatCheckInTime(moment)}`,
-  };
+function getQuestion(localDate: LocalDate, today: LocalDate): string {
+  if (localDate === today) return 'How is today?';
+  return localDate === addDays(today, -1) ? 'How was yesterday?' : 'How was that day?';
 }
 
 export function CheckInForm({ children, ...options }: PropsWithChildren<CheckInFormOptions>) {
   const form = useCheckInForm(options);
+  const { now, today } = useCurrentHour();
+  const moment = resolveCheckInMoment(options.originalMoment, form.values, now);
 
   return (
-    <Page
-      {...getPageTitles(options)}
-      background="card"
-      footer={<AppButton label="Save" onPress={form.saveCheckIn} />}
-    >
+    <Page background="card" footer={<AppButton label="Save" onPress={form.saveCheckIn} />}>
+      <Column gap={4}>
+        <PageTitle
+          title={options.storedCheckIn ? 'Edit check-in' : getQuestion(moment.localDate, today)}
+        />
+        <MomentField
+          moment={moment}
+          today={today}
+          showsTime={options.originalMoment !== null || form.values.localTime !== null}
+          error={form.getError('localDate')}
+          onChange={form.setValues}
+        />
+      </Column>
       {form.notices}
       {!form.restoredDraft && children}
       <FieldError message={form.getError('mood')} />

@@ -1,4 +1,4 @@
-import { parseLocalDate, toLocalDate, type Draft } from '@linden/shared';
+import { toLocalDate, toLocalTime, type CheckInMoment, type Draft } from '@linden/shared';
 import { useState } from 'react';
 
 import { DraftOffer, RecordLoader } from '@/components/forms';
@@ -9,9 +9,10 @@ import { CheckInForm } from './CheckInForm';
 
 const NEW_CHECK_IN_FORM = 'newCheckIn';
 
-/** The time of the draft's last change, or noon if that was on a later day than its own. */
-function getDraftMoment({ subject: day, localDate, updatedAt }: Draft) {
-  return { localDate: day, at: localDate === day ? updatedAt : parseLocalDate(day).toISOString() };
+/** The draft's last change gives the clock time, unless that was on a later day than its own. */
+function getDraftMoment({ subject: day, localDate, updatedAt }: Draft): CheckInMoment {
+  const localTime = localDate === day ? toLocalTime(new Date(updatedAt)) : null;
+  return { localDate: day, localTime, at: updatedAt };
 }
 
 /** A new check-in's draft belongs to its day. One from another day is offered, never filled in. */
@@ -30,7 +31,7 @@ function NewCheckIn() {
       key={day}
       draftKey={{ form: NEW_CHECK_IN_FORM, subject: day }}
       storedCheckIn={null}
-      moment={resumedDraft && getDraftMoment(resumedDraft)}
+      originalMoment={resumedDraft && getDraftMoment(resumedDraft)}
     >
       {offeredDraft && !resumedDraft && (
         <DraftOffer
@@ -47,14 +48,27 @@ function NewCheckIn() {
 }
 
 export function CheckInScreen({ route }: ScreenProps<'CheckIn'>) {
+  const { checkInId, earlierDate } = route.params ?? {};
+  if (earlierDate) {
+    return (
+      <CheckInForm
+        key={earlierDate}
+        draftKey={{ form: NEW_CHECK_IN_FORM, subject: earlierDate }}
+        storedCheckIn={null}
+        originalMoment={null}
+        initialDate={earlierDate}
+      />
+    );
+  }
+
   return (
-    <RecordLoader type="checkIn" id={route.params?.checkInId}>
+    <RecordLoader type="checkIn" id={checkInId}>
       {(checkIn) =>
         checkIn ? (
           <CheckInForm
             draftKey={{ form: 'checkIn', subject: checkIn.id }}
             storedCheckIn={checkIn}
-            moment={checkIn}
+            originalMoment={checkIn}
           />
         ) : (
           <NewCheckIn />

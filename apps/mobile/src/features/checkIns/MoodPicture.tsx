@@ -7,17 +7,23 @@ import { getSceneColors } from '@/theme/sceneColors';
 
 import { getMoodOption } from './moodOptions';
 
-const SIZE = 56;
+interface MoodPictureProps {
+  mood: number;
+  size?: number;
+}
 
 /** A decorative landscape with the mood's weather. */
-export const MoodPicture = memo(function MoodPicture({ mood }: { mood: number }) {
+export const MoodPicture = memo(function MoodPicture({ mood, size = 56 }: MoodPictureProps) {
   const { isDark, isNight, tints } = useAppTheme();
   const { tintName, Weather } = getMoodOption(mood);
   const colors = getSceneColors(tintName, isDark, isNight);
 
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: colors.zenith }]}>
-      <Svg width={SIZE} height={SIZE} viewBox="0 0 56 56">
+    <View
+      aria-hidden
+      style={[styles.frame, { width: size, height: size, backgroundColor: colors.zenith }]}
+    >
+      <Svg width={size} height={size} viewBox="0 0 56 56">
         <Weather colors={colors} rainColor={tints[tintName].foreground} />
         <Path d="M0 50C16 50 34 41 56 44V56H0Z" fill={colors.far} />
         <Path d="M0 45C16 43 34 53 56 51V56H0Z" fill={isDark ? colors.horizon : colors.mid} />
@@ -27,5 +33,5 @@ export const MoodPicture = memo(function MoodPicture({ mood }: { mood: number })
 });
 
 const styles = StyleSheet.create({
-  frame: { width: SIZE, height: SIZE, borderRadius: radii.control, overflow: 'hidden' },
+  frame: { borderRadius: radii.control, overflow: 'hidden' },
 });

@@ -1,15 +1,9 @@
 import {
-  formatDayAndMonth,
   formatLocalTime,
-  MOOD_CHART_DAY_COUNT,
-  toLocalTime,
-  type CheckIn,
-  type DailyMood,
+  getCheckInTime,
+  type CheckInMoment,
+  type CheckInTag,
 } from '@linden/shared';
-
-import { getMoodOption } from './moodOptions';
-
-export type CheckInTag = CheckIn['tags'][number];
 
 export const TAG_LABELS: Record<CheckInTag, string> = {
   sad: 'Sad',
@@ -21,20 +15,7 @@ export const TAG_LABELS: Record<CheckInTag, string> = {
   hopeful: 'Hopeful',
 };
 
-export function formatCheckInTime(checkIn: Pick<CheckIn, 'at' | 'localDate'>): string {
-  return formatLocalTime(toLocalTime(new Date(checkIn.at)));
-}
-
-function describeDailyMood({ localDate, meanMood }: DailyMood): string {
-  const lowerLabel = getMoodOption(Math.floor(meanMood)).label;
-  const upperLabel = getMoodOption(Math.ceil(meanMood)).label;
-  const moodText =
-    lowerLabel === upperLabel ? lowerLabel : `between ${lowerLabel} and ${upperLabel}`;
-  return `${formatDayAndMonth(localDate)}: ${moodText}.`;
-}
-
-/** Returns the chart's text alternative for screen readers. */
-export function describeMoodChart(dailyMoods: readonly DailyMood[]): string {
-  const dayDescriptions = dailyMoods.map(describeDailyMood).join(' ');
-  return `Chart of the last ${MOOD_CHART_DAY_COUNT} days. ${dayDescriptions}`;
+export function formatCheckInTime(moment: CheckInMoment): string | null {
+  const localTime = getCheckInTime(moment);
+  return localTime && formatLocalTime(localTime);
 }

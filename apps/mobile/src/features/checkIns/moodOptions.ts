@@ -1,3 +1,4 @@
+import { getMoodLabel } from '@linden/shared';
 import type { ComponentType } from 'react';
 
 import type { TintName } from '@/theme';
@@ -18,14 +19,19 @@ interface MoodOption {
   Weather: ComponentType<WeatherProps>;
 }
 
-/** In ascending order of mood. */
-export const MOOD_OPTIONS: readonly MoodOption[] = [
-  { mood: 1, label: 'Very hard', tintName: 'violet', Weather: HeavyRain },
-  { mood: 2, label: 'Hard', tintName: 'sky', Weather: LightRain },
-  { mood: 3, label: 'Getting by', tintName: 'teal', Weather: Overcast },
-  { mood: 4, label: 'All right', tintName: 'peach', Weather: SunBehindCloud },
-  { mood: 5, label: 'Good', tintName: 'amber', Weather: Sunshine },
+const MOOD_PICTURES: readonly Omit<MoodOption, 'label'>[] = [
+  { mood: 1, tintName: 'violet', Weather: HeavyRain },
+  { mood: 2, tintName: 'sky', Weather: LightRain },
+  { mood: 3, tintName: 'teal', Weather: Overcast },
+  { mood: 4, tintName: 'peach', Weather: SunBehindCloud },
+  { mood: 5, tintName: 'amber', Weather: Sunshine },
 ];
+
+/** In ascending order of mood. */
+export const MOOD_OPTIONS: readonly MoodOption[] = MOOD_PICTURES.map((picture) => ({
+  ...picture,
+  label: getMoodLabel(picture.mood),
+}));
 
 export function getMoodOption(mood: number): MoodOption {
   const option = MOOD_OPTIONS.find((candidate) => candidate.mood === mood);

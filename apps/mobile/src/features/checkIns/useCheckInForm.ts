@@ -4,37 +4,58 @@ import {
   isBlank,
   recordSchemas,
   requireChoice,
+  resolveCheckInMoment,
   toLocalDate,
   type CheckIn,
+  type CheckInMoment,
+  type CheckInTag,
   type DraftKey,
+  type LocalDate,
 } from '@linden/shared';
+import { useState } from 'react';
 
 import { useForm } from '@/components/forms';
 
-import type { CheckInTag } from './labels';
-
-const SCHEMAS = {
-  mood: requireChoice(recordSchemas.checkIn.shape.mood, 'Please choose one of these five first.'),
-  tags: recordSchemas.checkIn.shape.tags,
-  note: fieldSchemas.checkInNote,
-};
+/** originalDate stays valid even when travel or a wrong clock has put it after today. */
+function createSchemas(originalDate: LocalDate | undefined) {
+  const { mood, tags, localDate, localTime } = recordSchemas.checkIn.shape;
+  const isAllowedDate = (date: LocalDate) =>
+    date === originalDate || date <= toLocalDate(new Date());
+  return {
+    mood: requireChoice(mood, 'Please choose one of these five first.'),
+    tags,
+    note: fieldSchemas.checkInNote,
+    localDate: localDate.refine(isAllowedDate, 'Please choose today or an earlier day.').nullable(),
+    localTime,
+  };
+}
 
 export interface CheckInFormOptions {
   draftKey: DraftKey;
   /** Null for a new check-in. */
   storedCheckIn: CheckIn | null;
-  /** When the check-in was made. Null dates it when it is saved. */
-  moment: Pick<CheckIn, 'localDate' | 'at'> | null;
+  /** When the check-in or its resumed draft was made. Null dates it when it is saved. */
+  originalMoment: CheckInMoment | null;
+  /** A day that she chose before the form opened. */
+  initialDate?: LocalDate;
 }
 
-export function useCheckInForm({ draftKey, storedCheckIn, moment }: CheckInFormOptions) {
+export function useCheckInForm({
+  draftKey,
+  storedCheckIn,
+  originalMoment,
+  initialDate,
+}: CheckInFormOptions) {
+  const [schemas] = useState(() => createSchemas(originalMoment?.localDate));
   const form = useForm({
     draftKey,
-    schemas: SCHEMAS,
+    schemas,
     initialValues: {
       mood: storedCheckIn?.mood ?? null,
       tags: storedCheckIn?.tags ?? [],
       note: storedCheckIn?.note ?? '',
+      localDate: initialDate ?? null,
+      localTime: null,
     },
     quotedField: 'note',
   });
@@ -48,15 +69,14 @@ export function useCheckInForm({ draftKey, storedCheckIn, moment }: CheckInFormO
   }
 
   const saveCheckIn = () =>
-    void form.save(({ mood, tags, note }) => {
+    void form.save(({ mood, tags, note, ...momentChoices }) => {
       const now = new Date();
       const record = {
         id,
         mood,
         tags,
         note: isBlank(note) ? null : note,
-        localDate: moment?.localDate ?? toLocalDate(now),
-        at: moment?.at ?? now.toISOString(),
+        ...resolveCheckInMoment(originalMoment, momentChoices, now),
         updatedAt: now.toISOString(),
       };
       return [{ operation: 'save', type: 'checkIn', record }];

@@ -1,4 +1,9 @@
+import type { LocalDate } from '@linden/shared';
+
 export type CheckInRoutes = {
-  CheckIn: { checkInId: string } | undefined;
+  /** Edits checkInId, or starts a check-in for earlierDate or, with neither, for now. */
+  CheckIn: { checkInId?: string; earlierDate?: LocalDate } | undefined;
+  CheckInDay: { localDate: LocalDate };
   CheckInHistory: undefined;
+  TalkToSomeone: undefined;
 };

@@ -2,6 +2,9 @@ import { createSampleHistory } from '../../../dev/sampleData';
 import { getControl, pressControls } from '../previewDriver';
 
 const changes = createSampleHistory(30);
+const yearWithGaps = createSampleHistory(365).filter(
+  ({ type }, index) => type === 'checkIn' && index % 5 !== 0
+);
 
 export const scenarios = [
   { name: 'check-in-new', open: (page) => pressControls(page, /^Check in,/, 'Hard') },
@@ -19,4 +22,21 @@ export const scenarios = [
   },
   { name: 'check-in-history-empty', open: (page) => pressControls(page, 'History') },
   { name: 'check-in-history-full', changes, open: (page) => pressControls(page, 'History') },
+  {
+    name: 'check-in-other-day',
+    open: (page) => pressControls(page, /^Check in,/, /, Change$/),
+    inView: ['Yesterday'],
+  },
+  ...Object.entries({
+    'three-months': ['3 months'],
+    year: ['Year'],
+    calendar: ['Calendar'],
+    'calendar-last-month': ['Calendar', 'Previous month'],
+    'calendar-months': ['Calendar', /choose a month$/, 'Previous year'],
+    day: ['Calendar', /^Thursday 7 January:/],
+  }).map(([name, controlNames]) => ({
+    name: `check-in-history-${name}`,
+    changes: yearWithGaps,
+    open: (page) => pressControls(page, 'History', ...controlNames),
+  })),
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { id, localDate, timestamp } from '../commonFields';
+import { id, localDate, localTime, singletonFields, timestamp } from '../commonFields';
 import { declareRecord } from '../declareRecord';
 import { fieldSchemas } from '../fields';
 import { keepNewer } from '../mergeRules';
@@ -23,6 +23,8 @@ export const checkInRecords = {
       tags: z.array(z.enum(CHECK_IN_TAGS)).max(CHECK_IN_TAGS.length),
       note: fieldSchemas.checkInNote.nullable(),
       localDate,
+      /** Null when added for an earlier day without a time, and in version 1. */
+      localTime: localTime.nullable(),
       at: timestamp,
       updatedAt: timestamp,
     }),
@@ -33,6 +35,18 @@ export const checkInRecords = {
     writingFields: ['note'],
     backup: { merge: keepNewer, summary: { singular: 'check-in', plural: 'check-ins' } },
   }),
+  /** Her latest "Not now" to Home's offer of help. The pattern behind the offer is never stored. */
+  supportDismissal: declareRecord({
+    schema: z.object({ ...singletonFields, localDate }),
+    key: 'id',
+    order: [],
+    columnTypes: {},
+    isCached: false,
+    writingFields: [],
+    backup: { merge: keepNewer, summary: null },
+  }),
 };
 
 export type CheckIn = z.infer<typeof checkInRecords.checkIn.schema>;
+export type CheckInTag = CheckIn['tags'][number];
+export type SupportDismissal = z.infer<typeof checkInRecords.supportDismissal.schema>;

@@ -1,6 +1,7 @@
 import type { RecordType } from '../../types';
 import type { Version1Type } from '../version1';
 import { aboutYouConversions } from './aboutYou';
+import { checkInConversions } from './checkIns';
 import type { AllConversions } from './convertFrom';
 import { draftConversions } from './drafts';
 import { journalConversions } from './journal';
@@ -8,6 +9,7 @@ import { practiceConversions } from './practices';
 
 export const VERSION_2_CONVERSIONS = {
   ...aboutYouConversions,
+  ...checkInConversions,
   ...draftConversions,
   ...journalConversions,
   ...practiceConversions,

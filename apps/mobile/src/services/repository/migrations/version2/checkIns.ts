@@ -6,8 +6,12 @@ export const checkInTables = {
       tags TEXT NOT NULL,
       note TEXT,
       localDate TEXT NOT NULL,
+      localTime TEXT,
       at TEXT NOT NULL,
       updatedAt TEXT NOT NULL`,
     indexes: { checkInByOrder: '(localDate, at, id)', checkInMoodByDate: '(localDate, mood)' },
+  },
+  supportDismissal: {
+    columns: 'id TEXT PRIMARY KEY, updatedAt TEXT NOT NULL, localDate TEXT NOT NULL',
   },
 };

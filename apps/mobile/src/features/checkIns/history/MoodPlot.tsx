@@ -1,24 +1,19 @@
-import type { DailyMood, LocalDate } from '@linden/shared';
+import type { MoodSeries } from '@linden/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { useAppTheme } from '@/theme';
 
+import { MOOD_OPTIONS } from '../moodOptions';
 import { buildChartGeometry, getMoodY, PLOT_HEIGHT, ROW_HEIGHT } from './chartGeometry';
-import { MOOD_OPTIONS } from './moodOptions';
 
 const BAND_HEIGHT = ROW_HEIGHT - 3;
 
-export interface MoodPlotProps {
-  dailyMoods: readonly DailyMood[];
-  startDate: LocalDate;
-}
-
-export function MoodPlot({ dailyMoods, startDate }: MoodPlotProps) {
+export function MoodPlot({ series }: { series: MoodSeries }) {
   const { colors, tints, isDark } = useAppTheme();
   const [width, setWidth] = useState(0);
-  const { points, linePath } = buildChartGeometry(dailyMoods, startDate, width);
+  const { points, linePath } = buildChartGeometry(series, width);
 
   return (
     <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>

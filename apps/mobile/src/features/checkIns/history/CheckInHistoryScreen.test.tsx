@@ -1,16 +1,11 @@
-import { parseLocalDate } from '@linden/shared';
+import { addDays } from '@linden/shared';
 import { advanceTime, failNextWrite, launchWithRecords, pressControl } from '@test/appDriver';
-import { buildRecord } from '@test/fixtures/records';
+import { buildCheckIn } from '@test/fixtures/checkIns';
 import { screen } from '@testing-library/react-native';
 
 const NO_TREND_MESSAGE = 'Check in a few times to see a trend.';
 const MONDAY_ROW = /^Hard, Monday 4 January 2027/;
 const MONDAY_CHECK_IN = buildCheckIn('2027-01-04', 2);
-
-function buildCheckIn(localDate, mood) {
-  const at = parseLocalDate(localDate).toISOString();
-  return buildRecord('checkIn', { id: `${localDate}-${mood}`, localDate, mood, at });
-}
 
 async function launchHistory(checkIns) {
   const services = await launchWithRecords({ checkIn: checkIns });
@@ -53,6 +48,48 @@ test('the chart covers today and the 29 days before it', async () => {
   expect(screen.getByRole('img')).toHaveAccessibleName(
     'Chart of the last 30 days. 10 December: Good. 8 January: Good.'
   );
+});
+
+test('the words under a flat chart say that it is flat', async () => {
+  await launchHistory(
+    Array.from({ length: 21 }, (_, age) => buildCheckIn(addDays('2027-01-07', -age), 1))
+  );
+
+  expect(screen.getByText('Every day you checked in was Very hard.')).toBeVisible();
+});
+
+test.each([
+  [
+    '3 months',
+    'Chart of the last three months. 10 October: Good. 4 January to 5 January: Getting by.',
+  ],
+  [
+    'Year',
+    'Chart of the last year. January 2026: Very hard. October 2026: Good. January 2027: Getting by.',
+  ],
+])('%s charts its own range, with a text version', async (viewLabel, expectedName) => {
+  await launchHistory([
+    buildCheckIn('2026-01-08', 5),
+    buildCheckIn('2026-01-09', 1),
+    buildCheckIn('2026-10-10', 5),
+    MONDAY_CHECK_IN,
+    buildCheckIn('2027-01-05', 4),
+  ]);
+  await pressControl(viewLabel);
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(expectedName);
+});
+
+test.each([
+  ['Calendar', 'Lonely, once'],
+  ['30 days', 'Lonely, 2 times'],
+  ['Year', 'Lonely, 3 times'],
+])('%s counts the feelings of its own range', async (viewLabel, expectedName) => {
+  const dates = ['2026-03-01', '2026-12-20', '2027-01-04'];
+  await launchHistory(dates.map((date) => buildCheckIn(date, 2, { tags: ['lonely'] })));
+  await pressControl(viewLabel);
+
+  expect(screen.getByLabelText(expectedName)).toBeVisible();
 });
 
 test("Monday's check-in keeps its time and day when edited on Friday", async () => {

@@ -1,23 +1,33 @@
-import { formatDayAndMonth } from '@linden/shared';
+import {
+  formatCalendarMonth,
+  formatDayAndMonth,
+  toCalendarMonth,
+  type MoodSeries,
+} from '@linden/shared';
 import { View } from 'react-native';
 
 import { AppText, Row } from '@/components/ui';
 import { createStyleHook, gaps, useAppTheme } from '@/theme';
 
+import { MOOD_OPTIONS } from '../moodOptions';
 import { ROW_HEIGHT } from './chartGeometry';
-import { describeMoodChart } from './labels';
-import { MOOD_OPTIONS } from './moodOptions';
-import { MoodPlot, type MoodPlotProps } from './MoodPlot';
+import { describeMoodChart } from './chartLabels';
+import { MoodPlot } from './MoodPlot';
 
 const AXIS_LABELS = MOOD_OPTIONS.map(({ label }) => label).reverse();
 
 /** With large text, only the two end labels are shown, above and below a full-width plot. */
-export function MoodChart({ dailyMoods, startDate }: MoodPlotProps) {
+export function MoodChart({ series }: { series: MoodSeries }) {
   const styles = useStyles();
   const { isLargeText } = useAppTheme();
+  const { range, startDate } = series;
+  const startLabel =
+    range === 'year'
+      ? formatCalendarMonth(toCalendarMonth(startDate))
+      : formatDayAndMonth(startDate);
 
   return (
-    <View accessible role="img" aria-label={describeMoodChart(dailyMoods)} style={styles.chart}>
+    <View accessible role="img" aria-label={describeMoodChart(series)} style={styles.chart}>
       {!isLargeText && (
         <View>
           {AXIS_LABELS.map((label) => (
@@ -29,11 +39,11 @@ export function MoodChart({ dailyMoods, startDate }: MoodPlotProps) {
       )}
       <View style={styles.plotColumn}>
         {isLargeText && <AppText variant="footnoteStrong">{AXIS_LABELS.at(0)}</AppText>}
-        <MoodPlot dailyMoods={dailyMoods} startDate={startDate} />
+        <MoodPlot series={series} />
         {isLargeText && <AppText variant="footnoteStrong">{AXIS_LABELS.at(-1)}</AppText>}
         <Row style={styles.dateAxis}>
           <AppText variant="footnote" color="textMuted" maxScale={1.6} style={styles.startDate}>
-            {formatDayAndMonth(startDate)}
+            {startLabel}
           </AppText>
           <AppText variant="footnote" color="textMuted" maxScale={1.6}>
             Today

@@ -1,0 +1,30 @@
+import {
+  formatCalendarMonth,
+  formatDayAndMonth,
+  formatMeanMood,
+  toCalendarMonth,
+  type ChartPoint,
+  type ChartRange,
+  type MoodSeries,
+} from '@linden/shared';
+
+/** Each follows "the". */
+export const RANGE_NAMES: Record<ChartRange, string> = {
+  thirtyDays: 'last 30 days',
+  threeMonths: 'last three months',
+  year: 'last year',
+};
+
+function formatPointDates({ firstDate, lastDate }: ChartPoint, range: ChartRange): string {
+  if (range === 'year') return formatCalendarMonth(toCalendarMonth(firstDate));
+  if (firstDate === lastDate) return formatDayAndMonth(firstDate);
+  return `${formatDayAndMonth(firstDate)} to ${formatDayAndMonth(lastDate)}`;
+}
+
+/** Returns the chart's text alternative for screen readers. */
+export function describeMoodChart({ range, points }: MoodSeries): string {
+  const pointDescriptions = points.map(
+    (point) => `${formatPointDates(point, range)}: ${formatMeanMood(point.meanMood)}.`
+  );
+  return `Chart of the ${RANGE_NAMES[range]}. ${pointDescriptions.join(' ')}`;
+}

@@ -1,0 +1,6 @@
+export * from './calendarMonth';
+export * from './lowMoodPattern';
+export * from './moment';
+export * from './moodChart';
+export * from './moodSummary';
+export * from './tagCounts';
