@@ -8,6 +8,7 @@ import {
   PLAYER_MAX_SCALE,
   PlayerControls,
   Transcript,
+  useHasStarted,
   usePlaybackState,
 } from '@/features/player';
 import { EmergencySigns, FavoriteSwitch } from '@/features/sessions';
@@ -39,6 +40,8 @@ export function NightPlayer({
   const { playback, remainingMin, settings, setSettings } = useNightPlayback(choice, autoplay);
   const { audioAsset, isSpeech } = usePlaybackState(playback, (state) => state.item);
   const currentTitle = findTitle(audioAsset);
+  // Captions take the space that keeps the emergency signs in view.
+  const isCompact = useHasStarted(playback) && !choice.isSound;
   const { isLargeText } = useAppTheme();
   // After Dark screen the phone lies unlocked, and anyone may pick it up.
   const { isArmed: isUnattended, armLock } = useLockOnLeave();
@@ -52,7 +55,7 @@ export function NightPlayer({
       maxScale={PLAYER_MAX_SCALE}
       style={styles.progress}
     >
-      {describeRemainder(remainingMin)}
+      {describeRemainder(Math.min(remainingMin, settings.nightDurationMin))}
     </AppText>
   );
   return (
@@ -69,11 +72,14 @@ export function NightPlayer({
         <AppText variant="title" role="heading">
           {choice.title}
         </AppText>
-        <AppText color="textMuted">
-          {currentTitle === choice.title ? choice.summary : `Now: ${currentTitle}`}
-        </AppText>
+        {!isCompact && <AppText color="textMuted">{choice.summary}</AppText>}
+        {currentTitle !== choice.title && (
+          <AppText color="textMuted">{`Now: ${currentTitle}`}</AppText>
+        )}
       </Column>
-      {!isLargeText && <Scene sceneId={choice.id} style={styles.scene} />}
+      {!isLargeText && (
+        <Scene sceneId={choice.id} style={isCompact ? styles.strip : styles.scene} />
+      )}
       <NightOptions isSound={choice.isSound} settings={settings} onChange={setSettings} />
       <EmergencySigns />
       {isSpeech && <Transcript audioAsset={audioAsset} />}
@@ -86,4 +92,8 @@ export function NightPlayerScreen({ route: { params } }: ScreenProps<'NightPlaye
   return <NightPlayer key={params.choiceId} {...params} />;
 }
 
-const styles = StyleSheet.create({ progress: { flex: 1 }, scene: { aspectRatio: 2.8 } });
+const styles = StyleSheet.create({
+  progress: { flex: 1 },
+  scene: { aspectRatio: 2.8 },
+  strip: { aspectRatio: 4.2 },
+});
