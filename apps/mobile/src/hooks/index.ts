@@ -19,6 +19,7 @@ export { useIsScreenVisible } from './useIsScreenVisible';
 export { useKeepAwake } from './useKeepAwake';
 export { useOpenHelpNow } from './useOpenHelpNow';
 export { useLockApp } from './useLockApp';
+export { usePageBack } from './usePageBack';
 export { usePagedQuery, type PageLoader } from './usePagedQuery';
 export { usePendingShortcut } from './usePendingShortcut';
 export { usePreferences } from './usePreferences';

@@ -13,6 +13,7 @@ export { GroundingOffer } from './GroundingOffer';
 export { LinkRow, StaticRow, SwitchRow } from './ListRow';
 export { ModalSheet } from './ModalSheet';
 export { Notice } from './Notice';
+export { OptionRow } from './OptionRow';
 export { Page, PageTitle } from './Page';
 export { PagedList } from './PagedList';
 export { Paragraphs } from './Paragraphs';

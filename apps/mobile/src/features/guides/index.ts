@@ -1,9 +1,11 @@
 export { AudioStep } from './AudioStep';
 export { ContentWarningGate } from './ContentWarningGate';
+export { GuideFooter } from './GuideFooter';
 export { GuideScene } from './GuideScene';
 export { MakingRoomScreen } from './makingRoom/MakingRoomScreen';
 export { MakingRoomStep } from './makingRoom/MakingRoomStep';
 export { CalmPracticePage } from './practices/CalmPracticePage';
 export { HardMomentPage } from './practices/HardMomentPage';
+export { IntensityScale } from './ratings/IntensityScale';
 export { ReadStep } from './readings/ReadStep';
 export { useReadingPlayer } from './readings/useReadingPlayer';
