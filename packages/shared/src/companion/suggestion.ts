@@ -1,132 +1,147 @@
-import type { Practice, PracticeId } from '../content';
-import type { CheckIn, ImportantDate } from '../records';
-import { isNightHour } from '../rules/greeting';
+import {
+  isPieceSuitable,
+  PRACTICES,
+  READINGS,
+  type CircumstanceId,
+  type Practice,
+} from '../content';
+import type { SuitabilityRules } from '../content/suitability';
+import type { Piece } from '../findSupport';
+import type { CheckIn } from '../records';
 import { countDaysBetween, type LocalDate } from '../rules/localDate';
-import { findUpcomingDate, type UpcomingDate } from './upcomingDate';
+import { countMonthsSinceLoss, getMinMonthCount } from '../rules/lossPeriods';
+import { SUGGESTED_TOOLS } from './suggestedTools';
 
-const RECENT_LOSS_DAYS = 180;
-const DISTANT_LOSS_DAYS = 730;
+/** Not seven, so that a visit on the same day each week meets a different part of the cycle. */
+const CYCLE_DAYS = 6;
+/** A piece whose months end by this one is offered once in every cycle. */
+const EARLY_MONTH_COUNT = 3;
 const MAX_LOW_MOOD = 2;
-const REST_PRACTICES = ['restingBody', 'eveningWalk', 'companyUntilMorning'] as const;
+
+/** The night card and the date card offer these. */
+const RESERVED_PRACTICE_IDS: readonly Practice['id'][] = ['awakeAtNight', 'anniversaries'];
+
+/** When a check-in has several tags, the first one listed here decides. */
+const PIECE_IDS_BY_TAG: readonly [CheckIn['tags'][number], readonly Piece['id'][]][] = [
+  ['anxious', ['fiveSenses', 'anxietyAndDread', 'shortBodyScan']],
+  ['lonely', ['emptyHouse', 'loneliness', 'sharingNews', 'supportServices']],
+  ['numb', ['fiveSenses', 'numbness', 'shortBodyScan']],
+  ['angry', ['shortBodyScan', 'makingRoom']],
+  ['sad', ['yearsLater', 'sharingNews', 'makingRoom', 'emptyHouse']],
+];
+const LOW_MOOD_PIECE_IDS: readonly Piece['id'][] = [
+  'yearsLater',
+  'shortBodyScan',
+  'makingRoom',
+  'supportServices',
+];
 
 interface SuggestionInput {
   today: LocalDate;
-  hour: number;
+  /** The rotation starts on this day, with the pieces that are most particular to the user. */
+  startDate: LocalDate;
   latestCheckIn: CheckIn | undefined;
   estimatedLossDate: LocalDate | null;
-  importantDates: readonly ImportantDate[];
-  /** Most helpful first. */
+  circumstanceIds: readonly CircumstanceId[];
   helpfulPractices: readonly Practice[];
 }
 
-export interface Suggestion {
-  practiceId: PracticeId;
+interface Suggestion {
+  pieceId: Piece['id'];
   /** Shown to the user. */
   reason: string;
-  /** Set when the suggestion can be dismissed for this occurrence. */
-  upcomingDate?: UpcomingDate;
 }
 
-function getLossRecency({ estimatedLossDate, today }: SuggestionInput) {
-  if (estimatedLossDate === null) return null;
-  const dayCount = countDaysBetween(estimatedLossDate, today);
-  if (dayCount <= RECENT_LOSS_DAYS) return 'recent';
-  return dayCount >= DISTANT_LOSS_DAYS ? 'distant' : null;
-}
+type Candidate = SuitabilityRules & { id: Piece['id']; contentWarning?: string };
 
-function getTodaysCheckIn({ latestCheckIn, today }: SuggestionInput): CheckIn | undefined {
-  return latestCheckIn?.localDate === today ? latestCheckIn : undefined;
-}
+function isSuggestible(
+  piece: Candidate,
+  monthCount: number | null,
+  circumstanceIds: readonly CircumstanceId[]
+): boolean {
+  // Only this circumstance says exactly what a piece with a content warning is about.
+  const isWarnedTopicChosen =
+    circumstanceIds.includes('suicide') && piece.circumstanceIds?.includes('suicide');
+  if (piece.contentWarning !== undefined && !isWarnedTopicChosen) return false;
 
-/** Prefers the candidate that has helped most, and otherwise takes the first. */
-function chooseCandidate(
-  { helpfulPractices }: SuggestionInput,
-  candidates: [PracticeId, ...PracticeId[]],
-  reason: string
-): Suggestion {
-  const helpfulPractice = helpfulPractices.find(({ id }) => candidates.includes(id));
-  return { practiceId: helpfulPractice?.id ?? candidates[0], reason };
-}
-
-function suggestForDate({ importantDates, today }: SuggestionInput): Suggestion | null {
-  const upcomingDate = findUpcomingDate(importantDates, today);
-  if (!upcomingDate) return null;
-  const timing =
-    ['Today', 'Tomorrow'][upcomingDate.daysUntil] ?? `In ${upcomingDate.daysUntil} days`;
-  return {
-    practiceId: 'anniversaries',
-    reason: `${timing}: ${upcomingDate.importantDate.label}`,
-    upcomingDate,
-  };
-}
-
-function suggestAfterMidnight(input: SuggestionInput): Suggestion | null {
-  if (!isNightHour(input.hour) || input.hour >= 12) return null;
-  return getTodaysCheckIn(input)?.tags.includes('lonely')
-    ? { practiceId: 'companyUntilMorning', reason: 'For a lonely night' }
-    : chooseCandidate(input, ['awakeAtNight', ...REST_PRACTICES], 'For the middle of the night');
-}
-
-function suggestAtBedtime(input: SuggestionInput): Suggestion | null {
-  return isNightHour(input.hour)
-    ? chooseCandidate(input, [...REST_PRACTICES], 'For the end of the day')
-    : null;
-}
-
-function suggestForTags(input: SuggestionInput): Suggestion | null {
-  const tags = getTodaysCheckIn(input)?.tags ?? [];
-  if (tags.includes('anxious'))
-    return chooseCandidate(input, ['fiveSenses', 'shortBodyScan'], 'Because you felt anxious');
-  if (tags.includes('lonely'))
-    return chooseCandidate(input, ['emptyHouse', 'sharingNews'], 'Because you felt lonely');
-  if (tags.includes('numb'))
-    return chooseCandidate(input, ['fiveSenses', 'shortBodyScan'], 'Because you felt numb');
-  if (tags.includes('angry'))
-    return chooseCandidate(input, ['shortBodyScan', 'hurtfulRemarks'], 'Because you felt angry');
-  if (tags.includes('sad')) {
-    const defaultPractice = getLossRecency(input) === 'distant' ? 'yearsLater' : 'sharingNews';
-    return chooseCandidate(input, [defaultPractice, 'emptyHouse'], 'Because you felt sad');
-  }
-  return null;
-}
-
-function suggestHelpfulPractice({ helpfulPractices }: SuggestionInput): Suggestion | null {
-  // Home never raises a topic that carries a content warning.
-  const practice = helpfulPractices.find(
-    (candidate) =>
-      candidate.category !== 'night' &&
-      candidate.id !== 'awakeAtNight' &&
-      !('contentWarning' in candidate)
-  );
-  return practice ? { practiceId: practice.id, reason: 'This has helped you before' } : null;
-}
-
-function suggestForLossRecency(input: SuggestionInput): Suggestion | null {
-  const recency = getLossRecency(input);
-  if (recency === 'recent')
-    return { practiceId: 'fiveSenses', reason: 'Short, for these early days' };
-  const hasLowMood = (getTodaysCheckIn(input)?.mood ?? Infinity) <= MAX_LOW_MOOD;
-  if (recency === 'distant' && hasLowMood) {
-    return { practiceId: 'yearsLater', reason: 'Because today is hard' };
-  }
-  return null;
-}
-
-function suggestAfterCheckIn(input: SuggestionInput): Suggestion | null {
-  return getTodaysCheckIn(input)
-    ? { practiceId: 'shortBodyScan', reason: 'A quiet pause after checking in' }
-    : null;
-}
-
-/** Returns the result of the first rule that applies. */
-export function getSuggestion(input: SuggestionInput): Suggestion | null {
+  const minMonthCount = monthCount === null ? null : getMinMonthCount(monthCount);
   return (
-    suggestAfterMidnight(input) ??
-    suggestForTags(input) ??
-    suggestForDate(input) ??
-    suggestAtBedtime(input) ??
-    suggestHelpfulPractice(input) ??
-    suggestForLossRecency(input) ??
-    suggestAfterCheckIn(input)
+    isPieceSuitable(piece, { monthCount, circumstanceIds }) &&
+    isPieceSuitable(piece, { monthCount: minMonthCount, circumstanceIds })
+  );
+}
+
+/** Each pass starts one item later, so that visits at a fixed interval do not meet the same item. */
+function suggestInRotation(
+  pieces: readonly Candidate[],
+  index: number,
+  reason: string
+): Suggestion | undefined {
+  const passCount = pieces.length > 2 ? Math.floor(index / pieces.length) : 0;
+  const piece = pieces[(index + passCount) % pieces.length];
+  return piece && { pieceId: piece.id, reason };
+}
+
+function suggestForCheckIn(candidates: Candidate[], { tags, mood }: CheckIn, dayIndex: number) {
+  const suggestFrom = (pieceIds: readonly Piece['id'][], reason: string) =>
+    suggestInRotation(
+      pieceIds.flatMap((pieceId) => candidates.filter(({ id }) => id === pieceId)),
+      dayIndex,
+      reason
+    );
+
+  for (const [tag, pieceIds] of PIECE_IDS_BY_TAG) {
+    if (tags.includes(tag)) return suggestFrom(pieceIds, `Because you felt ${tag}`);
+  }
+  return mood <= MAX_LOW_MOOD
+    ? suggestFrom(LOW_MOOD_PIECE_IDS, 'Because today is hard')
+    : undefined;
+}
+
+function sortCircumstancesFirst(pieces: Candidate[]): Candidate[] {
+  return [...new Set([...pieces.filter((piece) => piece.circumstanceIds), ...pieces])];
+}
+
+/** Answers today's check-in, or else takes the day's turn in a rotation of the pieces that fit. */
+export function getSuggestion(input: SuggestionInput): Suggestion | undefined {
+  const { today, latestCheckIn } = input;
+  const monthCount = countMonthsSinceLoss(input.estimatedLossDate, today);
+  const filterSuggestible = (pieces: readonly Candidate[]) =>
+    pieces.filter((piece) => isSuggestible(piece, monthCount, input.circumstanceIds));
+  const readings = filterSuggestible(READINGS);
+  const activities = filterSuggestible([
+    ...PRACTICES.filter(
+      ({ id, category }) => category !== 'night' && !RESERVED_PRACTICE_IDS.includes(id)
+    ),
+    ...SUGGESTED_TOOLS,
+  ]);
+  const candidates = [...readings, ...activities];
+  const dayIndex = Math.abs(countDaysBetween(input.startDate, today));
+
+  const checkInSuggestion =
+    latestCheckIn?.localDate === today && suggestForCheckIn(candidates, latestCheckIn, dayIndex);
+  if (checkInSuggestion) return checkInSuggestion;
+
+  const cycleIndex = Math.floor(dayIndex / CYCLE_DAYS);
+  const cycleDay = dayIndex % CYCLE_DAYS;
+  const earlyPieces = candidates.filter((piece) => piece.suitableMonths.until <= EARLY_MONTH_COUNT);
+  const earlyPiece = earlyPieces[cycleDay];
+  if (earlyPiece) return { pieceId: earlyPiece.id, reason: 'For these early days' };
+
+  const helpfulPieces = input.helpfulPractices.filter((practice) => activities.includes(practice));
+  if (cycleDay === CYCLE_DAYS - 1 && helpfulPieces.length > 0) {
+    return suggestInRotation(helpfulPieces, cycleIndex, 'This has helped you before');
+  }
+
+  // The remaining days alternate between a reading and an activity.
+  const turnIndex = dayIndex - earlyPieces.length * (cycleIndex + 1);
+  const isReadingTurn = turnIndex % 2 === 0;
+  const pieces = (isReadingTurn ? readings : activities).filter(
+    (piece) => !earlyPieces.includes(piece)
+  );
+  return suggestInRotation(
+    sortCircumstancesFirst(pieces),
+    Math.floor(turnIndex / 2),
+    isReadingTurn ? 'Something to read' : 'In case it helps today'
   );
 }

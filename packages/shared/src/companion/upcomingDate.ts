@@ -1,5 +1,13 @@
 import type { ImportantDate } from '../records';
-import { countDaysBetween, parseLocalDate, toLocalDate, type LocalDate } from '../rules/localDate';
+import { formatDayAndMonth } from '../rules/dateLabels';
+import {
+  countDaysBetween,
+  parseLocalDate,
+  toLocalDate,
+  WEEKDAY_NAMES,
+  type LocalDate,
+} from '../rules/localDate';
+import type { DayPlan } from './dayPlan';
 
 const NOTICE_DAYS = 7;
 
@@ -7,6 +15,8 @@ export interface UpcomingDate {
   importantDate: ImportantDate;
   occurrence: LocalDate;
   daysUntil: number;
+  /** Null unless the plan was made for this occurrence. */
+  plan: DayPlan | null;
 }
 
 /** 29 February falls on 28 February in a common year. */
@@ -21,17 +31,33 @@ function getNextOccurrence(date: LocalDate, today: LocalDate): LocalDate {
   return occurrence >= today ? occurrence : getOccurrenceInYear(date, year + 1);
 }
 
-/** Returns the nearest date within NOTICE_DAYS whose occurrence has not been dismissed. */
-export function findUpcomingDate(
-  importantDates: readonly ImportantDate[],
-  today: LocalDate
-): UpcomingDate | undefined {
-  return importantDates
-    .map((importantDate) => {
-      const occurrence = getNextOccurrence(importantDate.date, today);
-      return { importantDate, occurrence, daysUntil: countDaysBetween(today, occurrence) };
-    })
+export function getUpcomingDate(importantDate: ImportantDate, today: LocalDate): UpcomingDate {
+  const occurrence = getNextOccurrence(importantDate.date, today);
+  const plan = importantDate.plan?.occurrence === occurrence ? importantDate.plan : null;
+  return { importantDate, occurrence, daysUntil: countDaysBetween(today, occurrence), plan };
+}
+
+/**
+ * todaysDates includes dismissed dates. Of the others within NOTICE_DAYS, pendingDate is the nearest
+ * that is today or has no plan, and plannedDate the nearest that has one.
+ */
+export function selectUpcomingDates(importantDates: readonly ImportantDate[], today: LocalDate) {
+  const upcomingDates = importantDates
+    .map((importantDate) => getUpcomingDate(importantDate, today))
     .filter(({ daysUntil }) => daysUntil <= NOTICE_DAYS)
-    .sort((left, right) => left.daysUntil - right.daysUntil)
-    .find(({ importantDate, occurrence }) => importantDate.dismissedOccurrence !== occurrence);
+    .sort((first, second) => first.daysUntil - second.daysUntil);
+  const offeredDates = upcomingDates.filter(
+    ({ importantDate, occurrence }) => importantDate.dismissedOccurrence !== occurrence
+  );
+  return {
+    todaysDates: upcomingDates.filter(({ daysUntil }) => daysUntil === 0),
+    pendingDate: offeredDates.find(({ daysUntil, plan }) => daysUntil === 0 || plan === null),
+    plannedDate: offeredDates.find(({ plan }) => plan !== null),
+  };
+}
+
+/** Formats as "Today", "Tomorrow" or "Monday 11 January". */
+export function formatUpcomingDay({ occurrence, daysUntil }: UpcomingDate): string {
+  const weekday = WEEKDAY_NAMES[parseLocalDate(occurrence).getDay()];
+  return ['Today', 'Tomorrow'][daysUntil] ?? `${weekday} ${formatDayAndMonth(occurrence)}`;
 }

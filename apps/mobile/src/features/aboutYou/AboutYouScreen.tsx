@@ -1,49 +1,34 @@
-import { MAX_LENGTH } from '@linden/shared';
-import { StyleSheet } from 'react-native';
+import { AppButton, Page } from '@/components/ui';
+import type { ScreenProps } from '@/types/routes';
 
-import { AppButton, Column, Page, TextField } from '@/components/ui';
-
-import { ImportantDateList } from './ImportantDateList';
+import { CircumstancePicker } from './CircumstancePicker';
+import { ImportantDateList } from './dates/ImportantDateList';
 import { LossPeriodPicker } from './LossPeriodPicker';
+import { PartnerNameField } from './PartnerNameField';
 import { useLossDetailsForm } from './useLossDetailsForm';
 
-export function AboutYouScreen() {
+export function AboutYouScreen({ navigation }: ScreenProps<'AboutYou'>) {
   const form = useLossDetailsForm();
+
+  /** Saves first, because the date's suggested labels use the partner's name. */
+  async function openDate(importantDateId?: string) {
+    if (!(await form.saveChanges())) return;
+    const params = importantDateId === undefined ? undefined : { importantDateId };
+    navigation.navigate('ImportantDateEditor', params);
+  }
 
   return (
     <Page
       title="About you"
       subtitle="All of this is optional. It stays on this phone, and notifications never mention it."
       background="card"
-      footer={<AppButton label="Save" onPress={form.saveDetails} />}
+      footer={<AppButton label="Save" onPress={form.saveAndClose} />}
     >
       {form.notices}
-      <Column gap={4}>
-        <TextField
-          label="Your partner's name"
-          hint={'Readings and prompts use it. Recordings still say "your partner".'}
-          maxLength={MAX_LENGTH.partnerName}
-          autoCapitalize="words"
-          autoCorrect={false}
-          returnKeyType="done"
-          {...form.bindText('partnerName')}
-        />
-        {form.values.partnerName !== '' && (
-          <AppButton
-            label="Remove name"
-            icon="close"
-            variant="plain"
-            style={styles.removeButton}
-            onPress={() => form.setValues({ partnerName: '' })}
-          />
-        )}
-      </Column>
-      <LossPeriodPicker selectedPeriod={form.selectedPeriod} onChange={form.selectPeriod} />
-      <ImportantDateList onOpen={form.openDate} />
+      <PartnerNameField form={form} />
+      <LossPeriodPicker form={form} />
+      <ImportantDateList onOpen={(importantDateId) => void openDate(importantDateId)} />
+      <CircumstancePicker form={form} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  removeButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
-});

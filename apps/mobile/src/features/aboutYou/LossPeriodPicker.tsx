@@ -1,38 +1,36 @@
-import { LOSS_PERIODS, type LossPeriod } from '@linden/shared';
+import { LOSS_PERIODS } from '@linden/shared';
 
-import { AppText, ChoiceChip, Column, Row } from '@/components/ui';
+import { ChoiceChip, ChoiceGroup } from '@/components/ui';
+import { useTemplateRenderer } from '@/hooks';
 
-const QUESTION = 'About how long ago did your partner die?';
+import { chipStyles } from './chipStyles';
+import type { LossDetailsFieldProps } from './useLossDetailsForm';
 
-interface LossPeriodPickerProps {
-  selectedPeriod: LossPeriod | null;
-  onChange: (period: LossPeriod | null) => void;
-}
-
-export function LossPeriodPicker({ selectedPeriod, onChange }: LossPeriodPickerProps) {
+export function LossPeriodPicker({
+  form: { selectedPeriod, selectPeriod },
+}: LossDetailsFieldProps) {
+  const renderText = useTemplateRenderer();
   return (
-    <Column gap={8}>
-      <AppText variant="bodyStrong">{QUESTION}</AppText>
-      <AppText variant="footnote" color="textMuted">
-        This helps Linden suggest a practice that fits.
-      </AppText>
-      <Row wraps gap={8} role="radiogroup" aria-label={QUESTION}>
-        {LOSS_PERIODS.map((period) => (
-          <ChoiceChip
-            key={period.label}
-            role="radio"
-            label={period.label}
-            isSelected={period === selectedPeriod}
-            onPress={() => onChange(period)}
-          />
-        ))}
+    <ChoiceGroup role="radiogroup" label={renderText('About how long ago did {partner} die?')}>
+      {LOSS_PERIODS.map((period) => (
+        <ChoiceChip
+          key={period.label}
+          role="radio"
+          label={period.label}
+          isSelected={period === selectedPeriod}
+          style={chipStyles.growing}
+          onPress={() => selectPeriod(period)}
+        />
+      ))}
+      {selectedPeriod !== null && (
         <ChoiceChip
           role="radio"
           label="Rather not say"
-          isSelected={selectedPeriod === null}
-          onPress={() => onChange(null)}
+          isSelected={false}
+          style={chipStyles.fullWidth}
+          onPress={() => selectPeriod(null)}
         />
-      </Row>
-    </Column>
+      )}
+    </ChoiceGroup>
   );
 }

@@ -4,15 +4,16 @@ import {
   getLossPeriod,
   isBlank,
   recordSchemas,
+  replaceNameInDateLabel,
   SINGLETON_ID,
   type LossPeriod,
   type RecordChange,
   type ValidValues,
 } from '@linden/shared';
-import { useNavigation } from '@react-navigation/native';
 
 import { useForm } from '@/components/forms';
-import { useCurrentHour, useRecords } from '@/hooks';
+import { useCurrentHour, useSettings } from '@/hooks';
+import type { RecordCache } from '@/store';
 
 const SCHEMAS = {
   partnerName: fieldSchemas.partnerName,
@@ -20,30 +21,39 @@ const SCHEMAS = {
   circumstanceIds: recordSchemas.lossDetails.shape.circumstanceIds,
 };
 
-function buildChanges(fields: ValidValues<typeof SCHEMAS>): RecordChange[] {
+function buildChanges(fields: ValidValues<typeof SCHEMAS>, cache: RecordCache): RecordChange[] {
+  const oldName = cache.lossDetails[0]?.partnerName ?? null;
   const partnerName = isBlank(fields.partnerName) ? null : fields.partnerName;
   const updatedAt = new Date().toISOString();
+
+  const labelChanges = cache.importantDate.flatMap((importantDate): RecordChange[] => {
+    const label = replaceNameInDateLabel(importantDate.label, oldName, partnerName);
+    if (label === importantDate.label) return [];
+    return [
+      { operation: 'save', type: 'importantDate', record: { ...importantDate, label, updatedAt } },
+    ];
+  });
   return [
     {
       operation: 'save',
       type: 'lossDetails',
       record: { ...fields, id: SINGLETON_ID, partnerName, updatedAt },
     },
+    ...labelChanges,
   ];
 }
 
 export function useLossDetailsForm() {
-  const navigation = useNavigation();
   const { today } = useCurrentHour();
-  const [lossDetails] = useRecords('lossDetails');
-  const storedDate = lossDetails?.estimatedLossDate ?? null;
+  const [{ partnerName, estimatedLossDate: storedDate, circumstanceIds }] =
+    useSettings('lossDetails');
   const form = useForm({
     draftKey: { form: 'lossDetails', subject: '' },
     schemas: SCHEMAS,
     initialValues: {
-      partnerName: lossDetails?.partnerName ?? '',
+      partnerName: partnerName ?? '',
       estimatedLossDate: storedDate,
-      circumstanceIds: lossDetails?.circumstanceIds ?? [],
+      circumstanceIds,
     },
   });
   const { estimatedLossDate } = form.values;
@@ -57,18 +67,16 @@ export function useLossDetailsForm() {
     }
   }
 
-  /** Saves first, because the date's suggested labels use the partner's name. */
-  async function openDate(importantDateId?: string) {
-    if (form.isDirty && !(await form.save(buildChanges, { after: 'stay' }))) return;
-    const params = importantDateId === undefined ? undefined : { importantDateId };
-    navigation.navigate('ImportantDateEditor', params);
-  }
-
   return {
     ...form,
     selectedPeriod: estimatedLossDate === null ? null : getLossPeriod(estimatedLossDate, today),
     selectPeriod,
-    openDate: (importantDateId?: string) => void openDate(importantDateId),
-    saveDetails: () => void form.save(buildChanges, { message: 'Saved.' }),
+    /** Keeps the screen open. Resolves to false when the write fails. */
+    saveChanges: async () => !form.isDirty || form.save(buildChanges, { after: 'stay' }),
+    saveAndClose: () => void form.save(buildChanges, { message: 'Saved.' }),
   };
+}
+
+export interface LossDetailsFieldProps {
+  form: ReturnType<typeof useLossDetailsForm>;
 }

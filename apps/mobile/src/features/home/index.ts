@@ -1,2 +1,5 @@
-export { ContinueCard } from './ContinueCard';
-export { OverallProgressCard } from './OverallProgressCard';
+export { ContinueCard, RevisitLessonsCard } from './ContinueCard';
+export { Greeting } from './Greeting';
+export { ShortcutGrid } from './ShortcutGrid';
+export { SmallerActionScreen } from './SmallerActionScreen';
+export { useTimelyCard } from './useTimelyCard';

@@ -6,6 +6,7 @@ import { ExportJournalRow } from '@/features/journal';
 import { LockSwitchRow } from '@/features/lock';
 import { DamagedFileNotice } from '@/features/recovery';
 import { ReminderControls } from '@/features/reminders';
+import { WeeklyNoteSettings } from '@/features/weeklyNotes';
 import { useProfile } from '@/hooks';
 
 import { version } from '../../../package.json';
@@ -34,6 +35,7 @@ export function SettingsTab() {
             onPress={() => navigation.navigate('AboutYou')}
           />
         </RowGroup>
+        <WeeklyNoteSettings />
         <ReminderControls />
       </TitledSection>
       <TitledSection title="Your writing">

@@ -1,7 +1,9 @@
-import { fieldSchemas, recordSchemas, requireChoice } from '@linden/shared';
+import { buildDraftDelete, fieldSchemas, recordSchemas, requireChoice } from '@linden/shared';
 
 import { useForm } from '@/components/forms';
 import { useRecords } from '@/hooks';
+
+import { getDayPlanDraftKey } from './useDayPlanForm';
 
 const SCHEMAS = {
   date: requireChoice(recordSchemas.importantDate.shape.date, 'Please choose the day.'),
@@ -28,7 +30,10 @@ export function useImportantDateForm(importantDateId: string | undefined) {
     });
 
   const deleteDate = () =>
-    void form.remove(() => [{ operation: 'delete', type: 'importantDate', id }]);
+    void form.remove(() => [
+      { operation: 'delete', type: 'importantDate', id },
+      buildDraftDelete(getDayPlanDraftKey(id)),
+    ]);
 
   return { ...form, saveDate, deleteDate };
 }

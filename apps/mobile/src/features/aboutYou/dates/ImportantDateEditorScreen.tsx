@@ -37,7 +37,7 @@ export function ImportantDateEditorScreen({ route }: ScreenProps<'ImportantDateE
       {!isNewDate && (
         <DeleteButton
           recordName="date"
-          message="Home will no longer offer a practice before it."
+          message="Home will no longer mention it. Any plan for the day is deleted too."
           onDelete={form.deleteDate}
         />
       )}

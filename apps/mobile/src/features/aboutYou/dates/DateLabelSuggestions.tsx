@@ -1,15 +1,7 @@
-import { isBlank, MAX_LENGTH } from '@linden/shared';
+import { isBlank, listSuggestedDateLabels } from '@linden/shared';
 
 import { ChoiceChip, ChoiceGroup } from '@/components/ui';
-import { useTemplateRenderer } from '@/hooks';
-
-const LABEL_TEMPLATES = [
-  'Our anniversary',
-  "{Partner}'s birthday",
-  'The day we met',
-  'My birthday',
-  'The day {partner} died',
-];
+import { useSettings } from '@/hooks';
 
 interface DateLabelSuggestionsProps {
   label: string;
@@ -18,10 +10,8 @@ interface DateLabelSuggestionsProps {
 
 /** Hidden once label is the user's own text, so that selecting a suggestion cannot overwrite it. */
 export function DateLabelSuggestions({ label, onSelect }: DateLabelSuggestionsProps) {
-  const renderText = useTemplateRenderer();
-  const suggestions = LABEL_TEMPLATES.map(renderText).filter(
-    (text) => text.length <= MAX_LENGTH.label
-  );
+  const [{ partnerName }] = useSettings('lossDetails');
+  const suggestions = listSuggestedDateLabels(partnerName);
   if (!isBlank(label) && !suggestions.includes(label)) return null;
 
   return (

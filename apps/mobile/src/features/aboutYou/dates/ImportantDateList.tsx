@@ -18,7 +18,7 @@ export function ImportantDateList({ onOpen }: { onOpen: (importantDateId?: strin
         Dates that matter
       </AppText>
       <AppText variant="footnote" color="textMuted">
-        In the days before each one, Home offers a practice for it.
+        In the week before each one, Home helps you to plan the day.
       </AppText>
       {importantDates.length > 0 && (
         <RowGroup tintName="rose">

@@ -1,0 +1,3 @@
+export { HeroCard } from './HeroCard';
+export { LinkCard } from './LinkCard';
+export { OfferCard } from './OfferCard';

@@ -1,0 +1,40 @@
+import type { LocalDate } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { OfferCard } from '@/components/cards';
+import { presentToast, useAsyncAction, useIsScreenVisible, useSettings } from '@/hooks';
+
+/** A card that outranks this one can replace it when its query resolves. */
+const MIN_VISIBLE_DURATION_MS = 500;
+
+export function InvitationCard({ today }: { today: LocalDate }) {
+  const navigation = useNavigation();
+  const isVisible = useIsScreenVisible();
+  const [{ invitationDate }, updateHomeSettings] = useSettings('homeSettings');
+
+  // After a failed write, the next visit records the date.
+  const recordInvitationDate = useEffectEvent(() => {
+    updateHomeSettings({ invitationDate: today }).catch(() => {});
+  });
+  useEffect(() => {
+    if (!isVisible || invitationDate !== null) return undefined;
+    const timeout = setTimeout(() => recordInvitationDate(), MIN_VISIBLE_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [isVisible, invitationDate]);
+
+  const declineInvitation = useAsyncAction(async () => {
+    await updateHomeSettings({ invitationClosed: true });
+    presentToast('If you change your mind, About you is in Settings.');
+  });
+
+  return (
+    <OfferCard
+      tintName="sky"
+      title="A little about you?"
+      message="It helps Linden choose what fits. Skip any question you like."
+      action={{ label: 'Yes, ask me', onPress: () => navigation.navigate('AboutYouQuestions') }}
+      otherActions={[{ label: 'No thanks', onPress: declineInvitation }]}
+    />
+  );
+}

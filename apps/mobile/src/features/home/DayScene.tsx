@@ -1,0 +1,77 @@
+import type { TimeOfDay } from '@linden/shared';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { SceneTheme } from '@/components/illustrations';
+import {
+  Cottage,
+  Fill,
+  Flock,
+  Glow,
+  Gradient,
+  Moon,
+  Oval,
+  Stroke,
+  Tree,
+} from '@/components/illustrations/parts';
+import { useSceneTheme } from '@/components/illustrations/SceneContext';
+
+/** One unit is one point. The artwork is anchored at the bottom right, and a phone crops its left. */
+const SCENE_WIDTH = 600;
+export const SCENE_HEIGHT = 104;
+
+const TINTS = { morning: 'teal', afternoon: 'sky', evening: 'rose', night: 'violet' } as const;
+const SUN_POSITIONS = {
+  morning: { x: 492, y: 58 },
+  afternoon: { x: 500, y: 24 },
+  evening: { x: 508, y: 72 },
+} as const;
+
+function Landscape({ timeOfDay }: { timeOfDay: TimeOfDay }) {
+  const { colors } = useSceneTheme();
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: colors.zenith }]}>
+      <Svg width={SCENE_WIDTH} height={SCENE_HEIGHT} style={styles.artwork}>
+        <Gradient color="zenith" to="horizon" d="M0 0h600v104H0z" />
+        {timeOfDay === 'night' ? (
+          <>
+            <Stroke
+              color="light"
+              opacity={0.7}
+              width={1.5}
+              d="M90 9h.1M210 7h.1M330 8h.1M402 11h.1M462 9h.1M478 48h.1M526 10h.1M586 14h.1"
+            />
+            <Moon x={498} y={26} />
+          </>
+        ) : (
+          <>
+            <Glow {...SUN_POSITIONS[timeOfDay]} rx={44} opacity={1} />
+            <Oval
+              {...SUN_POSITIONS[timeOfDay]}
+              rx={12}
+              color={timeOfDay === 'evening' ? 'gold' : 'light'}
+            />
+          </>
+        )}
+        {timeOfDay === 'morning' && <Flock x={486} y={28} scale={0.8} />}
+        <Fill color="haze" d="M0 84q80-14 170 2t170 4 110-12 150-12v38H0z" />
+        <Fill color="far" d="M0 98q140-8 280 0t200-14 120-4v24H0z" />
+        <Cottage x={478} y={90} scale={0.55} />
+        <Fill color="mid" d="M360 104q90-2 140-10t100-4v14z" />
+        <Tree x={554} y={97} scale={0.72} />
+      </Svg>
+    </View>
+  );
+}
+
+/** Fills its parent with one landscape, lit for the time of day. */
+export const DayScene = memo(function DayScene({ timeOfDay }: { timeOfDay: TimeOfDay }) {
+  return (
+    <SceneTheme tintName={TINTS[timeOfDay]}>
+      <Landscape timeOfDay={timeOfDay} />
+    </SceneTheme>
+  );
+});
+
+const styles = StyleSheet.create({ artwork: { position: 'absolute', right: 0, bottom: 0 } });

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Glyph } from '@/components/icons/Glyph';
+import { AppText, Surface, Touchable } from '@/components/ui';
+import { createStyleHook, gaps, layoutMetrics, radii, useAppTheme } from '@/theme';
+
+const MIN_CELL_WIDTH = 155;
+
+const SHORTCUTS = [
+  { label: 'Hard moments', icon: 'weather-rainy', tintName: 'peach', routeName: 'HardMoments' },
+  { label: 'Find support', icon: 'magnify', tintName: 'sky', routeName: 'FindSupport' },
+  { label: 'Nights', icon: 'weather-night', tintName: 'violet', routeName: 'Nights' },
+] as const;
+
+export function ShortcutGrid() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { tints } = useAppTheme();
+
+  return (
+    <Surface style={styles.surface}>
+      <View style={styles.grid}>
+        {SHORTCUTS.map(({ label, icon, tintName, routeName }) => (
+          <Touchable
+            key={label}
+            accessibilityLabel={label}
+            style={styles.cell}
+            onPress={() => navigation.navigate(routeName)}
+          >
+            <Glyph name={icon} color={tints[tintName].foreground} />
+            <AppText variant="bodyStrong" style={styles.label}>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </Surface>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, textScale, isLargeText }) => ({
+  surface: { padding: 0 },
+  // The background shows through the gaps as dividers.
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 1,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    backgroundColor: colors.divider,
+  },
+  cell: {
+    minHeight: layoutMetrics.controlHeight + gaps[4],
+    flexGrow: 1,
+    flexBasis: isLargeText ? '100%' : MIN_CELL_WIDTH * textScale,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gaps[8],
+    paddingLeft: gaps[12],
+    backgroundColor: colors.card,
+  },
+  label: { flexShrink: 1 },
+}));
