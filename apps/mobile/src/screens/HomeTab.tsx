@@ -11,7 +11,6 @@ import {
   ShortcutGrid,
   useTimelyCard,
 } from '@/features/home';
-import { WeeklyNoteCard } from '@/features/weeklyNotes';
 import { useCurrentHour, useRecords } from '@/hooks';
 
 export function HomeTab() {
@@ -33,11 +32,12 @@ export function HomeTab() {
           </Reveal>
         )}
         {nextStep && <ContinueCard step={nextStep} />}
-        <WeeklyNoteCard today={today} isHero={!nextStep} />
-        {waitingLetter}
-        <CheckInPrompt hasCheckedInToday={latestCheckIn?.localDate === today} />
-        <ShortcutGrid />
-        {!nextStep && <RevisitLessonsCard />}
+        <Column gap={8}>
+          {waitingLetter}
+          <CheckInPrompt hasCheckedInToday={latestCheckIn?.localDate === today} />
+          <ShortcutGrid />
+          {!nextStep && <RevisitLessonsCard />}
+        </Column>
       </Column>
     </Page>
   );

@@ -45,7 +45,8 @@ export function HeroCard({
   ...touchableProps
 }: HeroCardProps) {
   const styles = useStyles();
-  const { colors } = useAppTheme();
+  const { colors, isNight } = useAppTheme();
+  const buttonTextColor = isNight ? 'primaryText' : 'heroStart';
   return (
     <Touchable {...touchableProps} style={styles.card}>
       <HeroBackground />
@@ -60,17 +61,17 @@ export function HeroCard({
       <View style={styles.footer}>
         <View style={styles.detail}>{children}</View>
         <Row gap={4} style={styles.button}>
-          <AppText variant="subheading" color="heroStart" maxScale={1.6}>
+          <AppText variant="subheading" color={buttonTextColor} maxScale={1.6}>
             {buttonText}
           </AppText>
-          <Glyph name="arrow-right" color={colors.heroStart} size={20} />
+          <Glyph name="arrow-right" color={colors[buttonTextColor]} size={20} />
         </Row>
       </View>
     </Touchable>
   );
 }
 
-const useStyles = createStyleHook(({ colors, isLargeText }) => ({
+const useStyles = createStyleHook(({ colors, isLargeText, isNight }) => ({
   card: {
     gap: gaps[8],
     padding: gaps[16],
@@ -87,6 +88,6 @@ const useStyles = createStyleHook(({ colors, isLargeText }) => ({
     justifyContent: 'center',
     paddingHorizontal: gaps[16],
     borderRadius: radii.pill,
-    backgroundColor: colors.onHero,
+    backgroundColor: isNight ? colors.page : colors.onHero,
   },
 }));

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '@/components/icons/Glyph';
+import { Glyph, type GlyphName } from '@/components/icons/Glyph';
 import { AppText, TouchableSurface } from '@/components/ui';
+import { GlyphTile } from '@/components/ui/GlyphTile';
 import { gaps, useAppTheme } from '@/theme';
 
 interface LinkCardProps {
+  icon?: GlyphName;
+  /** Shown instead of an icon tile. */
   thumbnail?: ReactNode;
   /** Shown above the title. */
   caption: string;
@@ -13,15 +16,15 @@ interface LinkCardProps {
   onPress: () => void;
 }
 
-export function LinkCard({ thumbnail, caption, title, onPress }: LinkCardProps) {
-  const { colors } = useAppTheme();
+export function LinkCard({ icon, thumbnail, caption, title, onPress }: LinkCardProps) {
+  const { colors, isLargeText } = useAppTheme();
   return (
     <TouchableSurface
       accessibilityLabel={`${caption}: ${title}`}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, icon && !isLargeText && styles.withIcon]}
     >
-      {thumbnail}
+      {icon ? <GlyphTile icon={icon} tintName="amber" /> : thumbnail}
       <View style={styles.text}>
         <AppText variant="footnote" color="textMuted">
           {caption}
@@ -41,5 +44,6 @@ const styles = StyleSheet.create({
     gap: gaps[4],
     padding: gaps[8],
   },
+  withIcon: { paddingLeft: gaps[16] },
   text: { flex: 1, paddingLeft: gaps[8] },
 });

@@ -85,7 +85,11 @@ export function AboutYouQuestionsScreen() {
       </Reveal>
       {form.notices}
       {field}
-      {questionIndex > 0 && (
+      {questionIndex === 0 ? (
+        <AppText variant="footnote" color="textMuted">
+          Your answers stay on this phone. Skip any that you like.
+        </AppText>
+      ) : (
         <AppButton
           label="Previous question"
           variant="plain"

@@ -32,7 +32,7 @@ export function InvitationCard({ today }: { today: LocalDate }) {
     <OfferCard
       tintName="sky"
       title="A little about you?"
-      message="It helps Linden choose what fits. Skip any question you like."
+      message="It helps Linden to choose what fits."
       action={{ label: 'Yes, ask me', onPress: () => navigation.navigate('AboutYouQuestions') }}
       otherActions={[{ label: 'No thanks', onPress: declineInvitation }]}
     />

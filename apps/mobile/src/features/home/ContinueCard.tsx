@@ -64,6 +64,7 @@ export function RevisitLessonsCard() {
   return (
     <LinkCard
       caption={formatLessonCount(useRecords('stepProgress'))}
+      icon="book-open-page-variant-outline"
       title="Revisit any lesson"
       onPress={() => navigation.navigate('Tabs', { screen: 'Lessons' })}
     />

@@ -19,30 +19,33 @@ import { useSceneTheme } from '@/components/illustrations/SceneContext';
 
 /** One unit is one point. The artwork is anchored at the bottom right, and a phone crops its left. */
 const SCENE_WIDTH = 600;
-export const SCENE_HEIGHT = 104;
+const SCENE_HEIGHT = 140;
+/** Leaves room above the sky's gradient for the sun's glow. */
+const VIEW_BOX = `0 -36 ${SCENE_WIDTH} ${SCENE_HEIGHT}`;
 
 const TINTS = { morning: 'teal', afternoon: 'sky', evening: 'rose', night: 'violet' } as const;
 const SUN_POSITIONS = {
-  morning: { x: 492, y: 58 },
-  afternoon: { x: 500, y: 24 },
-  evening: { x: 508, y: 72 },
+  morning: { x: 504, y: 54 },
+  afternoon: { x: 514, y: 26 },
+  evening: { x: 506, y: 72 },
 } as const;
 
 function Landscape({ timeOfDay }: { timeOfDay: TimeOfDay }) {
-  const { colors } = useSceneTheme();
+  const { colors, isDark } = useSceneTheme();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: colors.zenith }]}>
-      <Svg width={SCENE_WIDTH} height={SCENE_HEIGHT} style={styles.artwork}>
-        <Gradient color="zenith" to="horizon" d="M0 0h600v104H0z" />
+      <Svg width={SCENE_WIDTH} height={SCENE_HEIGHT} viewBox={VIEW_BOX} style={styles.artwork}>
+        {/* A dark sky shows only the darker part of its gradient, for contrast with the greeting. */}
+        <Gradient color="zenith" to="horizon" d={`M0 0h600v${isDark ? 170 : 104}H0z`} />
         {timeOfDay === 'night' ? (
           <>
             <Stroke
               color="light"
               opacity={0.7}
               width={1.5}
-              d="M90 9h.1M210 7h.1M330 8h.1M402 11h.1M462 9h.1M478 48h.1M526 10h.1M586 14h.1"
+              d="M90 15h.1M210 14h.1M330 14h.1M402 16h.1M466 15h.1M498 56h.1M530 16h.1M586 22h.1"
             />
-            <Moon x={498} y={26} />
+            <Moon x={504} y={30} />
           </>
         ) : (
           <>
@@ -54,7 +57,7 @@ function Landscape({ timeOfDay }: { timeOfDay: TimeOfDay }) {
             />
           </>
         )}
-        {timeOfDay === 'morning' && <Flock x={486} y={28} scale={0.8} />}
+        {timeOfDay === 'morning' && <Flock x={506} y={28} scale={0.8} />}
         <Fill color="haze" d="M0 84q80-14 170 2t170 4 110-12 150-12v38H0z" />
         <Fill color="far" d="M0 98q140-8 280 0t200-14 120-4v24H0z" />
         <Cottage x={478} y={90} scale={0.55} />

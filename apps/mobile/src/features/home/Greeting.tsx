@@ -12,10 +12,10 @@ import { AppText, Touchable } from '@/components/ui';
 import { useProfile, useRecords } from '@/hooks';
 import { createStyleHook, gaps, radii, ThemeScope, useAppTheme } from '@/theme';
 
-import { DayScene, SCENE_HEIGHT } from './DayScene';
+import { DayScene } from './DayScene';
 
 /** The width at the right of the scene that the tree and the sun take. */
-const ARTWORK_WIDTH = 116;
+const ARTWORK_WIDTH = 104;
 
 /** The greeting over the day's scene, and below it each date that matters today. */
 export function Greeting({ today, hour }: { today: LocalDate; hour: number }) {
@@ -50,7 +50,11 @@ export function Greeting({ today, hour }: { today: LocalDate; hour: number }) {
           style={styles.date}
           onPress={() => navigation.navigate('ImportantDay', { importantDateId: id })}
         >
-          <AppText variant="bodyStrong" style={styles.dateText}>{`Today: ${label}`}</AppText>
+          <AppText
+            variant="bodyStrong"
+            maxScale={1.3}
+            style={styles.dateText}
+          >{`Today: ${label}`}</AppText>
           <Glyph name="chevron-right" color={colors.outline} />
         </Touchable>
       ))}
@@ -58,13 +62,13 @@ export function Greeting({ today, hour }: { today: LocalDate; hour: number }) {
   );
 }
 
-const useStyles = createStyleHook(({ tints, isLargeText }) => ({
+const useStyles = createStyleHook(({ tints }) => ({
   frame: { borderRadius: radii.hero, overflow: 'hidden' },
   scene: {
-    minHeight: SCENE_HEIGHT - (isLargeText ? gaps[16] : 0),
+    minHeight: 96,
     justifyContent: 'center',
     paddingTop: gaps[8],
-    paddingBottom: gaps[20],
+    paddingBottom: gaps[16],
     paddingLeft: gaps[16],
     paddingRight: ARTWORK_WIDTH,
   },

@@ -5,7 +5,7 @@ import { Glyph } from '@/components/icons/Glyph';
 import { AppText, Surface, Touchable } from '@/components/ui';
 import { createStyleHook, gaps, layoutMetrics, radii, useAppTheme } from '@/theme';
 
-const MIN_CELL_WIDTH = 155;
+const MIN_CELL_WIDTH = 159;
 
 const SHORTCUTS = [
   { label: 'Hard moments', icon: 'weather-rainy', tintName: 'peach', routeName: 'HardMoments' },
@@ -51,7 +51,7 @@ const useStyles = createStyleHook(({ colors, textScale, isLargeText }) => ({
     backgroundColor: colors.divider,
   },
   cell: {
-    minHeight: layoutMetrics.controlHeight + gaps[4],
+    minHeight: layoutMetrics.controlHeight,
     flexGrow: 1,
     flexBasis: isLargeText ? '100%' : MIN_CELL_WIDTH * textScale,
     flexDirection: 'row',

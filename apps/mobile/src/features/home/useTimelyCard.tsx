@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 
 import { AppButton, GroundingOffer } from '@/components/ui';
 import { InvitationCard, UpcomingDateCard } from '@/features/aboutYou';
+import { LowMoodCard, useLowMoodPattern } from '@/features/checkIns';
 import { NightCard } from '@/features/nights';
 import { useProfile, useRecords, useSettings } from '@/hooks';
 
@@ -28,6 +29,7 @@ export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
   const [homeSettings] = useSettings('homeSettings');
   const [{ estimatedLossDate }] = useSettings('lossDetails');
   const { pendingDate, plannedDate } = selectUpcomingDates(useRecords('importantDate'), today);
+  const lowMoodPattern = useLowMoodPattern(today);
   const action = useDueAction(today);
 
   const isReturning = profile !== undefined && !isWithinFirstVisit(profile.createdAt, now);
@@ -36,6 +38,7 @@ export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
 
   return selectTimelyCard<ReactElement>({
     grounding: latestCheckIn && isRecentLowestMood(latestCheckIn, now) && <GroundingOffer />,
+    notCoping: lowMoodPattern && <LowMoodCard pattern={lowMoodPattern} today={today} />,
     night: isNightHour(now.getHours()) && (
       <NightCard>
         <AppButton

@@ -6,7 +6,6 @@ import { ExportJournalRow } from '@/features/journal';
 import { LockSwitchRow } from '@/features/lock';
 import { DamagedFileNotice } from '@/features/recovery';
 import { ReminderControls } from '@/features/reminders';
-import { WeeklyNoteSettings } from '@/features/weeklyNotes';
 import { useProfile } from '@/hooks';
 
 import { version } from '../../../package.json';
@@ -35,7 +34,6 @@ export function SettingsTab() {
             onPress={() => navigation.navigate('AboutYou')}
           />
         </RowGroup>
-        <WeeklyNoteSettings />
         <ReminderControls />
       </TitledSection>
       <TitledSection title="Your writing">

@@ -5,6 +5,4 @@ export type CompanionRoutes = {
   ImportantDay: { importantDateId: string };
   DayPlan: { importantDateId: string };
   SmallerAction: { actionId: string };
-  WeeklyNote: { noteId: string };
-  EarlierNotes: undefined;
 };

@@ -11,7 +11,7 @@ function getCardText(upcomingDate: UpcomingDate) {
   if (daysUntil > 0)
     return { caption: formatUpcomingDay(upcomingDate), title: importantDate.label };
   // The greeting already names today's date.
-  return { title: plan ? 'You made a plan for today' : 'Go gently today' };
+  return { title: plan ? 'You made a plan' : 'Go gently today' };
 }
 
 function getCardAction({ daysUntil, plan }: UpcomingDate) {
