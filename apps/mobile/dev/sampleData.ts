@@ -65,7 +65,16 @@ export function createSampleHistory(
       {
         operation: 'save',
         type: 'journalEntry',
-        record: { ...common, stepId: null, prompt: null, text, createdAt: timestamp },
+        record: {
+          ...common,
+          stepId: null,
+          prompt: null,
+          kind: 'entry',
+          localTime: toLocalTime(date),
+          returnDate: null,
+          text,
+          createdAt: timestamp,
+        },
       },
       {
         operation: 'save',

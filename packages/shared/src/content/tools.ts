@@ -98,7 +98,7 @@ export const TOOLS = [
     kind: 'tool',
     id: 'whatHelps',
     title: 'What helps me',
-    summary: 'The practices that you have marked.',
+    summary: 'Your note for a hard day, what has helped, and your people.',
     icon: 'heart-outline',
     tint: 'rose',
     routeName: 'WhatHelps',
@@ -106,7 +106,22 @@ export const TOOLS = [
     loadDetails: () => ({
       searchTerms: `
         favourites, favorites, saved, bookmarks, what helped before, my ratings, bad day,
-        hard day`,
+        hard day, my note, note to myself`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'remembering',
+    title: 'Remembering',
+    summary: 'Memories, letters and dates, kept on one page.',
+    icon: 'flower-outline',
+    tint: 'rose',
+    routeName: 'Remembering',
+    topicIds: ['memoriesAndYears'],
+    loadDetails: () => ({
+      searchTerms: `
+        memory book, memory box, scrapbook, keepsake, keep his memory alive, my memories,
+        print memories, life story, stories for the grandchildren, my letters, sentence starters`,
     }),
   },
   {

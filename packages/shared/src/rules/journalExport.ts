@@ -1,15 +1,16 @@
 import { isBlank, type AnyRecord, type JournalEntry } from '../records';
-import { formatLocalDate, formatDateWithWeekday, type LocalDate } from './localDate';
+import { formatEntryDate } from './journalEntry';
+import { formatLocalDate, type LocalDate } from './localDate';
 
 // Without it, some editors decode accents and emoji with a legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 const ENTRY_SEPARATOR = `\n\n${'-'.repeat(30)}\n\n`;
 
-type ExportedEntry = Pick<JournalEntry, 'localDate' | 'prompt' | 'text'>;
+type ExportedEntry = Pick<JournalEntry, 'localDate' | 'localTime' | 'prompt' | 'text'>;
 
-function formatEntry({ localDate, prompt, text }: ExportedEntry): string {
+function formatEntry({ prompt, text, ...dateFields }: ExportedEntry): string {
   const promptLine = prompt === null ? '' : `Prompt: ${prompt}\n`;
-  return `${formatDateWithWeekday(localDate)}\n${promptLine}\n${text}`;
+  return `${formatEntryDate(dateFields)}\n${promptLine}\n${text}`;
 }
 
 function formatDamagedEntry({ text }: AnyRecord): string {

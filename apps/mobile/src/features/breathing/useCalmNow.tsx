@@ -2,12 +2,27 @@ import { CALM_PRACTICES, type CalmPracticeId } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 
 import { AppButton, AppText, Column, Row } from '@/components/ui';
+import { useHardDayNote } from '@/features/hardDayNote';
 import { EmergencySigns, SettingsDisclosure } from '@/features/sessions';
 import { useAccessMode } from '@/hooks';
 import { createStyleHook, gaps } from '@/theme';
 
 import { BreathingOptions } from './BreathingOptions';
 import { useBreathingSetup } from './useBreathingSetup';
+
+function WhatHelpsButton({ onPress }: { onPress: () => void }) {
+  const styles = useStyles();
+  const hasNote = Boolean(useHardDayNote().data);
+  return (
+    <AppButton
+      label={hasNote ? 'My note, and what helps me' : 'What helps me'}
+      icon="heart-outline"
+      variant="plain"
+      onPress={onPress}
+      style={styles.button}
+    />
+  );
+}
 
 function OtherWays({ onLeave }: { onLeave: () => void }) {
   const styles = useStyles();
@@ -39,15 +54,7 @@ function OtherWays({ onLeave }: { onLeave: () => void }) {
             style={styles.button}
           />
         ))}
-        {!isRestricted && (
-          <AppButton
-            label="What helps me"
-            icon="heart-outline"
-            variant="plain"
-            onPress={openWhatHelps}
-            style={styles.button}
-          />
-        )}
+        {!isRestricted && <WhatHelpsButton onPress={openWhatHelps} />}
       </Row>
     </Column>
   );

@@ -1,4 +1,4 @@
-import { formatDateWithWeekday } from '@linden/shared';
+import { formatDateWithWeekday, getPromptKind, type StepOfType } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
@@ -9,19 +9,29 @@ import type { Repository } from '@/services/repository/Repository';
 const INITIAL_COUNT = 3;
 
 interface EarlierAnswersProps {
-  stepId: string;
+  step: StepOfType<'journal'>;
   currentEntryId: string;
 }
 
+/** A note for a hard day can also be written outside its step. */
+function getAnswerFilter({ id, prompt }: StepOfType<'journal'>) {
+  const kind = getPromptKind(prompt);
+  return kind === 'hardDayNote' ? { kind } : { stepId: id };
+}
+
 /** The entries that she wrote in this step before, newest first. */
-export function EarlierAnswers({ stepId, currentEntryId }: EarlierAnswersProps) {
+export function EarlierAnswers({ step, currentEntryId }: EarlierAnswersProps) {
   const navigation = useNavigation();
   const [visibleCount, setVisibleCount] = useState(INITIAL_COUNT);
   const listEntries = useCallback(
     (repository: Repository) =>
       // One more for the current entry, and one to tell whether there are earlier ones.
-      repository.listJournalPage({ cursor: null, limit: visibleCount + 2 }, '', { stepId }),
-    [stepId, visibleCount]
+      repository.listJournalPage(
+        { cursor: null, limit: visibleCount + 2 },
+        '',
+        getAnswerFilter(step)
+      ),
+    [step, visibleCount]
   );
   const { data, hasFailed, retry } = useRepositoryQuery(['journalEntry'], listEntries);
   const entries = (data?.items ?? []).filter(({ id }) => id !== currentEntryId);

@@ -1,20 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppButton, EmptyView, Notice, Page, PagedList, PageTitle, Row } from '@/components/ui';
+import {
+  AppButton,
+  EmptyView,
+  ModalSheet,
+  Notice,
+  Page,
+  PagedList,
+  PageTitle,
+  Row,
+} from '@/components/ui';
 import { BackupOffer } from '@/features/backup';
 import type { PageLoader } from '@/hooks';
-import type { JournalEntrySummary } from '@/services/repository/Repository';
 import { gaps } from '@/theme';
 
-import { EntryRow } from './EntryRow';
-import { SearchField } from './SearchField';
-
-function renderEntryRow({ item }: ListRenderItemInfo<JournalEntrySummary>) {
-  return <EntryRow {...item} />;
-}
+import { EntryRow } from './list/EntryRow';
+import { listJournalRows, type JournalRow, type JournalView } from './list/journalQueries';
+import { MonthChoices } from './list/MonthChoices';
+import { MonthHeading } from './list/MonthHeading';
+import { SearchField } from './list/SearchField';
+import { useJournalView } from './list/useJournalView';
 
 function RelatedLinks() {
   const navigation = useNavigation();
@@ -36,8 +44,11 @@ function RelatedLinks() {
   );
 }
 
-function EmptyResult({ searchText }: { searchText: string }) {
-  return searchText === '' ? (
+function EmptyResult({ view }: { view: JournalView }) {
+  if (view.startMonth !== null) {
+    return <Notice icon="calendar-search" message="All your entries are newer than this month." />;
+  }
+  return view.searchText === '' ? (
     <EmptyView
       sceneId="emptyJournal"
       message="Your reflections will appear here. Nothing leaves this phone."
@@ -53,37 +64,71 @@ function EmptyResult({ searchText }: { searchText: string }) {
 
 export function JournalScreen() {
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState('');
-  const loadPage: PageLoader<JournalEntrySummary> = useCallback(
-    (repository, request) => repository.listJournalPage(request, searchText),
-    [searchText]
+  const { view, listKey, isNarrowed, setSearchText, setStartMonth, trackOpenedEntry } =
+    useJournalView();
+  const [sheetYear, setSheetYear] = useState<string | null>(null);
+  const isSearching = view.searchText !== '';
+
+  const loadPage: PageLoader<JournalRow> = useCallback(
+    (repository, request) => listJournalRows(repository, request, view),
+    [view]
   );
+  const renderRow: ListRenderItem<JournalRow> = useCallback(
+    ({ item: { entry, headingMonth } }) => (
+      <>
+        {headingMonth !== null && (
+          <MonthHeading month={headingMonth} onJump={isSearching ? undefined : setSheetYear} />
+        )}
+        <EntryRow entry={entry} isSearchResult={isSearching} onOpen={trackOpenedEntry} />
+      </>
+    ),
+    [isSearching, trackOpenedEntry]
+  );
+
+  function openNewEntry() {
+    if (isNarrowed) setStartMonth(null);
+    navigation.navigate('JournalEditor');
+  }
+
+  function selectMonth(month: string) {
+    setSheetYear(null);
+    setStartMonth(month);
+  }
 
   return (
     <Page
       isScrollable={false}
-      footer={
-        <AppButton
-          label="New entry"
-          icon="pencil-outline"
-          onPress={() => navigation.navigate('JournalEditor')}
-        />
-      }
+      footer={<AppButton label="New entry" icon="pencil-outline" onPress={openNewEntry} />}
     >
       <PagedList
+        key={listKey}
         recordType="journalEntry"
         loadPage={loadPage}
-        renderItem={renderEntryRow}
+        renderItem={renderRow}
         header={
-          <>
-            <PageTitle title="Journal" />
-            <RelatedLinks />
-            <SearchField onSearch={setSearchText} />
-            {searchText === '' && <BackupOffer />}
-          </>
+          view.startMonth === null ? (
+            <>
+              <PageTitle title="Journal" />
+              <RelatedLinks />
+              <SearchField onSearch={setSearchText} />
+              {!isSearching && <BackupOffer />}
+            </>
+          ) : (
+            <AppButton
+              label="Back to the newest"
+              icon="arrow-up"
+              variant="secondary"
+              onPress={() => setStartMonth(null)}
+            />
+          )
         }
-        emptyView={<EmptyResult searchText={searchText} />}
+        emptyView={<EmptyResult view={view} />}
       />
+      {sheetYear !== null && (
+        <ModalSheet isOpen title="Go to a month" onClose={() => setSheetYear(null)}>
+          <MonthChoices initialYear={sheetYear} onSelect={selectMonth} />
+        </ModalSheet>
+      )}
     </Page>
   );
 }

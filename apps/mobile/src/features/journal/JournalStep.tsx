@@ -2,16 +2,18 @@ import { buildDraftDelete, getStepStatus, type StepOfType } from '@linden/shared
 import { Keyboard } from 'react-native';
 
 import { DraftButton, DraftNotice, RecordLoader, useDraft } from '@/components/forms';
-import { AppText, Paragraphs, Surface } from '@/components/ui';
+import { AppText, Paragraphs } from '@/components/ui';
 import { getStepDraftKey, StepPage } from '@/features/lessons';
 import { useAsyncAction, useCommit, useRecords, useTemplateRenderer } from '@/hooks';
-import { LESSON_TINTS } from '@/theme';
 
 import { EarlierAnswers } from './EarlierAnswers';
 import { EditorFooter } from './editing/EditorFooter';
-import { EntryField } from './editing/EntryField';
+import { EntrySheet } from './editing/EntrySheet';
 import { useCurrentEntry } from './editing/useCurrentEntry';
 import { useEntryForm, type EntryFormOptions } from './editing/useEntryForm';
+import { PlannedActions } from './PlannedActions';
+
+const ACTION_REVIEW_STEP_ID = 'L3S6';
 
 interface StepEditorProps extends Omit<EntryFormOptions, 'stepId'> {
   step: StepOfType<'journal'>;
@@ -20,7 +22,7 @@ interface StepEditorProps extends Omit<EntryFormOptions, 'stepId'> {
 }
 
 function StepEditor({ step, isFirstEditor, ...options }: StepEditorProps) {
-  const { storedEntry, prompt, onContinue } = options;
+  const { storedEntry, defaults, onContinue } = options;
   const commit = useCommit();
   const form = useEntryForm({ ...options, stepId: step.id });
 
@@ -37,7 +39,7 @@ function StepEditor({ step, isFirstEditor, ...options }: StepEditorProps) {
   const startNewEntry = useAsyncAction(async () => {
     await form.saveDraft();
     await commit([buildDraftDelete(getStepDraftKey(step.id))]);
-    onContinue({ entryId: undefined, prompt });
+    onContinue({ entryId: undefined, defaults });
   });
 
   return (
@@ -59,12 +61,12 @@ function StepEditor({ step, isFirstEditor, ...options }: StepEditorProps) {
           <DraftButton label="Start a new entry" onPress={startNewEntry} />
         </DraftNotice>
       )}
+      {step.id === ACTION_REVIEW_STEP_ID && <PlannedActions />}
       <Paragraphs template={step.body} />
-      <Surface tintName={LESSON_TINTS[step.lessonId]}>
-        <AppText variant="subheading">{form.prompt}</AppText>
-      </Surface>
-      <EntryField form={form} />
-      <EarlierAnswers stepId={step.id} currentEntryId={form.entryId} />
+      <EntrySheet form={form}>
+        <AppText variant="bodyStrong">{form.prompt}</AppText>
+      </EntrySheet>
+      <EarlierAnswers step={step} currentEntryId={form.entryId} />
     </StepPage>
   );
 }
@@ -73,9 +75,9 @@ export function JournalStep({ step }: { step: StepOfType<'journal'> }) {
   const renderText = useTemplateRenderer();
   const isComplete = getStepStatus(step.id, useRecords('stepProgress')) === 'complete';
   const linkedId = useDraft(getStepDraftKey(step.id))?.fields['entryId'];
-  const { entryId, prompt, openCount, openEntry } = useCurrentEntry({
+  const { entryId, defaults, openCount, openEntry } = useCurrentEntry({
     entryId: typeof linkedId === 'string' && !isComplete ? linkedId : undefined,
-    prompt: renderText(step.prompt),
+    defaults: { prompt: renderText(step.prompt) },
   });
 
   return (
@@ -85,7 +87,7 @@ export function JournalStep({ step }: { step: StepOfType<'journal'> }) {
           step={step}
           isFirstEditor={openCount === 0}
           storedEntry={entry}
-          prompt={prompt}
+          defaults={defaults}
           onContinue={openEntry}
         />
       )}

@@ -2,16 +2,10 @@ import { JOURNAL_PROMPT_THEMES } from '@linden/shared';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import {
-  AppButton,
-  AppText,
-  ChoiceChip,
-  ChoiceGroup,
-  Column,
-  ModalSheet,
-  TouchableSurface,
-} from '@/components/ui';
+import { AppButton, ModalSheet } from '@/components/ui';
 import { useTemplateRenderer } from '@/hooks';
+
+import { PromptChoices } from './PromptChoices';
 
 interface PromptPickerProps {
   hasPrompt: boolean;
@@ -21,7 +15,6 @@ interface PromptPickerProps {
 export function PromptPicker({ hasPrompt, onSelect }: PromptPickerProps) {
   const renderText = useTemplateRenderer();
   const [isOpen, setIsOpen] = useState(false);
-  const [selectedTheme, setSelectedTheme] = useState(JOURNAL_PROMPT_THEMES[0]);
 
   function openSheet() {
     Keyboard.dismiss();
@@ -49,29 +42,11 @@ export function PromptPicker({ hasPrompt, onSelect }: PromptPickerProps) {
             onPress={() => selectPrompt(null)}
           />
         )}
-        <ChoiceGroup label="Theme" role="radiogroup">
-          {JOURNAL_PROMPT_THEMES.map((theme) => (
-            <ChoiceChip
-              key={theme.title}
-              role="radio"
-              label={theme.title}
-              isSelected={theme === selectedTheme}
-              onPress={() => setSelectedTheme(theme)}
-            />
-          ))}
-        </ChoiceGroup>
-        <Column gap={8}>
-          {selectedTheme?.prompts.map(renderText).map((prompt) => (
-            <TouchableSurface
-              key={prompt}
-              tintName="teal"
-              accessibilityLabel={prompt}
-              onPress={() => selectPrompt(prompt)}
-            >
-              <AppText>{prompt}</AppText>
-            </TouchableSurface>
-          ))}
-        </Column>
+        <PromptChoices
+          themes={JOURNAL_PROMPT_THEMES}
+          getLabel={renderText}
+          onSelect={(template) => selectPrompt(renderText(template))}
+        />
       </ModalSheet>
     </>
   );

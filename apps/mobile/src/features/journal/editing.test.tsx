@@ -55,7 +55,9 @@ describe('Save', () => {
     expect(await repository.journalEntry.list()).toMatchObject([
       { text: 'A quiet day.', prompt: null, stepId: null, localDate: '2027-01-08' },
     ]);
-    expect(screen.getByLabelText('Friday 8 January 2027, Free entry, A quiet day.')).toBeVisible();
+    expect(
+      screen.getByLabelText('Friday 8 January 2027, 10:00 am, Free entry, A quiet day.')
+    ).toBeVisible();
   });
 
   test('dates a new entry from its first word', async () => {

@@ -17,11 +17,12 @@ const NEWER_ENTRY = buildRecord('journalEntry', {
   prompt: null,
   text: 'Soup for one.',
   localDate: '2026-06-01',
+  localTime: null,
   createdAt: '2026-06-01T10:00:00.000Z',
 });
 const RECORDS = { journalEntry: [NEWER_ENTRY, OLDER_ENTRY] };
 
-const OLDER_ROW = 'Wednesday 27 May 2026, A memory, The roses came out.';
+const OLDER_ROW = 'Wednesday 27 May 2026, 8:00 am, A memory, The roses came out.';
 const NEWER_ROW = 'Monday 1 June 2026, Free entry, Soup for one.';
 
 function listRowLabels() {
@@ -52,7 +53,7 @@ describe('the list', () => {
     ).toBeVisible();
   });
 
-  test('shows the stored local date, title and first line, newest first', async () => {
+  test('shows the stored local date and time, title and first line, newest first', async () => {
     await launchWithRecords(RECORDS);
     await pressControl('Journal');
 
@@ -87,6 +88,32 @@ describe('search', () => {
     expect(listRowLabels()).toHaveLength(2);
   });
 
+  test('does not hide an entry saved meanwhile', async () => {
+    await searchJournal('roses');
+    await pressControl('New entry');
+    await enterText('Your words', 'A quiet day.');
+    await pressControl('Save');
+
+    expect(screen.getByText('A quiet day.')).toBeVisible();
+  });
+
+  test('does not hide a result that no longer matches after an edit', async () => {
+    await searchJournal('soup');
+    await pressControl(NEWER_ROW);
+    await enterText('Your words', 'Toast for one.');
+    await pressControl('Save');
+
+    expect(screen.getByText('Toast for one.')).toBeVisible();
+  });
+
+  test('is kept after she reads a result', async () => {
+    await searchJournal('soup');
+    await pressControl(NEWER_ROW);
+    await pressControl('Back');
+
+    expect(listRowLabels()).toEqual([NEWER_ROW]);
+  });
+
   test('runs one query for a burst of keystrokes', async () => {
     const { repository } = await launchWithRecords(RECORDS);
     await pressControl('Journal');
@@ -97,7 +124,7 @@ describe('search', () => {
     }
     await advanceTime(100);
 
-    expect(listJournalPage.mock.calls).toEqual([[expect.anything(), 'soup']]);
+    expect(listJournalPage.mock.calls).toEqual([[expect.anything(), 'soup', {}]]);
   });
 });
 

@@ -7,6 +7,7 @@ import type { TintName } from '@/theme';
 
 import { GlyphThumbnail, SceneThumbnail } from './SceneThumbnail';
 import { useOpenPiece } from './useOpenPiece';
+import { useShownPieces } from './useShownPieces';
 
 export function PieceThumbnail({ piece }: { piece: Piece }) {
   if (piece.kind === 'tool') return <GlyphThumbnail icon={piece.icon} tintName={piece.tint} />;
@@ -37,7 +38,7 @@ export function PieceList({
 }) {
   return (
     <RowGroup {...groupProps}>
-      {pieces.map((piece) => (
+      {useShownPieces(pieces).map((piece) => (
         <PieceRow key={piece.id} piece={piece} />
       ))}
     </RowGroup>

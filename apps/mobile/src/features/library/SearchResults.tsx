@@ -4,13 +4,14 @@ import { Notice } from '@/components/ui';
 import { useAnnouncement, useDebouncedValue } from '@/hooks';
 
 import { PieceList } from './PieceList';
+import { useShownPieces } from './useShownPieces';
 
 const ANNOUNCEMENT_DELAY_MS = 1000;
 const NO_RESULTS_MESSAGE =
   'Nothing here matches those words. Try saying it another way, or choose a topic.';
 
 export function SearchResults({ pieces }: { pieces: readonly Piece[] }) {
-  const [firstPiece, ...otherPieces] = pieces;
+  const [firstPiece, ...otherPieces] = useShownPieces(pieces);
   const announcement = firstPiece ? `First result: ${firstPiece.title}` : NO_RESULTS_MESSAGE;
   useAnnouncement(useDebouncedValue(announcement, ANNOUNCEMENT_DELAY_MS));
 

@@ -9,6 +9,8 @@ import {
   RowGroup,
   TitledSection,
 } from '@/components/ui';
+import { HardDayNoteSection } from '@/features/hardDayNote';
+import { ContactList } from '@/features/help';
 import { useRecords } from '@/hooks';
 
 import { ExerciseRow } from './ExerciseRow';
@@ -48,8 +50,10 @@ export function WhatHelpsScreen() {
         header={
           <>
             <PageTitle title="What helps me" />
+            <HardDayNoteSection />
             <ExerciseSection title="You marked these" exercises={marked} />
             <ExerciseSection title="A feeling eased after these" exercises={easing} />
+            <ContactList title="Your people" />
             {ratedSessions.length > 0 && (
               <TitledSection title="How strong it felt">
                 <AppText color="textMuted">

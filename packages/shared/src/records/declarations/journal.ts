@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
-import { id, localDate, shortText, timestamp } from '../commonFields';
-import { declareRecord } from '../declareRecord';
+import { id, localDate, localTime, shortText, singletonFields, timestamp } from '../commonFields';
+import { declareRecord, declareSettings } from '../declareRecord';
 import { fieldSchemas } from '../fields';
 import { getOriginalId, keepBothTexts, keepStored } from '../mergeRules';
 
@@ -11,8 +11,13 @@ export const journalRecords = {
       id,
       stepId: id.nullable(),
       prompt: shortText.nullable(),
+      kind: z.enum(['entry', 'memory', 'partnerLetter', 'selfLetter', 'hardDayNote']),
       text: fieldSchemas.journalText,
       localDate,
+      /** Null for an entry from version 1, or one dated to another day. */
+      localTime: localTime.nullable(),
+      /** The day from which Home offers a selfLetter. Null once she has put it away. */
+      returnDate: localDate.nullable(),
       createdAt: timestamp,
       updatedAt: timestamp,
     }),
@@ -27,6 +32,17 @@ export const journalRecords = {
       getIdentity: (entry) => `${getOriginalId(entry.id)} ${entry.text}`,
       summary: { singular: 'journal entry', plural: 'journal entries' },
     },
+  }),
+
+  rememberingSettings: declareSettings({
+    schema: z.object({
+      ...singletonFields,
+      isShown: z.boolean(),
+      hasSeenDictationTip: z.boolean(),
+    }),
+    defaults: { isShown: true, hasSeenDictationTip: false },
+    columnTypes: { isShown: 'boolean', hasSeenDictationTip: 'boolean' },
+    writingFields: [],
   }),
 
   thoughtNote: declareRecord({
@@ -50,4 +66,5 @@ export const journalRecords = {
 };
 
 export type JournalEntry = z.infer<typeof journalRecords.journalEntry.schema>;
+export type EntryKind = JournalEntry['kind'];
 export type ThoughtNote = z.infer<typeof journalRecords.thoughtNote.schema>;

@@ -46,5 +46,12 @@ export function EntryField({ form }: { form: EntryForm }) {
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1 },
-  input: { flexGrow: 1, minHeight: 240 },
+  input: {
+    flexGrow: 1,
+    minHeight: 240,
+    paddingHorizontal: 0,
+    borderWidth: 0,
+    borderRadius: 0,
+    backgroundColor: 'transparent',
+  },
 });

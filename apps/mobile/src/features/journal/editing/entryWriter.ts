@@ -11,6 +11,7 @@ import {
   LAST_SAVE_FORM,
   MAX_LENGTH,
   recordSchemas,
+  setEntryDate,
   splitIntoChunks,
   type DraftKey,
   type FormValues,
@@ -24,9 +25,15 @@ import type { RecordCache } from '@/store';
 
 const AUTOSAVE_INTERVAL_MS = 5000;
 
+const { shape } = recordSchemas.journalEntry;
+
 export const ENTRY_SCHEMAS = {
   text: fieldSchemas.journalText,
-  prompt: recordSchemas.journalEntry.shape.prompt,
+  prompt: shape.prompt,
+  kind: shape.kind,
+  /** Null in a new entry until she chooses a day. */
+  localDate: shape.localDate.nullable(),
+  returnDate: shape.returnDate,
 };
 
 export type EntryValues = FormValues<typeof ENTRY_SCHEMAS>;
@@ -40,14 +47,28 @@ export function areTextsEqual(first: { text: string }, second: { text: string })
   return areValuesEqual({ text: first.text }, { text: second.text });
 }
 
+/** Without text there is no entry, so the other fields do not count as a change. */
+function areEntriesEqual(first: EntryValues, second: EntryValues): boolean {
+  if (!areTextsEqual(first, second)) return false;
+  const fields = ['kind', 'localDate', 'returnDate'] as const;
+  return isBlank(first.text) || fields.every((field) => first[field] === second[field]);
+}
+
 /**
  * Builds the changes that store one entry: storedEntry or, when that is null, a new one.
- * stepId is set when the editor is inside a lesson step.
+ * stepId is set when the editor is inside a lesson step. starter is a new entry's prefilled text.
  */
-export function createEntryWriter(storedEntry: JournalEntry | null, stepId: string | null) {
+export function createEntryWriter(
+  storedEntry: JournalEntry | null,
+  stepId: string | null,
+  starter: string
+) {
   const entryId = storedEntry?.id ?? createRecordId();
   const lastSaveKey = getLastSaveKey(entryId);
   let firstVersion = storedEntry;
+
+  const getFirstDate = () => firstVersion?.localDate ?? null;
+  const hasOwnText = (text: string) => !isBlank(text) && !starter.startsWith(text.trim());
 
   /** An unfinished step resumes the entry that it last wrote. A completed one starts a new entry. */
   function buildRecordSave(record: JournalEntry, cache: RecordCache): RecordChange[] {
@@ -60,25 +81,27 @@ export function createEntryWriter(storedEntry: JournalEntry | null, stepId: stri
     const now = new Date();
     // A new entry is dated from its first write, because an empty editor can stay open for days.
     firstVersion ??= { ...createJournalEntry({ ...values, stepId }, now), id: entryId };
-    const updatedAt = areTextsEqual(values, firstVersion)
-      ? firstVersion.updatedAt
-      : now.toISOString();
-    return buildRecordSave({ ...firstVersion, ...values, updatedAt }, cache);
+    const { localDate, ...fields } = values;
+    const entry = setEntryDate({ ...firstVersion, ...fields }, localDate ?? firstVersion.localDate);
+    const updatedAt = areEntriesEqual(entry, firstVersion) ? entry.updatedAt : now.toISOString();
+    return buildRecordSave({ ...entry, updatedAt }, cache);
   }
 
   const autosave: AutosavePolicy<EntryValues> = {
     intervalMs: AUTOSAVE_INTERVAL_MS,
-    areEqual: areTextsEqual,
+    areEqual: areEntriesEqual,
     canStore: ({ text }) => !isBlank(text),
     buildChanges(values, savedValues, cache) {
-      if (isBlank(values.text)) return [{ operation: 'delete', type: 'journalEntry', id: entryId }];
+      if (!hasOwnText(values.text))
+        return [{ operation: 'delete', type: 'journalEntry', id: entryId }];
 
       const changes = buildSave(values, cache);
       const hasLastSave = findDraft(cache.draft, lastSaveKey) !== undefined;
-      const needsLastSave = !isBlank(savedValues.text) && !areTextsEqual(values, savedValues);
+      const needsLastSave = !isBlank(savedValues.text) && !areEntriesEqual(values, savedValues);
       if (hasLastSave === needsLastSave) return changes;
       if (hasLastSave) return [...changes, buildDraftDelete(lastSaveKey)];
-      return [...changes, buildDraftSave(lastSaveKey, { text: savedValues.text })];
+      const localDate = savedValues.localDate ?? getFirstDate();
+      return [...changes, buildDraftSave(lastSaveKey, { ...savedValues, localDate })];
     },
   };
 
@@ -86,14 +109,24 @@ export function createEntryWriter(storedEntry: JournalEntry | null, stepId: stri
   const createFurtherEntries = (values: EntryValues) =>
     splitIntoChunks(values.text, MAX_LENGTH.journalText)
       .filter((text) => !isBlank(text))
-      .map((text, index) =>
-        createJournalEntry(
+      .map((text, index) => {
+        const entry = createJournalEntry(
           { ...values, text, stepId: storedEntry?.stepId ?? stepId },
           new Date(Date.now() + index + 1)
-        )
-      );
+        );
+        return storedEntry ? entry : setEntryDate(entry, values.localDate ?? entry.localDate);
+      });
 
-  return { entryId, stepId, autosave, buildSave, buildRecordSave, createFurtherEntries };
+  return {
+    entryId,
+    stepId,
+    autosave,
+    getFirstDate,
+    hasOwnText,
+    buildSave,
+    buildRecordSave,
+    createFurtherEntries,
+  };
 }
 
 export type EntryWriter = ReturnType<typeof createEntryWriter>;

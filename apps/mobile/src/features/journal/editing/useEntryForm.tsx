@@ -1,12 +1,21 @@
-import { isBlank, readDraftFields, splitOverflow, type JournalEntry } from '@linden/shared';
+import {
+  formatLocalDate,
+  getDefaultReturnDate,
+  getPromptKind,
+  isBlank,
+  readDraftFields,
+  splitOverflow,
+  toLocalDate,
+  type JournalEntry,
+} from '@linden/shared';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { DraftButton, DraftNotice, useDraft, useFormControls } from '@/components/forms';
 import { dismissToast, presentToast } from '@/hooks';
 
-import { createEntryWriter, ENTRY_SCHEMAS, getLastSaveKey } from './entryWriter';
-import type { EntryTarget } from './useCurrentEntry';
+import { createEntryWriter, ENTRY_SCHEMAS, getLastSaveKey, type EntryValues } from './entryWriter';
+import type { EntryDefaults, EntryTarget } from './useCurrentEntry';
 import { registerOpenEditor, useUndoOffer } from './useUndoOffer';
 
 export interface EntryFormOptions {
@@ -14,24 +23,36 @@ export interface EntryFormOptions {
   storedEntry: JournalEntry | null;
   /** Set when the editor is inside a lesson step. */
   stepId: string | null;
-  /** The prompt of a new entry. */
-  prompt: string | null;
+  defaults: EntryDefaults;
   /** Must replace this form with one for the entry in which her text continues. */
   onContinue: (target: EntryTarget) => void;
 }
 
+function getSavedMessage({ kind, returnDate }: EntryValues): string {
+  return kind === 'selfLetter' && returnDate !== null && returnDate > toLocalDate(new Date())
+    ? `Saved. It will come back on ${formatLocalDate(returnDate)}.`
+    : 'Saved in your journal.';
+}
+
+function getInitialValues(entry: JournalEntry | null, defaults: EntryDefaults): EntryValues {
+  if (entry) {
+    const { text, prompt, kind, localDate, returnDate } = entry;
+    return { text, prompt, kind, localDate, returnDate };
+  }
+  const { prompt = null, kind = getPromptKind(prompt), starter = '' } = defaults;
+  const returnDate = getDefaultReturnDate(kind, toLocalDate(new Date()));
+  return { text: starter, prompt, kind, localDate: null, returnDate };
+}
+
 /** The form of one entry. Its text stays in the store, so that a keystroke renders only the field. */
-export function useEntryForm({ storedEntry, stepId, prompt, onContinue }: EntryFormOptions) {
-  const [writer] = useState(() => createEntryWriter(storedEntry, stepId));
+export function useEntryForm({ storedEntry, stepId, defaults, onContinue }: EntryFormOptions) {
+  const [writer] = useState(() => createEntryWriter(storedEntry, stepId, defaults.starter ?? ''));
   const draftKey = getLastSaveKey(writer.entryId);
   const lastSave = useDraft(draftKey);
   const [offeredLastSave, setOfferedLastSave] = useState(lastSave);
   if (offeredLastSave && !lastSave) setOfferedLastSave(undefined);
 
-  const values = {
-    text: storedEntry?.text ?? '',
-    prompt: storedEntry ? storedEntry.prompt : prompt,
-  };
+  const values = getInitialValues(storedEntry, defaults);
   const { discardDialog, ...form } = useFormControls(
     {
       draftKey,
@@ -39,7 +60,11 @@ export function useEntryForm({ storedEntry, stepId, prompt, onContinue }: EntryF
       values,
       // Changes from an earlier visit are in the entry already, so Back does not ask about them.
       cleanValues: values,
-      savedValues: { ...values, ...readDraftFields(ENTRY_SCHEMAS, offeredLastSave?.fields ?? {}) },
+      savedValues: {
+        ...values,
+        text: storedEntry?.text ?? '',
+        ...readDraftFields(ENTRY_SCHEMAS, offeredLastSave?.fields ?? {}),
+      },
       autosave: writer.autosave,
     },
     { onDiscarded: useUndoOffer(writer) }
@@ -68,7 +93,22 @@ export function useEntryForm({ storedEntry, stepId, prompt, onContinue }: EntryF
       lastEntryId = newEntries.at(-1)?.id;
       return [...changes, ...newEntries.flatMap((entry) => writer.buildRecordSave(entry, cache))];
     });
-    onContinue({ entryId: lastEntryId, prompt: store.getState().values.prompt });
+    const { prompt, kind } = store.getState().values;
+    onContinue({ entryId: lastEntryId, defaults: { prompt, kind } });
+  }
+
+  function setPrompt(prompt: string | null) {
+    const { kind, returnDate } = getInitialValues(null, { prompt });
+    form.setValues({ prompt, kind, returnDate });
+  }
+
+  async function saveEntry(after: 'close' | 'stay') {
+    const currentValues = store.getState().values;
+    if (isBlank(currentValues.text) || writer.hasOwnText(currentValues.text)) {
+      return form.save(writer.buildSave, { after, message: getSavedMessage(currentValues) });
+    }
+    presentToast('Please finish the sentence first. One word is enough.');
+    return false;
   }
 
   return {
@@ -76,9 +116,12 @@ export function useEntryForm({ storedEntry, stepId, prompt, onContinue }: EntryF
     entryId: writer.entryId,
     offersLastSave: offeredLastSave !== undefined,
     prompt: useStore(store, (state) => state.values.prompt),
-    hasText: useStore(store, (state) => !isBlank(state.values.text)),
-    saveEntry: (after: 'close' | 'stay') =>
-      form.save(writer.buildSave, { after, message: 'Saved in your journal.' }),
+    kind: useStore(store, (state) => state.values.kind),
+    localDate: useStore(store, (state) => state.values.localDate ?? writer.getFirstDate()),
+    returnDate: useStore(store, (state) => state.values.returnDate),
+    hasText: useStore(store, (state) => writer.hasOwnText(state.values.text)),
+    setPrompt,
+    saveEntry,
     deleteEntry: () => void deleteEntry(),
     continueInNewEntry,
     notices: (

@@ -53,7 +53,7 @@ No one needs you to start a new life. Get dressed, eat something hot, and speak 
 Feeling low all the time is not just part of being old, so tell your doctor if you do. If you find that you are only waiting to die, say those very words to someone today, or tap Help now. You matter on your own account.
 
 You are also the only keeper of a great many stories. Tell one. Choose somebody young, or write it down, and start with how you met. Put in what you wore, and what things cost.`,
-      nextIds: ['smallMemory', 'loneliness', 'managingAlone'],
+      nextIds: ['remembering', 'smallMemory', 'loneliness', 'managingAlone'],
       sources: [SOURCES.niaSpouse],
       searchTerms: `
         married 50 years, married for 60 years, together 40 years, fifty years, golden wedding,

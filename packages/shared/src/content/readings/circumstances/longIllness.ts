@@ -81,7 +81,7 @@ Give them some help. Find one photograph from before, in which {partner} is busy
 When a hard picture comes, there is no need to study it. Tell yourself, "That part is over. It is not happening now." If such pictures keep breaking in, or wreck your sleep, see a doctor. There is therapy for just this.
 
 And ring an old friend. Some of them never saw the illness. The person in their heads is still strong, and still late for everything.`,
-      nextIds: ['smallMemory', 'imagesOfDeath', 'fearOfForgetting'],
+      nextIds: ['remembering', 'smallMemory', 'imagesOfDeath', 'fearOfForgetting'],
       sources: [SOURCES.nhsBereavementGuide, SOURCES.nidirectTrauma],
       searchTerms: `
         only remember him sick, only remember him ill, cant remember him well,

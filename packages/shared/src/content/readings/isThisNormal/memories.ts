@@ -58,7 +58,7 @@ Then listen to yourself this week. Some of those old sayings are coming out of y
         label: 'Words to ask for a story',
         text: `I am collecting memories of {partner}. Would you send me one? Small and ordinary is best: something said, a habit, a day that went wrong. If you have a photo or a recording, I would love that too. You will not upset me by sending it.`,
       },
-      nextIds: ['smallMemory', 'belongings', 'sharingNews'],
+      nextIds: ['remembering', 'smallMemory', 'belongings', 'sharingNews'],
       sources: [SOURCES.nhsMemory],
       searchTerms: `
         scared of forgetting him, scared i will forget him, dont want to forget,

@@ -1,0 +1,3 @@
+export { HardDayNoteButton, HardDayNoteCard } from './HardDayNoteOffers';
+export { HardDayNoteSection } from './HardDayNoteSection';
+export { useHardDayNote } from './useHardDayNote';

@@ -1,0 +1,3 @@
+export { DueLetterCard } from './DueLetterCard';
+export { LetterScreen } from './LetterScreen';
+export { useDueLetter } from './useDueLetter';

@@ -1,0 +1,72 @@
+import { getRememberingTitle } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Scene } from '@/components/illustrations';
+import { AppButton, Page, PageTitle, Row, RowGroup, TitledSection } from '@/components/ui';
+import { gaps, useAppTheme } from '@/theme';
+
+import { RecentEntries } from './RecentEntries';
+import { RememberingSwitchRow } from './RememberingSwitchRow';
+import { usePartnerName } from './usePartnerName';
+
+export function RememberingScreen() {
+  const navigation = useNavigation();
+  const { isLargeText } = useAppTheme();
+  const partnerName = usePartnerName();
+
+  return (
+    <Page
+      footer={
+        <Row gap={8}>
+          <AppButton
+            label="Write a letter"
+            variant="secondary"
+            onPress={() => navigation.navigate('Starters', { kind: 'partnerLetter' })}
+            style={styles.button}
+          />
+          <AppButton
+            label="Add a memory"
+            onPress={() => navigation.navigate('Starters', { kind: 'memory' })}
+            style={styles.button}
+          />
+        </Row>
+      }
+    >
+      {!isLargeText && <Scene sceneId="remembering" style={styles.scene} />}
+      <PageTitle
+        title={getRememberingTitle(partnerName)}
+        subtitle="The good, the ordinary and the hard."
+      />
+      <TitledSection title="Memories">
+        <RecentEntries
+          kind="memory"
+          emptyMessage="A saying, a habit, one afternoon. A line is enough to keep it."
+          allLabel="All memories"
+        >
+          <AppButton
+            label="Make a page to print"
+            icon="printer-outline"
+            variant="plain"
+            onPress={() => navigation.navigate('PrintMemories')}
+          />
+        </RecentEntries>
+      </TitledSection>
+      <TitledSection title="Letters">
+        <RecentEntries
+          kind="partnerLetter"
+          emptyMessage="For news, thanks, or the last word in an argument."
+          allLabel="All letters"
+        />
+      </TitledSection>
+      <RowGroup>
+        <RememberingSwitchRow />
+      </RowGroup>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { aspectRatio: 2.4 },
+  button: { flex: 1, alignSelf: 'stretch', paddingHorizontal: gaps[8] },
+});
