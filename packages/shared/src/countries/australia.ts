@@ -23,6 +23,14 @@ export const AUSTRALIA: Country = {
     },
     {
       category: 'widows',
+      name: 'Solace',
+      description:
+        'Groups for anyone whose partner has died, however long ago. This website is for Western Australia.',
+      website: 'solacegriefsupportwa.org.au',
+      source: 'solacegriefsupportwa.org.au/about-us',
+    },
+    {
+      category: 'widows',
       name: 'First Light Widowed Association',
       description: 'Events and company for people who were widowed young.',
       website: 'firstlight.org.au',
@@ -44,6 +52,15 @@ export const AUSTRALIA: Country = {
       hours: ALWAYS_OPEN,
       website: 'yourtown.com.au',
       source: 'yourtown.com.au/kids-helpline-protects-children',
+    },
+    {
+      category: 'suicideLoss',
+      name: 'Jesuit Social Services',
+      description:
+        'In Victoria, counselling and groups for adults and children bereaved by suicide.',
+      phone: '03 9421 7640',
+      website: 'jss.org.au',
+      source: 'jss.org.au/news-and-media/our-stories/bereavement-counselling-delivered-remotely',
     },
     {
       category: 'suicideLoss',

@@ -9,11 +9,19 @@ export const CANADA: Country = {
     phone: '988',
     acceptsText: true,
     hours: ALWAYS_OPEN,
-    source:
-      'newswire.ca/news-releases/government-of-canada-launches-three-digit-suicide-crisis-helpline-896472116.html',
+    source: 'n14.camh.ca/en/camh-news-and-stories/canada-health-minister-makes-first-visit-to-camh',
   },
   emergency: { phone: '911', source: 'crtc.gc.ca' },
   services: [
+    {
+      category: 'bereavement',
+      name: 'Hospice Palliative Care Ontario',
+      description: 'In Ontario, a free line that helps you find grief support near you.',
+      phone: '833 621 0728',
+      hours: 'Monday to Friday, 8:30 a.m. to 4:30 p.m.',
+      website: 'hpco.ca',
+      source: 'hpco.ca/grief-and-bereavement-supports',
+    },
     {
       category: 'bereavement',
       name: 'MyGrief',

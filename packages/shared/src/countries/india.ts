@@ -13,8 +13,7 @@ export const INDIA: Country = {
   },
   emergency: {
     phone: '112',
-    source:
-      'en.vikaspedia.in/social-welfare/women-and-child-development/emergency-response-support-system',
+    source: 'alappuzha.keralapolice.gov.in/home/page/award/10',
   },
   services: [
     {
@@ -26,6 +25,14 @@ export const INDIA: Country = {
       hours: 'Every day, 8 a.m. to 8 p.m.',
       website: 'elderline.dosje.gov.in',
       source: 'elderline.dosje.gov.in/index.php/faq',
+    },
+    {
+      category: 'bereavement',
+      name: 'Sukh-Dukh Helpline',
+      description: 'Free grief counselling by phone, in eight languages. Pallium India runs it.',
+      phone: '759 4052 605',
+      website: 'palliumindia.org',
+      source: 'palliumindia.org/2021/06/june-2021',
     },
     {
       category: 'widows',

@@ -45,6 +45,7 @@ export const IRELAND: Country = {
       name: 'HUGG',
       description:
         'Groups that meet every fortnight across Ireland, for adults bereaved by suicide.',
+      website: 'hugg.ie',
       source:
         'nsrf.ie/what-we-learned-about-hugg-peer-support-groups-for-people-bereaved-by-suicide',
     },

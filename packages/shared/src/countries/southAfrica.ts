@@ -31,6 +31,13 @@ export const SOUTH_AFRICA: Country = {
       source: SADAG_HELPLINES_PAGE,
     },
     {
+      category: 'bereavement',
+      name: 'Grace Counselling',
+      description: 'Christian volunteers offer grief counselling, online or in person.',
+      website: 'gracecounselling.org.za',
+      source: 'gracecounselling.org.za/resources/grief',
+    },
+    {
       category: 'widows',
       name: 'Widowed Women of South Africa',
       description: 'Widows offer one another friendship and someone to listen.',
@@ -40,6 +47,7 @@ export const SOUTH_AFRICA: Country = {
       category: 'children',
       name: 'Khululeka Grief Support',
       description: 'Groups and counselling for grieving children and teenagers, in Cape Town.',
+      website: 'khululeka.org',
       source:
         'plainsman.co.za/news/2025-11-05-khululeka-grief-support-marks-two-decades-of-helping-children-heal',
     },

@@ -10,7 +10,7 @@ export const UNITED_KINGDOM: Country = {
     hours: ALWAYS_OPEN,
     source: 'samaritans.org/how-we-can-help/contact-samaritan',
   },
-  emergency: { phone: '999', source: 'lpft.nhs.uk' },
+  emergency: { phone: '999', source: 'londonambulance.nhs.uk/calling-us/calling-999' },
   services: [
     {
       category: 'bereavement',
@@ -27,6 +27,16 @@ export const UNITED_KINGDOM: Country = {
       description: 'A helpline, counselling and groups, however long ago the death was.',
       website: 'crusescotland.org.uk',
       source: 'crusescotland.org.uk/about-us/our-history.html',
+    },
+    {
+      category: 'bereavement',
+      name: 'Breathing Space',
+      description: 'In Scotland, a free NHS line for anyone who feels low and wants to talk.',
+      phone: '0800 83 85 87',
+      hours: 'Monday to Thursday, 6 p.m. to 2 a.m. Friday 6 p.m. to Monday 6 a.m.',
+      website: 'breathingspace.scot',
+      source:
+        'breathingspace.scot/news/2026/open-air-open-mind-find-calm-outdoors-this-breathing-space-day',
     },
     {
       category: 'widows',

@@ -63,7 +63,7 @@ See a doctor about drink, drugs, missed school, or weeks of shutting everyone ou
         text: `I need to let you know that {partner} has died. Please tell my child's teachers, and ask my child before anything is said in class. It would help to have one named adult, a quiet way to leave a lesson, and some slack with deadlines and exams. Please warn us before lessons that touch on death, and ring me if you notice a change, even months from now.`,
       },
       nextIds: ['parentingAlone', 'talkingWithChildren', 'supportServices'],
-      sources: [SOURCES.nhsChildren, SOURCES.nhsChildReactions],
+      sources: [SOURCES.nhsChildren, SOURCES.nhsChildReactions, SOURCES.beyondBlueAsking],
       searchTerms: `
         teenager, teen, teenage son, teenage daughter, adolescent, 12 year old, son wont talk,
         daughter wont talk about her dad, shuts me out, stays in his room, acting out, angry son,

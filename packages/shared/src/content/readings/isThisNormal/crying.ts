@@ -23,7 +23,7 @@ Talk to a doctor if you have felt flat about everything for weeks, or if the cha
 
 And when people tell you how well you are coping, here is an answer. "It doesn't show much, with me."`,
       nextIds: ['numbness', 'shortBodyScan', 'makingRoom'],
-      sources: [SOURCES.nhsGrief],
+      sources: [SOURCES.nhsGrief, SOURCES.healthifyMedicines],
       searchTerms: `
         cant cry, havent cried, not crying, didnt cry at the funeral, why cant i cry,
         unable to cry, no tears, tears wont come, dry eyed, not sad enough,

@@ -51,7 +51,7 @@ But don't put everything down to grief, and don't let anyone else. Widows get il
 
 And never wait out a pain in your chest, however much it feels like heartbreak. Call your emergency number. Do the same for fainting, a struggle to breathe, a drooping face, sudden weakness or slurred speech.`,
       nextIds: ['shortBodyScan', 'sleepAndEating', 'askingADoctor'],
-      sources: [SOURCES.nhsGrief, SOURCES.niaSpouse, SOURCES.nihHeartAttack],
+      sources: [SOURCES.nhsGrief, SOURCES.niaSpouse, SOURCES.nihHeartAttack, SOURCES.nhsStroke],
       searchTerms: `
         tired, so tired, tired all the time, exhausted, fatigue, no energy, drained, worn out,
         wiped out, shattered, knackered, wrecked, buggered, weak, body aches, body pain,
@@ -111,7 +111,13 @@ Tell a doctor if you drink most days, hide it, or have tried to cut down and can
 
 Do you shake, sweat or feel sick without a drink? Then stopping all at once can be dangerous, so ask a doctor today. For a seizure or sudden confusion, call your emergency number.`,
       nextIds: ['askingADoctor', 'emptyHouse', 'supportServices'],
-      sources: [SOURCES.nhsAlcoholDependence, SOURCES.nhsAlcoholAdvice, SOURCES.niaSpouse],
+      sources: [
+        SOURCES.nhsAlcoholDependence,
+        SOURCES.nhsAlcoholAdvice,
+        SOURCES.niaSpouse,
+        SOURCES.nhsAlcoholMood,
+        SOURCES.nhsSleepingPills,
+      ],
       searchTerms: `
         drinking, drinking too much, drink every night, drinking alone, drink to sleep,
         drink to cope, alcohol, wine, bottle of wine a night, gin, vodka, whisky, brandy, beer,

@@ -85,7 +85,7 @@ It will leave you worn out. Go gently for an hour.
 
 Tell a doctor about any attack, and go back if you start avoiding places in case of another. Panic can be treated.`,
       nextIds: ['breathing', 'fiveSenses', 'askingADoctor'],
-      sources: [SOURCES.nhsAnxiety, SOURCES.nihHeartAttack],
+      sources: [SOURCES.nhsAnxiety, SOURCES.nihHeartAttack, SOURCES.nhsPanic, SOURCES.nhsStroke],
       searchTerms: `
         panic, panic attack, anxiety attack, panicking, panicky, heart racing, heart pounding,
         palpitations, cant breathe, cant catch my breath, short of breath, hyperventilating,
@@ -114,7 +114,7 @@ Think back three months. Is there anything you can do now that you could not do 
 
 If you both draw a blank, see a doctor. Say, "It has not eased. Could this be prolonged grief?"`,
       nextIds: ['askingADoctor', 'supportServices', 'griefOrDepression'],
-      sources: [SOURCES.nciGrief, SOURCES.niaSpouse],
+      sources: [SOURCES.nciGrief, SOURCES.niaSpouse, SOURCES.pmcProlongedGrief],
       searchTerms: `
         complicated grief, grief disorder, stuck, stuck in grief, not getting better,
         not getting any easier, no better, how long does grief last, how long will this go on,
