@@ -2,7 +2,7 @@ import { MAX_LENGTH, type Action } from '../records';
 import { addDays, type LocalDate } from '../rules/localDate';
 
 /** Home keeps showing an action for this many days after its due date. */
-const MAX_OVERDUE_DAYS = 6;
+export const MAX_OVERDUE_DAYS = 6;
 
 const SMALLER_VERSIONS = ['Five minutes only', 'Just the first step', 'With some help'];
 

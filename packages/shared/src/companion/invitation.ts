@@ -2,7 +2,7 @@ import type { HomeSettings } from '../records';
 import { countDaysBetween, type LocalDate } from '../rules/localDate';
 
 const FIRST_VISIT_DURATION_MS = 3_600_000;
-const INVITATION_DURATION_DAYS = 3;
+export const INVITATION_DURATION_DAYS = 3;
 
 export function isWithinFirstVisit(profileCreatedAt: string, now: Date): boolean {
   // The absolute value ends a first visit that was recorded while the clock was ahead.

@@ -13,23 +13,23 @@ import { countMonthsSinceLoss, getMinMonthCount } from '../rules/lossPeriods';
 import { SUGGESTED_TOOLS } from './suggestedTools';
 
 /** Not seven, so that a visit on the same day each week meets a different part of the cycle. */
-const CYCLE_DAYS = 6;
+export const CYCLE_DAYS = 6;
 /** A piece whose months end by this one is offered once in every cycle. */
-const EARLY_MONTH_COUNT = 3;
-const MAX_LOW_MOOD = 2;
+export const EARLY_MONTH_COUNT = 3;
+export const MAX_LOW_MOOD = 2;
 
 /** The night card and the date card offer these. */
 const RESERVED_PRACTICE_IDS: readonly Practice['id'][] = ['awakeAtNight', 'anniversaries'];
 
 /** When a check-in has several tags, the first one listed here decides. */
-const PIECE_IDS_BY_TAG: readonly [CheckIn['tags'][number], readonly Piece['id'][]][] = [
+export const PIECE_IDS_BY_TAG: readonly [CheckIn['tags'][number], readonly Piece['id'][]][] = [
   ['anxious', ['fiveSenses', 'anxietyAndDread', 'shortBodyScan']],
   ['lonely', ['emptyHouse', 'loneliness', 'sharingNews', 'supportServices']],
   ['numb', ['fiveSenses', 'numbness', 'shortBodyScan']],
   ['angry', ['shortBodyScan', 'makingRoom']],
   ['sad', ['yearsLater', 'sharingNews', 'makingRoom', 'emptyHouse']],
 ];
-const LOW_MOOD_PIECE_IDS: readonly Piece['id'][] = [
+export const LOW_MOOD_PIECE_IDS: readonly Piece['id'][] = [
   'yearsLater',
   'shortBodyScan',
   'makingRoom',

@@ -1,5 +1,5 @@
 /** Highest priority first. */
-const TIMELY_CARD_ORDER = [
+export const TIMELY_CARD_ORDER = [
   'grounding',
   'notCoping',
   'hardDayNote',

@@ -9,7 +9,7 @@ import {
 } from '../rules/localDate';
 import type { DayPlan } from './dayPlan';
 
-const NOTICE_DAYS = 7;
+export const NOTICE_DAYS = 7;
 
 export interface UpcomingDate {
   importantDate: ImportantDate;

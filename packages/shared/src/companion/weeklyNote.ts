@@ -3,11 +3,11 @@ import { addDays, countDaysBetween, parseLocalDate, type LocalDate } from '../ru
 import type { NoteHistory } from './noteHistory';
 
 const DAYS_PER_WEEK = 7;
-const MIN_REPEAT_INTERVAL_WEEKS = 53;
+export const MIN_REPEAT_INTERVAL_WEEKS = 53;
 /** Lets the week's note come back after one other note was shown under a wrong clock. */
 const CURRENT_ENTRY_SEARCH_DEPTH = 2;
 
-const NOTE_PERIODS = [
+export const NOTE_PERIODS = [
   { period: 'firstThreeMonths', startWeek: 0, isWeekAligned: false },
   { period: 'toSixMonths', startWeek: 13, isWeekAligned: false },
   // This period's last notes lead up to the anniversary, so a late start skips its first ones.

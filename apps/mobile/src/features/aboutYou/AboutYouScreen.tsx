@@ -1,4 +1,5 @@
 import { AppButton, Page } from '@/components/ui';
+import { useAsyncAction, useSettings } from '@/hooks';
 import type { ScreenProps } from '@/types/routes';
 
 import { CircumstancePicker } from './CircumstancePicker';
@@ -9,6 +10,11 @@ import { useLossDetailsForm } from './useLossDetailsForm';
 
 export function AboutYouScreen({ navigation }: ScreenProps<'AboutYou'>) {
   const form = useLossDetailsForm();
+  const [, updateHomeSettings] = useSettings('homeSettings');
+
+  const saveDetails = useAsyncAction(async () => {
+    if (await form.saveAndClose()) await updateHomeSettings({ invitationClosed: true });
+  });
 
   /** Saves first, because the date's suggested labels use the partner's name. */
   async function openDate(importantDateId?: string) {
@@ -22,7 +28,7 @@ export function AboutYouScreen({ navigation }: ScreenProps<'AboutYou'>) {
       title="About you"
       subtitle="All of this is optional. It stays on this phone, and notifications never mention it."
       background="card"
-      footer={<AppButton label="Save" onPress={form.saveAndClose} />}
+      footer={<AppButton label="Save" onPress={saveDetails} />}
     >
       {form.notices}
       <PartnerNameField form={form} />

@@ -1,9 +1,10 @@
 import { CIRCUMSTANCES, type CircumstanceId } from '@linden/shared';
 
-import { AppText, ChoiceChip, ChoiceGroup, Column } from '@/components/ui';
+import { AppText, Column, OptionRow } from '@/components/ui';
 
-import { chipStyles } from './chipStyles';
 import type { LossDetailsFieldProps } from './useLossDetailsForm';
+
+const QUESTION = 'Tap any that you would like readings about';
 
 export function CircumstancePicker({ form }: LossDetailsFieldProps) {
   const selectedIds = form.values.circumstanceIds;
@@ -17,18 +18,18 @@ export function CircumstancePicker({ form }: LossDetailsFieldProps) {
 
   return (
     <Column gap={8}>
-      <ChoiceGroup role="group" label="Tap any that you would like readings about">
+      <AppText variant="bodyStrong">{QUESTION}</AppText>
+      <Column gap={8} role="group" aria-label={QUESTION}>
         {CIRCUMSTANCES.map(({ id, label }) => (
-          <ChoiceChip
+          <OptionRow
             key={id}
             role="checkbox"
             label={label}
             isSelected={selectedIds.includes(id)}
-            style={chipStyles.fullWidth}
             onPress={() => toggleCircumstance(id)}
           />
         ))}
-      </ChoiceGroup>
+      </Column>
       <AppText variant="footnote" color="textMuted">
         Home suggests one now and then. It never brings up the others.
       </AppText>

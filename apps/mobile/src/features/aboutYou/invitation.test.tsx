@@ -37,6 +37,14 @@ test.each([[['No thanks']], [[ACCEPT, SKIP, SKIP, SKIP, SKIP]]])(
   }
 );
 
+test('removing the date in About you does not raise the invitation', async () => {
+  await launchWithRecords({ lossDetails: [buildRecord('lossDetails')] });
+  for (const name of ['Settings', /^About you/, 'Rather not say', 'Save', 'Home'])
+    await pressControl(name);
+
+  expect(screen.queryByLabelText(ACCEPT)).toBeNull();
+});
+
 test('an ignored invitation ends after three days', async () => {
   const services = await launchWithRecords();
   await advanceTime(1000);

@@ -73,7 +73,7 @@ export function useLossDetailsForm() {
     selectPeriod,
     /** Keeps the screen open. Resolves to false when the write fails. */
     saveChanges: async () => !form.isDirty || form.save(buildChanges, { after: 'stay' }),
-    saveAndClose: () => void form.save(buildChanges, { message: 'Saved.' }),
+    saveAndClose: () => form.save(buildChanges, { message: 'Saved.' }),
   };
 }
 
