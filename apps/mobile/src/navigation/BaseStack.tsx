@@ -1,7 +1,13 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+} from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
 import { BreathingScreen, CalmNowScreen } from '@/features/breathing';
+import { DoctorHandOverScreen } from '@/features/doctorNotes';
 import { HelpNowScreen, SupportServicesScreen } from '@/features/help';
 import { ReadingScreen } from '@/features/library';
 import { CrashBoundary } from '@/features/recovery';
@@ -16,21 +22,26 @@ function ShortcutListener() {
   return null;
 }
 
-export function ThemedNavigationContainer({ children }: { children: ReactNode }) {
+interface ContainerProps {
+  initialState?: InitialState | undefined;
+  children: ReactNode;
+}
+
+export function ThemedNavigationContainer({ initialState, children }: ContainerProps) {
   const { colors, isDark } = useAppTheme();
   const theme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
   }, [colors, isDark]);
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} {...(initialState && { initialState })}>
       {children}
       <ShortcutListener />
     </NavigationContainer>
   );
 }
 
-/** A stack of the given screens plus those of Calm now and Help now, which are always reachable. */
+/** A stack of the given screens plus those that can also appear above the lock screen. */
 export function BaseStack({ children }: { children: ReactNode }) {
   const { reduceMotion } = useAppTheme();
   return (
@@ -51,6 +62,7 @@ export function BaseStack({ children }: { children: ReactNode }) {
       <Stack.Screen name="Breathing" getComponent={() => BreathingScreen} />
       <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
       <Stack.Screen name="Reading" getComponent={() => ReadingScreen} />
+      <Stack.Screen name="DoctorHandOver" getComponent={() => DoctorHandOverScreen} />
     </Stack.Navigator>
   );
 }

@@ -5,6 +5,7 @@ import { FirstLaunchScreen } from '@/screens/FirstLaunchScreen';
 
 import { BaseStack, ThemedNavigationContainer } from './BaseStack';
 import { backupScreens } from './groups/backup';
+import { careScreens } from './groups/care';
 import { checkInScreens } from './groups/checkIns';
 import { companionScreens } from './groups/companion';
 import { helpScreens } from './groups/help';
@@ -29,6 +30,7 @@ export function MainStack() {
             <Stack.Screen name="Welcome" component={FirstLaunchScreen} />
           )}
           {backupScreens}
+          {careScreens}
           {checkInScreens}
           {companionScreens}
           {helpScreens}

@@ -4,12 +4,14 @@ import { AccessModeContext } from '@/hooks';
 
 import { BaseStack, ThemedNavigationContainer } from './BaseStack';
 import { Stack } from './Stack';
+import { useHandOverState } from './useHandOverState';
 
-/** Has no route to any private screen. */
+/** Has no route to any private screen. A doctor's note shows only if she has just handed it over. */
 export function RestrictedStack({ reason }: { reason: 'locked' | 'startupError' }) {
+  const initialState = useHandOverState();
   return (
     <AccessModeContext value="restricted">
-      <ThemedNavigationContainer>
+      <ThemedNavigationContainer initialState={initialState}>
         <BaseStack>
           {reason === 'locked' ? (
             <Stack.Screen name="Lock" component={LockScreen} />

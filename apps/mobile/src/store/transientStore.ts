@@ -1,3 +1,4 @@
+import type { DoctorSummary } from '@linden/shared';
 import { createStore } from 'zustand';
 
 import type { Shortcut } from '@/services/shortcuts/Shortcuts';
@@ -10,6 +11,8 @@ export interface TransientState {
   isNotificationPermissionDenied: boolean;
   /** Waits here until a visible navigator opens it. */
   pendingShortcut: Shortcut | null;
+  /** Waits here until the lock's navigator mounts, and shows it. */
+  pendingHandOver: DoctorSummary | null;
   /** A choice made while locked, or whose save has not succeeded. It overrides the stored one. */
   unsavedCountryCode: string | null;
   update: (changes: Partial<Omit<TransientState, 'update'>>) => void;
@@ -21,6 +24,7 @@ export function createTransientStore() {
     isSafetyBannerVisible: false,
     isNotificationPermissionDenied: false,
     pendingShortcut: null,
+    pendingHandOver: null,
     unsavedCountryCode: null,
     update: (changes) => set(changes),
   }));

@@ -10,7 +10,7 @@ import { addDays, formatLocalDate } from '../rules/localDate';
 import { getLossPeriod } from '../rules/lossPeriods';
 import { isCrisisAnswer } from './doctorNote';
 
-const CHECK_IN_DAY_COUNT = 30;
+export const CHECK_IN_DAY_COUNT = 30;
 const CHANGE_LABELS = ['Harder', 'Easier', 'Different'] as const;
 
 export interface SummaryAnswer {

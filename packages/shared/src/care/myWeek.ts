@@ -1,4 +1,10 @@
-import type { Action, RecordChange, Value, WeekItem } from '../records';
+import {
+  getValueLabelKey,
+  type Action,
+  type RecordChange,
+  type Value,
+  type WeekItem,
+} from '../records';
 import { setActionStatus } from '../rules/actions';
 import { addDays, countDaysBetween, toLocalDate, type LocalDate } from '../rules/localDate';
 import { createValue, findValueByLabel } from '../rules/values';
@@ -9,6 +15,12 @@ const WEEK_DAY_COUNT = 7;
 export interface WeekEntry {
   item: WeekItem;
   action: Action;
+}
+
+export interface Week {
+  entries: readonly WeekEntry[];
+  /** All her planned actions, whether in a slot or not. */
+  plannedActions: readonly Action[];
 }
 
 /** An endDate more than a week ahead came from a wrong clock, and must not hold the slot. */
@@ -30,10 +42,21 @@ interface WeekChoice {
   newActionId: string;
 }
 
-/** Fills a slot. Its planned action is carried over; a done one stays in her history. */
+function buildSetAside(action: Action, now: Date): RecordChange {
+  return {
+    operation: 'save',
+    type: 'action',
+    record: setActionStatus(action, 'dropped', now.toISOString()),
+  };
+}
+
+/**
+ * Fills a slot. It reuses a planned action with the same text, or else the slot's own planned
+ * action. A done action stays in her history.
+ */
 export function buildWeekItemSave(
   { slotId, text, valueLabel, newActionId }: WeekChoice,
-  entries: readonly WeekEntry[],
+  { entries, plannedActions }: Week,
   values: readonly Value[],
   now: Date
 ): RecordChange[] {
@@ -41,35 +64,40 @@ export function buildWeekItemSave(
   const endDate = getWeekEndDate(entries, toLocalDate(now));
   const storedValue = findValueByLabel(values, valueLabel);
   const value = storedValue ?? createValue(valueLabel, updatedAt);
-  const carriedAction = entries.find(
+  const slotAction = entries.find(
     ({ item, action }) => item.id === slotId && action.status === 'planned'
   )?.action;
+  const textKey = getValueLabelKey(text);
+  const reusedAction =
+    plannedActions.find((action) => getValueLabelKey(action.text) === textKey) ?? slotAction;
+  const { id, createdAt } = reusedAction ?? { id: newActionId, createdAt: updatedAt };
   const action: Action = {
-    id: carriedAction?.id ?? newActionId,
+    id,
     valueId: value.id,
     text,
     dueDate: endDate,
     status: 'planned',
     doneAt: null,
-    createdAt: carriedAction?.createdAt ?? updatedAt,
+    createdAt,
     updatedAt,
   };
 
-  const changes: RecordChange[] = [
+  const changes: RecordChange[] = [];
+  if (!storedValue) changes.push({ operation: 'save', type: 'value', record: value });
+  if (slotAction && slotAction.id !== id) changes.push(buildSetAside(slotAction, now));
+  changes.push(
     { operation: 'save', type: 'action', record: action },
     {
       operation: 'save',
       type: 'weekItem',
-      record: { id: slotId, actionId: action.id, endDate, updatedAt },
-    },
-  ];
-  return storedValue ? changes : [{ operation: 'save', type: 'value', record: value }, ...changes];
+      record: { id: slotId, actionId: id, endDate, updatedAt },
+    }
+  );
+  return changes;
 }
 
 /** Empties a slot. Its action is set aside unless it is done. */
 export function buildWeekItemDrop({ item, action }: WeekEntry, now: Date): RecordChange[] {
   const deletion: RecordChange = { operation: 'delete', type: 'weekItem', id: item.id };
-  if (action.status !== 'planned') return [deletion];
-  const record = setActionStatus(action, 'dropped', now.toISOString());
-  return [deletion, { operation: 'save', type: 'action', record }];
+  return action.status === 'planned' ? [deletion, buildSetAside(action, now)] : [deletion];
 }

@@ -14,6 +14,7 @@ export interface DoctorQuestion {
   hint?: string;
   /** Heads the answer on the doctor's page. */
   topic: string;
+  showsEmergencySigns?: true;
   /** From easiest to hardest. */
   answers: readonly DoctorAnswer[];
 }
@@ -26,8 +27,6 @@ const FREQUENCY_ANSWERS: readonly DoctorAnswer[] = [
 ];
 
 export const SUICIDE_QUESTION_ID = 'safety';
-export const HEALTH_QUESTION_ID = 'health';
-export const PANIC_QUESTION_ID = 'worry';
 
 export const LOSS_PERIOD_PROMPT: TemplateText = 'About how long ago did {partner} die?';
 
@@ -78,9 +77,10 @@ export const DOCTOR_QUESTIONS: readonly DoctorQuestion[] = [
     answers: FREQUENCY_ANSWERS,
   },
   {
-    id: PANIC_QUESTION_ID,
+    id: 'worry',
     prompt: 'Have you had much worry or panic?',
     topic: 'Worry and panic',
+    showsEmergencySigns: true,
     answers: [
       { id: 'little', label: 'Not much' },
       { id: 'someDays', label: 'Worry some days' },
@@ -124,9 +124,10 @@ export const DOCTOR_QUESTIONS: readonly DoctorQuestion[] = [
     answers: [{ id: 'no', label: 'No' }, ...FREQUENCY_ANSWERS.slice(1)],
   },
   {
-    id: HEALTH_QUESTION_ID,
+    id: 'health',
     prompt: 'How has your own health been?',
     topic: 'My own health',
+    showsEmergencySigns: true,
     answers: [
       { id: 'usual', label: 'Much as usual' },
       { id: 'worse', label: 'A little worse' },

@@ -20,7 +20,6 @@ export const NOT_EASED_GUIDANCE = {
     'From what you have told Linden, it is still early. Rest and company come first. This will be here later, if you ever need it.',
   treatment:
     'These steps are not treatment. A doctor can tell you about talking therapy made for grief that does not ease.',
-  supervisionHeading: 'Who needs someone beside them',
   supervision: 'Please do not do this alone if any of these is true. Talk to a doctor first.',
 };
 

@@ -1,0 +1,12 @@
+import { AppText } from '@/components/ui';
+import { useAnnouncement } from '@/hooks';
+
+/** Spoken when it appears, because turning a page opens no new screen. */
+export function QuestionHeading({ text }: { text: string }) {
+  useAnnouncement(text);
+  return (
+    <AppText variant="title" role="heading" maxScale={1.25}>
+      {text}
+    </AppText>
+  );
+}

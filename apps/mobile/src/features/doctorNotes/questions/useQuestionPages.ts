@@ -1,0 +1,40 @@
+import { DOCTOR_QUESTIONS, isCrisisAnswer, type DoctorQuestion } from '@linden/shared';
+import { useState } from 'react';
+
+import { useCurrentHour } from '@/hooks';
+
+import type { DoctorNoteForm } from './useDoctorNoteForm';
+
+type NotePage =
+  | { kind: 'loss' | 'crisis' | 'requests' }
+  | { kind: 'question'; question: DoctorQuestion; answerId: string | null };
+
+function listPages(answerIds: readonly (string | null)[]): NotePage[] {
+  const questionPages = DOCTOR_QUESTIONS.flatMap((question, index): NotePage[] => {
+    const page = { kind: 'question', question, answerId: answerIds[index] ?? null } as const;
+    return isCrisisAnswer(question.id, page.answerId) ? [page, { kind: 'crisis' }] : [page];
+  });
+  return [{ kind: 'loss' }, ...questionPages, { kind: 'requests' }];
+}
+
+/** Today's draft resumes after its last answer. An older one starts again, so that she sees each. */
+export function useQuestionPages({ values, restoredDraft }: DoctorNoteForm) {
+  const { today } = useCurrentHour();
+  const pages = listPages(values.answerIds);
+  const [pageIndex, setPageIndex] = useState(() => {
+    if (restoredDraft?.localDate !== today) return 0;
+    return pages.findLastIndex((page) => page.kind === 'question' && page.answerId !== null) + 1;
+  });
+  const [hasTurnedPage, setHasTurnedPage] = useState(false);
+
+  // The draft was thrown away.
+  if (!restoredDraft && !hasTurnedPage && pageIndex > 0) setPageIndex(0);
+
+  function turnPage(offset: -1 | 1) {
+    setHasTurnedPage(true);
+    setPageIndex(pageIndex + offset);
+  }
+
+  const page: NotePage = pages[pageIndex] ?? { kind: 'requests' };
+  return { page, pageIndex, hasTurnedPage, turnPage };
+}

@@ -1,0 +1,64 @@
+import {
+  findLatestAttempt,
+  isAttemptOpen,
+  toLocalDate,
+  type ApproachAttempt,
+  type ApproachStep,
+} from '@linden/shared';
+import { useCallback } from 'react';
+
+import { Page, QueryErrorNotice } from '@/components/ui';
+import { useRepositoryQuery } from '@/hooks';
+import type { Repository } from '@/services/repository/Repository';
+import type { ScreenProps } from '@/types/routes';
+
+import { AfterPage, BeforePage, DuringPage } from './AttemptPages';
+import { useAttempt } from './useAttempt';
+
+interface AttemptProps {
+  step: ApproachStep;
+  /** An attempt that she started today and has not ended. */
+  openAttempt: ApproachAttempt | null;
+}
+
+async function loadAttempt(repository: Repository, stepId: string): Promise<AttemptProps | null> {
+  const now = new Date();
+  const today = toLocalDate(now);
+  const step = await repository.approachStep.get(stepId);
+  const latest = findLatestAttempt(
+    await repository.approachAttempt.list({ stepId, localDate: today }),
+    now
+  );
+  return step && { step, openAttempt: latest && isAttemptOpen(latest, today) ? latest : null };
+}
+
+function Attempt({ step, openAttempt }: AttemptProps) {
+  const { attempt, startAttempt, updateAttempt, saveAndClose } = useAttempt(step.id, openAttempt);
+
+  if (!attempt) return <BeforePage stepText={step.text} onStart={startAttempt} />;
+  if (attempt.status === 'started') {
+    return (
+      <DuringPage stepText={step.text} onEnd={(status) => updateAttempt({ ...attempt, status })} />
+    );
+  }
+  return (
+    <AfterPage
+      attempt={attempt}
+      onRate={(intensityAfter) => updateAttempt({ ...attempt, intensityAfter })}
+      onDone={saveAndClose}
+    />
+  );
+}
+
+export function ApproachAttemptScreen({ route }: ScreenProps<'ApproachAttempt'>) {
+  const { stepId } = route.params;
+  const { data, hasFailed, retry } = useRepositoryQuery(
+    [],
+    useCallback((repository: Repository) => loadAttempt(repository, stepId), [stepId])
+  );
+  return data ? (
+    <Attempt {...data} />
+  ) : (
+    <Page>{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>
+  );
+}

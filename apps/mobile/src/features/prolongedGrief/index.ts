@@ -1,0 +1,9 @@
+export { ApproachAttemptScreen } from './avoidance/ApproachAttemptScreen';
+export { ApproachStepEditorScreen } from './avoidance/ApproachStepEditorScreen';
+export { AvoidedItemEditorScreen } from './avoidance/AvoidedItemEditorScreen';
+export { AvoidedItemScreen } from './avoidance/AvoidedItemScreen';
+export { AvoidedItemsScreen } from './avoidance/AvoidedItemsScreen';
+export { MyWeekScreen } from './myWeek/MyWeekScreen';
+export { WeekItemEditorScreen } from './myWeek/WeekItemEditorScreen';
+export { NotEasedGuideScreen } from './NotEasedGuideScreen';
+export { NotEasedScreen } from './NotEasedScreen';

@@ -1,0 +1,78 @@
+import {
+  formatDateWithWeekday,
+  getWeekEndDate,
+  hasWeekEnded,
+  NOT_EASED_PARTS,
+  recordSchemas,
+  WEEK_GUIDANCE,
+  type LocalDate,
+  type WeekEntry,
+} from '@linden/shared';
+import { useState } from 'react';
+
+import { AppButton, ConfirmDialog, Page, QueryErrorNotice } from '@/components/ui';
+import { DoctorNoteLink } from '@/features/doctorNotes';
+import { useCurrentHour } from '@/hooks';
+
+import { GuideButton } from '../GuideButton';
+import { EmptySlotCard, FilledSlotCard } from './SlotCards';
+import { useWeek, useWeekWriter } from './useWeek';
+
+const SLOT_IDS = recordSchemas.weekItem.shape.id.options;
+
+function describeWeek(entries: readonly WeekEntry[], today: LocalDate): string {
+  if (entries.length === 0) return WEEK_GUIDANCE.introduction;
+  if (entries.some(({ item }) => hasWeekEnded(item, today))) return WEEK_GUIDANCE.review;
+  return `Until ${formatDateWithWeekday(getWeekEndDate(entries, today))}`;
+}
+
+function StopWeekButton() {
+  const { dropItems } = useWeekWriter();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      <AppButton label="Stop my week" variant="plain" onPress={() => setIsDialogOpen(true)} />
+      <ConfirmDialog
+        isOpen={isDialogOpen}
+        title="Stop for now?"
+        message="Anything still to do will be set aside. You can start again on any day."
+        confirmLabel="Stop"
+        cancelLabel="Carry on"
+        onConfirm={() => dropItems(SLOT_IDS)}
+        onClose={() => setIsDialogOpen(false)}
+      />
+    </>
+  );
+}
+
+export function MyWeekScreen() {
+  const { today } = useCurrentHour();
+  const { data: week, hasFailed, retry } = useWeek();
+  const { title } = NOT_EASED_PARTS.myWeek;
+
+  if (hasFailed || !week) {
+    return <Page title={title}>{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>;
+  }
+  const { entries } = week;
+  const hasStarted = entries.length > 0;
+
+  return (
+    <Page
+      title={title}
+      subtitle={describeWeek(entries, today)}
+      footer={hasStarted && <StopWeekButton />}
+    >
+      {!hasStarted && <GuideButton partId="myWeek" />}
+      {SLOT_IDS.map((slotId) => {
+        const entry = entries.find(({ item }) => item.id === slotId);
+        return entry ? (
+          <FilledSlotCard key={slotId} entry={entry} today={today} />
+        ) : (
+          <EmptySlotCard key={slotId} slotId={slotId} />
+        );
+      })}
+      {hasStarted && <GuideButton partId="myWeek" />}
+      <DoctorNoteLink />
+    </Page>
+  );
+}

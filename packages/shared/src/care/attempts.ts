@@ -1,0 +1,18 @@
+import type { ApproachAttempt } from '../records';
+import type { LocalDate } from '../rules/localDate';
+
+/** An attempt dated after now came from a wrong clock, and is never the latest. */
+export function findLatestAttempt(
+  attempts: readonly ApproachAttempt[],
+  now: Date
+): ApproachAttempt | undefined {
+  return attempts
+    .filter(({ createdAt }) => Date.parse(createdAt) <= now.getTime())
+    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
+    .at(-1);
+}
+
+/** An attempt can be resumed only on its own day, after which a second rating would mean little. */
+export function isAttemptOpen({ status, localDate }: ApproachAttempt, today: LocalDate): boolean {
+  return status === 'started' && localDate === today;
+}
