@@ -15,6 +15,8 @@ export const MAX_LENGTH = {
   safetyPlanText: 200,
   doctorRequest: 140,
   avoidanceText: 100,
+  taskTitle: 100,
+  taskNote: 200,
 } as const;
 
 export const MIN_TEXT_SCALE = 1;
@@ -63,6 +65,7 @@ export const fieldSchemas = {
   partnerName: createTextSchema(MAX_LENGTH.partnerName, normalizeLine),
   checkInNote: createTextSchema(MAX_LENGTH.checkInNote, normalizeText),
   doctorRequest: createTextSchema(MAX_LENGTH.doctorRequest, normalizeLine),
+  taskNote: createTextSchema(MAX_LENGTH.taskNote, normalizeLine),
   journalText: requireText(
     createTextSchema(MAX_LENGTH.journalText, normalizeText),
     'There is nothing to save yet. One word is enough.'
@@ -82,6 +85,10 @@ export const fieldSchemas = {
   avoidanceText: requireText(
     createTextSchema(MAX_LENGTH.avoidanceText, normalizeLine),
     'Please write a few words, or choose an idea.'
+  ),
+  taskTitle: requireText(
+    createTextSchema(MAX_LENGTH.taskTitle, normalizeLine),
+    'Please write what needs doing. A few words are enough.'
   ),
   valueLabel: requireText(labelSchema, 'Please write a word for what matters to you.'),
   emotion: requireText(labelSchema, 'Please choose a feeling, or write your own.'),

@@ -7,6 +7,7 @@ import { draftRecords } from './drafts';
 import { helpRecords } from './help';
 import { journalRecords } from './journal';
 import { lessonRecords } from './lessons';
+import { paperworkRecords } from './paperwork';
 import { practiceRecords } from './practices';
 import { settingsRecords } from './settings';
 import { valueRecords } from './values';
@@ -19,6 +20,7 @@ export * from './drafts';
 export * from './help';
 export * from './journal';
 export * from './lessons';
+export * from './paperwork';
 export * from './practices';
 export * from './settings';
 export * from './values';
@@ -36,5 +38,6 @@ export const declarations = {
   ...aboutYouRecords,
   ...companionRecords,
   ...careRecords,
+  ...paperworkRecords,
   ...draftRecords,
 };

@@ -7,6 +7,7 @@ import { checkInTables } from './checkIns';
 import { companionTables } from './companion';
 import { draftTables } from './drafts';
 import { journalTables } from './journal';
+import { paperworkTables } from './paperwork';
 import { practiceTables } from './practices';
 import { valueTables } from './values';
 
@@ -17,6 +18,7 @@ export const VERSION_2_TABLES: Record<TypeRebuiltInVersion2, TableDefinition> = 
   ...companionTables,
   ...draftTables,
   ...journalTables,
+  ...paperworkTables,
   ...practiceTables,
   ...valueTables,
 };
