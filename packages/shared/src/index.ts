@@ -6,6 +6,7 @@ export * from './content';
 export * from './drafts';
 export * from './findSupport';
 export * from './countries';
+export * from './paperwork';
 export * from './printable';
 export * from './recordings';
 export * from './records';

@@ -1,7 +1,7 @@
 import { toLocalDate, type LocalDate } from '../rules/localDate';
 import { countMonthsSinceLoss } from '../rules/lossPeriods';
 
-const OFFER_MONTH_COUNT = 3;
+export const OFFER_MONTH_COUNT = 3;
 
 /**
  * True in the first three months after the death. Without estimatedLossDate the death may have
