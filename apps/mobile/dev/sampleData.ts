@@ -1,4 +1,11 @@
-import { addDays, CHECK_IN_TAGS, toLocalDate, toLocalTime, type RecordSave } from '@linden/shared';
+import {
+  addDays,
+  CHECK_IN_TAGS,
+  SINGLETON_ID,
+  toLocalDate,
+  toLocalTime,
+  type RecordSave,
+} from '@linden/shared';
 
 const MS_PER_DAY = 86_400_000;
 const MAX_HISTORY_DAYS = 3650;
@@ -145,6 +152,29 @@ export function createSampleData(): RecordSave[] {
       operation: 'save',
       type: 'crisisContact',
       record: { ...times, id: 'sample-contact', label: 'Ruth next door', phone: '555 0142' },
+    },
+    {
+      operation: 'save',
+      type: 'lossDetails',
+      record: {
+        id: SINGLETON_ID,
+        partnerName: 'José',
+        estimatedLossDate: addDays(localDate, -137),
+        circumstanceIds: ['laterLife'],
+        updatedAt,
+      },
+    },
+    {
+      operation: 'save',
+      type: 'importantDate',
+      record: {
+        ...times,
+        id: 'sample-birthday',
+        label: "José's birthday",
+        date: addDays(localDate, 12),
+        dismissedOccurrence: null,
+        plan: null,
+      },
     },
     { operation: 'save', type: 'favoritePractice', record: { id: 'emptyHouse', createdAt } },
   ];

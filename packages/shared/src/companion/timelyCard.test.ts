@@ -1,4 +1,4 @@
-import { selectTimelyCard } from './timelyCard';
+import { isHardDayNoteDue, selectTimelyCard } from './timelyCard';
 
 const selectFrom = (...names) =>
   selectTimelyCard(Object.fromEntries(names.map((name) => [name, name])));
@@ -20,14 +20,22 @@ test.each([
 test('returns no card when none is due', () => {
   expect(selectTimelyCard({ night: false, letter: undefined })).toEqual({
     topCard: null,
-    waitingLetter: null,
+    isLetterWaiting: false,
   });
 });
 
-test('an outranked letter is returned as waiting', () => {
-  expect(selectFrom('notCoping', 'letter').waitingLetter).toBe('letter');
+test('an outranked letter is waiting', () => {
+  expect(selectFrom('notCoping', 'letter').isLetterWaiting).toBe(true);
 });
 
 test('a letter at the top is not also waiting', () => {
-  expect(selectFrom('letter').waitingLetter).toBeNull();
+  expect(selectFrom('letter').isLetterWaiting).toBe(false);
+});
+
+test.each([
+  [2, '2027-01-08T12:59:00Z', true],
+  [2, '2027-01-08T13:00:00Z', false],
+  [3, '2027-01-08T10:00:00Z', false],
+])('after mood %i at 10:00 UTC, the hard-day note is due at %s: %s', (mood, now, expected) => {
+  expect(isHardDayNoteDue({ mood, at: '2027-01-08T10:00:00.000Z' }, new Date(now))).toBe(expected);
 });

@@ -1,3 +1,8 @@
+import type { CheckIn } from '../records';
+import { MAX_LOW_MOOD } from './suggestion';
+
+const HARD_DAY_NOTE_DURATION_MS = 3 * 3_600_000;
+
 /** Highest priority first. */
 export const TIMELY_CARD_ORDER = [
   'grounding',
@@ -18,13 +23,19 @@ type TimelyCardName = (typeof TIMELY_CARD_ORDER)[number];
 type DueCards<Card> = Partial<Record<TimelyCardName, Card | false | null | undefined>>;
 
 /**
- * Returns the one card for the top of Home. A letter was promised for its day, so an outranked
- * letter is returned as waitingLetter, which Home shows further down.
+ * Returns the one card for the top of Home. A letter was promised for its day, so while it
+ * is outranked, isLetterWaiting is true and Home links to it further down.
  */
 export function selectTimelyCard<Card>(dueCards: DueCards<Card>) {
   const topName = TIMELY_CARD_ORDER.find((name) => dueCards[name]);
   return {
     topCard: (topName && dueCards[topName]) || null,
-    waitingLetter: (topName !== 'letter' && dueCards.letter) || null,
+    isLetterWaiting: topName !== 'letter' && Boolean(dueCards.letter),
   };
+}
+
+export function isHardDayNoteDue({ mood, at }: Pick<CheckIn, 'mood' | 'at'>, now: Date): boolean {
+  return (
+    mood <= MAX_LOW_MOOD && Math.abs(now.getTime() - Date.parse(at)) < HARD_DAY_NOTE_DURATION_MS
+  );
 }

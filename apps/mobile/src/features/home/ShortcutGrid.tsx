@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
 import { AppText, Surface, Touchable } from '@/components/ui';
+import { useSettings } from '@/hooks';
 import { createStyleHook, gaps, layoutMetrics, radii, useAppTheme } from '@/theme';
 
 const MIN_CELL_WIDTH = 159;
@@ -11,17 +12,21 @@ const SHORTCUTS = [
   { label: 'Hard moments', icon: 'weather-rainy', tintName: 'peach', routeName: 'HardMoments' },
   { label: 'Find support', icon: 'magnify', tintName: 'sky', routeName: 'FindSupport' },
   { label: 'Nights', icon: 'weather-night', tintName: 'violet', routeName: 'Nights' },
+  { label: 'Remembering', icon: 'flower-outline', tintName: 'rose', routeName: 'Remembering' },
 ] as const;
 
 export function ShortcutGrid() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { tints } = useAppTheme();
+  const [rememberingSettings] = useSettings('rememberingSettings');
+  const hiddenRouteNames = [!rememberingSettings.isShown && 'Remembering'];
+  const shortcuts = SHORTCUTS.filter(({ routeName }) => !hiddenRouteNames.includes(routeName));
 
   return (
     <Surface style={styles.surface}>
       <View style={styles.grid}>
-        {SHORTCUTS.map(({ label, icon, tintName, routeName }) => (
+        {shortcuts.map(({ label, icon, tintName, routeName }) => (
           <Touchable
             key={label}
             accessibilityLabel={label}

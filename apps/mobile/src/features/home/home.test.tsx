@@ -52,6 +52,48 @@ test('with every lesson complete, Home offers to revisit them', async () => {
   expect(screen.getByLabelText('5 of 5 lessons complete: Revisit any lesson')).toBeVisible();
 });
 
+test.each([
+  [true, 1],
+  [false, 0],
+])('with isShown %s, Home has %i links to Remembering', async (isShown, expectedCount) => {
+  await launchWithRecords({
+    rememberingSettings: [buildRecord('rememberingSettings', { isShown })],
+  });
+
+  expect(screen.queryAllByLabelText('Remembering')).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['Hard', 'Read my note'],
+  ['Very hard', 'Your note for a hard day'],
+])('after checking in as %s, "%s" opens her note', async (moodLabel, buttonLabel) => {
+  const note = buildRecord('journalEntry', {
+    kind: 'hardDayNote',
+    text: 'Ring Ruth.',
+    returnDate: null,
+  });
+  await launchWithRecords({ journalEntry: [note] });
+  for (const name of [/^Check in,/, moodLabel, 'Save', buttonLabel]) await pressControl(name);
+
+  expect(screen.getByText('Ring Ruth.')).toBeVisible();
+});
+
+test.each([
+  [10, 'Open the letter'],
+  [3, 'When you are ready: A letter from you'],
+])('at hour %i, "%s" opens a letter whose day has come', async (hour, controlName) => {
+  jest.setSystemTime(new Date(2027, 0, 8, hour));
+  const letter = buildRecord('journalEntry', {
+    kind: 'selfLetter',
+    text: 'Dear me.',
+    returnDate: '2027-01-08',
+  });
+  await launchWithRecords({ journalEntry: [letter] });
+  await pressControl(controlName);
+
+  expect(screen.getByText('Dear me.')).toBeVisible();
+});
+
 describe('a due action', () => {
   test.each([
     ['2027-01-09', false],

@@ -1,4 +1,5 @@
 import {
+  isHardDayNoteDue,
   isInvitationOpen,
   isNightHour,
   isRecentLowestMood,
@@ -11,9 +12,12 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { LinkCard } from '@/components/cards';
 import { AppButton, GroundingOffer } from '@/components/ui';
 import { InvitationCard, UpcomingDateCard } from '@/features/aboutYou';
 import { LowMoodCard, useLowMoodPattern } from '@/features/checkIns';
+import { HardDayNoteButton, HardDayNoteCard, useHardDayNote } from '@/features/hardDayNote';
+import { DueLetterCard, useDueLetter } from '@/features/letters';
 import { NightCard } from '@/features/nights';
 import { useProfile, useRecords, useSettings } from '@/hooks';
 
@@ -31,14 +35,29 @@ export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
   const { pendingDate, plannedDate } = selectUpcomingDates(useRecords('importantDate'), today);
   const lowMoodPattern = useLowMoodPattern(today);
   const action = useDueAction(today);
+  const letter = useDueLetter();
+  const hasHardDayNote = Boolean(useHardDayNote().data);
+
+  const offersHardDayNote = hasHardDayNote && latestCheckIn && isHardDayNoteDue(latestCheckIn, now);
+  const appendHardDayNote = (helpOffer: ReactElement) => (
+    <>
+      {helpOffer}
+      {offersHardDayNote && <HardDayNoteButton />}
+    </>
+  );
 
   const isReturning = profile !== undefined && !isWithinFirstVisit(profile.createdAt, now);
   // Until the app knows something about the user, Continue is the one thing to do.
   const canSuggest = isReturning || estimatedLossDate !== null || latestCheckIn !== undefined;
 
-  return selectTimelyCard<ReactElement>({
-    grounding: latestCheckIn && isRecentLowestMood(latestCheckIn, now) && <GroundingOffer />,
-    notCoping: lowMoodPattern && <LowMoodCard pattern={lowMoodPattern} today={today} />,
+  const { topCard, isLetterWaiting } = selectTimelyCard<ReactElement>({
+    grounding:
+      latestCheckIn &&
+      isRecentLowestMood(latestCheckIn, now) &&
+      appendHardDayNote(<GroundingOffer />),
+    notCoping:
+      lowMoodPattern && appendHardDayNote(<LowMoodCard pattern={lowMoodPattern} today={today} />),
+    hardDayNote: offersHardDayNote && <HardDayNoteCard />,
     night: isNightHour(now.getHours()) && (
       <NightCard>
         <AppButton
@@ -52,6 +71,7 @@ export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
     date: pendingDate && (
       <UpcomingDateCard key={pendingDate.importantDate.id} upcomingDate={pendingDate} />
     ),
+    letter: letter && <DueLetterCard key={letter.id} letter={letter} />,
     action: action && <DueActionCard key={action.id} action={action} today={today} />,
     plannedDate: plannedDate && (
       <UpcomingDateCard key={plannedDate.importantDate.id} upcomingDate={plannedDate} />
@@ -61,4 +81,14 @@ export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
     ),
     suggestion: canSuggest && <SuggestionCard today={today} latestCheckIn={latestCheckIn} />,
   });
+
+  const waitingLetter = isLetterWaiting && letter && (
+    <LinkCard
+      icon="email-open-outline"
+      caption="When you are ready"
+      title="A letter from you"
+      onPress={() => navigation.navigate('Letter', { entryId: letter.id })}
+    />
+  );
+  return { topCard, waitingLetter };
 }

@@ -5,6 +5,7 @@ import { DisplaySettings } from '@/features/appearance';
 import { ExportJournalRow } from '@/features/journal';
 import { LockSwitchRow } from '@/features/lock';
 import { DamagedFileNotice } from '@/features/recovery';
+import { RememberingSwitchRow } from '@/features/remembering';
 import { ReminderControls } from '@/features/reminders';
 import { useProfile } from '@/hooks';
 
@@ -33,6 +34,7 @@ export function SettingsTab() {
             description="Your partner, and dates that matter"
             onPress={() => navigation.navigate('AboutYou')}
           />
+          <RememberingSwitchRow />
         </RowGroup>
         <ReminderControls />
       </TitledSection>
