@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
@@ -12,4 +13,10 @@ module.exports = {
     // Must be last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    production: {
+      // Without the version, Babel copies every helper newer than 7.0 into each module that uses it.
+      presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
+    },
+  },
 };

@@ -18,6 +18,8 @@ const HERMESC_PATH = path.join(
   'hermesc'
 );
 
+export const HERMES_FLAGS = ['-O', '-output-source-map', '-fstrip-function-names'];
+
 function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
@@ -29,7 +31,7 @@ export function checkReleaseBundle(platform: Platform): string[] {
   const bytecodePath = `${bundlePath}.hbc`;
 
   // The same options as the Gradle and Xcode release builds.
-  runReactNativeScript(['cli.js', 'bundle'], {
+  runReactNativeScript(['cli.js', 'bundle', '--reset-cache'], {
     platform,
     dev: 'false',
     minify: 'false',
@@ -40,9 +42,8 @@ export function checkReleaseBundle(platform: Platform): string[] {
   });
   execFileSync(HERMESC_PATH, [
     '-w',
-    '-O',
     '-emit-binary',
-    '-output-source-map',
+    ...HERMES_FLAGS,
     '-out',
     bytecodePath,
     bundlePath,
