@@ -1,9 +1,15 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
 
-export type GlyphName = MaterialDesignIconsIconName;
+import glyphMap from './glyphMap.json';
+
+/** After using another name from Material Design Icons, run `npm run icons` to add it here. */
+export type GlyphName = keyof typeof glyphMap;
+
+// Autolinking bundles this font from @react-native-vector-icons/material-design-icons.
+const MaterialDesignIcons = createIconSet(glyphMap, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
 
 interface GlyphProps {
   name: GlyphName;
