@@ -85,7 +85,9 @@ describe('crisis lines', () => {
     await pressControl(/^About and disclaimer/);
     await pressControl(/^Where the numbers come from/);
 
-    expect(screen.getByText(/116 123: samaritans\.org\s999: lpft\.nhs\.uk/)).toBeVisible();
+    expect(
+      screen.getByText(/116 123: samaritans\.org\s999: londonambulance\.nhs\.uk/)
+    ).toBeVisible();
   });
 });
 
