@@ -11,6 +11,7 @@ import { companionScreens } from './groups/companion';
 import { helpScreens } from './groups/help';
 import { journalScreens } from './groups/journal';
 import { lessonScreens } from './groups/lessons';
+import { paperworkScreens } from './groups/paperwork';
 import { practiceScreens } from './groups/practices';
 import { settingsScreens } from './groups/settings';
 import { supportScreens } from './groups/support';
@@ -36,6 +37,7 @@ export function MainStack() {
           {helpScreens}
           {journalScreens}
           {lessonScreens}
+          {paperworkScreens}
           {practiceScreens}
           {settingsScreens}
           {supportScreens}

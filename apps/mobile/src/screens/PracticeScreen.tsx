@@ -1,6 +1,7 @@
 import { getPractice } from '@linden/shared';
 
 import { CalmPracticePage, ContentWarningGate, HardMomentPage } from '@/features/guides';
+import { NextPieces } from '@/features/library';
 import { NightPlayer } from '@/features/nights';
 import type { ScreenProps } from '@/types/routes';
 
@@ -12,7 +13,11 @@ export function PracticeScreen({ route }: ScreenProps<'Practice'>) {
     case 'hardMoment':
       return (
         <ContentWarningGate key={practiceId} content={practice}>
-          <HardMomentPage practice={practice} autoplay={autoplay} />
+          <HardMomentPage
+            practice={practice}
+            autoplay={autoplay}
+            links={practice.nextIds && <NextPieces pieceIds={practice.nextIds} />}
+          />
         </ContentWarningGate>
       );
     case 'calm':

@@ -66,6 +66,8 @@ interface HardMomentDeclaration<Id extends string> extends PracticeDeclaration<I
   lessonId: LessonId;
   recognition: TemplateText;
   followUp: FollowUp;
+  /** Ids of the pieces offered after the follow-up. */
+  nextIds?: readonly string[];
 }
 
 export type ReadingOf<Id extends string> = ReadingDeclaration<Id> & { kind: 'reading' };

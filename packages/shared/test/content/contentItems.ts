@@ -33,6 +33,7 @@ import {
 import { STEPS } from '../../src/content/lessons';
 import { TOOLS } from '../../src/content/tools';
 import { TOPIC_PROMPTS } from '../../src/content/topicPrompts';
+import { PAPERWORK_ITEMS } from './paperworkItems';
 
 interface ContentItem {
   id: string;
@@ -158,6 +159,7 @@ export const CONTENT_ITEMS: readonly ContentItem[] = [
     labels: [label, ...examples],
     prose: stepIdeas.map((idea) => `${idea}.`),
   })),
+  ...PAPERWORK_ITEMS,
   { id: 'crisis guidance', labels: [], prose: [...CRISIS_GUIDANCE, ELSEWHERE_GUIDANCE] },
   { id: 'EMERGENCY_SIGNS_TEXT', labels: [], prose: [EMERGENCY_SIGNS_TEXT] },
 ];

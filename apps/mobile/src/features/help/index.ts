@@ -1,10 +1,13 @@
 export { ContactEditorScreen } from './contacts/ContactEditorScreen';
 export { ContactList } from './contacts/ContactList';
+export { CountryChoices } from './countries/CountryChoices';
 export { CountryGate } from './countries/CountryGate';
 export { CrisisLines } from './countries/CrisisLines';
 export { NumberSourcesScreen } from './countries/NumberSourcesScreen';
 export { SupportServicesScreen } from './countries/SupportServicesScreen';
+export { useCountry } from './countries/useCountry';
 export { HelpNowScreen } from './HelpNowScreen';
+export { PhoneRow } from './phone/PhoneRow';
 export { PlanItemEditorScreen } from './plan/PlanItemEditorScreen';
 export { SafetyPlanScreen } from './plan/SafetyPlanScreen';
 export { SafetyPlanSectionScreen } from './plan/SafetyPlanSectionScreen';

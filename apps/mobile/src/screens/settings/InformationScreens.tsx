@@ -85,6 +85,11 @@ export function AboutAppScreen({ navigation }: ScreenProps<'About'>) {
           description="We read the helpline numbers on web pages. We have not rung them."
           onPress={() => navigation.navigate('NumberSources')}
         />
+        <LinkRow
+          label="Where the time limits come from"
+          description="The official pages behind Things to sort out."
+          onPress={() => navigation.navigate('TimeLimitSources')}
+        />
       </RowGroup>
     </TopicsPage>
   );

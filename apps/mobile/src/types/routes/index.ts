@@ -7,6 +7,7 @@ import type { CompanionRoutes } from './companion';
 import type { HelpRoutes } from './help';
 import type { JournalRoutes } from './journal';
 import type { LessonRoutes } from './lessons';
+import type { PaperworkRoutes } from './paperwork';
 import type { PracticeRoutes } from './practices';
 import type { ShellRoutes } from './shell';
 import type { SupportRoutes } from './support';
@@ -21,6 +22,7 @@ export type StackRoutes = ShellRoutes &
   HelpRoutes &
   JournalRoutes &
   LessonRoutes &
+  PaperworkRoutes &
   PracticeRoutes &
   SupportRoutes;
 

@@ -1,5 +1,6 @@
 import { getTopic, type HardMoment, type TopicId } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import { AppText, LinkRow, Page, Paragraphs, RowGroup } from '@/components/ui';
 import { usePlaybackState, useRecordedPlayback } from '@/features/player';
@@ -31,9 +32,11 @@ function TopicLink({ topicId }: { topicId: TopicId }) {
 interface HardMomentPageProps {
   practice: HardMoment;
   autoplay: boolean;
+  /** Shown after the follow-up, unless access is restricted. */
+  links: ReactNode;
 }
 
-export function HardMomentPage({ practice, autoplay }: HardMomentPageProps) {
+export function HardMomentPage({ practice, autoplay, links }: HardMomentPageProps) {
   const isRestricted = useAccessMode() === 'restricted';
   const recording = useRecordedPlayback(
     practice.audioAsset,
@@ -56,6 +59,7 @@ export function HardMomentPage({ practice, autoplay }: HardMomentPageProps) {
       {!isRestricted && <BeforeRating recording={recording} />}
       <RatingAndTranscript recording={recording} />
       {!isRestricted && <FollowUpSection followUp={practice.followUp} />}
+      {!isRestricted && links}
       <FavoriteSwitch exerciseId={practice.id} />
       {!isRestricted && topicId && <TopicLink topicId={topicId} />}
     </Page>

@@ -1,0 +1,25 @@
+import type { TaskListInput } from '@linden/shared';
+import type { ReactNode } from 'react';
+
+import { Page, QueryErrorNotice } from '@/components/ui';
+import { useCountry } from '@/features/help';
+import { useRepositoryQuery, useSettings } from '@/hooks';
+import type { Repository } from '@/services/repository/Repository';
+
+async function loadAnswersAndRecords({ paperworkAnswer, paperworkTask }: Repository) {
+  const [answers, records] = await Promise.all([paperworkAnswer.list(), paperworkTask.list()]);
+  return { answers, records };
+}
+
+/** Renders a page only after a successful read, so that a failure never looks like lost marks. */
+export function TaskListLoader({ children }: { children: (input: TaskListInput) => ReactNode }) {
+  const { country } = useCountry();
+  const [{ partnerName }] = useSettings('lossDetails');
+  const { data, hasFailed, retry } = useRepositoryQuery(
+    ['paperworkAnswer', 'paperworkTask'],
+    loadAnswersAndRecords
+  );
+
+  if (!data || hasFailed) return <Page>{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>;
+  return children({ ...data, countryCode: country?.code, partnerName });
+}

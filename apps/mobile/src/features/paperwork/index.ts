@@ -1,0 +1,9 @@
+export { ShareTasksScreen } from './list/ShareTasksScreen';
+export { TaskPeriodScreen } from './list/TaskPeriodScreen';
+export { TaskQuestionsScreen } from './questions/TaskQuestionsScreen';
+export { CustomTaskEditorScreen } from './task/CustomTaskEditorScreen';
+export { TaskNotesScreen } from './task/TaskNotesScreen';
+export { TaskScreen } from './task/TaskScreen';
+export { ThingsToSortOutScreen } from './ThingsToSortOutScreen';
+export { TimeLimitSourcesScreen } from './timeLimits/TimeLimitSourcesScreen';
+export { TimeLimitsScreen } from './timeLimits/TimeLimitsScreen';

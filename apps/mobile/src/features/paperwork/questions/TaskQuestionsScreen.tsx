@@ -1,0 +1,10 @@
+import { TaskListLoader } from '../TaskListLoader';
+import { Questionnaire } from './Questionnaire';
+
+export function TaskQuestionsScreen() {
+  return (
+    <TaskListLoader>
+      {({ answers }) => <Questionnaire answers={answers} closesOnFinish />}
+    </TaskListLoader>
+  );
+}
