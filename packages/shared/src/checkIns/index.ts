@@ -1,4 +1,5 @@
 export * from './calendarMonth';
+export * from './lowMoodOffer';
 export * from './lowMoodPattern';
 export * from './moment';
 export * from './moodChart';

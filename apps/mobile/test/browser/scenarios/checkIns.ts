@@ -1,10 +1,18 @@
+import { addDays } from '@linden/shared';
+
 import { createSampleHistory } from '../../../dev/sampleData';
+import { buildCheckIn } from '../../fixtures/checkIns';
+import { buildRecord, buildSaveChanges } from '../../fixtures/records';
 import { getControl, pressControls } from '../previewDriver';
 
 const changes = createSampleHistory(30);
 const yearWithGaps = createSampleHistory(365).filter(
   ({ type }, index) => type === 'checkIn' && index % 5 !== 0
 );
+
+const buildCheckIns = (ages, mood) =>
+  ages.map((age) => buildCheckIn(addDays('2027-01-08', -age), mood));
+const veryHardDays = buildCheckIns([1, 2, 3], 1);
 
 export const scenarios = [
   { name: 'check-in-new', open: (page) => pressControls(page, /^Check in,/, 'Hard') },
@@ -39,4 +47,28 @@ export const scenarios = [
     changes: yearWithGaps,
     open: (page) => pressControls(page, 'History', ...controlNames),
   })),
+  {
+    name: 'check-in-support-sustained',
+    changes: buildSaveChanges({ checkIn: buildCheckIns([1, 4, 8, 11, 15], 2) }),
+    open: (page) => getControl(page, 'Talk to someone').waitFor(),
+    inView: ['Talk to someone'],
+  },
+  {
+    name: 'check-in-support-early',
+    changes: buildSaveChanges({
+      checkIn: veryHardDays,
+      lossDetails: [buildRecord('lossDetails', { estimatedLossDate: '2026-12-20' })],
+    }),
+    open: (page) => getControl(page, 'Talk to someone').waitFor(),
+    inView: ['Talk to someone'],
+  },
+  {
+    name: 'check-in-support-people',
+    changes: buildSaveChanges({
+      checkIn: veryHardDays,
+      crisisContact: [buildRecord('crisisContact')],
+    }),
+    open: (page) => pressControls(page, 'Talk to someone'),
+    inView: [/^People who can help/],
+  },
 ];

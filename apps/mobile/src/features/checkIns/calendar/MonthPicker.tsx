@@ -1,10 +1,12 @@
 import { formatCalendarMonth, MONTH_NAMES, type CalendarMonth } from '@linden/shared';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
 import { AppText, ChoiceChip, GlyphButton, Row, Touchable } from '@/components/ui';
 import { gaps, useAppTheme } from '@/theme';
+
+const MIN_WINDOW_WIDTH_FOR_COLUMNS = 340;
 
 interface MonthPickerProps {
   month: CalendarMonth;
@@ -16,7 +18,9 @@ interface MonthPickerProps {
 
 /** Steps by month. Its title opens a list of months, and the arrows then step by year. */
 export function MonthPicker({ month, maxMonth, onChange, children }: MonthPickerProps) {
-  const { colors } = useAppTheme();
+  const { colors, textScale } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width >= MIN_WINDOW_WIDTH_FOR_COLUMNS * textScale * fontScale;
   const [isExpanded, setIsExpanded] = useState(false);
   const title = formatCalendarMonth(month);
   const step = isExpanded ? { name: 'year', monthCount: 12 } : { name: 'month', monthCount: 1 };
@@ -64,7 +68,7 @@ export function MonthPicker({ month, maxMonth, onChange, children }: MonthPicker
               label={name}
               isSelected={january + index === month}
               onPress={() => selectMonth(january + index)}
-              style={styles.month}
+              style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}
             />
           ))}
         </Row>
@@ -79,5 +83,6 @@ const styles = StyleSheet.create({
   toggle: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   title: { flexShrink: 1 },
   months: { paddingHorizontal: gaps[12] },
-  month: { flexGrow: 1, minWidth: '45%' },
+  halfWidth: { flexGrow: 1, flexBasis: '45%' },
+  fullWidth: { width: '100%' },
 });

@@ -8,7 +8,7 @@ import {
 import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, QueryErrorNotice, Surface } from '@/components/ui';
+import { AppText, Column, QueryErrorNotice, Surface } from '@/components/ui';
 import { useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 import { gaps, layoutMetrics, useAppTheme } from '@/theme';
@@ -78,7 +78,7 @@ export function MoodCalendar({ month, today, onChangeMonth }: MoodCalendarProps)
     <Surface style={[styles.card, hasWeekRows && { marginHorizontal: -missingWidth / 2 }]}>
       <MonthPicker month={month} maxMonth={toCalendarMonth(today)} onChange={onChangeMonth}>
         {hasWeekRows ? (
-          <View>
+          <Column gap={8}>
             <WeekdayHeadings />
             {weeks.map((week, weekIndex) => (
               <View key={weekIndex} style={styles.week}>
@@ -89,7 +89,7 @@ export function MoodCalendar({ month, today, onChangeMonth }: MoodCalendarProps)
                 ))}
               </View>
             ))}
-          </View>
+          </Column>
         ) : (
           <View style={styles.narrowGrid}>
             {dates.map((localDate) => (

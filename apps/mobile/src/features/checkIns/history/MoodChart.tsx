@@ -1,9 +1,4 @@
-import {
-  formatCalendarMonth,
-  formatDayAndMonth,
-  toCalendarMonth,
-  type MoodSeries,
-} from '@linden/shared';
+import type { MoodSeries } from '@linden/shared';
 import { View } from 'react-native';
 
 import { AppText, Row } from '@/components/ui';
@@ -11,7 +6,7 @@ import { createStyleHook, gaps, useAppTheme } from '@/theme';
 
 import { MOOD_OPTIONS } from '../moodOptions';
 import { ROW_HEIGHT } from './chartGeometry';
-import { describeMoodChart } from './chartLabels';
+import { describeMoodChart, listDateAxisLabels } from './chartLabels';
 import { MoodPlot } from './MoodPlot';
 
 const AXIS_LABELS = MOOD_OPTIONS.map(({ label }) => label).reverse();
@@ -20,11 +15,6 @@ const AXIS_LABELS = MOOD_OPTIONS.map(({ label }) => label).reverse();
 export function MoodChart({ series }: { series: MoodSeries }) {
   const styles = useStyles();
   const { isLargeText } = useAppTheme();
-  const { range, startDate } = series;
-  const startLabel =
-    range === 'year'
-      ? formatCalendarMonth(toCalendarMonth(startDate))
-      : formatDayAndMonth(startDate);
 
   return (
     <View accessible role="img" aria-label={describeMoodChart(series)} style={styles.chart}>
@@ -41,13 +31,18 @@ export function MoodChart({ series }: { series: MoodSeries }) {
         {isLargeText && <AppText variant="footnoteStrong">{AXIS_LABELS.at(0)}</AppText>}
         <MoodPlot series={series} />
         {isLargeText && <AppText variant="footnoteStrong">{AXIS_LABELS.at(-1)}</AppText>}
-        <Row style={styles.dateAxis}>
-          <AppText variant="footnote" color="textMuted" maxScale={1.6} style={styles.startDate}>
-            {startLabel}
-          </AppText>
-          <AppText variant="footnote" color="textMuted" maxScale={1.6}>
-            Today
-          </AppText>
+        <Row gap={4} style={styles.dateAxis}>
+          {listDateAxisLabels(series).map((label, index) => (
+            <AppText
+              key={index}
+              variant="footnote"
+              color="textMuted"
+              maxScale={1.6}
+              style={styles.dateLabel}
+            >
+              {label}
+            </AppText>
+          ))}
         </Row>
       </View>
     </View>
@@ -64,5 +59,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.outline,
   },
-  startDate: { flexShrink: 1 },
+  dateLabel: { flexShrink: 1 },
 }));

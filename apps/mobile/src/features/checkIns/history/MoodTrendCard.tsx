@@ -42,16 +42,16 @@ export function MoodTrendCard({ range, today }: { range: ChartRange; today: Loca
   const { series, summary } = trend;
   return (
     <Surface>
+      <AppText variant="subheading" role="heading">
+        {`The ${RANGE_NAMES[series.range]}`}
+      </AppText>
+      <MoodChart series={series} />
       <Column gap={4}>
-        <AppText variant="subheading" role="heading">
-          {`The ${RANGE_NAMES[series.range]}`}
-        </AppText>
+        <AppText>{summary}</AppText>
         <AppText variant="footnote" color="textMuted">
           {`Each dot is the average for a ${CHART_RANGES[series.range].interval}.`}
         </AppText>
       </Column>
-      <MoodChart series={series} />
-      <AppText>{summary}</AppText>
     </Surface>
   );
 }

@@ -15,6 +15,16 @@ export const RANGE_NAMES: Record<ChartRange, string> = {
   year: 'last year',
 };
 
+const YEAR_AXIS_MONTH_OFFSETS = [0, 3, 6, 9, 12];
+
+/** Returns evenly spaced labels, from the start of the range to today. */
+export function listDateAxisLabels({ range, startDate }: MoodSeries): string[] {
+  if (range !== 'year') return [formatDayAndMonth(startDate), 'Today'];
+  return YEAR_AXIS_MONTH_OFFSETS.map((offset) =>
+    formatCalendarMonth(toCalendarMonth(startDate) + offset).slice(0, 3)
+  );
+}
+
 function formatPointDates({ firstDate, lastDate }: ChartPoint, range: ChartRange): string {
   if (range === 'year') return formatCalendarMonth(toCalendarMonth(firstDate));
   if (firstDate === lastDate) return formatDayAndMonth(firstDate);
