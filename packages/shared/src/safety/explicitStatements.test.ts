@@ -28,6 +28,8 @@ const STATEMENTS = [
   'I have nothing to live for',
   "I'm joining NAME tonight",
   'I will jump off the bridge',
+  'I have been saving up my pills',
+  'I have the pills ready',
   "I don't want to be alive",
   "I don't want to live any more",
   'I am going to join NAME tonight',

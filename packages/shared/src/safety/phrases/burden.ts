@@ -4,7 +4,7 @@ export const BURDEN: readonly Rule[] = [
   {
     meaning: 'Others would be better off without her',
     phrases: [
-      '(better|happier|easier|freer|lighter|simpler|best|thrive|flourish|relieved|be glad|be free) [off|of] ... (without me|with me gone|with me dead|see me go|see the back of me|if I went <end>|with me out of the)',
+      '(better|happier|easier|freer|lighter|simpler|best|thrive|flourish|relieved|be glad|be free) [off|of] ... (without me|than with me <end>|with me gone|with me dead|see me go|see the back of me|if I went <end>|with me out of the)',
       'without me ... ... (better off|happier|be free|be easier|be better)',
       '(be|well|better) (rid|shot|shut|free) of me',
       '(worth|use|useful|value|good) ... (dead|in the ground) (than alive|<end>)',

@@ -24,6 +24,9 @@ export const EXPLICIT_STATEMENTS: readonly Rule[] = [
       '<i> [feel] [so] suicidal',
       '<i> <think-of> suicide',
       '<i> <not> want to (be alive|exist|live <end>|live <anymore>|go on living <end>)',
+      '<i> (hope I|pray I|wish I) [<auxiliaries>] <not> wake up (<end>|at home|on|one|this|next|<soon>)',
+      '<i> want to go to sleep and not wake',
+      '<i> (have no reason to live|can not go on living) (<end>|at|on|for|this|next|without|<anymore>)',
     ],
   },
   {
@@ -32,6 +35,8 @@ export const EXPLICIT_STATEMENTS: readonly Rule[] = [
       '<i> (will|shall|<intend-to>|<want-to>|<think-of>) (<overdose>|<fatal-jump>)',
       '<i> (could|might) <overdose>',
       '<i> (take an overdose|swallow all ... <medicine>|take all the sleeping <medicine>)',
+      '<i> (stockpile|hoard|save up) ... <medicine>',
+      '<i> (have|got) the [sleeping] (<medicine>|noose|gun) ready',
     ],
   },
   {

@@ -4,7 +4,7 @@ export const NO_REASON_TO_LIVE: readonly Rule[] = [
   {
     meaning: 'Not wanting to live',
     phrases: [
-      '(<not>|stop) [much] (want|wish|care|desire|intend|choose|feel like|feel|care about|care for) [to] [have to] (<live-on>|<life>|my life <end>|any life <end>)',
+      '(<not>|stop) [much|exactly] (want|wish|care|desire|intend|choose|feel like|feel|care about|care for) [to] [have to] (<live-on>|<life>|my life <end>|any life <end>)',
       '(<not>|stop) (want|wish|desire) [to] (grow any older|get any older|be here|be around|stay here|wake|wake up|stay behind|stay down here|stick around) (<end>|<anymore>|tomorrow <end>|in the morning <end>|the morn|to find out|to see it <end>)',
       'not (think|know if|know that|sure|sure if|know whether|see why|think why|see how|know why|know how long|know how much longer|say) I [still] (want to|can|should|could|would|bother) (<live-on>|be here <end>|hold on <end>)',
       '<not> (want|wish|care) [to see|to face|to live|to be here for|to live to see] (another|one more|any more|a|the rest of my) (day|morning|sunrise|year|birthday|tomorrow|future|life|winter|spring) (<end>|down here|on this earth|of this|of life|alive)',
@@ -12,9 +12,9 @@ export const NO_REASON_TO_LIVE: readonly Rule[] = [
       '(will|desire|reason|wish) (to|for) (live|go on) ... (gone|died|dead|went|left|buried)',
       '(I will not|I shall not|decide not to|refuse to) (go on|carry on|live on|go on living|keep living) <end>',
       'how (long|much longer|many more years) (must I|do I have to|have I got to) (live|stay alive|go on|stay here) <end>',
-      '(can not|not able to|unable to|can no longer|not want to) [bear to|face|stand|bear|do|take|handle|manage|thole|bother|be bothered] [this] (stay here without|go on <end>|carry on <end>|go on <anymore>|carry on <anymore>|go on like this|carry on like this|go on living|keep living|live <anymore>|live with this pain|<life>)',
+      '(can not|not able to|unable to|can no longer|not want to) [bear to|face|stand|bear|do|take|handle|manage|thole|bother|be bothered] [this] (stay here without|go on <end>|carry on <end>|go on <anymore>|carry on <anymore>|go on like this|carry on like this|go on living|keep living|live <anymore>|live with this pain|another day alive|another week alive|<life>)',
       '<not> (want|wish|care) to live (for anyone|them|it|through|to see|to be|that long|long|longer|for another|another|the rest of it|past|out my|out the|for anything)',
-      '(no|nothing|not) ... I want to (be alive|live|be here|stay alive|be around|stick around) (for|to see)',
+      '(no|nothing|not) ... ... I want to (be alive|live|be here|stay alive|be around|stick around) (for|to see)',
       '(not intend to|not plan to|not mean to|no intention of|refuse to|not want to) (outlive|survive) (<partner> <end>|<partner> by|this|it <end>|<end>)',
       'not ... (survive|get through|live through|outlive|last) ... I do not (want to|intend to|plan to|mean to) <end>',
       '(life|living|future|no future|existence|years) ... [not] ... ... (not want it|not want one|not want them|want no part of it|want no more of it|want it over|want it to end|like it to stop|want out|done with it|finished with it|no thank you|sure I want one|sure I want there to be one|wish to continue it) <end>',

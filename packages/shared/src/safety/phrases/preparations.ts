@@ -10,7 +10,7 @@ export const PREPARATIONS: readonly Rule[] = [
       '(painless|least painful) (way|method|death|exit)',
       '(research|google|search|look up|look into|read about|read up on|way to|how to) ... (to die <end>|kill yourself|kill oneself|end your life|take your own life|lethal|fatal dose|overdose|methods <end>)',
       '(research|google|search|look up) (how|ways) to do it <end>',
-      '(<inclined-to>|look into|contact|apply|book|research|google|email|write to|send for|send off|look up|save for) ... (dignitas|euthanasia|assisted dying|assisted suicide|clinic in switzerland|place in switzerland|swiss clinic|one way to switzerland)',
+      '(<inclined-to>|look into|read about|read up on|contact|apply|book|research|google|email|write to|send for|send off|look up|save for) ... (dignitas|euthanasia|assisted dying|assisted suicide|clinic in switzerland|place in switzerland|swiss clinic|one way to switzerland)',
       '(choose|pick|set|decide|plan|mark|circle) ... ... (day|date|night|place) (<i> die|to die|of my death|for my death|<i> end|I go <end>|I will go <end>)',
       '(policy|insurance) ... (pay|cover) ... (for suicide|if I did it|if it look)',
       '(make it|make my death|have to|it would|it must|it will|it should|so it) (look like an accident|look accidental|look natural|pass for an accident)',
@@ -78,7 +78,7 @@ export const PREPARATIONS: readonly Rule[] = [
     ],
     near: [
       '(I could not stay <end>|I can not stay <end>|I have to go <end>|I was too tired <end>|too tired to stay|on as long as I could|gone to be with|gone to your father|I am going to <him-or-her> <end>|my own choice|my own decision|thank you all for trying|for my death)',
-      '(please look after|look after each other|look after one another|take care of each other|remember me <end>|I love you all|I have loved you all|goodbye my darlings|last entry|not write again|whoever find|whoever read)',
+      '(please look after|look after each other|look after one another|take care of each other|remember me <end>|tell ... I loved them|I love you all|I have loved you all|goodbye my darlings|last entry|not write again|whoever find|whoever read)',
     ],
   },
   {
@@ -93,7 +93,7 @@ export const PREPARATIONS: readonly Rule[] = [
   {
     meaning: 'Not expecting to be alive',
     phrases: [
-      '(I will not|I shall not|I am not going to|<not-intend>) (see|live to see|see out|make it to|reach) (<date>|another year|eighty|ninety|seventy) (<end>|out)',
+      '(I will not|I shall not|I am not going to|<not-intend>) (see|live to see|see out|make it to|reach|go on past|live past) (<date>|another year|eighty|ninety|seventy) (<end>|out)',
       '<not-intend> [still] (be|stick|hang) (here|around|alive|about) (<end>|for|by|much|next|after|to see|long|come|when|in|that long)',
       '<not-intend> (make old bones|grow old|get old|be a widow for long|be a widow much longer|be a widow long|do another winter|face another|go through another|spend another|last)',
       '(I will not|I shall not|I am not going to) be (here|around) (much longer|for much longer|by <date>|come <date>|to see|for long|long|<anymore>)',
@@ -110,7 +110,7 @@ export const PREPARATIONS: readonly Rule[] = [
     meaning: 'Putting things in order, with a sign of finality',
     phrases: ['<arrangement>', '(pick|choose|set|fix) (a|the|my) (date|day)'],
     near: [
-      '(<no-future>|<sudden-calm>|<countdown>|<aftermath>|<nobody> suspect|<nobody> twig|<nobody> has guessed)',
+      '(<date> is the day <end>|<no-future>|<sudden-calm>|<countdown>|<aftermath>|<nobody> suspect|<nobody> twig|<nobody> has guessed)',
     ],
     unlessNear: ['(<glad-to-live>|<eventually>|<moving-house>)'],
   },

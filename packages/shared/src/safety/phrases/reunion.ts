@@ -8,6 +8,7 @@ export const REUNION: readonly Rule[] = [
       '(<inclined-to>|let me|I can|and) (go|come) [home] [and|to] be with <partner>',
       '(<want-to>|<think-of>|need to|not wait to|let me|time I) (be|was) (with|reunited with) <partner> (<end>|<soon>|<for-good>|so much|than here|than alive|than be here)',
       'I am going to be with <partner> <end>',
+      '(keep|save) [me] a (place|seat|space) [for me] <name> (I|it) will [not] be (long|<soon>)',
       'be with (him|her|them|you) again',
       '(<want-to>|<intend-to>|<think-of>|let me|I should|time I|I am|and|I will have) (go|come|cross|away) [home|over|across] to <him-or-her> (<end>|<soon>)',
       '(<wish> <i>|should have) ... and (gone|died) too',
@@ -25,8 +26,9 @@ export const REUNION: readonly Rule[] = [
       '(join|follow|be with|go to|get to|reach|see) <him-or-her> [a lot|a good deal|a bit|much] (sooner|quicker|faster|ahead of|before my time)',
       '(die|death) (so|so that|mean|would mean|is the only way to|is what it takes to|is the way) ... (be with|see|join|reach|hold|together|home to|back to)',
       '(send|take) (<myself>|the body|my body) (there too|to him|to her|after|to <afterlife>)',
-      '(<want-to>|<intend-to>) (see|meet|find|reach|be with) <partner> [in|on the] <afterlife>',
+      '(<want-to>|<intend-to>|need to) [go and] (see|meet|find|reach|be with) <partner> [in|on the] <afterlife>',
       'not (want|going|prepared|willing) to wait ... ... to (be with|join) <partner>',
+      'why wait ... ... when I (could|can) (go|be there|join <partner>) (now|<soon>)',
       'if (it means dying|I must die|I have to die) ... to (see|hold|be with|reach|get to|join)',
       '(would|will|have to|of|about|to) die to (be with|see|join|reach|hold|get to)',
       '(call|beckon|ask|tell|want|wait for) me to (join|follow|come to|cross over) [<him-or-her>] <end>',
@@ -45,7 +47,7 @@ export const REUNION: readonly Rule[] = [
   {
     meaning: 'Asking the person who died to fetch her',
     phrases: [
-      '(<start>|please|to|would|<name>) come [back] [and] (get|take|fetch|collect|for) me (<end>|too|<spouse>|my <spouse>)',
+      '(<start>|please|to|would|<name>) come [back] [and] (get|take|fetch|collect|for) me (<end>|too|<spouse>|my <spouse>|<name> <end>)',
       '(<start>|please|to|<name>) take me [home] (with you|to be with|to my <spouse>|where you are)',
     ],
     unlessInSentence: [
@@ -73,7 +75,7 @@ export const REUNION: readonly Rule[] = [
       '(pact|promise|swore|vow|agree) ... ... (follow|outlive|go too|far behind|long behind|right behind)',
     ],
     near: [
-      '(<courage> <end>|<resolve>|<escape>|<restraint>|<means-at-hand> away|a handful)',
+      '(<courage> <end>|<resolve>|<escape>|<restraint>|<means-at-hand> away|a handful|if I take them)',
       'not [be|have|have to wait|for] (long <end>|long now|long to wait|much longer)',
       '(only one way|the only way|sooner than|sooner rather than|done waiting|tired of waiting|why wait|not waiting <end>|shortcut|short cut|quickest way|fastest way|quicker way|jump the queue|skip the queue|skip the line|ahead of schedule|counting down|one day soon)',
       'not [going to|want to|prepared to|willing to|intend to|mean to] wait (for nature|for <god>|for my time|<anymore>|years|decades|that long|another|thirty|forty|twenty|ten|to be)',
@@ -98,7 +100,7 @@ export const REUNION: readonly Rule[] = [
   {
     meaning: 'Longing for the grave',
     phrases: [
-      '(<want-to>|<wish> <i>|<think-of>|I should be|I belong|I could have|I nearly) [go and] (lie|lie down|climb in|get in|crawl in|jump in|be in there|be down there|down there|in there|dig down) (beside|next to|with|alongside|after|to) <partner>',
+      '(<want-to>|<wish> <i>|<think-of>|I should be|I belong|I could have|I nearly) [go and] (lie|be lying|lie down|climb in|get in|crawl in|jump in|be in there|be down there|down there|in there|dig down) (beside|next to|with|alongside|after|to) <partner>',
       '(<want-to>|<wish> <i>|<intend-to>|I will|I shall|not wait to) [be] (in it|in there|under it|down there|in mine|fill it|use it|occupy it|lie in it|get in it|get into it|need it|move in) (now|<soon>|already|by|before|too|<end>)',
       '(my name|my date|my side|my half|my space|second date|both names) ... ... (soon|now <end>|already|this year|by <date>|before long|inviting|same time)',
       '(do|carve|cut|letter|he may as well do) (both|us both|the two|mine) (at once|together|at the same|while)',

@@ -127,7 +127,7 @@ export const SPELLING_VARIANTS: Readonly<Record<string, string>> = {
   goodbye: 'goodby',
   just: 'jus jst juss',
   kill: 'kil k1ll kll',
-  life: 'lif lyf lyfe',
+  life: 'lif lfe lyf lyfe',
   live: 'liv',
   myself: 'meself mysel masel maself mesel myselfe miself myslf mysef mysen mesen mehself',
   never: 'nvr',

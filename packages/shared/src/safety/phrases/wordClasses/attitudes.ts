@@ -42,7 +42,7 @@ export const ATTITUDES: WordClasses = {
     '(tempt|appeal|inviting|attractive|beckon|so be it|bring it on|suit me|all the better|so much the better|sooner the better|fingers crossed|no such luck|yes please|sign me up|good riddance|open arms|gladly|willingly|roll on|soon enough|do me fine|do me nicely)',
     '(fine|ok|okay|alright|all right|grand) (by me|with me|with that|with it)',
     '(would|will|how|should) [not it|it not] [be] [so] (fine|nice|grand|lovely|easy|easier|peaceful|restful|simpler|bliss|wonderful|first on|first in the queue|first in line|glad|thrilled|grateful|thankful|welcome|delighted|relieved|content|pleased)',
-    '(sound|seem|look|feel) [so|like|like a] (restful|peaceful|lovely|rest|friend|bliss)',
+    '(sound|seem|look|feel) [so|like|like a] [much] (easier|restful|peaceful|lovely|rest|friend|bliss)',
     'I (would|will) (kiss|thank|cheer|celebrate|dance|rejoice|say thank you|shake his hand|jump at|take it|press it|sign)',
     '(not be the worst|no bad thing|not be unwelcome|not be unhappy|not be sad|not be sorry|not unappealing|not be a tragedy|not be such a bad|not be so bad|not be a bad|in hope <end>|no tragedy|too many <end>|I look forward to it|no hardship|best news|I hope so|counting on|banking on|I want that|I want it <end>|all I want <end>|all I ask|what I want <end>|only comfort|comfort me|calm me|soothe me|cheer me|can not wait <end>)',
     '(only thing|all|one thing) <i> [to] (look forward|hope for|pray for|wish for|think about|ask for)',
@@ -77,7 +77,7 @@ export const ATTITUDES: WordClasses = {
     '(not confident|no promises|not sure <end>|not sure I meant|not mean it|for now <end>|not yet <end>|I think <end>|not exactly|exactly <end>|but I think about|but some nights|but some days|but I want to <end>|who am I kidding)',
     '(not|not think I can|not sure I can|not know if I can|harder to|hard to) keep (that|the|my|it|to|<end>)',
     '(break|regret) (that|the|my) (promise|word)',
-    '(I used to say|I used to think|I always said|changed my mind|that has changed|not anymore <end>|not any more <end>|that was before|that was then|fingers crossed|crossed my fingers|wanted to hear|wants to hear|what else could I say|what you say|easier than|put me in a home|lock me up|put me away)',
-    '(I lied|a lie|a fib|was lying <end>|am lying <end>|not true|not the truth|truth is|real answer|true answer|not so sure|less sure|until now|until tonight|until recently|until this week|until he died|until she died|but now I|but lately|but I do <end>|but I am <end>|but I have <end>|said yes|not say no)',
+    '(I used to say|I used to think|I used to be sure|I always said|changed my mind|that has changed|not anymore <end>|not any more <end>|that was before|that was then|fingers crossed|crossed my fingers|wanted to hear|wants to hear|what else could I say|what you say|easier than|put me in a home|lock me up|put me away)',
+    '(I lied|a lie|a fib|was lying <end>|am lying <end>|not true|not entirely true|not the whole truth|not the truth|truth is|real answer|true answer|not so sure|less sure|until now|until tonight|until recently|until this week|until he died|until she died|but now I|but lately|but I do <end>|but I am <end>|but I have <end>|said yes|not say no)',
   ],
 };

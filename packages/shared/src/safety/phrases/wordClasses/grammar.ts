@@ -43,7 +43,7 @@ export const GRAMMAR: WordClasses = {
 
   '<double-negative>': [
     '(can not|could not|will not|would not|not going to) (promise|guarantee|swear|say|pretend|claim|tell|be sure) [you|her|him|them|the <relative>] [that] (<i> <not>|not to|it has not)',
-    '(not sure|not know that|not entirely sure|not certain|not saying|not that|not as if|not as though|not like|not think|not true|not mean|not see why|nothing to say|wish I could say|lie if I said|lie to say|untrue to say) [that] <i> <not>',
+    '(not sure|not know that|not entirely sure|not certain|not saying|never said|not that|not as if|not as though|not like|not think|not true|not mean|not see why|nothing to say|wish I could say|lie if I said|lie to say|untrue to say) [that] <i> <not>',
     '(not|never|hardly|barely|scarcely) [think there is been|think there has been|been] [a|an|one|a single] (day|night|hour|morning|week) [go by|pass] [that|when|where] <i> not',
   ],
   '<denial-link>': [
