@@ -8,6 +8,7 @@ import {
   NIGHT_PRACTICES,
   READINGS,
   VALUE_LABELS,
+  WEEKLY_NOTES,
   getLesson,
   getNarrationScript,
   getPractice,
@@ -22,6 +23,7 @@ const FOLLOW_UPS = HARD_MOMENTS.map((moment) => moment.followUp);
 const ACTION_FOLLOW_UPS = FOLLOW_UPS.filter((followUp) => followUp.type === 'action');
 const JOURNAL_PROMPTS = JOURNAL_PROMPT_THEMES.flatMap((theme) => theme.prompts);
 const CUE_ASSETS = ['cue_inhale', 'cue_exhale', 'cue_finish'];
+const TOOL_GUIDE_ASSETS = ['lesson_my_week', 'lesson_small_steps'];
 
 describe('lessons', () => {
   // Progress records store step ids, so a change to this table needs a migration.
@@ -100,7 +102,7 @@ describe('references', () => {
   });
 
   it('has exactly one script for each referenced audio asset', () => {
-    const referencedAssets = [...STEPS, ...READINGS, ...PRACTICES].flatMap(
+    const referencedAssets = [...WEEKLY_NOTES, ...STEPS, ...READINGS, ...PRACTICES].flatMap(
       (item) => item.audioAsset ?? []
     );
 
@@ -108,7 +110,7 @@ describe('references', () => {
       listNarrationScripts()
         .map((script) => script.audioAsset)
         .sort()
-    ).toEqual([...referencedAssets, ...CUE_ASSETS].sort());
+    ).toEqual([...referencedAssets, ...CUE_ASSETS, ...TOOL_GUIDE_ASSETS].sort());
   });
 
   it.each(listNarrationScripts())(

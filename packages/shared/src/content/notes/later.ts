@@ -55,11 +55,11 @@ Test one. Buy the other kind of bread. Sit in the other chair. Some things will 
   },
   {
     id: 'newsToTell',
-    title: 'All the news since',
+    title: 'News you want to tell',
     theme: 'loss',
     nextStep: { type: 'practice', practiceId: 'sharingNews' },
     loadBody:
-      () => `The shop on the corner has changed hands. Someone has had a baby, and someone has left someone, just as you both said they would. There are things in the headlines that {partner} never heard of.
+      () => `The shop on the corner has changed hands. A niece has had a baby, and the couple next door have split up, just as you both said they would. There are things in the headlines that {partner} never heard of.
 
 It piles up. Each bit of news is one more way that the world has gone on, and the person you would have told is missing. You often know exactly what the comment would have been. If you gave a report, where would you start?`,
   },
@@ -178,7 +178,7 @@ Think back to when the two of you were busy. Whole days passed when you hardly g
 
 Some widows feel that they are still married. Some did years of looking after another person, and have no wish to start again. Some have found that they like the whole bed. None of them is stuck.
 
-A life can be full of love with no romance in it. It does take some arranging, since one person used to cover so many jobs. You need someone for films, someone for bad news, and someone with a ladder. Which of those are you short of?`,
+A life can be full of love with no romance in it. It does take some arranging, since one person used to cover so many jobs. You need one friend for films, one for bad news, and one with a ladder. Which of those are you short of?`,
   },
   {
     id: 'seeingItWhole',

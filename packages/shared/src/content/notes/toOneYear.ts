@@ -61,7 +61,7 @@ When someone offers to do it, ask them to show you instead, with your hands on i
       prompt: 'Describe a good hour that you have had. What came after it?',
     },
     loadBody:
-      () => `You laughed, properly, the old way. Perhaps a whole afternoon went by and you enjoyed it. Then on the way home it hit you, as if you had left someone waiting in the rain.
+      () => `You laughed, properly, the old way. Perhaps a whole afternoon went by and you enjoyed it. Then on the way home it hit you, as if you had left a friend waiting in the rain.
 
 Pain can come to feel like the last job you do for {partner}, so that time off seems disloyal. But see what happened. You had the afternoon, and nothing was taken away. Every memory is still there.
 
@@ -155,9 +155,9 @@ Settle it at home, before the next form. Most people are touched to be asked. Pu
       actionText: 'Ask someone else what they miss most',
     },
     loadBody:
-      () => `One person wants to talk about {partner} all the time. Another leaves the room. Someone has firm views about the headstone, or wants the watch, or seems to think their loss is the biggest.
+      () => `One person wants to talk about {partner} all the time. Another leaves the room. A third has firm views about the headstone, or wants the watch, or seems to think their loss is the biggest.
 
-Each of them knew someone slightly different, from school, or work, or across a dinner table. And their bad days seldom fall on yours. So people who could be a comfort to each other end up sore.
+Each of them knew someone slightly different, from school, or work, or home. And their bad days seldom fall on yours. So people who could be a comfort to each other end up sore.
 
 You can't do their grieving, and you need not match it. Sometimes a plain question clears the air. "What do you miss most?" Then take turns.`,
   },

@@ -1,4 +1,6 @@
+import { CARE_GUIDE_SCRIPTS } from '../care/guideScripts';
 import { STEPS } from '../lessons';
+import { WEEKLY_NOTES } from '../notes';
 import { PRACTICES } from '../practices';
 import { READINGS } from '../readings';
 import { renderTemplate, splitParagraphs } from '../templates';
@@ -21,10 +23,12 @@ function createReadingSegments(title: string, body: TemplateText): ScriptSegment
 
 function listScriptSources(): ScriptSource[] {
   return [
-    ...[...CUE_SCRIPTS, ...LESSON_SCRIPTS].map(({ audioAsset, segments }) => ({
-      audioAsset,
-      loadSegments: () => segments,
-    })),
+    ...[...CUE_SCRIPTS, ...LESSON_SCRIPTS, ...CARE_GUIDE_SCRIPTS].map(
+      ({ audioAsset, segments }) => ({
+        audioAsset,
+        loadSegments: () => segments,
+      })
+    ),
     ...PRACTICES.map(({ audioAsset, loadDetails }) => ({
       audioAsset,
       loadSegments: () => loadDetails().segments,
@@ -36,6 +40,10 @@ function listScriptSources(): ScriptSource[] {
     ...READINGS.map(({ audioAsset, title, loadDetails }) => ({
       audioAsset,
       loadSegments: () => createReadingSegments(title, loadDetails().body),
+    })),
+    ...WEEKLY_NOTES.map(({ audioAsset, title, loadBody }) => ({
+      audioAsset,
+      loadSegments: () => createReadingSegments(title, loadBody()),
     })),
   ];
 }
