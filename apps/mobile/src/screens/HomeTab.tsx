@@ -35,7 +35,7 @@ export function HomeTab() {
         <Column gap={8}>
           {waitingLetter}
           <CheckInPrompt hasCheckedInToday={latestCheckIn?.localDate === today} />
-          <ShortcutGrid />
+          <ShortcutGrid today={today} />
           {!nextStep && <RevisitLessonsCard />}
         </Column>
       </Column>

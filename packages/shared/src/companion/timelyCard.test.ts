@@ -4,8 +4,8 @@ const selectFrom = (...names) =>
   selectTimelyCard(Object.fromEntries(names.map((name) => [name, name])));
 
 test.each([
-  ['grounding', 'notCoping'],
-  ['notCoping', 'hardDayNote'],
+  ['notCoping', 'grounding'],
+  ['grounding', 'hardDayNote'],
   ['hardDayNote', 'night'],
   ['night', 'date'],
   ['date', 'letter'],

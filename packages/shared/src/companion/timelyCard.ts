@@ -5,8 +5,8 @@ const HARD_DAY_NOTE_DURATION_MS = 3 * 3_600_000;
 
 /** Highest priority first. */
 export const TIMELY_CARD_ORDER = [
-  'grounding',
   'notCoping',
+  'grounding',
   'hardDayNote',
   'night',
   'date',

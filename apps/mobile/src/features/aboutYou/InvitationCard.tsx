@@ -5,10 +5,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { OfferCard } from '@/components/cards';
 import { presentToast, useAsyncAction, useIsScreenVisible, useSettings } from '@/hooks';
 
-/** A card that outranks this one can replace it when its query resolves. */
-const MIN_VISIBLE_DURATION_MS = 500;
+interface InvitationCardProps {
+  today: LocalDate;
+  /** False while a card that outranks this one can still load and replace it. */
+  isSettled: boolean;
+}
 
-export function InvitationCard({ today }: { today: LocalDate }) {
+export function InvitationCard({ today, isSettled }: InvitationCardProps) {
   const navigation = useNavigation();
   const isVisible = useIsScreenVisible();
   const [{ invitationDate }, updateHomeSettings] = useSettings('homeSettings');
@@ -18,10 +21,8 @@ export function InvitationCard({ today }: { today: LocalDate }) {
     updateHomeSettings({ invitationDate: today }).catch(() => {});
   });
   useEffect(() => {
-    if (!isVisible || invitationDate !== null) return undefined;
-    const timeout = setTimeout(() => recordInvitationDate(), MIN_VISIBLE_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [isVisible, invitationDate]);
+    if (isVisible && isSettled && invitationDate === null) recordInvitationDate();
+  }, [isVisible, isSettled, invitationDate]);
 
   const declineInvitation = useAsyncAction(async () => {
     await updateHomeSettings({ invitationClosed: true });

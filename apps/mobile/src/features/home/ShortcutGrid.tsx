@@ -1,9 +1,10 @@
+import { isTaskListOffered, type LocalDate } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
 import { AppText, Surface, Touchable } from '@/components/ui';
-import { useSettings } from '@/hooks';
+import { useProfile, useSettings } from '@/hooks';
 import { createStyleHook, gaps, layoutMetrics, radii, useAppTheme } from '@/theme';
 
 const MIN_CELL_WIDTH = 159;
@@ -13,14 +14,26 @@ const SHORTCUTS = [
   { label: 'Find support', icon: 'magnify', tintName: 'sky', routeName: 'FindSupport' },
   { label: 'Nights', icon: 'weather-night', tintName: 'violet', routeName: 'Nights' },
   { label: 'Remembering', icon: 'flower-outline', tintName: 'rose', routeName: 'Remembering' },
+  {
+    label: 'Things to sort out',
+    icon: 'clipboard-text-outline',
+    tintName: 'amber',
+    routeName: 'ThingsToSortOut',
+  },
 ] as const;
 
-export function ShortcutGrid() {
+export function ShortcutGrid({ today }: { today: LocalDate }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { tints } = useAppTheme();
   const [rememberingSettings] = useSettings('rememberingSettings');
-  const hiddenRouteNames = [!rememberingSettings.isShown && 'Remembering'];
+  const [{ estimatedLossDate }] = useSettings('lossDetails');
+  const { profile } = useProfile();
+  const offersTaskList = profile && isTaskListOffered(estimatedLossDate, profile.createdAt, today);
+  const hiddenRouteNames = [
+    !rememberingSettings.isShown && 'Remembering',
+    !offersTaskList && 'ThingsToSortOut',
+  ];
   const shortcuts = SHORTCUTS.filter(({ routeName }) => !hiddenRouteNames.includes(routeName));
 
   return (

@@ -94,6 +94,18 @@ test.each([
   expect(screen.getByText('Dear me.')).toBeVisible();
 });
 
+test.each([
+  ['2026-12-18', 1],
+  ['2026-08-08', 0],
+])(
+  'after a death on %s, Home has %i shortcuts to Things to sort out',
+  async (estimatedLossDate, expectedCount) => {
+    await launchWithRecords({ lossDetails: [buildRecord('lossDetails', { estimatedLossDate })] });
+
+    expect(screen.queryAllByLabelText('Things to sort out')).toHaveLength(expectedCount);
+  }
+);
+
 describe('a due action', () => {
   test.each([
     ['2027-01-09', false],

@@ -36,9 +36,11 @@ export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
   const lowMoodPattern = useLowMoodPattern(today);
   const action = useDueAction(today);
   const letter = useDueLetter();
-  const hasHardDayNote = Boolean(useHardDayNote().data);
+  const hardDayNote = useHardDayNote().data;
+  // Queries resolve in the order of these calls.
+  const isSettled = hardDayNote !== undefined;
 
-  const offersHardDayNote = hasHardDayNote && latestCheckIn && isHardDayNoteDue(latestCheckIn, now);
+  const offersHardDayNote = hardDayNote && latestCheckIn && isHardDayNoteDue(latestCheckIn, now);
   const appendHardDayNote = (helpOffer: ReactElement) => (
     <>
       {helpOffer}
@@ -77,7 +79,7 @@ export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
       <UpcomingDateCard key={plannedDate.importantDate.id} upcomingDate={plannedDate} />
     ),
     invitation: isReturning && isInvitationOpen(homeSettings, estimatedLossDate, today) && (
-      <InvitationCard today={today} />
+      <InvitationCard today={today} isSettled={isSettled} />
     ),
     suggestion: canSuggest && <SuggestionCard today={today} latestCheckIn={latestCheckIn} />,
   });
