@@ -6,6 +6,8 @@ import type { CachedSettings } from '@/services/settingsCache/SettingsCache';
 import { useRecordStore, useServices } from '@/store';
 import { NightScreenContext, ThemeScope } from '@/theme';
 
+import { WelcomeTextScaleContext } from './WelcomeTextSizeButton';
+
 const NIGHT_START_HOUR = 22;
 const NIGHT_END_HOUR = 6;
 
@@ -36,6 +38,7 @@ export function ProfileTheme({ children }: { children: ReactNode }) {
   const settings = useDisplaySettings();
   const systemPalette = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [systemReduceMotion, setSystemReduceMotion] = useState(false);
+  const [welcomeTextScale, setWelcomeTextScale] = useState<number | null>(null);
   const [nightScreenCount, countNightScreen] = useReducer(
     (count: number, change: number) => count + change,
     0
@@ -58,10 +61,12 @@ export function ProfileTheme({ children }: { children: ReactNode }) {
   return (
     <ThemeScope
       paletteName={isNight ? 'night' : dayPalette}
-      textScale={settings?.textScale ?? 1}
+      textScale={(settings?.onboardingDone ? null : welcomeTextScale) ?? settings?.textScale ?? 1}
       reduceMotion={settings?.reduceMotion ?? systemReduceMotion}
     >
-      <NightScreenContext value={countNightScreen}>{children}</NightScreenContext>
+      <NightScreenContext value={countNightScreen}>
+        <WelcomeTextScaleContext value={setWelcomeTextScale}>{children}</WelcomeTextScaleContext>
+      </NightScreenContext>
     </ThemeScope>
   );
 }

@@ -1,2 +1,3 @@
 export { DisplaySettings } from './DisplaySettings';
 export { ProfileTheme } from './ProfileTheme';
+export { WelcomeTextSizeButton } from './WelcomeTextSizeButton';
