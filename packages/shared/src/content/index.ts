@@ -5,6 +5,7 @@ export type { FollowUp } from './declarations';
 export { EMERGENCY_SIGNS_TEXT } from './emergencySigns';
 export { JOURNAL_PROMPT_THEMES } from './journalPrompts';
 export { EMOTION_LABELS, VALUE_LABELS } from './labels';
+export { LEAF_EXERCISE } from './leafExercise';
 export { LESSONS, getLesson, getStep } from './lessons';
 export type { Lesson } from './lessons/types';
 export { WEEKLY_NOTES, type WeeklyNote } from './notes';

@@ -1,4 +1,4 @@
-import { isActionOverdue, partitionActions, setActionStatus } from './actions';
+import { isActionOverdue, listCurrentActions, setActionStatus } from './actions';
 
 const TODAY = '2027-01-08';
 const LATE_TODAY = new Date(2027, 0, 8, 23, 30).toISOString();
@@ -26,20 +26,24 @@ test('setActionStatus keeps doneAt of an action that is already done', () => {
 });
 
 test('current actions are ordered by due date, with undated ones last', () => {
-  const actions = [null, '2027-02-01', '2026-12-01'].map((dueDate) => buildAction({ dueDate }));
+  const actions = [null, '2027-02-01', '2026-12-01'].map((dueDate, id) =>
+    buildAction({ id, dueDate })
+  );
 
-  expect(partitionActions(actions, TODAY).currentActions).toEqual(actions.toReversed());
+  expect(listCurrentActions(actions, TODAY)).toEqual(actions.toReversed());
 });
 
-test('an action done on the local day is still current', () => {
-  const actions = [buildAction({ status: 'done', doneAt: LATE_TODAY })];
-
-  expect(partitionActions(actions, TODAY)).toEqual({ currentActions: actions, pastActions: [] });
+test.each([
+  [LATE_TODAY, 1],
+  [LATE_YESTERDAY, 0],
+])('an action done at %s is current only on that local day', (doneAt, expectedCount) => {
+  expect(listCurrentActions([buildAction({ status: 'done', doneAt })], TODAY)).toHaveLength(
+    expectedCount
+  );
 });
 
-test('past actions are ordered by finish time, newest first', () => {
-  const dropped = buildAction({ status: 'dropped', updatedAt: LAST_YEAR });
-  const done = buildAction({ status: 'done', doneAt: LATE_YESTERDAY });
+test('an action that is passed twice is listed once', () => {
+  const action = buildAction({ id: 'action-1' });
 
-  expect(partitionActions([dropped, done], TODAY).pastActions).toEqual([done, dropped]);
+  expect(listCurrentActions([action, { ...action }], TODAY)).toEqual([action]);
 });

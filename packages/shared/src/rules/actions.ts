@@ -18,28 +18,20 @@ export function setActionStatus(
   return { ...action, status, doneAt, updatedAt: timestamp };
 }
 
-function getDueTimeMs(action: Action): number {
-  return Date.parse(action.dueDate ?? MAX_LOCAL_DATE);
+function getSortKey({ dueDate, createdAt, id }: Action): string {
+  return [dueDate ?? MAX_LOCAL_DATE, createdAt, id].join();
 }
 
-function getFinishTimeMs(action: Action): number {
-  return Date.parse(action.doneAt ?? action.updatedAt);
+function isCurrentAction({ status, doneAt, updatedAt }: Action, today: LocalDate): boolean {
+  return status === 'planned' || toLocalDate(new Date(doneAt ?? updatedAt)) === today;
 }
 
 /**
- * currentActions are planned or were finished today, earliest due date first, so a row does not
- * move when it is checked. pastActions are the rest, most recently finished first.
+ * Returns each action that is planned or was finished today, once. They are ordered by due date and
+ * then by age, so a row does not move when it is checked.
  */
-export function partitionActions(actions: readonly Action[], today: LocalDate) {
-  const isCurrent = (action: Action) =>
-    action.status === 'planned' || toLocalDate(new Date(getFinishTimeMs(action))) === today;
-
-  return {
-    currentActions: actions
-      .filter(isCurrent)
-      .sort((first, second) => getDueTimeMs(first) - getDueTimeMs(second)),
-    pastActions: actions
-      .filter((action) => !isCurrent(action))
-      .sort((first, second) => getFinishTimeMs(second) - getFinishTimeMs(first)),
-  };
+export function listCurrentActions(actions: readonly Action[], today: LocalDate): Action[] {
+  return [...new Map(actions.map((action) => [action.id, action])).values()]
+    .filter((action) => isCurrentAction(action, today))
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }

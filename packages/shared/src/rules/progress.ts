@@ -33,11 +33,23 @@ export function countCompleteLessons(progress: readonly StepProgress[]): number 
   return filterLessons('complete', progress).length;
 }
 
+export function findUnfinishedStep(lesson: Lesson, progress: readonly StepProgress[]): Step | null {
+  return lesson.steps.find((step) => getStepStatus(step.id, progress) !== 'complete') ?? null;
+}
+
+/** Returns the first unfinished lesson after this one, or else the first before it. */
+export function findNextLesson(lesson: Lesson, progress: readonly StepProgress[]): Lesson | null {
+  const unfinished = LESSONS.filter(
+    (other) => other.id !== lesson.id && findUnfinishedStep(other, progress)
+  );
+  return unfinished.find(({ order }) => order > lesson.order) ?? unfinished[0] ?? null;
+}
+
 /** Returns null when every lesson is complete. */
 export function getContinueStep(progress: readonly StepProgress[]): Step | null {
   const lesson =
     filterLessons('inProgress', progress)[0] ?? filterLessons('notStarted', progress)[0];
-  return lesson?.steps.find((step) => getStepStatus(step.id, progress) !== 'complete') ?? null;
+  return lesson ? findUnfinishedStep(lesson, progress) : null;
 }
 
 /** Completing a step again changes only completedAt. */

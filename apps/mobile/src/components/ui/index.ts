@@ -21,6 +21,7 @@ export { ProgressTrack } from './ProgressTrack';
 export { QueryErrorNotice } from './QueryErrorNotice';
 export { RecyclingList } from './RecyclingList';
 export { Reveal } from './reveal/Reveal';
+export { RevealOnReturn } from './reveal/RevealOnReturn';
 export { RowGroup } from './RowGroup';
 export { SearchInput } from './SearchInput';
 export { Column, Row } from './Stack';

@@ -29,7 +29,8 @@ function AudioStepPage({ step, playback }: AudioStepProps & { playback: Playback
     <StepPage
       step={step}
       hasStarted={hasStarted}
-      hasPrimaryAction={!hasEnded}
+      isWorkDone={hasEnded}
+      repeatAction={{ label: 'Replay', onPress: playback.play }}
       footer={<GuideFooter playback={playback} isBodyScan={isBodyScan} />}
     >
       {isBodyScan ? <BodyScanCard playback={playback} /> : <GuideScene sceneId={step.lessonId} />}

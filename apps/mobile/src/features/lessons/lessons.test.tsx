@@ -1,3 +1,4 @@
+import { getLesson, LESSONS } from '@linden/shared';
 import {
   enterText,
   failNextWrite,
@@ -60,4 +61,51 @@ test('a failed Mark complete keeps the step open for a retry', async () => {
   await pressControl('Mark complete');
 
   expect(screen.getByText('In progress, 25%')).toBeVisible();
+});
+
+test('Leave keeps the breathing settings that she chose', async () => {
+  await launchWithRecords();
+  const step = getLesson('L1').steps.find(({ type }) => type === 'breathing');
+  await openStep(step.id);
+  await pressControl('5 minutes');
+  await pressControl('Leave');
+  await pressControl(`${step.title}, In progress`);
+
+  expect(screen.getByLabelText('5 minutes')).toBeChecked();
+});
+
+describe('Lesson Detail', () => {
+  const { closing, steps } = getLesson('L1');
+
+  async function openFirstLesson(completedSteps) {
+    await launchWithRecords({
+      stepProgress: completedSteps.map(({ id }) => buildRecord('stepProgress', { stepId: id })),
+    });
+    await pressControl('Lessons');
+    await pressControl(/^Lesson 1,/);
+  }
+
+  test('shows the closing words and the skill only after the last step', async () => {
+    await openFirstLesson(steps.slice(0, 3));
+    expect(screen.queryByText(closing.words)).toBeNull();
+    await pressControl('Go to step 4');
+    await pressControl('Mark complete');
+
+    for (const text of ['Complete, 100%', closing.words, closing.skill.text, closing.next.text]) {
+      expect(screen.getByText(text)).toBeVisible();
+    }
+  });
+
+  test('leads past complete lessons to the next unfinished one', async () => {
+    await openFirstLesson([...steps, ...getLesson('L2').steps]);
+    await pressControl('Go to Lesson 3');
+
+    expect(screen.getByText(getLesson('L3').summary)).toBeVisible();
+  });
+
+  test('leads to Find support once every lesson is complete', async () => {
+    await openFirstLesson(LESSONS.flatMap((lesson) => lesson.steps));
+
+    expect(screen.getByLabelText('Find support')).toBeVisible();
+  });
 });

@@ -1,17 +1,16 @@
 import { Scene } from '@/components/illustrations';
-import { AppText, Reveal, Surface } from '@/components/ui';
+import { AppButton, AppText, Reveal, Surface } from '@/components/ui';
 import { useAnnouncement } from '@/hooks';
 import { useAppTheme } from '@/theme';
 
-import { SaveThoughtButton } from './SaveThoughtButton';
-import type { ThoughtForm } from './useThoughtForm';
+import type { ThoughtExercise } from './useThoughtExercise';
 
 const TITLE = 'That is a lot to carry alone';
 const MESSAGE =
   'It can be hard to put that into words. You deserve to have someone hear it. Help now has people you can talk to.';
 
 /** Replaces the reframe and the leaf when a thought mentions self-harm. */
-export function HelpOffer({ form }: { form: ThoughtForm }) {
+export function HelpOffer({ exercise }: { exercise: ThoughtExercise }) {
   const { isLargeText } = useAppTheme();
   useAnnouncement(`${TITLE}. ${MESSAGE}`);
   return (
@@ -28,7 +27,15 @@ export function HelpOffer({ form }: { form: ThoughtForm }) {
           </AppText>
         </Surface>
       </Reveal>
-      <SaveThoughtButton form={form} variant="secondary" />
+      <Surface>
+        <AppText variant="footnoteStrong" color="textMuted">
+          {exercise.isSaved ? 'Your words, saved in the Journal tab' : 'Your words'}
+        </AppText>
+        <AppText variant="prose">{exercise.shownText}</AppText>
+        {!exercise.isSaved && (
+          <AppButton label="Save thought" variant="secondary" onPress={exercise.saveThought} />
+        )}
+      </Surface>
     </>
   );
 }

@@ -1,17 +1,7 @@
-import { formatDateWithWeekday, type ThoughtNote } from '@linden/shared';
+import type { ThoughtNote } from '@linden/shared';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import {
-  AppButton,
-  AppText,
-  ConfirmDialog,
-  EmptyView,
-  Page,
-  PagedList,
-  PageTitle,
-  Surface,
-} from '@/components/ui';
+import { AppButton, ConfirmDialog, EmptyView, Page, PagedList, PageTitle } from '@/components/ui';
 import {
   DELETE_FAILED_MESSAGE,
   presentToast,
@@ -19,30 +9,12 @@ import {
   useCommit,
   type PageLoader,
 } from '@/hooks';
-import { gaps } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
+
+import { SavedThoughtCard } from './SavedThoughtCard';
 
 const loadThoughtPage: PageLoader<ThoughtNote> = (repository, request) =>
   repository.thoughtNote.listPage(request);
-
-function SavedThought({ note, onDelete }: { note: ThoughtNote; onDelete: () => void }) {
-  return (
-    <Surface style={styles.card}>
-      <AppText variant="footnoteStrong" color="textMuted">
-        {formatDateWithWeekday(note.localDate)}
-      </AppText>
-      <AppText variant="prose">{note.reframed}</AppText>
-      <AppButton
-        label="Delete"
-        accessibilityLabel={`Delete thought: ${note.text}`}
-        icon="trash-can-outline"
-        variant="plain"
-        onPress={onDelete}
-        style={styles.deleteButton}
-      />
-    </Surface>
-  );
-}
 
 export function SavedThoughtsScreen({ navigation }: ScreenProps<'SavedThoughts'>) {
   const commit = useCommit();
@@ -55,25 +27,22 @@ export function SavedThoughtsScreen({ navigation }: ScreenProps<'SavedThoughts'>
   }, DELETE_FAILED_MESSAGE);
 
   return (
-    <Page isScrollable={false}>
+    <Page
+      isScrollable={false}
+      footer={<AppButton label="Notice a thought" onPress={() => navigation.navigate('Leaf')} />}
+    >
       <PagedList
         recordType="thoughtNote"
         loadPage={loadThoughtPage}
-        header={<PageTitle title="Saved thoughts" />}
+        header={<PageTitle title="Saved thoughts" subtitle="Kept here until you delete them." />}
         renderItem={({ item }) => (
-          <SavedThought note={item} onDelete={() => setNoteIdToDelete(item.id)} />
+          <SavedThoughtCard note={item} onDelete={() => setNoteIdToDelete(item.id)} />
         )}
         emptyView={
           <EmptyView
             sceneId="emptyThoughts"
-            message="Thoughts that you save in the Unhooking lesson will appear here."
-          >
-            <AppButton
-              label="Open Unhooking"
-              variant="secondary"
-              onPress={() => navigation.navigate('LessonDetail', { lessonId: 'L2' })}
-            />
-          </EmptyView>
+            message="Thoughts that you save will appear here, from Lesson 2 or from the button below."
+          />
         }
       />
       <ConfirmDialog
@@ -89,8 +58,3 @@ export function SavedThoughtsScreen({ navigation }: ScreenProps<'SavedThoughts'>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: gaps[4], paddingBottom: gaps[4] },
-  deleteButton: { alignSelf: 'flex-end', marginRight: -gaps[12] },
-});

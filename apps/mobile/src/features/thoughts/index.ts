@@ -1,2 +1,3 @@
+export { LeafScreen } from './LeafScreen';
 export { SavedThoughtsScreen } from './SavedThoughtsScreen';
 export { UnhookStep } from './UnhookStep';

@@ -5,24 +5,28 @@ import { AppButton, Column, DeleteButton, Notice, Page, TextField } from '@/comp
 import { ActionIdeas } from './ActionIdeas';
 import { DueDateField } from './DueDateField';
 import { useActionForm, type ActionFormOptions } from './useActionForm';
+import { ValueField } from './ValueField';
 
-interface ActionFormProps extends ActionFormOptions {
-  stepId?: string | undefined;
-}
-
-export function ActionForm({ stepId, ...options }: ActionFormProps) {
-  const { storedAction, valueLabel } = options;
+export function ActionForm(options: ActionFormOptions) {
+  const { storedAction, valueLabel, initialText, stepId } = options;
   const form = useActionForm(options);
   const status = storedAction?.status ?? 'planned';
 
   return (
     <Page
       title={storedAction ? 'Edit action' : 'New action'}
-      subtitle={`For ${valueLabel}`}
+      subtitle={
+        form.asksForValue
+          ? 'Kept in Journal, under Values & Actions'
+          : `For ${form.values.valueLabel}`
+      }
       background="card"
       footer={<AppButton label="Save" onPress={() => form.saveAction(status)} />}
     >
       {form.notices}
+      {storedAction && initialText !== undefined && (
+        <Notice icon="check" message="You have already planned this. You can change it here." />
+      )}
       {status === 'dropped' && (
         <Notice icon="archive-outline" tintName="amber" message="You set this one aside.">
           <AppButton label="Bring back" onPress={() => form.saveAction('planned')} />
@@ -41,6 +45,14 @@ export function ActionForm({ stepId, ...options }: ActionFormProps) {
           stepId={stepId}
           text={form.values.text}
           onSelect={(text) => form.setValues({ text })}
+        />
+      )}
+      {form.asksForValue && (
+        <ValueField
+          selectedLabel={form.values.valueLabel}
+          suggestedLabel={valueLabel}
+          error={form.getError('valueLabel')}
+          onSelect={(label) => form.setValues({ valueLabel: label })}
         />
       )}
       <DueDateField

@@ -1,32 +1,66 @@
-import { formatCount, type Action } from '@linden/shared';
-import { useState, type ReactNode } from 'react';
+import { formatCount, type Action, type Value } from '@linden/shared';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { Glyph } from '@/components/icons/Glyph';
-import { AppButton, AppText, Touchable } from '@/components/ui';
+import { AppButton, AppText, QueryErrorNotice, Touchable } from '@/components/ui';
+import { useRepositoryQuery } from '@/hooks';
+import type { Repository } from '@/services/repository/Repository';
 import { createStyleHook, gaps, useAppTheme } from '@/theme';
+
+import type { ValueSummary } from './actionQueries';
 
 const PAGE_SIZE = 10;
 
 interface PastActionListProps {
-  valueLabel: string;
-  actions: readonly Action[];
+  value: Value;
+  summary: ValueSummary;
   renderAction: (action: Action) => ReactNode;
 }
 
-/** Collapsed at first, then expanded one page at a time. */
-export function PastActionList({ valueLabel, actions, renderAction }: PastActionListProps) {
+function PastActionRows({ value, summary, renderAction }: PastActionListProps) {
+  const { listedActions, pastCount } = summary;
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  // Actions finished today match the filter too, but are listed above.
+  const limit = visibleCount + listedActions.length;
+  const loadPage = useCallback(
+    ({ action }: Repository) =>
+      action.listPage({ cursor: null, limit }, { valueId: value.id, status: { not: 'planned' } }),
+    [value.id, limit]
+  );
+  const { data: page, hasFailed, retry } = useRepositoryQuery(['action'], loadPage);
+
+  if (hasFailed) return <QueryErrorNotice onRetry={retry} />;
+  return (
+    <>
+      {page?.items
+        .filter((action) => !listedActions.some(({ id }) => id === action.id))
+        .slice(0, visibleCount)
+        .map(renderAction)}
+      {page && visibleCount < pastCount && (
+        <AppButton
+          label="Show more"
+          accessibilityLabel={`Show more for ${value.label}`}
+          variant="plain"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Collapsed at first, then read one page at a time. */
+export function PastActionList(props: PastActionListProps) {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const [visibleCount, setVisibleCount] = useState(0);
-  const isExpanded = visibleCount > 0;
-  const label = `Earlier actions (${formatCount(actions.length)})`;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const label = `Earlier actions (${formatCount(props.summary.pastCount)})`;
 
   return (
     <>
       <Touchable
-        accessibilityLabel={`${label} for ${valueLabel}`}
+        accessibilityLabel={`${label} for ${props.value.label}`}
         aria-expanded={isExpanded}
-        onPress={() => setVisibleCount(isExpanded ? 0 : PAGE_SIZE)}
+        onPress={() => setIsExpanded(!isExpanded)}
         style={styles.toggle}
       >
         <AppText variant="bodyStrong" color="textMuted" style={styles.label}>
@@ -34,15 +68,7 @@ export function PastActionList({ valueLabel, actions, renderAction }: PastAction
         </AppText>
         <Glyph name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.outline} />
       </Touchable>
-      {actions.slice(0, visibleCount).map(renderAction)}
-      {isExpanded && visibleCount < actions.length && (
-        <AppButton
-          label="Show more"
-          accessibilityLabel={`Show more for ${valueLabel}`}
-          variant="plain"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {isExpanded && <PastActionRows {...props} />}
     </>
   );
 }

@@ -1,26 +1,38 @@
-import { partitionActions, type Action, type LocalDate, type Value } from '@linden/shared';
+import { formatCount, type Action, type LocalDate, type Value } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { AppButton, AppText, Row, Surface } from '@/components/ui';
+import { AppButton, AppText, RevealOnReturn, Row, Surface } from '@/components/ui';
 import { createStyleHook, radii, layoutMetrics, gaps } from '@/theme';
 
+import type { ValueSummary } from './actionQueries';
 import { ActionRow } from './ActionRow';
 import { DeleteValueDialog } from './DeleteValueDialog';
 import { PastActionList } from './PastActionList';
 
 interface ValueCardProps {
   value: Value;
-  actions: readonly Action[];
+  summary: ValueSummary;
   today: LocalDate;
+  /** An action created after this time is scrolled into view. */
+  openedAt: string;
   stepId: string | undefined;
+  onShowMorePlanned: () => void;
 }
 
-export function ValueCard({ value, actions, today, stepId }: ValueCardProps) {
+export function ValueCard({
+  value,
+  summary,
+  today,
+  openedAt,
+  stepId,
+  onShowMorePlanned,
+}: ValueCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { currentActions, pastActions } = partitionActions(actions, today);
+  const { listedActions, morePlannedCount, pastCount } = summary;
+  const morePlannedLabel = `${formatCount(morePlannedCount)} more planned`;
   const valueLabel = value.label;
 
   const renderAction = (action: Action) => (
@@ -45,17 +57,39 @@ export function ValueCard({ value, actions, today, stepId }: ValueCardProps) {
           onPress={() => setIsDialogOpen(true)}
         />
       </Row>
-      {currentActions.map(renderAction)}
+      {listedActions.map((action) =>
+        action.createdAt < openedAt ? (
+          renderAction(action)
+        ) : (
+          <RevealOnReturn key={action.id} isActive>
+            {renderAction(action)}
+          </RevealOnReturn>
+        )
+      )}
+      {listedActions.length === 0 && (
+        <AppText color="textMuted" style={styles.emptyText}>
+          Nothing is planned just now.
+        </AppText>
+      )}
+      {morePlannedCount > 0 && (
+        <AppButton
+          label={morePlannedLabel}
+          accessibilityLabel={`${morePlannedLabel} for ${valueLabel}`}
+          icon="chevron-down"
+          variant="plain"
+          onPress={onShowMorePlanned}
+        />
+      )}
       <AppButton
         label="Add an action"
         accessibilityLabel={`Add an action for ${valueLabel}`}
         icon="plus"
-        variant="secondary"
+        variant="plain"
         style={styles.addButton}
         onPress={() => navigation.navigate('ActionEditor', { valueLabel, stepId })}
       />
-      {pastActions.length > 0 && (
-        <PastActionList valueLabel={valueLabel} actions={pastActions} renderAction={renderAction} />
+      {pastCount > 0 && (
+        <PastActionList value={value} summary={summary} renderAction={renderAction} />
       )}
       <DeleteValueDialog
         value={value}
@@ -83,5 +117,6 @@ const useStyles = createStyleHook(({ tints }) => ({
     paddingVertical: gaps[8],
     color: tints.amber.foreground,
   },
-  addButton: { margin: gaps[16] },
+  emptyText: { paddingHorizontal: gaps[16], paddingTop: gaps[16] },
+  addButton: { justifyContent: 'flex-start', marginBottom: gaps[4] },
 }));

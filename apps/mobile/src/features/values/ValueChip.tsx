@@ -19,8 +19,7 @@ export function ValueChip({ label, onDeselect }: { label: string; onDeselect: ()
     if (!value) return addValue(label);
 
     onDeselect();
-    const actions = await repository.action.list();
-    if (actions.some((action) => action.valueId === value.id)) {
+    if ((await repository.action.count({ valueId: value.id }, 1)) > 0) {
       setIsDialogOpen(true);
     } else {
       await deleteValue(value);

@@ -1,42 +1,60 @@
 import type { StepOfType } from '@linden/shared';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { AppText, Paragraphs, Surface, TitledSection } from '@/components/ui';
 import { getStepDraftKey, StepPage } from '@/features/lessons';
-import { useRecords, useTemplateRenderer } from '@/hooks';
+import { useRecords, useRepositoryQuery, useTemplateRenderer } from '@/hooks';
+import type { Repository } from '@/services/repository/Repository';
 import { LESSON_TINTS } from '@/theme';
 
+import { PlanActionButton } from './PlanActionButton';
+import { ACTION_SAVED_MESSAGE } from './useActionForm';
 import { useCustomValueForm } from './useCustomValueForm';
 import { ValueCardList } from './ValueCardList';
 import { ValuePicker } from './ValuePicker';
+
+/** True once she has planned an action since starting the step, or since reopening a complete one. */
+function useHasPlannedAction(stepId: string): boolean {
+  const progress = useRecords('stepProgress').find((record) => record.stepId === stepId);
+  const [startedAt] = useState(() => {
+    const now = new Date().toISOString();
+    return progress?.status === 'inProgress' && progress.updatedAt < now ? progress.updatedAt : now;
+  });
+  const countActions = useCallback(
+    ({ action }: Repository) =>
+      action.count({ createdAt: { min: startedAt, max: new Date().toISOString() } }, 1),
+    [startedAt]
+  );
+  return Boolean(useRepositoryQuery(['action', 'value'], countActions).data);
+}
 
 export function ValuesStep({ step }: { step: StepOfType<'values'> }) {
   const renderText = useTemplateRenderer();
   const values = useRecords('value');
   const [initialValueCount] = useState(values.length);
   const customValueForm = useCustomValueForm(getStepDraftKey(step.id));
+  const hasPlannedAction = useHasPlannedAction(step.id);
 
   return (
     <StepPage
       step={step}
-      footer={null}
-      isWorkDone
       form={customValueForm}
-      hasStarted={values.length !== initialValueCount}
+      hasStarted={hasPlannedAction || values.length !== initialValueCount}
       beforeExit={async (reason) => reason === 'leave' || customValueForm.savePendingText()}
+      footer={<PlanActionButton stepId={step.id} customValueForm={customValueForm} />}
+      isWorkDone={hasPlannedAction}
+      note={hasPlannedAction ? ACTION_SAVED_MESSAGE : null}
     >
       <Paragraphs template={step.body} />
       <Surface tintName={LESSON_TINTS[step.lessonId]}>
         <AppText variant="heading">{renderText(step.prompt)}</AppText>
       </Surface>
       <ValuePicker customValueForm={customValueForm} />
-      <TitledSection title="Plan a small action">
-        {values.length > 0 ? (
+      {values.length > 0 && (
+        <TitledSection title="Your values and actions">
           <ValueCardList stepId={step.id} />
-        ) : (
-          <AppText color="textMuted">Choose a word above, and you can plan one here.</AppText>
-        )}
-      </TitledSection>
+        </TitledSection>
+      )}
     </StepPage>
   );
 }

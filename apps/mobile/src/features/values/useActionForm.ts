@@ -3,6 +3,7 @@ import {
   fieldSchemas,
   findValueByLabel,
   recordSchemas,
+  requireChoice,
   setActionStatus,
   type Action,
   type RecordSave,
@@ -11,57 +12,79 @@ import {
 } from '@linden/shared';
 
 import { useForm } from '@/components/forms';
+import { useAsyncAction, useRecords } from '@/hooks';
+import { useServices } from '@/store';
+import type { StackRoutes } from '@/types/routes';
 
 import { getActionDraftKey } from './actionDraftKey';
+import { findPlannedAction } from './actionQueries';
 
-const SCHEMAS = { text: fieldSchemas.actionText, dueDate: recordSchemas.action.shape.dueDate };
+export const ACTION_SAVED_MESSAGE = 'Saved in Journal, under Values & Actions.';
 
-export interface ActionFormOptions {
-  valueLabel: string;
+const SCHEMAS = {
+  text: fieldSchemas.actionText,
+  dueDate: recordSchemas.action.shape.dueDate,
+  valueLabel: requireChoice(fieldSchemas.valueLabel, 'Please tap a word to keep it under.'),
+};
+
+export interface ActionFormOptions extends Omit<StackRoutes['ActionEditor'], 'actionId'> {
   /** Null for a new action. */
   storedAction: Action | null;
-  /** Set by a hard moment, whose screen does not list the saved action. */
-  initialText?: string;
 }
 
-export function useActionForm({ valueLabel, storedAction, initialText }: ActionFormOptions) {
+function buildActionSave(
+  base: Action | Pick<Action, 'id'>,
+  { valueLabel, ...fields }: ValidValues<typeof SCHEMAS>,
+  status: Action['status'],
+  storedValues: Value[]
+): RecordSave[] {
+  const timestamp = new Date().toISOString();
+  const storedValue = findValueByLabel(storedValues, valueLabel);
+  const value = storedValue ?? createValue(valueLabel, timestamp);
+  const defaults = { status, doneAt: null, createdAt: timestamp, updatedAt: timestamp };
+  const action = { ...defaults, ...base, ...fields, valueId: value.id };
+  const record = setActionStatus(action, status, timestamp);
+  const actionSave: RecordSave = { operation: 'save', type: 'action', record };
+  return storedValue
+    ? [actionSave]
+    : [{ operation: 'save', type: 'value', record: value }, actionSave];
+}
+
+export function useActionForm(options: ActionFormOptions) {
+  const { valueLabel = '', storedAction, initialText } = options;
+  const { repository } = useServices();
+  const values = useRecords('value');
+  const isOffered = initialText !== undefined;
+  // Only a value that she has chosen is ever filled in for her.
+  const initialValue = storedAction
+    ? values.find(({ id }) => id === storedAction.valueId)
+    : findValueByLabel(values, valueLabel);
+
   const form = useForm({
-    draftKey: getActionDraftKey(valueLabel, storedAction),
+    draftKey:
+      isOffered && !storedAction
+        ? { form: 'offeredAction', subject: initialText }
+        : getActionDraftKey(valueLabel, storedAction),
     schemas: SCHEMAS,
     initialValues: {
       text: storedAction?.text ?? initialText ?? '',
       dueDate: storedAction?.dueDate ?? null,
+      valueLabel: initialValue?.label ?? null,
     },
   });
   const id = storedAction?.id ?? form.newRecordId;
 
-  function buildChanges(
-    fields: ValidValues<typeof SCHEMAS>,
-    storedValues: Value[],
-    status: Action['status']
-  ): RecordSave[] {
-    const timestamp = new Date().toISOString();
-    const storedValue = findValueByLabel(storedValues, valueLabel);
-    const value = storedValue ?? createValue(valueLabel, timestamp);
-    const defaults = { id, status, doneAt: null, createdAt: timestamp, updatedAt: timestamp };
-    const action = { ...(storedAction ?? defaults), ...fields, valueId: value.id };
-
-    const changes: RecordSave[] = [];
-    if (!storedValue) changes.push({ operation: 'save', type: 'value', record: value });
-    changes.push({
-      operation: 'save',
-      type: 'action',
-      record: setActionStatus(action, status, timestamp),
-    });
-    return changes;
-  }
-
-  const saveAction = (status: Action['status']) =>
-    void form.save((fields, cache) => buildChanges(fields, cache.value, status), {
-      message: initialText === undefined ? undefined : 'Saved in Journal, under Values & Actions.',
-    });
+  const saveAction = useAsyncAction(async (status: Action['status']) => {
+    const text = form.validate()?.text;
+    if (text === undefined) return;
+    const previous = storedAction ?? (isOffered ? await findPlannedAction(repository, text) : null);
+    await form.save(
+      (fields, cache) => buildActionSave(previous ?? { id }, fields, status, cache.value),
+      { message: isOffered ? ACTION_SAVED_MESSAGE : undefined }
+    );
+  });
 
   const deleteAction = () => void form.remove(() => [{ operation: 'delete', type: 'action', id }]);
 
-  return { ...form, saveAction, deleteAction };
+  return { ...form, saveAction, deleteAction, asksForValue: isOffered || !initialValue };
 }

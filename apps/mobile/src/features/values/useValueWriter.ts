@@ -28,8 +28,14 @@ export function useValueWriter() {
   /** Also deletes the drafts of the value's actions. The repository deletes the actions. */
   const deleteValue = ({ id, label }: Value) =>
     commit(async (cache) => {
-      const actions = (await repository.action.list()).filter(({ valueId }) => valueId === id);
-      const draftKeys = [null, ...actions].map((action) => getActionDraftKey(label, action));
+      const draftedActions = await Promise.all(
+        cache.draft
+          .filter(({ form }) => form === 'action')
+          .map(({ subject }) => repository.action.list({ id: subject, valueId: id }))
+      );
+      const draftKeys = [null, ...draftedActions.flat()].map((action) =>
+        getActionDraftKey(label, action)
+      );
       return [
         { operation: 'delete', type: 'value', id },
         ...draftKeys.filter((key) => findDraft(cache.draft, key)).map(buildDraftDelete),

@@ -1,5 +1,5 @@
 import { LessonDetailScreen } from '@/features/lessons';
-import { SavedThoughtsScreen } from '@/features/thoughts';
+import { LeafScreen, SavedThoughtsScreen } from '@/features/thoughts';
 import { ActionEditorScreen, ValuePickerScreen, ValuesScreen } from '@/features/values';
 import { StepPlayerScreen } from '@/screens/StepPlayerScreen';
 
@@ -9,6 +9,7 @@ export const lessonScreens = (
   <Stack.Group>
     <Stack.Screen name="LessonDetail" getComponent={() => LessonDetailScreen} />
     <Stack.Screen name="StepPlayer" getComponent={() => StepPlayerScreen} />
+    <Stack.Screen name="Leaf" getComponent={() => LeafScreen} />
     <Stack.Screen name="SavedThoughts" getComponent={() => SavedThoughtsScreen} />
     <Stack.Screen name="Values" getComponent={() => ValuesScreen} />
     <Stack.Screen name="ValuePicker" getComponent={() => ValuePickerScreen} />

@@ -1,6 +1,6 @@
 import { createSampleData } from '../../../dev/sampleData';
 import { buildRecord, buildSaveChanges } from '../../fixtures/records';
-import { openStep, pressControls } from '../previewDriver';
+import { getControl, openStep, pressControls } from '../previewDriver';
 
 const OPEN_VALUES = ['Journal', /^Values & Actions/];
 
@@ -33,6 +33,30 @@ export const scenarios = [
     open: (page) => pressControls(page, ...OPEN_VALUES, 'Choose values'),
   },
   { name: 'values-step', changes: createSampleData(), open: (page) => openStep(page, 'L3S3') },
+  {
+    name: 'values-step-planned',
+    async open(page) {
+      await openStep(page, 'L3S3');
+      await pressControls(page, 'Nature');
+      await getControl(page, 'Add an action for Nature').waitFor();
+      await pressControls(page, 'Plan an action', 'Water the plants', 'Save');
+      await getControl(page, 'Edit Water the plants').waitFor();
+    },
+    inView: ['Edit Water the plants', /^Saved in Journal/, 'Mark complete'],
+  },
+  {
+    name: 'values-action-offered',
+    changes: buildSaveChanges({ value: [buildRecord('value')] }),
+    open: (page) =>
+      pressControls(
+        page,
+        /^Hard moments/,
+        /^Left out or overlooked/,
+        'Plan to get in touch',
+        'Save'
+      ),
+    inView: ['Friendship', 'Please tap a word to keep it under.'],
+  },
   {
     name: 'values-action-new-invalid',
     async open(page) {

@@ -13,7 +13,8 @@ export function MakingRoomStep({ step }: { step: StepOfType<'makingRoom'> }) {
       step={step}
       form={exercise.form}
       hasStarted={exercise.phase === 'guide'}
-      hasPrimaryAction={!exercise.isFinished}
+      isWorkDone={exercise.isFinished}
+      repeatAction={{ label: 'Replay', onPress: exercise.finishSession }}
       beforeExit={async (reason) => {
         if (reason === 'complete') exercise.finishSession();
       }}

@@ -17,11 +17,18 @@ interface ReadStepProps {
 export function ReadStep({ step, children }: ReadStepProps) {
   const { playback, listenButton, footer } = useReadingPlayer(step.audioAsset);
   const hasPlayed = usePlaybackState(playback, (state) => state.hasPlayed);
+  const hasEnded = usePlaybackState(playback, (state) => state.status === 'ended');
 
   return (
-    <StepPage step={step} footer={footer} hasStarted={hasPlayed}>
+    <StepPage
+      step={step}
+      footer={footer}
+      hasStarted={hasPlayed}
+      isWorkDone={footer === null || hasEnded}
+      repeatAction={hasEnded ? { label: 'Replay', onPress: playback.play } : null}
+    >
       <GuideScene sceneId={step.sceneId} />
-      {listenButton}
+      {!hasEnded && listenButton}
       <Paragraphs template={step.body} />
       {children}
     </StepPage>

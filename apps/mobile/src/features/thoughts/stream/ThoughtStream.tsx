@@ -1,65 +1,63 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SceneTheme } from '@/components/illustrations';
-import { AppButton, AppText, Column } from '@/components/ui';
+import { AppText, Surface } from '@/components/ui';
 import { useAnnouncement } from '@/hooks';
-import { radii, useAppTheme } from '@/theme';
+import { createStyleHook, gaps, radii } from '@/theme';
 
 import { DraggableLeaf } from './DraggableLeaf';
 import { StreamBackground } from './StreamBackground';
 import { useLoopProgress } from './useLoopProgress';
 
-const DISMISSED_MESSAGE = 'It may come round again, and that is all right. Now notice the room.';
+const CLOSING_WORDS = 'It may come round again, and that is all right. Now notice the room.';
 
-export function ThoughtStream({ text }: { text: string }) {
-  const { reduceMotion } = useAppTheme();
+interface ThoughtStreamProps {
+  text: string;
+  isDismissed: boolean;
+  onDismiss: () => void;
+}
+
+export function ThoughtStream(leafProps: ThoughtStreamProps) {
+  const { isDismissed } = leafProps;
+  const styles = useStyles();
   const loopProgress = useLoopProgress();
   const [streamWidth, setStreamWidth] = useState(0);
-  const [isDismissed, setIsDismissed] = useState(false);
-  const instruction = reduceMotion
-    ? 'Look at it for as long as you like.'
-    : 'Watch it a while, or slide it to the right.';
-
-  useAnnouncement(isDismissed ? DISMISSED_MESSAGE : null);
+  useAnnouncement(isDismissed ? CLOSING_WORDS : null);
 
   return (
-    <Column>
-      <View
-        style={styles.stream}
-        onLayout={({ nativeEvent }) => setStreamWidth(nativeEvent.layout.width)}
-      >
-        <SceneTheme tintName="sky">
+    <View
+      style={styles.stream}
+      onLayout={({ nativeEvent }) => setStreamWidth(nativeEvent.layout.width)}
+    >
+      <SceneTheme tintName="sky">
+        <View style={styles.background}>
           <StreamBackground loopProgress={loopProgress} />
-          <DraggableLeaf
-            text={text}
-            loopProgress={loopProgress}
-            streamWidth={streamWidth}
-            isDismissed={isDismissed}
-            onDismiss={() => setIsDismissed(true)}
-          />
-        </SceneTheme>
-      </View>
-      <AppButton
-        label={isDismissed ? 'See it again' : 'Let it float by'}
-        icon={isDismissed ? 'replay' : 'waves'}
-        variant="secondary"
-        onPress={() => setIsDismissed(!isDismissed)}
-      />
-      <AppText color="textMuted" isCentered>
-        {isDismissed ? DISMISSED_MESSAGE : instruction}
-      </AppText>
-    </Column>
+        </View>
+        {/* Drawn under the leaf, which uncovers the words as it drifts off. */}
+        {isDismissed && (
+          <View style={styles.closingFrame}>
+            <Surface style={styles.closingCard}>
+              <AppText variant="prose" isCentered maxScale={1.3}>
+                {CLOSING_WORDS}
+              </AppText>
+            </Surface>
+          </View>
+        )}
+        <DraggableLeaf loopProgress={loopProgress} streamWidth={streamWidth} {...leafProps} />
+      </SceneTheme>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  // The padding is relative to the width, as the banks' heights are.
-  stream: {
-    alignItems: 'center',
-    paddingTop: '23%',
-    paddingBottom: '2%',
-    borderRadius: radii.hero,
-    overflow: 'hidden',
-  },
+const useStyles = createStyleHook(({ isLargeText }) => {
+  const fill = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 } as const;
+  // Relative to the width, as the banks' heights are. Large text crops the far bank away.
+  const paddingTop = isLargeText ? 0 : '17%';
+  return {
+    stream: { alignItems: 'center', paddingTop, borderRadius: radii.hero, overflow: 'hidden' },
+    background: { ...fill, marginTop: isLargeText ? '-26%' : 0 },
+    closingFrame: { ...fill, alignItems: 'center', paddingTop, paddingHorizontal: gaps[24] },
+    closingCard: isLargeText ? { marginTop: gaps[40] } : { marginTop: 92, maxWidth: 250 },
+  };
 });

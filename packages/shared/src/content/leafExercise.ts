@@ -1,0 +1,12 @@
+/** The leaf's words outside Lesson 2. */
+export const LEAF_EXERCISE = {
+  title: 'Put a thought on a leaf',
+  body: 'Write one thought down, and watch it from a little way off. One line is enough. It is kept only if you save it.',
+  prompt: 'What keeps going round?',
+  exampleThoughts: [
+    'I could have done more',
+    'If only I had known',
+    "I won't manage on my own",
+    'It will always hurt this much',
+  ],
+};
