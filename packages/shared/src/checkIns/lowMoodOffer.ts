@@ -2,7 +2,7 @@
 export const LOW_MOOD_OFFER = {
   titles: {
     sustained: 'These weeks have been hard',
-    acute: 'You have had some very hard days',
+    acute: 'These days have been very hard',
   },
   /** earlyMessage replaces laterMessage for this many months after the death. */
   earlyMonthCount: 3,

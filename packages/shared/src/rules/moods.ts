@@ -4,7 +4,7 @@ import type { LocalDate } from './localDate';
 
 export const MOODS = { veryHard: 1, hard: 2, gettingBy: 3, allRight: 4, good: 5 } as const;
 
-const GROUNDING_OFFER_DURATION_MS = 3_600_000;
+export const GROUNDING_OFFER_DURATION_MS = 3_600_000;
 
 export interface DailyMood {
   localDate: LocalDate;

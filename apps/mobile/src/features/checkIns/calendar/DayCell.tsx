@@ -38,6 +38,8 @@ export const DayCell = memo(function DayCell({
   const startCheckIn = useStartCheckIn(localDate, today);
   const date = parseLocalDate(localDate);
   const weekdayName = WEEKDAY_NAMES[date.getDay()] ?? '';
+  // Voice control needs the accessible name to contain the visible text.
+  const weekdayText = showsWeekday ? weekdayName.slice(0, 3) : weekdayName;
   const isToday = localDate === today;
   const hasCheckIn = meanMood !== undefined;
 
@@ -48,7 +50,7 @@ export const DayCell = memo(function DayCell({
       maxScale={2}
       isCentered
     >
-      {showsWeekday ? `${weekdayName.slice(0, 3)}\n${date.getDate()}` : date.getDate()}
+      {showsWeekday ? `${weekdayText}\n${date.getDate()}` : date.getDate()}
     </AppText>
   );
   if (localDate > today && !hasCheckIn) {
@@ -59,7 +61,7 @@ export const DayCell = memo(function DayCell({
     );
   }
 
-  const dayName = `${isToday ? 'Today' : weekdayName} ${formatDayAndMonth(localDate)}`;
+  const dayName = `${isToday ? 'Today, ' : ''}${weekdayText} ${formatDayAndMonth(localDate)}`;
   return (
     <Touchable
       accessibilityLabel={`${dayName}: ${hasCheckIn ? formatMeanMood(meanMood) : 'check in'}`}

@@ -6,7 +6,7 @@ import { ContactList } from '@/features/help';
 export function TalkToSomeoneScreen() {
   const navigation = useNavigation();
   return (
-    <Page title="Talk to someone" subtitle={'"It has been hard lately" is enough to begin with.'}>
+    <Page title="Talk to someone" subtitle={'You can begin with "It has been hard."'}>
       <RowGroup tintName="peach">
         <LinkRow
           icon="hand-heart-outline"
