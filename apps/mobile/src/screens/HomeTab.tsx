@@ -11,6 +11,7 @@ import {
   ShortcutGrid,
   useTimelyCard,
 } from '@/features/home';
+import { WeeklyNoteCard } from '@/features/weeklyNotes';
 import { useCurrentHour, useRecords } from '@/hooks';
 
 export function HomeTab() {
@@ -33,6 +34,7 @@ export function HomeTab() {
         )}
         {nextStep && <ContinueCard step={nextStep} />}
         <Column gap={8}>
+          <WeeklyNoteCard today={today} isHero={!nextStep} />
           {waitingLetter}
           <CheckInPrompt hasCheckedInToday={latestCheckIn?.localDate === today} />
           <ShortcutGrid today={today} />

@@ -6,6 +6,7 @@ import {
   ImportantDayScreen,
 } from '@/features/aboutYou';
 import { SmallerActionScreen } from '@/features/home';
+import { EarlierNotesScreen, WeeklyNoteScreen } from '@/features/weeklyNotes';
 
 import { Stack } from '../Stack';
 
@@ -17,5 +18,7 @@ export const companionScreens = (
     <Stack.Screen name="ImportantDay" getComponent={() => ImportantDayScreen} />
     <Stack.Screen name="DayPlan" getComponent={() => DayPlanScreen} />
     <Stack.Screen name="SmallerAction" getComponent={() => SmallerActionScreen} />
+    <Stack.Screen name="WeeklyNote" getComponent={() => WeeklyNoteScreen} />
+    <Stack.Screen name="EarlierNotes" getComponent={() => EarlierNotesScreen} />
   </Stack.Group>
 );

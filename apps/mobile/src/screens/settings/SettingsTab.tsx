@@ -7,6 +7,7 @@ import { LockSwitchRow } from '@/features/lock';
 import { DamagedFileNotice } from '@/features/recovery';
 import { RememberingSwitchRow } from '@/features/remembering';
 import { ReminderControls } from '@/features/reminders';
+import { WeeklyNoteSettings } from '@/features/weeklyNotes';
 import { useProfile } from '@/hooks';
 
 import { version } from '../../../package.json';
@@ -36,6 +37,7 @@ export function SettingsTab() {
           />
           <RememberingSwitchRow />
         </RowGroup>
+        <WeeklyNoteSettings />
         <ReminderControls />
       </TitledSection>
       <TitledSection title="Your writing">

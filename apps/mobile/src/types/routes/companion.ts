@@ -5,4 +5,6 @@ export type CompanionRoutes = {
   ImportantDay: { importantDateId: string };
   DayPlan: { importantDateId: string };
   SmallerAction: { actionId: string };
+  WeeklyNote: { noteId: string };
+  EarlierNotes: undefined;
 };

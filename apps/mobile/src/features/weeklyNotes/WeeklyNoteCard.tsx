@@ -1,0 +1,34 @@
+import type { LocalDate } from '@linden/shared';
+import { useNavigation } from '@react-navigation/native';
+
+import { HeroCard, LinkCard } from '@/components/cards';
+import { AppText } from '@/components/ui';
+
+import { useWeeklyNote } from './useWeeklyNote';
+
+const CAPTION = "This week's note";
+
+export function WeeklyNoteCard({ today, isHero }: { today: LocalDate; isHero: boolean }) {
+  const navigation = useNavigation();
+  const note = useWeeklyNote(today);
+  if (!note) return null;
+
+  const cardProps = {
+    caption: CAPTION,
+    title: note.title,
+    onPress: () => navigation.navigate('WeeklyNote', { noteId: note.id }),
+  };
+  if (!isHero) return <LinkCard {...cardProps} icon="email-outline" />;
+
+  return (
+    <HeroCard
+      {...cardProps}
+      buttonText="Open"
+      accessibilityLabel={`${CAPTION}: ${note.title}. Open`}
+    >
+      <AppText variant="footnote" color="onHero">
+        A minute to read or hear
+      </AppText>
+    </HeroCard>
+  );
+}
