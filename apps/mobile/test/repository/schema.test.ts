@@ -67,6 +67,18 @@ describe('seeks in an index and does not sort', () => {
   test('the entries of one step', () =>
     expectIndexSeeksOnly(() => repository.journalEntry.list({ stepId: 'L4-3' })));
 
+  test('the letters that are due', () =>
+    expectIndexSeeksOnly(() =>
+      repository.journalEntry.list({ kind: 'selfLetter', returnDate: { max: '2027-01-08' } })
+    ));
+
+  test('the journal from an earlier month', () =>
+    expectIndexSeeksOnly(() =>
+      repository.listJournalPage({ cursor: null, limit: 30 }, '', {
+        localDate: { max: '2025-03-31' },
+      })
+    ));
+
   test('check-ins counted by day and mood', () =>
     expectIndexSeeksOnly(() =>
       repository.checkIn.countBy(['localDate', 'mood'], { localDate: { min: '2026-06-01' } })

@@ -1,27 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AppButton, AppText, Column, Surface } from '@/components/ui';
+import { OfferCard } from '@/components/cards';
+import { AppButton } from '@/components/ui';
 
 export const NOTE_TITLE = 'Your note for a hard day';
 
 export function HardDayNoteCard() {
   const navigation = useNavigation();
   return (
-    <Surface tintName="amber">
-      <Column gap={4}>
-        <AppText variant="footnoteStrong" color="textMuted">
-          From you, for a day like this
-        </AppText>
-        <AppText variant="heading" role="heading">
-          {NOTE_TITLE}
-        </AppText>
-      </Column>
-      <AppButton
-        label="Read my note"
-        icon="note-text-outline"
-        onPress={() => navigation.navigate('WhatHelps')}
-      />
-    </Surface>
+    <OfferCard
+      tintName="amber"
+      caption="From you"
+      title={NOTE_TITLE}
+      action={{ label: 'Read my note', onPress: () => navigation.navigate('WhatHelps') }}
+      otherActions={[]}
+    />
   );
 }
 

@@ -53,16 +53,13 @@ function EntryEditor(options: EntryFormOptions) {
     <Page footer={<EditorFooter form={form} onSave={() => void form.saveEntry('close')} />}>
       {form.notices}
       <EntrySheet form={form}>
-        {form.kind === 'selfLetter' ? (
-          <ReturnDayField form={form} />
-        ) : (
-          <EntryDayField form={form} />
-        )}
+        {form.kind !== 'selfLetter' && <EntryDayField form={form} />}
         {hasTitle && (
           <AppText variant="bodyStrong" role="heading">
             {defaults.starter ? 'Tap below to finish the sentence' : getEntryTitle(form)}
           </AppText>
         )}
+        {form.kind === 'selfLetter' && <ReturnDayField form={form} />}
       </EntrySheet>
       {offersIdeas && (
         <Column gap={4}>

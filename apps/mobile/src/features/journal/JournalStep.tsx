@@ -47,14 +47,8 @@ function StepEditor({ step, isFirstEditor, ...options }: StepEditorProps) {
       step={step}
       form={form}
       beforeExit={prepareExit}
-      hasPrimaryAction={form.isDirty}
-      footer={
-        <EditorFooter
-          form={form}
-          saveVariant={form.isDirty ? 'primary' : 'secondary'}
-          onSave={saveEntry}
-        />
-      }
+      isWorkDone={form.hasText && !form.isDirty && !form.offersLastSave}
+      footer={<EditorFooter form={form} onSave={saveEntry} />}
     >
       {isFirstEditor && storedEntry && !form.offersLastSave && (
         <DraftNotice label="This goes on with your entry from" localDate={storedEntry.localDate}>

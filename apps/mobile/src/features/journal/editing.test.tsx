@@ -10,7 +10,7 @@ import {
 import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
 import { buildRecord } from '@test/fixtures/records';
 import { closeAndRelaunch, delayNextWrite, killAndRelaunch } from '@test/interruptions';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 const FIELD_LABEL = 'Your words';
 const GO_BACK_LABEL = 'Go back to what I last saved';
@@ -623,4 +623,14 @@ describe('a journal step', () => {
     expect(await listTexts(services)).toEqual([]);
     expect(screen.getByLabelText('Undo')).toBeOnTheScreen();
   });
+});
+
+test("a step's main button is Save, then Mark complete", async () => {
+  const getMainButton = () => within(screen.getByTestId('page-footer')).getAllByRole('button')[0];
+  await openJournalStep();
+  await enterText(FIELD_LABEL, 'Thank you.');
+  expect(getMainButton()).toHaveAccessibleName('Save');
+
+  await pressControl('Save');
+  expect(getMainButton()).toHaveAccessibleName('Mark complete');
 });

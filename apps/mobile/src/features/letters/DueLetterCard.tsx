@@ -1,7 +1,7 @@
 import { formatLocalDate, type JournalEntry } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 
-import { AppButton, AppText, Column, Surface } from '@/components/ui';
+import { OfferCard } from '@/components/cards';
 import { presentSaveFailure, presentToast, useAsyncAction } from '@/hooks';
 
 import { useReturnDateWriter } from './useReturnDateWriter';
@@ -22,24 +22,15 @@ export function DueLetterCard({ letter }: { letter: JournalEntry }) {
   });
 
   return (
-    <Surface tintName="violet">
-      <Column gap={4}>
-        <AppText
-          variant="footnoteStrong"
-          color="textMuted"
-        >{`Written on ${dateText}, to read now`}</AppText>
-        <AppText variant="heading" role="heading">
-          A letter from you
-        </AppText>
-      </Column>
-      <Column gap={4}>
-        <AppButton
-          label="Open the letter"
-          icon="email-open-outline"
-          onPress={() => navigation.navigate('Letter', { entryId: letter.id })}
-        />
-        <AppButton label="Leave it in my journal" variant="plain" onPress={dismissLetter} />
-      </Column>
-    </Surface>
+    <OfferCard
+      tintName="violet"
+      caption={`Written ${dateText}`}
+      title="A letter from you"
+      action={{
+        label: 'Open the letter',
+        onPress: () => navigation.navigate('Letter', { entryId: letter.id }),
+      }}
+      otherActions={[{ label: 'Leave it in my journal', onPress: dismissLetter }]}
+    />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Scene } from '@/components/illustrations';
 import { AppButton, Page, PageTitle, Row, RowGroup, TitledSection } from '@/components/ui';
+import { ImportantDateList } from '@/features/aboutYou';
 import { gaps, useAppTheme } from '@/theme';
 
 import { RecentEntries } from './RecentEntries';
@@ -36,7 +37,7 @@ export function RememberingScreen() {
       {!isLargeText && <Scene sceneId="remembering" style={styles.scene} />}
       <PageTitle
         title={getRememberingTitle(partnerName)}
-        subtitle="The good, the ordinary and the hard."
+        subtitle="Memories, letters and dates. The hard ones belong here too."
       />
       <TitledSection title="Memories">
         <RecentEntries
@@ -59,6 +60,14 @@ export function RememberingScreen() {
           allLabel="All letters"
         />
       </TitledSection>
+      <ImportantDateList
+        onOpen={(importantDateId) =>
+          navigation.navigate(
+            'ImportantDateEditor',
+            importantDateId ? { importantDateId } : undefined
+          )
+        }
+      />
       <RowGroup>
         <RememberingSwitchRow />
       </RowGroup>

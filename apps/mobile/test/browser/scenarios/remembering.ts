@@ -1,5 +1,5 @@
 import { buildRecord, buildSaveChanges } from '../../fixtures/records';
-import { getControl, pressControls } from '../previewDriver';
+import { pressControls } from '../previewDriver';
 
 const ENTRIES = [
   ['memory', null, 'We never did agree about the heating.'],
@@ -27,11 +27,17 @@ const CHANGES = buildSaveChanges({
   ),
 });
 
-async function openRemembering(page, ...names) {
-  await pressControls(page, 'Lessons', /^Find support/);
-  await getControl(page, 'Search in your own words').fill('remembering');
-  await pressControls(page, /^Remembering/, ...names);
-}
+const DUE_LETTER = buildSaveChanges({
+  journalEntry: [
+    buildRecord('journalEntry', {
+      kind: 'selfLetter',
+      returnDate: '2027-01-08',
+      text: 'Have you been back to the coast yet?\n\nI could not face it. It is all right if you still cannot.',
+    }),
+  ],
+});
+
+const openRemembering = (page, ...names) => pressControls(page, 'Remembering', ...names);
 
 export const scenarios = [
   { name: 'remembering-empty', open: (page) => openRemembering(page), inView: ['Add a memory'] },
@@ -61,6 +67,12 @@ export const scenarios = [
     changes: CHANGES,
     open: (page) => pressControls(page, 'Calm now', 'My note, and what helps me'),
     inView: ['Your note for a hard day'],
+  },
+  { name: 'letter-due', changes: DUE_LETTER, inView: ['A letter from you'] },
+  {
+    name: 'letter-open',
+    changes: DUE_LETTER,
+    open: (page) => pressControls(page, 'Open the letter'),
   },
   { name: 'hard-day-note-empty', open: (page) => pressControls(page, 'Calm now', 'What helps me') },
 ];

@@ -17,12 +17,11 @@ function formatCounter({ length }: string): string | null {
 
 interface EditorFooterProps {
   form: EntryForm;
-  saveVariant?: 'primary' | 'secondary';
   onSave: () => void;
 }
 
 /** Save, beside a warning that must stay in view: a failing autosave, or the length limit. */
-export function EditorFooter({ form, saveVariant = 'primary', onSave }: EditorFooterProps) {
+export function EditorFooter({ form, onSave }: EditorFooterProps) {
   const hasAutosaveFailed = useStore(form.store, (state) => state.hasAutosaveFailed);
   const counterText = useStore(form.store, (state) => formatCounter(state.values.text));
   const warning = hasAutosaveFailed ? AUTOSAVE_FAILED_MESSAGE : counterText;
@@ -40,7 +39,7 @@ export function EditorFooter({ form, saveVariant = 'primary', onSave }: EditorFo
           {warning}
         </AppText>
       )}
-      <AppButton label="Save" variant={saveVariant} style={styles.button} onPress={onSave} />
+      <AppButton label="Save" style={styles.button} onPress={onSave} />
     </Row>
   );
 }
