@@ -5,10 +5,19 @@ export * from './checkIns';
 export * from './content';
 export * from './drafts';
 export * from './findSupport';
-export * from './countries';
+export {
+  COUNTRIES,
+  findCountry,
+  findCountryForLocale,
+  type Country,
+  type CountryCode,
+  type Helpline,
+  type SupportCategory,
+  type SupportService,
+} from './countries';
 export * from './paperwork';
-export * from './printable';
-export * from './recordings';
+export { html, PRINTING_ADVICE, type Html } from './printable';
+export { getRecordingTiming, NIGHT_SOUNDS, type NightSound } from './recordings';
 export * from './records';
 export * from './remembering';
 export * from './rules/actions';

@@ -19,9 +19,9 @@ export function MainTabs() {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeTab} />
-      <Tab.Screen name="Lessons" component={LessonsScreen} />
-      <Tab.Screen name="Journal" component={JournalScreen} />
-      <Tab.Screen name="Settings" component={SettingsTab} />
+      <Tab.Screen name="Lessons" getComponent={() => LessonsScreen} />
+      <Tab.Screen name="Journal" getComponent={() => JournalScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsTab} />
     </Tab.Navigator>
   );
 }

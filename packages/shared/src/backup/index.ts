@@ -6,8 +6,8 @@ export {
   MAX_BACKUP_BYTES,
 } from './format';
 export type { Backup } from './format';
-export * from './mergeBackup';
-export * from './parseBackup';
-export * from './readRecordLists';
-export * from './serializeBackup';
-export * from './summarizeRecords';
+export { mergeBackup } from './mergeBackup';
+export { parseBackup, type ParseBackupResult } from './parseBackup';
+export { countRecords, readRecordLists } from './readRecordLists';
+export { serializeBackup } from './serializeBackup';
+export { formatQuantity, summarizeRecords } from './summarizeRecords';

@@ -8,6 +8,13 @@ export * from './registry';
 export * from './settingResets';
 export * from './slices';
 export type * from './types';
-export * from './upgrades';
+export {
+  UPGRADES,
+  VERSION_2_UPGRADE,
+  type Conversion,
+  type RawRecordLists,
+  type TypeRebuiltInVersion2,
+  type Upgrade,
+} from './upgrades';
 export * from './valueLabelKey';
 export * from './writing';
