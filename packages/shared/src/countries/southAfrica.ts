@@ -16,8 +16,7 @@ export const SOUTH_AFRICA: Country = {
   emergency: {
     phone: '112',
     note: 'From a mobile phone.',
-    source:
-      'mybroadband.co.za/news/telecoms/568418-south-africa-could-say-goodbye-to-10111-and-other-emergency-numbers.html',
+    source: 'westerncape.gov.za/gc-news/416/49639',
   },
   services: [
     {

@@ -35,9 +35,10 @@ export const UNITED_STATES: Country = {
       name: 'TAPS',
       description:
         'If your partner ever served in the military: a helpline, and a mentor who is bereaved too.',
+      phone: '800 959 8277',
       hours: ALWAYS_OPEN,
       website: 'taps.org',
-      source: 'taps.org/stories/2023/5-ways-taps-supports-military-and-veteran-survivors',
+      source: 'taps.org/suicideloss',
     },
     {
       category: 'widows',
