@@ -10,6 +10,12 @@ export const CRISIS_GUIDANCE = [
 export const ELSEWHERE_GUIDANCE =
   'If a life is in danger, call your local emergency number or go to the nearest hospital. In many countries, 112 works from a mobile phone. A doctor can tell you the crisis line for your area.';
 
+/** Shown when mentionsSelfHarm matches her writing. */
+export const SAFETY_BANNER_TEXT = {
+  message: 'That sounds very heavy to carry alone.',
+  link: 'Find someone to talk to',
+};
+
 interface SafetyPlanPart {
   title: string;
   question: string;

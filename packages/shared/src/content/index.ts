@@ -1,6 +1,11 @@
 export type * from './types';
 export { CIRCUMSTANCES, type CircumstanceId } from './circumstances';
-export { CRISIS_GUIDANCE, ELSEWHERE_GUIDANCE, SAFETY_PLAN_PARTS } from './crisisSupport';
+export {
+  CRISIS_GUIDANCE,
+  ELSEWHERE_GUIDANCE,
+  SAFETY_BANNER_TEXT,
+  SAFETY_PLAN_PARTS,
+} from './crisisSupport';
 export type { FollowUp } from './declarations';
 export { EMERGENCY_SIGNS_TEXT } from './emergencySigns';
 export { JOURNAL_PROMPT_THEMES } from './journalPrompts';

@@ -2,7 +2,7 @@ import type { Practice } from '../content';
 import type { ExerciseSession, FavoritePractice } from '../records';
 import { getExerciseId, listExercises, type Exercise } from './exercises';
 
-const MIN_HIGH_INTENSITY = 8;
+export const MIN_HIGH_INTENSITY = 8;
 
 export function isHighIntensity(intensity: number | null): boolean {
   return intensity !== null && intensity >= MIN_HIGH_INTENSITY;

@@ -1,3 +1,5 @@
+import { SAFETY_BANNER_TEXT } from '@linden/shared';
+
 import { useAnnouncement, useOpenHelpNow } from '@/hooks';
 import { createStyleHook, radii, gaps } from '@/theme';
 
@@ -6,9 +8,6 @@ import { GlyphButton } from './GlyphButton';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
-const MESSAGE = 'That sounds very heavy to carry alone.';
-const LINK_TEXT = 'Find someone to talk to';
-
 interface SafetyBannerProps {
   onDismiss?: (() => void) | undefined;
   /** Shows only the link, on one line. */
@@ -16,21 +15,22 @@ interface SafetyBannerProps {
 }
 
 export function SafetyBanner({ onDismiss, isCompact = false }: SafetyBannerProps) {
+  const { message, link } = SAFETY_BANNER_TEXT;
   const styles = useStyles();
   const openHelpNow = useOpenHelpNow();
-  useAnnouncement(`${MESSAGE} Help now has people you can talk to.`);
+  useAnnouncement(`${message} Help now has people you can talk to.`);
 
   return (
     <Row gap={4} style={styles.banner}>
       <Touchable
         isRepeatable
-        accessibilityLabel={`${MESSAGE} ${LINK_TEXT}`}
+        accessibilityLabel={`${message} ${link}`}
         onPress={openHelpNow}
         style={[styles.link, isCompact && styles.compactLink]}
       >
-        {!isCompact && <AppText maxScale={1.6}>{MESSAGE}</AppText>}
+        {!isCompact && <AppText maxScale={1.6}>{message}</AppText>}
         <AppText variant="bodyStrong" maxScale={isCompact ? 1.15 : 1.6} style={styles.linkText}>
-          {LINK_TEXT}
+          {link}
         </AppText>
       </Touchable>
       {onDismiss && (
