@@ -39,7 +39,7 @@ function createTimelyCardEntry(): Entry {
   const descriptions: Record<(typeof TIMELY_CARD_ORDER)[number], string> = {
     grounding: `A way to steady herself, and Help now, for ${GROUNDING_OFFER_DURATION_MS / MS_PER_MINUTE} minutes after a "${getMoodLabel(MOODS.veryHard)}" check-in.`,
     notCoping: 'The offer of help when she does not seem to be coping.',
-    hardDayNote: 'The note she wrote herself for a hard day, after a hard check-in.',
+    hardDayNote: `The note she wrote herself for a hard day, after a check-in of "${getMoodLabel(MAX_LOW_MOOD)}" or worse.`,
     night: `Something to listen to, ${describeNightHours()}.`,
     date: `A date that matters to her, on the day, or up to ${NOTICE_DAYS} days ahead if she has made no plan for it.`,
     letter:

@@ -2,12 +2,12 @@ import {
   CIRCUMSTANCES,
   DAY_PLAN_QUESTIONS,
   EMOTION_LABELS,
+  LEAF_EXERCISE,
   LOSS_PERIODS,
   TOPICS,
   VALUE_LABELS,
 } from '../../../packages/shared/src';
 import { MOOD_LABELS } from '../../../packages/shared/src/content/labels';
-import { LEAF_EXERCISE } from '../../../packages/shared/src/content/leafExercise';
 import { TOOLS } from '../../../packages/shared/src/content/tools';
 import { formatList, formatParagraphs, formatTable, formatTitledList } from '../blocks';
 import { createReference, getPieceReference } from '../references';
