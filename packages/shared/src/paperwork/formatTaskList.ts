@@ -24,7 +24,7 @@ export function listTaskNotes({ contactName, reference }: ListedTask): string[] 
 
 function formatCountryNote({ title, organization, contact, timeLimit }: CountryNote): string {
   const phone = contact ? `, ${contact.phone}` : '';
-  return `${title} (${organization}${phone}). ${timeLimit.text}`;
+  return `${title}: ${timeLimit.text} (${organization}${phone})`;
 }
 
 function listTimeLimitLines(task: ListedTask): string[] {
@@ -34,7 +34,7 @@ function listTimeLimitLines(task: ListedTask): string[] {
 }
 
 function formatTask(task: ListedTask): string {
-  return [`- ${task.title}`, ...listTaskNotes(task), ...listTimeLimitLines(task)].join('\n  ');
+  return [`- ${task.title}`, ...listTaskNotes(task), ...listTimeLimitLines(task)].join('\n');
 }
 
 /** Returns the list as plain text, for someone who is helping. */
@@ -52,6 +52,6 @@ export function formatTaskList(input: TaskListInput): string {
   ];
   const blocks = sections
     .filter((section) => section.tasks.length > 0)
-    .map((section) => [section.title.toUpperCase(), ...section.tasks.map(formatTask)].join('\n'));
+    .flatMap((section) => [section.title.toUpperCase(), ...section.tasks.map(formatTask)]);
   return ['Things to sort out', ...blocks, TIME_LIMIT_CAVEAT].join('\n\n');
 }

@@ -21,7 +21,7 @@ export function listTaskQuestions(): TaskQuestion[] {
     },
     {
       id: 'job',
-      prompt: 'Were either of you working?',
+      prompt: 'Was either of you working?',
       answers: [
         { id: 'partner', label: 'My partner was' },
         { id: 'self', label: 'I was' },

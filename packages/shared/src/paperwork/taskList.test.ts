@@ -107,7 +107,7 @@ describe('formatTaskList', () => {
     ];
 
     expect(formatTaskList(buildInput({ records }))).toContain(
-      'WAITING\n- Tell the bank\n  Spoke to: Priya\n  Reference: B-7\n\n'
+      'WAITING\n\n- Tell the bank\nSpoke to: Priya\nReference: B-7\n\n'
     );
   });
 
@@ -115,7 +115,7 @@ describe('formatTaskList', () => {
     const records = [buildTask('tellGovernment', { status: 'delegated' })];
 
     expect(formatTaskList(buildInput({ records, countryCode: 'ZA' }))).toContain(
-      'SOMEONE ELSE IS DOING IT\n- Tell the government\n  Reporting the estate (Master of the High Court, 012 315 1207). Report it within 14 days of the death.'
+      'SOMEONE ELSE IS DOING IT\n\n- Tell the government\nReporting the estate: Report it within 14 days of the death. (Master of the High Court, 012 315 1207)'
     );
   });
 
@@ -131,7 +131,7 @@ describe('formatTaskList', () => {
       buildTask('own', { customTitle: '{partner} $& key', customPeriod: 'canWait' }),
     ];
 
-    expect(formatTaskList(buildInput({ records }))).toContain('CAN WAIT\n- {partner} $& key\n');
+    expect(formatTaskList(buildInput({ records }))).toContain('CAN WAIT\n\n- {partner} $& key\n');
   });
 });
 

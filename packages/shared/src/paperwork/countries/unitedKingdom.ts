@@ -44,7 +44,7 @@ export function listUnitedKingdomNotes(): CountryNote[] {
       taskId: 'survivorBenefits',
       title: 'Bereavement Support Payment',
       organization: 'Bereavement Service',
-      text: 'This is for those under State Pension age at the time of the death. If you were not married or civil partners, ask if you have a child or were pregnant. Northern Ireland has its own phone line.',
+      text: 'This is for those under State Pension age at the time of the death. If you were not married or civil partners, it can still apply when there is a child or a pregnancy. Northern Ireland has its own phone line.',
       timeLimit: {
         text: 'Claim within 3 months of the death to get it all. The larger first payment is lost after 12 months. After 21 months, most people get nothing.',
         sources: [
@@ -68,7 +68,7 @@ export function listUnitedKingdomNotes(): CountryNote[] {
       taskId: 'funeralCosts',
       title: 'Funeral Expenses Payment',
       organization: 'Bereavement Service',
-      text: 'This is for those who get some benefits, or have applied for them. The number is for England and Wales. Northern Ireland has its own.',
+      text: 'This is for those who get some benefits, or have applied for them. The number below is for England and Wales. Northern Ireland has its own.',
       timeLimit: {
         text: 'Apply within 6 months of the funeral.',
         sources: ['gov.uk/funeral-payments/how-to-claim'],

@@ -40,7 +40,7 @@ export function listUnitedStatesNotes(): CountryNote[] {
       taskId: 'healthCover',
       title: 'Joining a plan at work',
       organization: 'Your own employer',
-      text: 'If your job has a health plan, ask about this first. It can be the first door to close.',
+      text: 'If your job has a health plan, ask about this first. It can have the shortest time limit.',
       timeLimit: UNCONFIRMED_TIME_LIMIT,
     },
     {

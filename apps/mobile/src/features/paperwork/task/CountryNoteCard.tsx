@@ -1,8 +1,7 @@
 import type { CountryNote } from '@linden/shared';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Column, RowGroup, Surface } from '@/components/ui';
-import { PhoneRow } from '@/features/help';
+import { AppText, Column, Surface } from '@/components/ui';
 import { useTemplateRenderer } from '@/hooks';
 import { gaps, radii } from '@/theme';
 
@@ -10,33 +9,22 @@ import { TimeLimitLine } from '../timeLimits/TimeLimitLine';
 
 export function CountryNoteCard({ note }: { note: CountryNote }) {
   const renderText = useTemplateRenderer();
-  const { title, organization, text, timeLimit, contact } = note;
   return (
-    <RowGroup>
-      <Column gap={8} style={styles.section}>
+    <Surface>
+      <Column gap={4}>
         <AppText variant="subheading" role="heading">
-          {title}
+          {note.title}
         </AppText>
-        <Surface tintName="amber" style={styles.timeLimit}>
-          <TimeLimitLine variant="bodyStrong" text={timeLimit.text} />
-        </Surface>
-        <AppText>{renderText(text)}</AppText>
+        <AppText color="textMuted">{`Ask: ${note.organization}`}</AppText>
       </Column>
-      {contact ? (
-        <PhoneRow name={organization} phone={contact.phone} />
-      ) : (
-        <Column gap={4} style={styles.section}>
-          <AppText variant="footnote" color="textMuted">
-            Who to ask
-          </AppText>
-          <AppText variant="bodyStrong">{organization}</AppText>
-        </Column>
-      )}
-    </RowGroup>
+      <Surface tintName="amber" style={styles.timeLimit}>
+        <TimeLimitLine variant="bodyStrong" text={note.timeLimit.text} />
+      </Surface>
+      <AppText>{renderText(note.text)}</AppText>
+    </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { padding: gaps[16] },
   timeLimit: { padding: gaps[12], borderRadius: radii.control },
 });

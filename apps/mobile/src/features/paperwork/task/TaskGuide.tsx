@@ -10,6 +10,7 @@ import {
   Surface,
   TitledSection,
 } from '@/components/ui';
+import { PhoneRow } from '@/features/help';
 import { useTemplateRenderer } from '@/hooks';
 import { gaps } from '@/theme';
 
@@ -42,9 +43,13 @@ function TimeLimitSection({ countryNotes }: Pick<TaskGuideProps, 'countryNotes'>
   );
 }
 
+/** Call comes last, so that she has seen what to gather and what to say before she rings. */
 export function TaskGuide({ declaration, countryNotes }: TaskGuideProps) {
   const renderText = useTemplateRenderer();
   const { summary, reason, items, script, timeLimitKind } = declaration;
+  const phoneRows = countryNotes.flatMap(({ organization, contact }) =>
+    contact ? <PhoneRow key={organization} name={organization} phone={contact.phone} /> : []
+  );
   return (
     <>
       <Column gap={8}>
@@ -65,6 +70,7 @@ export function TaskGuide({ declaration, countryNotes }: TaskGuideProps) {
         <Surface tintName="sky">
           <AppText variant="prose" selectable>{`"${script}"`}</AppText>
         </Surface>
+        {phoneRows.length > 0 && <RowGroup>{phoneRows}</RowGroup>}
       </TitledSection>
     </>
   );

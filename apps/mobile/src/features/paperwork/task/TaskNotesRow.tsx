@@ -11,7 +11,7 @@ export function TaskNotesRow({ task }: { task: ListedTask }) {
       <LinkRow
         icon="pencil-outline"
         label={notes ? 'Your note' : 'Add a note'}
-        description={notes || 'Who you spoke to, and a reference'}
+        description={notes || 'A name or a reference'}
         onPress={() => navigation.navigate('TaskNotes', { taskId: task.id, title: task.title })}
       />
     </RowGroup>
