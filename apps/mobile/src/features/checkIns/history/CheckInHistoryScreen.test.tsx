@@ -154,3 +154,10 @@ describe('during a slow delete', () => {
     expect(await repository.checkIn.list()).toEqual([]);
   });
 });
+
+test('History leads to the note for her doctor', async () => {
+  await launchHistory([MONDAY_CHECK_IN]);
+  await pressControl('A note for my doctor');
+
+  expect(screen.getByRole('heading', { name: 'A note for my doctor' })).toBeVisible();
+});
