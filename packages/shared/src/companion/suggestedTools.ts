@@ -1,3 +1,4 @@
+import { NOT_EASED_MIN_MONTH_COUNT } from '../care/notEasedOffer';
 import { ANY_MONTH } from '../content/declarations';
 import type { SuitabilityRules } from '../content/suitability';
 import type { Tool } from '../content/tools';
@@ -7,4 +8,5 @@ export const SUGGESTED_TOOLS: readonly (Pick<Tool, 'id'> & SuitabilityRules)[] =
   { id: 'supportServices', suitableMonths: ANY_MONTH },
   { id: 'makingRoom', suitableMonths: ANY_MONTH },
   { id: 'values', suitableMonths: { from: 2, until: Infinity } },
+  { id: 'notEased', suitableMonths: { from: NOT_EASED_MIN_MONTH_COUNT, until: Infinity } },
 ];

@@ -49,6 +49,43 @@ export const TOOLS = [
   },
   {
     kind: 'tool',
+    id: 'doctorNote',
+    title: 'A note for my doctor',
+    summary: 'Tap through some questions, and take one page with you.',
+    icon: 'stethoscope',
+    tint: 'sky',
+    routeName: 'DoctorNotes',
+    topicIds: ['anxietyAndDepression', 'sleepAndHealth'],
+    loadDetails: () => ({
+      searchTerms: `
+        note for my doctor, what to tell my doctor, what do i tell my gp, what to ask the doctor,
+        doctors appointment, seeing the doctor tomorrow, prepare for an appointment, gp, nurse,
+        physician, surgery, clinic, psychiatrist, referral, list my symptoms, symptom checklist,
+        questionnaire, depression test, quiz, assessment, summary to print, show my doctor,
+        doctor wont listen, i always say im fine, i cry at the doctors, cant explain how i feel`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'notEased',
+    title: 'When it has not eased',
+    summary: 'After six months or more: small steps back to the things you miss.',
+    icon: 'walk',
+    tint: 'violet',
+    routeName: 'NotEased',
+    topicIds: ['anxietyAndDepression', 'memoriesAndYears'],
+    loadDetails: () => ({
+      searchTerms: `
+        not eased, stuck, still stuck, no better, not getting any easier, help for prolonged grief,
+        life on hold, want my life back, my week, plan my week, empty days, no routine,
+        stopped going out, never leave the house, hermit, stopped seeing people, self care,
+        avoid, avoiding, avoidance, keep away from, places we used to go, cant open the drawer,
+        cant go into his shed, cant go in the room, cant look at photos, cant listen to our song,
+        cant go back to our restaurant, face my fears, exposure, one step at a time`,
+    }),
+  },
+  {
+    kind: 'tool',
     id: 'breathing',
     title: 'Calm now',
     summary: 'Slow breathing, or another way to steady yourself.',

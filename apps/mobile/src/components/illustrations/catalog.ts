@@ -32,7 +32,6 @@ export const SCREEN_SCENES = {
   emptyFavorites: { artwork: 'RibbonedBooks', tint: 'rose' },
   remembering: { artwork: 'PhotosOnLine', tint: 'rose' },
   letterToSelf: { artwork: 'OneOpenEnvelope', tint: 'violet' },
-  notEased: { artwork: 'ClearingRain', tint: 'teal' },
   myWeek: { artwork: 'BreakfastTray', tint: 'amber' },
   avoidance: { artwork: 'OpenGate', tint: 'violet' },
   locked: { artwork: 'ClaspedJournal', tint: 'teal' },

@@ -16,6 +16,7 @@ export const MAKING_ROOM_LESSON: Lesson = {
       title: 'A little at a time',
       sceneId: 'littleAtATime',
       audioAsset: 'reading_little_at_a_time',
+      nextIds: ['notEased'],
       body: `Perhaps there is a drawer you don't open, or a song you switch off. Perhaps you stay up late, so as not to see the other side of the bed.
 
 That makes sense. Many widows fear that if they once start to cry, they will never stop. And some days, keeping busy is just what you need.
@@ -72,7 +73,7 @@ Some signs in your body must not wait. Call your emergency number for chest pain
       title: 'When to see a doctor',
       sceneId: 'moreHelp',
       audioAsset: 'reading_more_help',
-      nextIds: ['askingADoctor', 'prolongedGrief'],
+      nextIds: ['doctorNote', 'askingADoctor', 'prolongedGrief'],
       body: `A birthday can knock you flat, years on. You may think you hear {partner} in the next room. Both are common in grief.
 
 Some things need more than an app can give. Please see a doctor if you can't eat, can't sleep, or can't care for those who rely on you. Go if you are leaning on drink or pills. Go if the death keeps coming back as though it were happening now, or if you feel hopeless. It is never too soon.

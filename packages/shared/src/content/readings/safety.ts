@@ -54,7 +54,7 @@ It is easy to sit down and hear yourself say, "Oh, not too bad." So write three 
 Ask what help there is, such as someone to talk to or a grief group. If you don't feel heard, you can ask for another doctor.
 
 If you have thoughts of ending your life, say that first, and ask to be seen today. You can call a crisis line while you wait.`,
-      nextIds: ['helpNow', 'griefOrDepression', 'supportServices'],
+      nextIds: ['doctorNote', 'helpNow', 'griefOrDepression', 'supportServices'],
       searchTerms: `
         should i see a doctor, gp, physician, nurse, clinic, appointment,
         what to say to the doctor, professional help, need a therapist, therapy, counselling,

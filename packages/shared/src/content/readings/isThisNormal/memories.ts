@@ -90,7 +90,7 @@ The people round you probably think you are fine. This week, correct one of them
         label: 'Words for a friend',
         text: `I know it has been over a year since {partner} died, and I probably look all right. The truth is that this year is harder than I expected. I do not need you to fix it. Could we put something in the diary?`,
       },
-      nextIds: ['anniversaries', 'whoIAmNow', 'prolongedGrief'],
+      nextIds: ['anniversaries', 'whoIAmNow', 'prolongedGrief', 'notEased'],
       sources: [SOURCES.niaSpouse],
       searchTerms: `
         second year, year two, second year is worse, harder than the first, after the first year,

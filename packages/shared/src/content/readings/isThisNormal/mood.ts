@@ -22,7 +22,7 @@ For one week, ask yourself a question at bedtime. Did anything reach me today, e
 If it keeps being no, take that page to a doctor. Go sooner if you feel hopeless, or can't eat or get up. Sorting out which is which is their job. Depression can be treated, and treating it takes nothing away from your love.
 
 If you have thoughts of ending your life, tell someone today. Tap Help now for numbers to call.`,
-      nextIds: ['askingADoctor', 'supportServices', 'L3'],
+      nextIds: ['doctorNote', 'askingADoctor', 'supportServices', 'L3'],
       sources: [SOURCES.berkshireDepression, SOURCES.niaSpouse],
       searchTerms: `
         am i depressed, depression, sad all the time, so sad, sadness, low mood, feeling low,
@@ -113,7 +113,7 @@ It is nobody's fault. There is talking therapy made for it, and it helps many pe
 Think back three months. Is there anything you can do now that you could not do then? Ask someone who knows you, too.
 
 If you both draw a blank, see a doctor. Say, "It has not eased. Could this be prolonged grief?"`,
-      nextIds: ['askingADoctor', 'supportServices', 'griefOrDepression'],
+      nextIds: ['notEased', 'doctorNote', 'supportServices', 'griefOrDepression'],
       sources: [SOURCES.nciGrief, SOURCES.niaSpouse, SOURCES.pmcProlongedGrief],
       searchTerms: `
         complicated grief, grief disorder, stuck, stuck in grief, not getting better,
