@@ -157,6 +157,7 @@ export const TOOLS = [
     topicIds: ['memoriesAndYears'],
     loadDetails: () => ({
       searchTerms: `
+        remembering, remembering him, ways to remember, something to remember him by,
         memory book, memory box, scrapbook, keepsake, keep his memory alive, my memories,
         print memories, life story, stories for the grandchildren, my letters, sentence starters`,
     }),
