@@ -31,6 +31,7 @@ import {
   WEEK_SLOTS,
 } from '../../src/content/care';
 import { STEPS } from '../../src/content/lessons';
+import { LETTER_STARTERS, MEMORY_STARTER_THEMES } from '../../src/content/memoryStarters';
 import { TOOLS } from '../../src/content/tools';
 import { TOPIC_PROMPTS } from '../../src/content/topicPrompts';
 import { PAPERWORK_ITEMS } from './paperworkItems';
@@ -115,6 +116,11 @@ export const CONTENT_ITEMS: readonly ContentItem[] = [
     labels: CIRCUMSTANCES.map((circumstance) => circumstance.title),
     prose: CIRCUMSTANCES.map((circumstance) => circumstance.label),
   },
+  ...[...MEMORY_STARTER_THEMES, LETTER_STARTERS].map(({ title, prompts }) => ({
+    id: `${title} starters`,
+    labels: [title],
+    prose: prompts,
+  })),
   ...JOURNAL_PROMPT_THEMES.map((theme) => ({
     id: `${theme.title} prompts`,
     labels: [theme.title],

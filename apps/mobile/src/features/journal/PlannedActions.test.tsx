@@ -8,7 +8,7 @@ test('How it went shows the planned action, which opens its editor', async () =>
     action: [buildRecord('action', { text: 'Water the plants', status: 'planned', doneAt: null })],
   });
   await openStep('L3S6');
-  await pressControl('Water the plants, Still planned');
+  await pressControl('Water the plants, You planned this');
 
   expect(screen.getByDisplayValue('Water the plants')).toBeVisible();
 });

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { LinkRow, QueryErrorNotice, RowGroup, TitledSection } from '@/components/ui';
+import { LinkRow, QueryErrorNotice, RowGroup } from '@/components/ui';
 import { useRecords, useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 
 /** The lesson has two steps in which she plans an action. */
 const ACTION_COUNT = 2;
-const STATUS_LABELS = { planned: 'Still planned', done: 'Done', dropped: 'Set aside' };
+const STATUS_LABELS = {
+  planned: 'You planned this',
+  done: 'You planned this, and did it',
+  dropped: 'You planned this, then set it aside',
+};
 
 const listLatestActions = ({ action }: Repository) =>
   action.listPage(
@@ -23,20 +27,18 @@ export function PlannedActions() {
   if (!data?.items.length) return null;
 
   return (
-    <TitledSection title="What you planned">
-      <RowGroup tintName="amber">
-        {data.items.map(({ id, valueId, text, status }) => {
-          const valueLabel = values.find((value) => value.id === valueId)?.label ?? '';
-          return (
-            <LinkRow
-              key={id}
-              label={text}
-              description={STATUS_LABELS[status]}
-              onPress={() => navigation.navigate('ActionEditor', { valueLabel, actionId: id })}
-            />
-          );
-        })}
-      </RowGroup>
-    </TitledSection>
+    <RowGroup tintName="amber">
+      {data.items.map(({ id, valueId, text, status }) => {
+        const valueLabel = values.find((value) => value.id === valueId)?.label ?? '';
+        return (
+          <LinkRow
+            key={id}
+            label={text}
+            description={STATUS_LABELS[status]}
+            onPress={() => navigation.navigate('ActionEditor', { valueLabel, actionId: id })}
+          />
+        );
+      })}
+    </RowGroup>
   );
 }

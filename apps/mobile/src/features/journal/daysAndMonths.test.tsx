@@ -29,7 +29,7 @@ async function startEntry() {
 }
 
 async function selectCalendarDay(date) {
-  await pressControl(/^Change: /);
+  await pressControl(/, Change$/);
   await pressControl(/^Another day/);
   fireEvent(screen.getByLabelText('Choose a date'), 'change', date);
 }
@@ -37,7 +37,7 @@ async function selectCalendarDay(date) {
 async function autosaveAsYesterday() {
   const services = await openJournal([ENTRY]);
   await pressControl(/The roses came out/);
-  await pressControl(/^Change: /);
+  await pressControl(/, Change$/);
   await pressControl('Yesterday');
   await advanceTime(5000);
   return services;
@@ -49,7 +49,7 @@ describe("an entry's day", () => {
     await selectCalendarDay(new Date(2027, 0, 4));
     await pressControl('Save');
 
-    expect(screen.getByLabelText('Monday 4 January 2027, Free entry, A quiet day.')).toBeVisible();
+    expect(screen.getByLabelText('A quiet day., Free entry, Monday 4 January 2027')).toBeVisible();
   });
 
   test('cannot be a future day', async () => {
@@ -83,7 +83,7 @@ describe("an entry's day", () => {
   test('is restored from the last save after a kill', async () => {
     const { repository } = await killAndRelaunch(await autosaveAsYesterday());
     await pressControl('Journal');
-    await pressControl(/^Thursday 7 January/);
+    await pressControl(/Thursday 7 January/);
     await pressControl('Go back to what I last saved');
 
     expect(await repository.journalEntry.list()).toMatchObject([{ localDate: ENTRY.localDate }]);

@@ -56,7 +56,7 @@ describe('Save', () => {
       { text: 'A quiet day.', prompt: null, stepId: null, localDate: '2027-01-08' },
     ]);
     expect(
-      screen.getByLabelText('Friday 8 January 2027, 10:00 am, Free entry, A quiet day.')
+      screen.getByLabelText('A quiet day., Free entry, Friday 8 January 2027, 10:00 am')
     ).toBeVisible();
   });
 

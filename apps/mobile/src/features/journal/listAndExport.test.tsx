@@ -22,11 +22,11 @@ const NEWER_ENTRY = buildRecord('journalEntry', {
 });
 const RECORDS = { journalEntry: [NEWER_ENTRY, OLDER_ENTRY] };
 
-const OLDER_ROW = 'Wednesday 27 May 2026, 8:00 am, A memory, The roses came out.';
-const NEWER_ROW = 'Monday 1 June 2026, Free entry, Soup for one.';
+const OLDER_ROW = 'The roses came out., A memory, Wednesday 27 May 2026, 8:00 am';
+const NEWER_ROW = 'Soup for one., Free entry, Monday 1 June 2026';
 
 function listRowLabels() {
-  return screen.queryAllByLabelText(/ 2026, /).map(({ props }) => props.accessibilityLabel);
+  return screen.queryAllByLabelText(/day .* 2026/).map(({ props }) => props.accessibilityLabel);
 }
 
 async function searchJournal(searchText) {

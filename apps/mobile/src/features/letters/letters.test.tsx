@@ -23,7 +23,7 @@ async function writeEntry(...names) {
 }
 
 test('a letter comes back on the day she chose, and not before', async () => {
-  const services = await writeEntry('A letter to myself', /^Change: /, 'In a month');
+  const services = await writeEntry('A letter to myself', /, Change$/, 'In a month');
   const laterServices = await relaunchOn(services, '2027-02-07');
   expect(screen.queryByLabelText(OPEN_LABEL)).toBeNull();
 

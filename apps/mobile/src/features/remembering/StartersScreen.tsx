@@ -5,12 +5,16 @@ import {
   type TemplateText,
 } from '@linden/shared';
 
-import { AppButton, Page } from '@/components/ui';
+import { AppButton, Notice, Page } from '@/components/ui';
 import { PromptChoices } from '@/features/journal';
+import { useAppTheme } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
-import { DictationTip } from './DictationTip';
+import { useDictationTip } from './useDictationTip';
 import { usePartnerName } from './usePartnerName';
+
+const DICTATION_TIP =
+  "Sore hands? The microphone on your keyboard can type for you. It is your phone's own, with its own privacy settings.";
 
 const CONTENT_BY_KIND = {
   memory: { title: 'Add a memory', themes: MEMORY_STARTER_THEMES },
@@ -22,6 +26,8 @@ export function StartersScreen({ navigation, route }: ScreenProps<'Starters'>) {
   const { kind } = route.params;
   const { title, themes } = CONTENT_BY_KIND[kind];
   const partnerName = usePartnerName();
+  const { isTipShown, hideTip } = useDictationTip();
+  const isListOutOfView = useAppTheme().isLargeText && isTipShown;
 
   function openStarter(template: TemplateText) {
     navigation.replace('JournalEditor', { kind, ...renderStarter(template, partnerName).defaults });
@@ -32,14 +38,18 @@ export function StartersScreen({ navigation, route }: ScreenProps<'Starters'>) {
       title={title}
       subtitle="Tap a line to start from."
       footer={
-        <AppButton
-          label="Use a blank page"
-          variant="secondary"
-          onPress={() => navigation.replace('JournalEditor', { kind })}
-        />
+        isListOutOfView ? (
+          <AppButton label="Show the lines" onPress={hideTip} />
+        ) : (
+          <AppButton
+            label="Use a blank page"
+            variant="secondary"
+            onPress={() => navigation.replace('JournalEditor', { kind })}
+          />
+        )
       }
     >
-      <DictationTip />
+      {isTipShown && <Notice icon="microphone-outline" tintName="sky" message={DICTATION_TIP} />}
       <PromptChoices
         themes={themes}
         getLabel={(template) => renderStarter(template, partnerName).label}

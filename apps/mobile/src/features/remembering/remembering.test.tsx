@@ -98,7 +98,7 @@ describe('starters', () => {
     await enterText('Your words', 'Thank you for the shed.');
     await pressControl('Save');
 
-    expect(screen.getByLabelText(/A letter, Thank you for the shed/)).toBeVisible();
+    expect(screen.getByLabelText(/the shed., A letter/)).toBeVisible();
   });
 
   test('Save refuses a starter with none of her words', async () => {

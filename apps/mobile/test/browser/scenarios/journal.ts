@@ -49,12 +49,12 @@ export const scenarios = [
   },
   {
     name: 'journal-entry-day',
-    open: (page) => pressControls(page, 'Journal', 'New entry', /^Change: /),
+    open: (page) => pressControls(page, 'Journal', 'New entry', /, Change$/),
     inView: ['Yesterday'],
   },
   {
     name: 'journal-letter-day',
-    open: (page) => pressControls(page, 'Journal', 'New entry', 'A letter to myself', /^Change: /),
+    open: (page) => pressControls(page, 'Journal', 'New entry', 'A letter to myself', /, Change$/),
     inView: ['In a month'],
   },
   { name: 'journal-new-entry', open: (page) => pressControls(page, 'Journal', 'New entry') },

@@ -48,7 +48,7 @@ export function DayField({ summary, question, value, options, getError, onChange
   return (
     <>
       <Touchable
-        accessibilityLabel={`${actionLabel}: ${summary}`}
+        accessibilityLabel={`${summary}, ${actionLabel}`}
         aria-expanded={isOpen}
         onPress={toggleChoices}
         style={styles.line}

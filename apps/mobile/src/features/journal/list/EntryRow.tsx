@@ -29,7 +29,7 @@ export const EntryRow = memo(function EntryRow({ entry, isSearchResult, onOpen }
 
   return (
     <TouchableSurface
-      accessibilityLabel={`${dateText}, ${title}, ${previewText}`}
+      accessibilityLabel={`${previewText}, ${title}, ${dateText}`}
       onPress={openEntry}
       style={styles.row}
     >
