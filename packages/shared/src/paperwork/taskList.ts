@@ -87,7 +87,7 @@ export function listTimeLimitedTasks(tasks: readonly ListedTask[]): ListedTask[]
   ];
 }
 
-export type TaskChanges = Partial<Omit<PaperworkTask, 'id' | 'createdAt' | 'updatedAt'>>;
+type TaskChanges = Partial<Omit<PaperworkTask, 'id' | 'createdAt' | 'updatedAt'>>;
 
 /** stored is null for a new custom task, and for a bundled task before its first change. */
 export function buildTaskSave(

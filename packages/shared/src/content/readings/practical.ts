@@ -23,7 +23,7 @@ Give the small jobs to people who offer. They can fetch milk, walk the dog, or t
 Grief is a strain on the body, most of all now. Call your emergency number for chest pain, fainting or a real struggle to breathe. Do the same for a drooping face, sudden weakness or slurred speech.
 
 Beyond that, eat a little and rest when you can. Getting to the evening is a full day's work.`,
-      nextIds: ['paperworkAndScams', 'helpFromOthers', 'fiveSenses'],
+      nextIds: ['thingsToSortOut', 'paperworkAndScams', 'helpFromOthers', 'fiveSenses'],
       searchTerms: `
         he just died, died yesterday, died today, died last week, few days ago, two weeks ago,
         just lost my husband, newly widowed, recently bereaved, new widow, what do i do now,
@@ -88,7 +88,7 @@ Be wary of anyone who wants you to hurry or keep a secret. Never give a caller y
 If you have been tricked, tell your bank right away. It happens to sharp people too.
 
 Before you sign something or pay a debt, you can ask a trained adviser. Ask soon if your home is at risk. There may be free help near you.`,
-      nextIds: ['paperwork', 'partnersJob', 'helpFromOthers'],
+      nextIds: ['thingsToSortOut', 'paperwork', 'partnersJob', 'helpFromOthers'],
       searchTerms: `
         bank, bank account, joint account, account frozen, close his accounts, credit card,
         his debts, loan, pension, widows pension, benefits, survivor benefits,

@@ -19,26 +19,25 @@ export function NextTaskCard({ task }: { task: ListedTask }) {
   const { tints, isLargeText } = useAppTheme();
   const renderText = useTemplateRenderer();
   const periodLabel = TASK_PERIOD_LABELS[task.period];
-  const summary = task.declaration && renderText(task.declaration.summary);
-  const timeLimitLabel = hasTimeLimit(task) ? TIME_LIMIT_LABEL : null;
+  const summary = task.declaration && !isLargeText ? renderText(task.declaration.summary) : null;
+  const timing = hasTimeLimit(task) ? `${periodLabel}. ${TIME_LIMIT_LABEL}.` : periodLabel;
 
   return (
     <TouchableSurface
       tintName="sky"
-      accessibilityLabel={[task.title, periodLabel, timeLimitLabel, summary]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={[task.title, summary, timing].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Task', { taskId: task.id })}
       style={styles.card}
     >
       <Column gap={4} style={styles.text}>
-        <AppText variant="footnoteStrong" color="textMuted">
-          {periodLabel}
-        </AppText>
         <AppText variant="heading">{task.title}</AppText>
-        {summary !== null && !isLargeText && <AppText>{summary}</AppText>}
-        {timeLimitLabel !== null && (
-          <TimeLimitLine variant="footnoteStrong" text={timeLimitLabel} />
+        {summary !== null && <AppText>{summary}</AppText>}
+        {hasTimeLimit(task) ? (
+          <TimeLimitLine variant="footnoteStrong" text={timing} />
+        ) : (
+          <AppText variant="footnoteStrong" color="textMuted">
+            {timing}
+          </AppText>
         )}
       </Column>
       <Glyph name="chevron-right" color={tints.sky.foreground} />

@@ -17,6 +17,7 @@ export const PAPERWORK = defineHardMoment({
     valueLabel: 'Home',
     actionText: 'Ask someone I trust, or a free advice service, to go through one letter with me.',
   },
+  nextIds: ['thingsToSortOut'],
   loadDetails: () => ({
     searchTerms: `
       cant face the post, unopened mail, pile of letters, forms, admin, sadmin,
