@@ -13,12 +13,12 @@ table { width: 100%; border-collapse: collapse; }
 th, td { padding: 0.13em 0.5em 0.13em 0; border-top: 1px solid #cbd5e1; text-align: left; vertical-align: baseline; }
 th { width: 34%; font-weight: normal; }
 small { font-size: 0.86em; color: #404e63; }
-td small, .urgent small { display: inline-block; margin-left: 0.5em; }
+.urgent small { display: block; }
 .urgent { padding: 0.3em 0.6em; border: 2pt solid; border-radius: 6pt; }
 footer { margin-top: 0.65em; }`;
 
-function formatAnswer({ answer, previousAnswer }: SummaryAnswer) {
-  return html`<b>${answer}</b>${previousAnswer && html`<small>Was: ${previousAnswer}</small>`}`;
+function formatPreviousAnswer({ previousAnswer }: SummaryAnswer) {
+  return previousAnswer && html`<small>Was: ${previousAnswer}</small>`;
 }
 
 /** Returns the summary as a printable HTML document. */
@@ -29,7 +29,8 @@ export function createDoctorPage(summary: DoctorSummary): string {
     (row) =>
       html`<tr>
         <th scope="row">${row.topic}</th>
-        <td>${formatAnswer(row)}</td>
+        <td><b>${row.answer}</b></td>
+        <td>${formatPreviousAnswer(row)}</td>
       </tr>`
   );
   const sections = summary.sections.map(({ heading, lines }) => [
@@ -39,7 +40,7 @@ export function createDoctorPage(summary: DoctorSummary): string {
   const body = html`
     <p>${title}</p>
     <h1>${summary.lossText}</h1>
-    ${urgentAnswer && html`<p class="urgent">${urgentAnswer.topic}: ${formatAnswer(urgentAnswer)}</p>`}
+    ${urgentAnswer && html`<p class="urgent">${urgentAnswer.topic}: <b>${urgentAnswer.answer}</b>${formatPreviousAnswer(urgentAnswer)}</p>`}
     <h2>${summary.answersHeading}</h2>
     <table>
       ${rows}

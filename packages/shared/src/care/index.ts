@@ -1,8 +1,21 @@
 export * from '../content/care';
-export * from './attempts';
-export * from './difficultyOrder';
-export * from './doctorNote';
-export * from './doctorPage';
-export * from './doctorSummary';
-export * from './myWeek';
-export * from './notEasedOffer';
+export { findLatestAttempt, isAttemptOpen } from './attempts';
+export { moveInOrder, UNSORTED_RANK } from './difficultyOrder';
+export { canEditDoctorNote, doctorNoteFormSchemas, isCrisisAnswer } from './doctorNote';
+export { createDoctorPage } from './doctorPage';
+export {
+  CHECK_IN_DAY_COUNT,
+  createDoctorSummary,
+  getCheckInRange,
+  type DoctorSummary,
+  type SummaryAnswer,
+} from './doctorSummary';
+export {
+  buildWeekItemDrop,
+  buildWeekItemSave,
+  getWeekEndDate,
+  hasWeekEnded,
+  type Week,
+  type WeekEntry,
+} from './myWeek';
+export { isInEarlyMonths, NOT_EASED_MIN_MONTH_COUNT } from './notEasedOffer';

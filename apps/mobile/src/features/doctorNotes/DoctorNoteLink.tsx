@@ -5,10 +5,10 @@ import { LinkRow, RowGroup } from '@/components/ui';
 export function DoctorNoteLink() {
   const navigation = useNavigation();
   return (
-    <RowGroup>
+    <RowGroup tintName="sky">
       <LinkRow
         label="A note for my doctor"
-        description="One page that says how things are."
+        description="One page to take with you."
         icon="stethoscope"
         tintName="sky"
         onPress={() => navigation.navigate('DoctorNotes')}

@@ -68,7 +68,7 @@ export function DoctorNoteScreen({ navigation, route }: ScreenProps<'DoctorNote'
           <DraftButton label="Finish changing it" onPress={editNote} />
         </DraftNotice>
       )}
-      {summary.urgentAnswer && (
+      {summary.urgentAnswer && canEdit && (
         <Notice icon="hand-heart-outline" tintName="sky" message={DOCTOR_NOTE_GUIDANCE.urgency} />
       )}
       <SummaryView summary={summary} />

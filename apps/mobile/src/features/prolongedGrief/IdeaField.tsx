@@ -1,5 +1,6 @@
 import { isBlank } from '@linden/shared';
 import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Column, OptionRow, TextField } from '@/components/ui';
 
@@ -21,7 +22,13 @@ export function IdeaField<Idea extends { text: string }>({
 
   return (
     <>
-      <TextField multiline returnKeyType="done" submitBehavior="blurAndSubmit" {...fieldProps} />
+      <TextField
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        style={styles.input}
+        {...fieldProps}
+      />
       {showsIdeas && (
         <Column gap={8}>
           <AppText variant="bodyStrong">{IDEAS_LABEL}</AppText>
@@ -41,3 +48,5 @@ export function IdeaField<Idea extends { text: string }>({
     </>
   );
 }
+
+const styles = StyleSheet.create({ input: { minHeight: 84 } });

@@ -53,7 +53,7 @@ export const AVOIDANCE_GUIDANCE = {
   highRating: 'A smaller step, or another day, is fine too.',
   during:
     'Put the phone down, and take your time. Stay a little while if you can. Tears do not mean that it has gone wrong.',
-  ratings: 'These are not scores, and a stronger feeling is no failure.',
+  ratings: 'Ratings are not scores, and a stronger feeling is no failure.',
   stopped: 'It will be there another day.',
   finished: 'That is enough for now.',
   ending: 'Feel what is holding you up, and notice one thing near you.',

@@ -166,7 +166,6 @@ export const DOCTOR_NOTE_GUIDANCE = {
   crisis: 'Please talk to someone today.',
   crisisDetail:
     'Nobody else sees this answer until you show it. If you might act on these thoughts, call your emergency number now. When you ring the doctor, say this first, and ask to be seen today.',
-  urgency:
-    'If you have thoughts of suicide, please do not wait. Ask to be seen today, or call a crisis line.',
+  urgency: 'Please ask to be seen today. Help now has your crisis line.',
   disclaimer: 'My own answers, given in Linden, a self-help app. This is not a test or a score.',
 };

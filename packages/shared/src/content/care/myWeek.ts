@@ -88,5 +88,5 @@ export const WEEK_SLOTS: Record<WeekItem['id'], WeekSlot> = {
 
 export const WEEK_GUIDANCE = {
   introduction: 'Choose things small enough for a bad day. One is enough to start with.',
-  review: 'That week is over, however it went. What would you like to do with each of these?',
+  review: 'That week is over, however it went. What next?',
 };

@@ -59,11 +59,13 @@ export function BeforePage({
           }
         />
       </Column>
-      {isHighIntensity(intensity) && (
+      {isHighIntensity(intensity) ? (
         <>
           <AppText>{AVOIDANCE_GUIDANCE.highRating}</AppText>
           <GroundingOffer />
         </>
+      ) : (
+        <GuideScene sceneId="avoidance" />
       )}
     </Page>
   );

@@ -48,7 +48,7 @@ export function AvoidedItemScreen({ navigation, route }: ScreenProps<'AvoidedIte
   return (
     <Page
       title={item.text}
-      subtitle={currentStep ? AVOIDANCE_GUIDANCE.repetition : AVOIDANCE_GUIDANCE.firstStep}
+      {...(!currentStep && { subtitle: AVOIDANCE_GUIDANCE.firstStep })}
       footer={
         currentStep ? (
           <AppButton
@@ -71,7 +71,12 @@ export function AvoidedItemScreen({ navigation, route }: ScreenProps<'AvoidedIte
           onEdit={() => navigation.navigate('ApproachStepEditor', { item, stepId: step.id })}
         />
       ))}
-      {attempts.length > 0 && <AppText color="textMuted">{AVOIDANCE_GUIDANCE.ratings}</AppText>}
+      {currentStep && (
+        <AppText color="textMuted">
+          {AVOIDANCE_GUIDANCE.repetition}
+          {attempts.length > 0 && ` ${AVOIDANCE_GUIDANCE.ratings}`}
+        </AppText>
+      )}
       {currentStep ? (
         <Column gap={8}>
           <AppButton label="Add a step" icon="plus" variant="secondary" onPress={addStep} />

@@ -20,9 +20,13 @@ import { useWeek, useWeekWriter } from './useWeek';
 
 const SLOT_IDS = recordSchemas.weekItem.shape.id.options;
 
+function isReviewDue(entries: readonly WeekEntry[], today: LocalDate): boolean {
+  return entries.some(({ item }) => hasWeekEnded(item, today));
+}
+
 function describeWeek(entries: readonly WeekEntry[], today: LocalDate): string {
   if (entries.length === 0) return WEEK_GUIDANCE.introduction;
-  if (entries.some(({ item }) => hasWeekEnded(item, today))) return WEEK_GUIDANCE.review;
+  if (isReviewDue(entries, today)) return WEEK_GUIDANCE.review;
   return `Until ${formatDateWithWeekday(getWeekEndDate(entries, today))}`;
 }
 
@@ -55,6 +59,7 @@ export function MyWeekScreen() {
   }
   const { entries } = week;
   const hasStarted = entries.length > 0;
+  const showsEmptySlots = !isReviewDue(entries, today);
 
   return (
     <Page
@@ -68,7 +73,7 @@ export function MyWeekScreen() {
         return entry ? (
           <FilledSlotCard key={slotId} entry={entry} today={today} />
         ) : (
-          <EmptySlotCard key={slotId} slotId={slotId} />
+          showsEmptySlots && <EmptySlotCard key={slotId} slotId={slotId} />
         );
       })}
       {hasStarted && <GuideButton partId="myWeek" />}
