@@ -54,7 +54,7 @@ export function HeroCard({
         <AppText variant="footnoteStrong" color="onHero">
           {caption}
         </AppText>
-        <AppText variant="heading" color="onHero">
+        <AppText variant="heading" color="onHero" maxScale={1.5}>
           {title}
         </AppText>
       </View>
@@ -80,7 +80,7 @@ const useStyles = createStyleHook(({ colors, isLargeText, isNight }) => ({
     backgroundColor: colors.heroStart,
   },
   footer: isLargeText
-    ? { flexDirection: 'column-reverse', gap: gaps[12] }
+    ? { gap: gaps[12] }
     : { flexDirection: 'row', alignItems: 'center', gap: gaps[16] },
   detail: { gap: gaps[4], ...(!isLargeText && { flex: 1 }) },
   button: {

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui';
 import { useWeeklyNote } from './useWeeklyNote';
 
 const CAPTION = "This week's note";
+const DETAIL = 'A minute to read or hear';
 
 export function WeeklyNoteCard({ today, isHero }: { today: LocalDate; isHero: boolean }) {
   const navigation = useNavigation();
@@ -24,10 +25,10 @@ export function WeeklyNoteCard({ today, isHero }: { today: LocalDate; isHero: bo
     <HeroCard
       {...cardProps}
       buttonText="Open"
-      accessibilityLabel={`${CAPTION}: ${note.title}. Open`}
+      accessibilityLabel={`${CAPTION}: ${note.title}. ${DETAIL}. Open`}
     >
       <AppText variant="footnote" color="onHero">
-        A minute to read or hear
+        {DETAIL}
       </AppText>
     </HeroCard>
   );
