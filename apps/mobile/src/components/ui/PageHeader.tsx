@@ -1,4 +1,5 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
@@ -12,7 +13,7 @@ import { Row } from './Stack';
 import { Touchable } from './Touchable';
 import { useIsPageCramped } from './useIsPageCramped';
 
-export function PageHeader({ backLabel }: { backLabel: string }) {
+export const PageHeader = memo(function PageHeader({ backLabel }: { backLabel: string }) {
   const { colors } = useAppTheme();
   const closeScreen = useCloseScreen();
   const isCramped = useIsPageCramped();
@@ -43,7 +44,7 @@ export function PageHeader({ backLabel }: { backLabel: string }) {
       {route.name !== 'HelpNow' && <HelpNowButton />}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { AppButton, ModalSheet } from '@/components/ui';
 
@@ -14,7 +14,7 @@ function CalmNowSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-export function CalmNowButton() {
+export const CalmNowButton = memo(function CalmNowButton() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -22,4 +22,4 @@ export function CalmNowButton() {
       {isSheetOpen && <CalmNowSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
-}
+});
