@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -46,7 +47,7 @@ export function DraggableLeaf({
   useEffect(() => {
     const targetX = isDismissed ? streamWidth : 0;
     const timing = isDismissed ? DRIFT_TIMING : RETURN_TIMING;
-    offsetX.set(reduceMotion ? targetX : withTiming(targetX, timing));
+    offsetX.set(reduceMotion ? 0 : withTiming(targetX, timing));
   }, [isDismissed, streamWidth, reduceMotion, offsetX]);
 
   const panGesture = usePanGesture({
@@ -79,9 +80,14 @@ export function DraggableLeaf({
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <Animated.View aria-hidden={isDismissed} style={animatedStyle}>
+      <Animated.View
+        aria-hidden={isDismissed}
+        style={[animatedStyle, reduceMotion && isDismissed && styles.hidden]}
+      >
         <ThoughtLeaf text={text} />
       </Animated.View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });
