@@ -45,13 +45,16 @@ export async function loadValueSummaries(
       )
     ),
   ]);
-  const currentActions = listCurrentActions(
-    [...dueActions, ...changedActions, ...plannedPages.flatMap(({ items }) => items)],
-    today
-  );
+  const plannedActions = plannedPages.flatMap(({ items }) => items);
 
-  function summarizeValue(valueId: string): ValueSummary {
-    const listedActions = currentActions.filter((action) => action.valueId === valueId);
+  function summarizeValue(valueId: string, limit: number): ValueSummary {
+    const selectCurrent = (candidates: Action[]) =>
+      listCurrentActions(candidates, today).filter((action) => action.valueId === valueId);
+    // One finished today counts toward limit, so that checking it does not bring in another row.
+    const newestActions = selectCurrent([...plannedActions, ...changedActions])
+      .sort((first, second) => (first.createdAt + first.id < second.createdAt + second.id ? 1 : -1))
+      .slice(0, limit);
+    const listedActions = selectCurrent([...newestActions, ...dueActions, ...changedActions]);
     function countUnlisted(isPlanned: boolean): number {
       const isCounted = (item: { valueId: string; status: string }) =>
         item.valueId === valueId && (item.status === 'planned') === isPlanned;
@@ -65,7 +68,7 @@ export async function loadValueSummaries(
     };
   }
 
-  return new Map(Array.from(plannedLimits.keys(), (valueId) => [valueId, summarizeValue(valueId)]));
+  return new Map(Array.from(plannedLimits, ([id, limit]) => [id, summarizeValue(id, limit)]));
 }
 
 export async function findPlannedAction({ action: actions }: Repository, text: string) {

@@ -216,15 +216,27 @@ test('a failed read of the actions can be retried', async () => {
   expect(screen.getByText('Call my sister')).toBeVisible();
 });
 
-test('of many planned actions, the newest and those due soon are listed first', async () => {
-  const actions = Array.from({ length: 20 }, (_, index) => ({
+function buildPlannedActions() {
+  return Array.from({ length: 20 }, (_, index) => ({
     ...OVERDUE_ACTION,
     id: `action-${index}`,
     text: `Task ${index}`,
     dueDate: index === 0 ? '2027-01-08' : null,
     createdAt: new Date(2026, 0, 1 + index).toISOString(),
   }));
-  await launchValuesScreen(actions);
+}
+
+test('checking one of many planned actions moves no row', async () => {
+  await launchValuesScreen(buildPlannedActions());
+  const listRows = () => screen.getAllByText(/^Task/).map((row) => row.props.children);
+  const expectedRows = listRows();
+  await pressControl('Task 19');
+
+  expect(listRows()).toEqual(expectedRows);
+});
+
+test('of many planned actions, the newest and those due soon are listed first', async () => {
+  await launchValuesScreen(buildPlannedActions());
   expect(screen.getByText('Task 0')).toBeVisible();
   expect(screen.getByText('Task 19')).toBeVisible();
 
