@@ -1,4 +1,5 @@
 import type { PieceDeclaration } from './declarations';
+import { LEAF_EXERCISE } from './leafExercise';
 
 interface ToolDeclaration extends PieceDeclaration<string> {
   kind: 'tool';
@@ -128,6 +129,24 @@ export const TOOLS = [
       searchTerms: `
         breathing, breathing exercise, breathe, deep breaths, calm down, calm me, calming, relax,
         panicking now, overwhelmed, stressed`,
+    }),
+  },
+  {
+    kind: 'tool',
+    id: 'leaf',
+    title: LEAF_EXERCISE.title,
+    summary: 'Watch one thought float by, without arguing with it.',
+    icon: 'leaf',
+    tint: 'sky',
+    routeName: 'Leaf',
+    topicIds: ['guiltAndAnger', 'anxietyAndDepression'],
+    loadDetails: () => ({
+      searchTerms: `
+        leaf, leaves on a stream, stream, float away, unhook, if only, what ifs, should have,
+        cant stop thinking, overthinking, going over and over, round and round, same thought,
+        stuck in my head, on a loop, racing thoughts, mind wont stop, cant switch off, ruminating,
+        dwelling, brooding, obsessing, intrusive thoughts, negative thoughts, nagging thought,
+        let go of a thought, get it out of my head, quiet my mind, second guessing, hindsight`,
     }),
   },
   {

@@ -1,3 +1,4 @@
+import { searchPieces } from '@linden/shared';
 import { advanceTime, enterText, launchWithRecords, pressControl } from '@test/appDriver';
 import { closeAndRelaunch } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';
@@ -61,3 +62,10 @@ test('a draft thrown away while its leaf is shown is not called saved', async ()
 
   expect(screen.queryByText(/is saved/)).toBeNull();
 });
+
+test.each(['leaf', 'cant stop thinking', 'overthinking'])(
+  'Find support finds it by %j',
+  (query) => {
+    expect(searchPieces(query).slice(0, 3)).toContainEqual(expect.objectContaining({ id: 'leaf' }));
+  }
+);

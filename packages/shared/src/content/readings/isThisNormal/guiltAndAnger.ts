@@ -55,7 +55,7 @@ An app can't tell you what would have happened. But you can put the facts in ord
 The care team can go through it with you, even long after. Ask them, and take a friend.
 
 If guilt keeps you awake, or says you deserve to suffer, tell your own doctor.`,
-      nextIds: ['L2', 'L4', 'notThereAtTheEnd'],
+      nextIds: ['leaf', 'L4', 'notThereAtTheEnd'],
       sources: [SOURCES.nhsGrief],
       searchTerms: `
         guilt, feel guilty, my fault, blame myself, cant forgive myself, should have done more,
@@ -91,7 +91,7 @@ Choose one of those. Pick a time when you were there, and it mattered that you w
 If you are stuck in that hour most days, or keep picturing it, tell a doctor.
 
 Whatever you meant to say can still be said aloud.`,
-      nextIds: ['unsaidLetter', 'L2', 'treatmentGuilt'],
+      nextIds: ['leaf', 'unsaidLetter', 'treatmentGuilt'],
       sources: [SOURCES.nhsGrief],
       searchTerms: `
         wasnt there, wasnt there when he died, wasnt with him, not with him at the end,
