@@ -14,8 +14,6 @@ interface StepPageProps extends StepExitOptions {
   footer: ReactNode;
   /** Makes Mark complete the pinned main button, in place of footer. */
   isWorkDone?: boolean;
-  /** @deprecated Ignored. Use isWorkDone. */
-  hasPrimaryAction?: boolean;
   /** One short line above the main button, such as where her work was saved. */
   note?: string | null;
   /** Offered beside Leave once isWorkDone. */

@@ -24,6 +24,7 @@ const STEP_CASES = [
   ['breathing', 'Start', () => pressControls('Start', 'Stop')],
   ['unhook', 'Continue', () => writeAndPress('Your thought', 'Continue', 'Let it float by')],
   ['unhook', 'Continue', () => writeAndPress('Your thought', 'Continue', 'Save thought')],
+  ['journal', 'Save', () => writeAndPress('Your words', 'Save')],
   [
     'values',
     'Plan an action',
