@@ -7,6 +7,7 @@ import {
   type StepProgress,
 } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HeroCard, LinkCard } from '@/components/cards';
@@ -18,7 +19,7 @@ function formatLessonCount(progress: readonly StepProgress[]): string {
   return `${countCompleteLessons(progress)} of ${LESSONS.length} lessons complete`;
 }
 
-export function ContinueCard({ step }: { step: Step }) {
+export const ContinueCard = memo(function ContinueCard({ step }: { step: Step }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const progress = useRecords('stepProgress');
@@ -56,7 +57,7 @@ export function ContinueCard({ step }: { step: Step }) {
       </Row>
     </HeroCard>
   );
-}
+});
 
 /** Replaces ContinueCard once every lesson is complete. */
 export function RevisitLessonsCard() {

@@ -5,6 +5,7 @@ import {
   type LocalDate,
 } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
@@ -18,7 +19,13 @@ import { DayScene } from './DayScene';
 const ARTWORK_WIDTH = 104;
 
 /** The greeting over the day's scene, and below it each date that matters today. */
-export function Greeting({ today, hour }: { today: LocalDate; hour: number }) {
+export const Greeting = memo(function Greeting({
+  today,
+  hour,
+}: {
+  today: LocalDate;
+  hour: number;
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { colors, isDark } = useAppTheme();
@@ -60,7 +67,7 @@ export function Greeting({ today, hour }: { today: LocalDate; hour: number }) {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ tints }) => ({
   frame: { borderRadius: radii.hero, overflow: 'hidden' },

@@ -1,5 +1,6 @@
 import { isTaskListOffered, type LocalDate } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
@@ -22,7 +23,7 @@ const SHORTCUTS = [
   },
 ] as const;
 
-export function ShortcutGrid({ today }: { today: LocalDate }) {
+export const ShortcutGrid = memo(function ShortcutGrid({ today }: { today: LocalDate }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { tints } = useAppTheme();
@@ -55,7 +56,7 @@ export function ShortcutGrid({ today }: { today: LocalDate }) {
       </View>
     </Surface>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors, textScale, isLargeText }) => ({
   surface: { padding: 0 },

@@ -6,6 +6,7 @@ import {
   type CheckIn,
   type LocalDate,
 } from '@linden/shared';
+import { memo } from 'react';
 
 import { LinkCard } from '@/components/cards';
 import { PieceThumbnail, useOpenPiece } from '@/features/library';
@@ -17,7 +18,10 @@ interface SuggestionCardProps {
   latestCheckIn: CheckIn | undefined;
 }
 
-export function SuggestionCard({ today, latestCheckIn }: SuggestionCardProps) {
+export const SuggestionCard = memo(function SuggestionCard({
+  today,
+  latestCheckIn,
+}: SuggestionCardProps) {
   const openPiece = useOpenPiece();
   const { profile } = useProfile();
   const [lossDetails] = useRecords('lossDetails');
@@ -44,4 +48,4 @@ export function SuggestionCard({ today, latestCheckIn }: SuggestionCardProps) {
       onPress={() => openPiece(piece)}
     />
   );
-}
+});

@@ -9,6 +9,7 @@ import { useWeeklyNote } from './useWeeklyNote';
 const CAPTION = "This week's note";
 const DETAIL = 'A minute to read or hear';
 
+// Not memoized: inside memo, React 19.2 never updates the useEffectEvent closure of useWeeklyNote.
 export function WeeklyNoteCard({ today, isHero }: { today: LocalDate; isHero: boolean }) {
   const navigation = useNavigation();
   const note = useWeeklyNote(today);
