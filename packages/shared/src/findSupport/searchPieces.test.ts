@@ -107,3 +107,10 @@ describe('a search about suicide', () => {
     }
   );
 });
+
+it.each(['pain in my chest', 'my chest is tight', "can't breathe", 'my face is drooping'])(
+  'ranks Help now first for the emergency sign "%s"',
+  (query) => {
+    expect(searchIds(query)[0]).toBe('helpNow');
+  }
+);
