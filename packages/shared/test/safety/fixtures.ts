@@ -14,3 +14,7 @@ function readFixture(name) {
 export const phraseExamples = EXAMPLE_FILES.flatMap(readFixture);
 export const examples = [...phraseExamples, ...readFixture('hints')];
 export const exceptionPairs = readFixture('exceptions');
+
+/** The source of the published score. Do not tune the list to these. */
+export const heldOutLines = readFixture('heldOutLines');
+export const heldOutEntries = readFixture('heldOutEntries');
