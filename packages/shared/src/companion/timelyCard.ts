@@ -1,7 +1,7 @@
 import type { CheckIn } from '../records';
 import { MAX_LOW_MOOD } from './suggestion';
 
-export const HARD_DAY_NOTE_DURATION_MS = 3 * 3_600_000;
+const HARD_DAY_NOTE_DURATION_MS = 3 * 3_600_000;
 
 /** Highest priority first. */
 export const TIMELY_CARD_ORDER = [
