@@ -28,7 +28,7 @@ test('a journal entry survives a reload, is found by search and is exported', as
   await pressControls(page, 'Journal');
   await expect(getControl(page, /Free entry/)).toHaveCount(2);
   await getControl(page, 'Search your journal').fill('jose');
-  await expect(getControl(page, /Free entry/)).toHaveText([/The roses are out/]);
+  await expect(getControl(page, /Free entry/)).toHaveText([/José planted them/]);
 
   const download = page.waitForEvent('download');
   await pressControls(page, 'Settings', /^Export journal/, 'Export');
