@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppButton, LinkRow, Row, RowGroup } from '@/components/ui';
@@ -6,7 +7,11 @@ import { createStyleHook, useAppTheme } from '@/theme';
 
 const MIN_WINDOW_WIDTH_FOR_ROW = 355;
 
-export function CheckInPrompt({ hasCheckedInToday }: { hasCheckedInToday: boolean }) {
+export const CheckInPrompt = memo(function CheckInPrompt({
+  hasCheckedInToday,
+}: {
+  hasCheckedInToday: boolean;
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { isLargeText, textScale } = useAppTheme();
@@ -34,7 +39,7 @@ export function CheckInPrompt({ hasCheckedInToday }: { hasCheckedInToday: boolea
       </Row>
     </RowGroup>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: { gap: 0 },
