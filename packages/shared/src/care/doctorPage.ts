@@ -33,10 +33,12 @@ export function createDoctorPage(summary: DoctorSummary): string {
         <td>${formatPreviousAnswer(row)}</td>
       </tr>`
   );
-  const sections = summary.sections.map(({ heading, lines }) => [
-    html`<h2>${heading}</h2>`,
-    lines.map((line) => html`<p dir="auto">${line}</p>`),
-  ]);
+  const sections = summary.sections
+    .concat(summary.requests ?? [])
+    .map(({ heading, lines }) => [
+      html`<h2>${heading}</h2>`,
+      lines.map((line) => html`<p dir="auto">${line}</p>`),
+    ]);
   const body = html`
     <p>${title}</p>
     <h1>${summary.lossText}</h1>

@@ -20,6 +20,11 @@ export interface SummaryAnswer {
   previousAnswer: string | null;
 }
 
+export interface SummarySection {
+  heading: string;
+  lines: string[];
+}
+
 /** Every word of the doctor's page. The screen and the printable file only lay it out. */
 export interface DoctorSummary {
   title: string;
@@ -30,7 +35,9 @@ export interface DoctorSummary {
   answersHeading: string;
   answers: SummaryAnswer[];
   skippedText: string | null;
-  sections: { heading: string; lines: string[] }[];
+  /** Changes and check-ins. A section with no lines is left out. */
+  sections: SummarySection[];
+  requests: SummarySection | null;
 }
 
 interface MoodCount {
@@ -121,6 +128,7 @@ export function createDoctorSummary(
     isCrisisAnswer(question.id, answer.id)
   );
   const skippedQuestions = DOCTOR_QUESTIONS.filter((question) => !findAnswer(question, note));
+  const requestLines = listRequests(note);
   const changeSections = previousNote
     ? [
         {
@@ -142,7 +150,8 @@ export function createDoctorSummary(
     sections: [
       ...changeSections,
       { heading: 'My check-ins', lines: describeCheckIns(moodCounts) },
-      { heading: 'I would like to ask', lines: listRequests(note) },
     ].filter(({ lines }) => lines.length > 0),
+    requests:
+      requestLines.length > 0 ? { heading: 'I would like to ask', lines: requestLines } : null,
   };
 }

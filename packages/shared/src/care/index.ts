@@ -9,6 +9,7 @@ export {
   getCheckInRange,
   type DoctorSummary,
   type SummaryAnswer,
+  type SummarySection,
 } from './doctorSummary';
 export {
   buildWeekItemDrop,

@@ -64,6 +64,11 @@ export function DoctorNotesScreen() {
           <Column gap={16}>
             <AppText variant="prose">{DOCTOR_NOTE_GUIDANCE.introduction}</AppText>
             <Notice icon="shield-check-outline" message={DOCTOR_NOTE_GUIDANCE.contents} />
+            <AppButton
+              label="Read about asking for help"
+              variant="plain"
+              onPress={() => navigation.navigate('Reading', { readingId: 'askingADoctor' })}
+            />
           </Column>
         }
       />

@@ -1,4 +1,9 @@
-import { DOCTOR_NOTE_GUIDANCE, type DoctorSummary, type SummaryAnswer } from '@linden/shared';
+import {
+  DOCTOR_NOTE_GUIDANCE,
+  type DoctorSummary,
+  type SummaryAnswer,
+  type SummarySection,
+} from '@linden/shared';
 import { View } from 'react-native';
 
 import { AppText, Column, Surface } from '@/components/ui';
@@ -12,6 +17,19 @@ function SectionHeading({ children }: { children: string }) {
   );
 }
 
+function Section({ heading, lines }: SummarySection) {
+  return (
+    <Column gap={4}>
+      <SectionHeading>{heading}</SectionHeading>
+      {lines.map((line, index) => (
+        <AppText key={index} variant="prose">
+          {line}
+        </AppText>
+      ))}
+    </Column>
+  );
+}
+
 function PreviousAnswer({ previousAnswer }: SummaryAnswer) {
   return (
     previousAnswer !== null && (
@@ -20,7 +38,6 @@ function PreviousAnswer({ previousAnswer }: SummaryAnswer) {
   );
 }
 
-/** The doctor's page, as on paper. */
 export function SummaryView({ summary }: { summary: DoctorSummary }) {
   const styles = useStyles();
   const { urgentAnswer } = summary;
@@ -40,6 +57,8 @@ export function SummaryView({ summary }: { summary: DoctorSummary }) {
           <PreviousAnswer {...urgentAnswer} />
         </Surface>
       )}
+      {/* Above the answers, because a doctor holding the phone may not scroll. */}
+      {summary.requests && <Section {...summary.requests} />}
       <View>
         <SectionHeading>{summary.answersHeading}</SectionHeading>
         {summary.answers.map((row) => (
@@ -59,15 +78,8 @@ export function SummaryView({ summary }: { summary: DoctorSummary }) {
           </AppText>
         )}
       </View>
-      {summary.sections.map(({ heading, lines }) => (
-        <Column key={heading} gap={4}>
-          <SectionHeading>{heading}</SectionHeading>
-          {lines.map((line, index) => (
-            <AppText key={index} variant="prose">
-              {line}
-            </AppText>
-          ))}
-        </Column>
+      {summary.sections.map((section) => (
+        <Section key={section.heading} {...section} />
       ))}
       <AppText variant="footnote" color="textMuted">
         {DOCTOR_NOTE_GUIDANCE.disclaimer}

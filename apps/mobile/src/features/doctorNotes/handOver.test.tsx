@@ -23,6 +23,12 @@ function expectLockScreen() {
 }
 
 describe('with the lock on', () => {
+  test('the doctor sees the questions that she chose', async () => {
+    await handOverWithLock();
+
+    expect(screen.getByText('Could this be depression, or prolonged grief?')).toBeVisible();
+  });
+
   test('Back leads to the lock screen', async () => {
     await handOverWithLock();
     await pressControl('Back');
