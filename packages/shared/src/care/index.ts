@@ -4,7 +4,6 @@ export { moveInOrder, UNSORTED_RANK } from './difficultyOrder';
 export { canEditDoctorNote, doctorNoteFormSchemas, isCrisisAnswer } from './doctorNote';
 export { createDoctorPage } from './doctorPage';
 export {
-  CHECK_IN_DAY_COUNT,
   createDoctorSummary,
   getCheckInRange,
   type DoctorSummary,
