@@ -38,7 +38,7 @@ const PRIVACY_TOPICS: Topic[] = [
   },
   {
     title: 'Nobody reads your words',
-    text: 'Linden looks for some phrases about self-harm, on this phone alone, so that it can offer help. It can miss things. It tells nobody, and keeps no record of it.',
+    text: 'Linden looks for some phrases about self-harm, and for a run of hard check-ins, so that it can offer help. It does this on your phone alone, and it can miss things. It tells nobody, and keeps no record of it.',
   },
   {
     title: 'Your writing exists only here',
@@ -46,11 +46,21 @@ const PRIVACY_TOPICS: Topic[] = [
   },
   {
     title: 'When it can leave',
-    text: 'Only when you choose to share something, export your journal or save a backup. Anyone who has that copy can read it. On Android, a direct transfer to your next phone carries your writing too.',
+    text: `Only when you choose to send it. Anyone who has that copy can read it.
+
+As a file: your journal, a backup, a page of memories, or a note for your doctor.
+
+As text: your safety plan, your list of things to sort out, words from a reading, or a request to ring you.
+
+On Android, a direct transfer to your next phone carries your writing too.`,
   },
   {
     title: 'If others use your phone',
     text: 'You can turn on Lock Linden in Settings. Calm now and Help now still open, with your contacts to call or text. Everything else stays hidden.',
+  },
+  {
+    title: 'Deleting',
+    text: 'What you delete is gone for good. If Linden ever has to rescue your writing, it keeps the damaged copy for 30 days, unless you remove it sooner. Erase all data removes everything at once.',
   },
 ];
 
