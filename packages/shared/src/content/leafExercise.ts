@@ -1,7 +1,7 @@
 /** The leaf's words outside Lesson 2. */
 export const LEAF_EXERCISE = {
   title: 'Put a thought on a leaf',
-  body: 'Write one thought down, and watch it from a little way off. One line is enough. It is kept only if you save it.',
+  body: 'One line is enough.',
   prompt: 'What keeps going round?',
   exampleThoughts: [
     'I could have done more',

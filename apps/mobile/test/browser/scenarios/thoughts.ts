@@ -28,7 +28,7 @@ export const scenarios = [
     name: 'thoughts-stream-floated',
     profile: { reduceMotion: true },
     async open(page) {
-      await submitThought(page, 'I could have done more');
+      await submitThought(page, LONGEST_THOUGHT);
       await pressControls(page, 'Let it float by');
     },
     inView: [/^It may come round again/, 'Save thought', 'Mark complete'],

@@ -27,7 +27,7 @@ export function ThoughtStream(leafProps: ThoughtStreamProps) {
 
   return (
     <View
-      style={styles.stream}
+      style={[styles.stream, isDismissed && styles.emptyStream]}
       onLayout={({ nativeEvent }) => setStreamWidth(nativeEvent.layout.width)}
     >
       <SceneTheme tintName="sky">
@@ -56,6 +56,8 @@ const useStyles = createStyleHook(({ isLargeText }) => {
   const paddingTop = isLargeText ? 0 : '17%';
   return {
     stream: { alignItems: 'center', paddingTop, borderRadius: radii.hero, overflow: 'hidden' },
+    // Gives back the height of a long thought, so that the buttons below come into view.
+    emptyStream: { maxHeight: isLargeText ? 280 : 460 },
     background: { ...fill, marginTop: isLargeText ? '-26%' : 0 },
     closingFrame: { ...fill, alignItems: 'center', paddingTop, paddingHorizontal: gaps[24] },
     closingCard: isLargeText ? { marginTop: gaps[40] } : { marginTop: 92, maxWidth: 250 },
