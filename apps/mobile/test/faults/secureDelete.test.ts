@@ -1,4 +1,5 @@
 /** @jest-environment ./test/repository/sqliteEnvironment.js */
+import { buildDraftDelete, buildDraftSave } from '@linden/shared';
 import { buildRecord, buildSaveChanges, FIXTURE_RECORD_LISTS } from '@test/fixtures/records';
 import { setFileOperationHook } from '@test/repository/fileVfs';
 import fc from 'fast-check';
@@ -113,6 +114,18 @@ describe('the file is rewritten', () => {
     repository.journalEntry.save(buildRecord('journalEntry', { id: 'a', text }));
   const deleteEntry = (repository) => repository.journalEntry.delete('a');
   const compact = (repository) => repository.compact();
+  const savePhone = (phone) => (repository) =>
+    repository.crisisContact.save(buildRecord('crisisContact', { phone }));
+
+  const draftKey = { form: 'newCheckIn', subject: '2026-05-27' };
+  const saveDraft = (note) => (repository) =>
+    repository.applyChanges([buildDraftSave(draftKey, { mood: 2, tags: ['sad'], note })]);
+  const deleteDraft = (repository) => repository.applyChanges([buildDraftDelete(draftKey)]);
+  const saveCheckIn = (note) => (repository) =>
+    repository.applyChanges([
+      ...buildSaveChanges({ checkIn: [buildRecord('checkIn', { note })] }),
+      buildDraftDelete(draftKey),
+    ]);
 
   async function failCompaction(repository) {
     setFileOperationHook((operation) => {
@@ -127,6 +140,24 @@ describe('the file is rewritten', () => {
     ['never after text is only added', [saveText('One. Two. Three.'), compact], 0],
     ['once after a delete', [deleteEntry, compact, compact], 1],
     ['once after a sentence is edited out', [saveText('One.'), compact, compact], 1],
+    ['once after a phone number is changed', [savePhone('111'), savePhone('222'), compact], 1],
+    [
+      'never after a draft grows',
+      [saveDraft(''), saveDraft('A "q'), saveDraft('A "quiet" day'), compact],
+      0,
+    ],
+    ['never after a draft is saved whole', [saveDraft('Quiet '), saveCheckIn('Quiet'), compact], 0],
+    [
+      'once after text is edited out of a draft',
+      [saveDraft('Quiet day'), saveDraft('Quiet'), compact],
+      1,
+    ],
+    [
+      'once after a draft is saved in part',
+      [saveDraft('Quiet day'), saveCheckIn('Quiet'), compact],
+      1,
+    ],
+    ['once after a draft is discarded', [saveDraft('Quiet'), deleteDraft, compact], 1],
     ['again after a failed attempt', [deleteEntry, failCompaction, compact], 2],
   ])('%s', async (_description, operations, expectedCount) => {
     const { driver, repository } = createTemporaryDatabase().connect();

@@ -1,7 +1,8 @@
 import { getDeclaration } from './registry';
 import type { AnyRecord, RecordType } from './types';
 
-function listStrings(value: unknown): string[] {
+/** Returns each non-empty string in value, at any depth. */
+export function listStrings(value: unknown): string[] {
   if (typeof value === 'string') return value === '' ? [] : [value];
   if (typeof value !== 'object' || value === null) return [];
   return Object.values(value).flatMap(listStrings);

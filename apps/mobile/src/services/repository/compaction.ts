@@ -1,4 +1,10 @@
-import { getDeclaration, type AnyRecord, type RecordType } from '@linden/shared';
+import {
+  getDeclaration,
+  listStrings,
+  type AnyRecord,
+  type RecordChange,
+  type RecordType,
+} from '@linden/shared';
 
 import { encodeValue } from './rows';
 import type { SqlConnection, SqlStatement } from './SqlDriver';
@@ -12,14 +18,33 @@ import type { SqlConnection, SqlStatement } from './SqlDriver';
 export const REQUEST_COMPACTION_SQL = 'INSERT OR IGNORE INTO compactionRequest SELECT 1';
 
 /**
+ * Every form rewrites its draft, then deletes it on saving. That removes no text when each of the
+ * draft's strings is within a record that the same transaction saves.
+ */
+function buildDraftRequest(key: string, transaction: readonly RecordChange[]): SqlStatement {
+  const savedStrings = transaction.flatMap((change) =>
+    change.operation === 'save' ? listStrings(change.record) : []
+  );
+  // json_tree throws for invalid JSON, which json_quote turns into one string.
+  return {
+    sql: `${REQUEST_COMPACTION_SQL}
+      FROM draft, json_tree(iif(json_valid(fields), fields, json_quote(fields))) AS node
+      WHERE draft.id = ? AND node.type = 'text' AND instr(?, trim(node.atom)) = 0`,
+    params: [key, savedStrings.join('\n')],
+  };
+}
+
+/**
  * Returns the statements to run before the row with this key is replaced by nextRecord, or deleted
  * when that is null. They request a compaction unless all of the row's writing is kept.
  */
 export function buildCompactionRequest(
   type: RecordType,
   key: string,
-  nextRecord: AnyRecord | null
+  nextRecord: AnyRecord | null,
+  transaction: readonly RecordChange[]
 ): SqlStatement[] {
+  if (type === 'draft') return [buildDraftRequest(key, transaction)];
   const { writingFields, key: keyColumn } = getDeclaration(type);
   if (writingFields.length === 0) return [];
   const removalTests = writingFields.map((field) => `instr(?, "${field}") = 0`).join(' OR ');

@@ -22,17 +22,20 @@ function buildSaveStatements(type: RecordType, records: readonly AnyRecord[]): S
   return type === 'journalEntry' ? [upsert, buildSearchUpsert(records)] : [upsert];
 }
 
-function buildChangeStatements(change: RecordChange): SqlStatement[] {
+function buildChangeStatements(
+  change: RecordChange,
+  transaction: readonly RecordChange[]
+): SqlStatement[] {
   const { type } = change;
   if (change.operation === 'delete') {
     return [
-      ...buildCompactionRequest(type, change.id, null),
+      ...buildCompactionRequest(type, change.id, null, transaction),
       { sql: `DELETE FROM "${type}" WHERE "${getDeclaration(type).key}" = ?`, params: [change.id] },
     ];
   }
   const record = parseRecord(type, change.record);
   return [
-    ...buildCompactionRequest(type, getRecordKey(type, record), record),
+    ...buildCompactionRequest(type, getRecordKey(type, record), record, transaction),
     ...buildSaveStatements(type, [record]),
   ];
 }
@@ -41,14 +44,14 @@ export async function applyChanges(
   connection: SqlConnection,
   changes: readonly RecordChange[]
 ): Promise<void> {
-  await connection.batch(changes.flatMap(buildChangeStatements));
+  await connection.batch(changes.flatMap((change) => buildChangeStatements(change, changes)));
 }
 
 /** Joins consecutive saves of one type in one statement, and does not validate them. */
 function buildBulkStatements(changes: readonly RecordChange[]): SqlStatement[] {
   const records: AnyRecord[] = [];
   return changes.flatMap((change, index) => {
-    if (change.operation === 'delete') return buildChangeStatements(change);
+    if (change.operation === 'delete') return buildChangeStatements(change, changes);
     records.push(change.record);
     const nextChange = changes[index + 1];
     const isRunOpen = nextChange?.operation === 'save' && nextChange.type === change.type;

@@ -29,7 +29,7 @@ export const helpRecords = {
     order: ['createdAt'],
     columnTypes: {},
     isCached: true,
-    writingFields: ['label'],
+    writingFields: ['label', 'phone'],
     backup: {
       merge: keepNewer,
       getIdentity: ({ label, phone }) => `${getDialString(phone)} ${getValueLabelKey(label)}`,
@@ -50,7 +50,7 @@ export const helpRecords = {
     order: ['createdAt'],
     columnTypes: {},
     isCached: true,
-    writingFields: ['text'],
+    writingFields: ['text', 'phone'],
     backup: {
       merge: keepNewer,
       getIdentity: ({ section, phone, text }) =>
