@@ -13,3 +13,4 @@ export {
   useServices,
   useTransientStore,
 } from './StoreContext';
+export { createWriteQueue } from './writeQueue';

@@ -15,6 +15,7 @@ import { listAllRecords } from '@/services/repository/listAllRecords';
 import type { Repository, RescueResult } from '@/services/repository/Repository';
 
 import { EMPTY_CACHE, readCache, updateCache, type RecordCache } from './recordCache';
+import { createWriteQueue } from './writeQueue';
 
 /** A shorter migration finishes behind the splash screen. */
 const MAX_SILENT_MIGRATION_MS = 1000;
@@ -31,6 +32,8 @@ export interface RecordState {
   cache: RecordCache;
   /** Incremented by each write to a type, so that its queries run again. */
   revisions: Partial<Record<RecordType, number>>;
+  /** By record key, the number of restores that changed it, so that an open form reloads it. */
+  overwriteCounts: ReadonlyMap<string, number>;
   /** Stops at `migrating` after a slow migration: the screen that shows it calls load again. */
   load: () => Promise<void>;
   /** Writes the changes in one transaction, then updates the cache. */
@@ -47,13 +50,7 @@ export interface RecordState {
 }
 
 export function createRecordStore(repository: Repository) {
-  let lastWrite: Promise<unknown> = Promise.resolve();
-
-  function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
-    const result = lastWrite.then(write, write);
-    lastWrite = result;
-    return result;
-  }
+  const enqueueWrite = createWriteQueue();
 
   return createStore<RecordState>((set, get) => {
     function publishWrite(cache: RecordCache, affectedTypes: readonly RecordType[]) {
@@ -62,12 +59,19 @@ export function createRecordStore(repository: Repository) {
       set({ cache, revisions });
     }
 
+    function publishOverwrites(keys: readonly string[]) {
+      const overwriteCounts = new Map(get().overwriteCounts);
+      for (const key of keys) overwriteCounts.set(key, (overwriteCounts.get(key) ?? 0) + 1);
+      set({ overwriteCounts });
+    }
+
     return {
       status: 'loading',
       loadError: null,
       migrationProgress: 0,
       cache: EMPTY_CACHE,
       revisions: {},
+      overwriteCounts: new Map(),
 
       load: async () => {
         const startTime = Date.now();
@@ -102,9 +106,14 @@ export function createRecordStore(repository: Repository) {
       restore: (records, onProgress) =>
         enqueueWrite(async () => {
           const stored = await listAllRecords(repository, scaleProgress(onProgress, 0, 0.3));
-          const { changes, conflictCount } = await mergeBackup(stored, records, new Date());
+          const { changes, conflictCount, overwrittenKeys } = await mergeBackup(
+            stored,
+            records,
+            new Date()
+          );
           await repository.importChanges(changes, scaleProgress(onProgress, 0.3, 1));
           publishWrite(updateCache(get().cache, changes), RECORD_TYPES);
+          publishOverwrites(overwrittenKeys);
           return { conflictCount };
         }),
 

@@ -90,6 +90,15 @@ describe('a rescue', () => {
     }
   );
 
+  test('keeps the steps of a lost item under a placeholder', async () => {
+    const { repository } = await zeroRootPage(createDatabaseFrom(storedBytes), 'avoidedItem');
+    await repository.rescue();
+    expect(await listAllRecords(repository)).toMatchObject({
+      avoidedItem: [{ text: 'Other steps' }],
+      approachStep: [{ text: STORED_LISTS.approachStep[0].text }],
+    });
+  });
+
   test('keeps every entry when the first page is zeroed', async () => {
     const { repository } = createDatabaseFrom(zeroPage(Buffer.from(storedBytes), 1)).connect();
     await repository.rescue();
@@ -156,14 +165,17 @@ describe('a rescue', () => {
     expect(await listAllRecords(repository)).toMatchObject({ journalEntry, action });
   });
 
-  test('turns the lock on in place of an invalid profile', async () => {
-    const database = createDatabaseFrom(storedBytes);
-    const { driver, repository } = database.connect();
-    await driver.query({ sql: 'UPDATE profile SET textScale = 9' });
-    await expect(repository.open()).rejects.toThrow(DamagedDatabaseError);
-    await repository.rescue();
-    expect(await repository.profile.list()).toMatchObject([{ lockEnabled: true }]);
-  });
+  test.each(['textScale = 9', "id = 'defaulx'"])(
+    'turns the lock on in place of a profile with %s',
+    async (assignment) => {
+      const database = createDatabaseFrom(storedBytes);
+      const { driver, repository } = database.connect();
+      await driver.query({ sql: `UPDATE profile SET ${assignment}` });
+      await expect(repository.open()).rejects.toThrow(DamagedDatabaseError);
+      await repository.rescue();
+      expect(await repository.profile.list()).toMatchObject([{ lockEnabled: true }]);
+    }
+  );
 
   test.each([0, 1])(
     'is offered again after it stops with %i transactions committed',

@@ -107,6 +107,15 @@ describe('parseBackup', () => {
     });
   });
 
+  test('turns the lock on in place of an unreadable profile', async () => {
+    const profile = [buildRecord('profile', { lockEnabled: true, textScale: 9 })];
+    const result = await parseBackup(stringifyWith({ records: { ...backup.records, profile } }));
+    expect(result).toMatchObject({
+      backup: { records: { profile: [{ lockEnabled: true }] } },
+      unreadableCount: 1,
+    });
+  });
+
   test.each([1, BACKUP_VERSION])('reads a valid record beside any JSON in version %i', (version) =>
     fc.assert(
       fc.asyncProperty(

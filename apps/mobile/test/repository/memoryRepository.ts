@@ -46,8 +46,8 @@ function copyTables(source) {
 }
 
 function validateSave(tables, { type, record }) {
-  for (const { childType, field, parentType, onDelete } of RECORD_REFERENCES) {
-    if (childType !== type || onDelete === 'ignore' || record[field] === null) continue;
+  for (const { childType, field, parentType } of RECORD_REFERENCES) {
+    if (childType !== type) continue;
     if (!tables[parentType].has(record[field])) {
       throw new Error(`FOREIGN KEY constraint failed: ${field} ${record[field]}`);
     }

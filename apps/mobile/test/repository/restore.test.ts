@@ -1,5 +1,5 @@
 /** @jest-environment ./test/repository/sqliteEnvironment.js */
-import { getValueLabelKey, mergeBackup } from '@linden/shared';
+import { createDraft, getValueLabelKey, mergeBackup } from '@linden/shared';
 import {
   buildRecord,
   buildRecordLists,
@@ -109,11 +109,57 @@ test.each([
   ['safetyPlanItem', { section: 'distractions' }, 2],
   ['importantDate', { date: '2024-02-29' }, 1],
   ['importantDate', { date: '1976-03-01' }, 2],
+  ['avoidedItem', { text: 'the bedside drawer' }, 1],
+  ['avoidedItem', { text: 'The shed' }, 2],
+  ['approachStep', { rank: 3 }, 1],
+  ['approachStep', { text: 'Take one thing out' }, 2],
 ])('a %s entered again with %j results in %i', async (type, overrides, expectedCount) => {
   const result = await restoreRecords(FIXTURE_RECORD_LISTS, {
     [type]: [buildRecord(type, { ...overrides, id: 'other-phone' })],
   });
   expect(result[type]).toHaveLength(expectedCount);
+});
+
+describe.each(['date-1', 'other-phone'])('the plan of a date with id %s in the backup', (id) => {
+  const { plan } = buildRecord('importantDate');
+  const incoming = { importantDate: [buildRecord('importantDate', { id, updatedAt: OLDER })] };
+
+  test.each([
+    ['fills an empty plan', null, plan.note],
+    ['replaces an earlier plan', { ...plan, occurrence: '2025-02-28', note: 'Old' }, plan.note],
+    ['yields to a later plan', { ...plan, occurrence: '2027-02-28', note: 'Next' }, 'Next'],
+    ['joins a note for the same day once', { ...plan, note: 'Here' }, `Here / ${plan.note}`],
+  ])('%s', async (_description, storedPlan, expectedNote) => {
+    const importantDate = [buildRecord('importantDate', { plan: storedPlan, updatedAt: NEWER })];
+    const result = await restoreRecords(
+      await restoreRecords({ importantDate }, incoming),
+      incoming
+    );
+    expect(result.importantDate).toMatchObject([{ plan: { note: expectedNote } }]);
+  });
+});
+
+test.each([
+  ['written on each phone is joined once', NEWER, 'AB2 / AB1'],
+  ['corrected since the backup stays corrected', OLDER, 'AB2'],
+])("a task's reference that was %s", async (_description, createdAt, expectedReference) => {
+  const buildLists = (fields) => ({ paperworkTask: [buildRecord('paperworkTask', fields)] });
+  const stored = buildLists({ reference: 'AB2', createdAt, updatedAt: NEWER });
+  const incoming = buildLists({ reference: 'AB1', createdAt: OLDER, updatedAt: OLDER });
+  const result = await restoreRecords(await restoreRecords(stored, incoming), incoming);
+  expect(result.paperworkTask).toMatchObject([{ reference: expectedReference }]);
+});
+
+test("a duplicate's draft moves to the record that replaces it", async () => {
+  const draftKey = { form: 'crisisContact', subject: 'other-phone' };
+  const result = await restoreRecords(
+    { crisisContact: [buildRecord('crisisContact', { id: 'stored' })] },
+    {
+      crisisContact: [buildRecord('crisisContact', { id: 'other-phone' })],
+      draft: [createDraft(draftKey, { label: 'Ruth' }, NOW)],
+    }
+  );
+  expect(result.draft).toMatchObject([{ id: 'crisisContact:stored', subject: 'stored' }]);
 });
 
 describe('two texts of one entry', () => {

@@ -1,3 +1,4 @@
+export { createLockedProfile } from './createLockedProfile';
 export {
   BACKUP_MIME_TYPE,
   BACKUP_TYPES,

@@ -1,3 +1,4 @@
+import { getDraftId } from '../drafts';
 import {
   createSliceReporter,
   forEachSlice,
@@ -7,13 +8,14 @@ import {
   RECORD_REFERENCES,
   RECORD_TYPES,
   type AnyRecord,
+  type Draft,
   type RecordChange,
   type RecordLists,
   type RecordSave,
   type RecordType,
   type SliceReporter,
 } from '../records';
-import { areValuesEqual, type MergeContext } from '../records/mergeRules';
+import { areEqualAsJson, type MergeContext } from '../records/mergeRules';
 
 /** The state of one record type's merge. Each map is by record key. */
 interface TypeMerge {
@@ -26,22 +28,44 @@ interface TypeMerge {
   replacementKeys: Map<string, string>;
 }
 
+/** Saves kept with the writing of dropped, unless the result is already stored. */
+function saveCombined({ type, stored, saves }: TypeMerge, kept: AnyRecord, dropped: AnyRecord) {
+  const record = getDeclaration(type).backup?.combine?.(kept, dropped) ?? kept;
+  const key = getRecordKey(type, record);
+  if (!areEqualAsJson(record, stored.get(key))) saves.set(key, record);
+}
+
 function mergeRecord(merge: TypeMerge, incoming: AnyRecord, context: MergeContext): void {
   const { type, stored, saves } = merge;
   const { backup } = getDeclaration(type);
   if (!backup) return;
 
-  const storedRecord = stored.get(getRecordKey(type, incoming));
-  const result = storedRecord ? backup.merge(storedRecord, incoming, context) : incoming;
+  const key = getRecordKey(type, incoming);
+  const storedRecord = stored.get(key);
+  if (!storedRecord) {
+    saves.set(key, incoming);
+    return;
+  }
+
+  const result = backup.merge(storedRecord, incoming, context);
   if (Array.isArray(result)) {
     const [, copy] = result;
     const copyKey = getRecordKey(type, copy);
     if (stored.has(copyKey)) return;
     saves.set(copyKey, copy);
     merge.copyKeys.push(copyKey);
-  } else if (!storedRecord || !areValuesEqual(result, storedRecord)) {
-    saves.set(getRecordKey(type, result), result);
+  } else {
+    saveCombined(merge, result, result === storedRecord ? incoming : storedRecord);
   }
+}
+
+/** Moves a duplicate's draft to the record that replaces it. No form could open it otherwise. */
+function redirectDraft(draft: Draft, earlierMerges: TypeMerge[]): Draft {
+  for (const { replacementKeys } of earlierMerges) {
+    const subject = replacementKeys.get(draft.subject);
+    if (subject) return { ...draft, id: getDraftId({ form: draft.form, subject }), subject };
+  }
+  return draft;
 }
 
 /** Points references to a duplicate at the record that replaces it. */
@@ -63,18 +87,20 @@ async function removeDuplicates(merge: TypeMerge, reportSlice: SliceReporter): P
   const getIdentity = getDeclaration(type).backup?.getIdentity;
   if (!getIdentity || stored.size === 0 || saves.size === 0) return;
 
-  const storedKeysByIdentity = new Map<string, string>();
+  const storedByIdentity = new Map<string, AnyRecord>();
   await forEachSlice([...stored], reportSlice, (entries) => {
     for (const [key, record] of entries) {
-      if (!saves.has(key)) storedKeysByIdentity.set(getIdentity(record), key);
+      if (!saves.has(key)) storedByIdentity.set(getIdentity(record), record);
     }
   });
   await forEachSlice([...saves], reportSlice, (entries) => {
     for (const [key, record] of entries) {
-      const storedKey = storedKeysByIdentity.get(getIdentity(record));
-      if (storedKey === undefined) continue;
+      const storedRecord = storedByIdentity.get(getIdentity(record));
+      if (!storedRecord) continue;
+      const storedKey = getRecordKey(type, storedRecord);
       saves.delete(key);
       replacementKeys.set(key, storedKey);
+      saveCombined(merge, saves.get(storedKey) ?? storedRecord, record);
     }
   });
 }
@@ -92,13 +118,14 @@ function listDeletes({ type, stored, replacementKeys }: TypeMerge): RecordChange
 
 /**
  * Returns the changes that restore incoming on top of stored: none when the backup adds nothing.
- * conflictCount is the number of records that are kept in two versions.
+ * conflictCount is the number of records that are kept in two versions, and overwrittenKeys are
+ * the keys of the stored records that change.
  */
 export async function mergeBackup(
   stored: RecordLists,
   incoming: RecordLists,
   now: Date
-): Promise<{ changes: RecordChange[]; conflictCount: number }> {
+): Promise<{ changes: RecordChange[]; conflictCount: number; overwrittenKeys: string[] }> {
   const resetIds = new Set(stored.settingReset.map(({ id }) => id));
   const reportSlice = createSliceReporter();
   const merges: TypeMerge[] = [];
@@ -115,7 +142,11 @@ export async function mergeBackup(
       copyKeys: [],
       replacementKeys: new Map(),
     };
-    await forEachSlice<AnyRecord>(incoming[type], reportSlice, (records) => {
+    const incomingRecords =
+      type === 'draft'
+        ? incoming.draft.map((draft) => redirectDraft(draft, merges))
+        : incoming[type];
+    await forEachSlice<AnyRecord>(incomingRecords, reportSlice, (records) => {
       for (const record of records) mergeRecord(merge, record, context);
     });
     redirectReferences(merge, merges);
@@ -128,5 +159,8 @@ export async function mergeBackup(
     changes: [...merges.flatMap(listSaves), ...merges.flatMap(listDeletes)],
     conflictCount: merges.flatMap(({ copyKeys, saves }) => copyKeys.filter((key) => saves.has(key)))
       .length,
+    overwrittenKeys: merges.flatMap(({ stored, saves }) =>
+      [...saves.keys()].filter((key) => stored.has(key))
+    ),
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import type { ProgressListener } from '../records';
+import { createLockedProfile } from './createLockedProfile';
 import { exceedsUtf8Size } from './exceedsUtf8Size';
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES } from './format';
 import { countRecords, readRecordLists } from './readRecordLists';
@@ -65,5 +66,8 @@ export async function parseBackup(
     onProgress
   );
   if (unreadableCount > 0 && countRecords(records) === 0) return { ok: false, cause: 'altered' };
+  const isProfileUnreadable =
+    Boolean(body.records['profile']?.length) && records.profile.length === 0;
+  if (isProfileUnreadable) records.profile = [createLockedProfile()];
   return { ok: true, backup: { createdAt: body.createdAt, records }, unreadableCount };
 }

@@ -45,27 +45,28 @@ async function upgradeLists(lists: RawRecordLists, upgrade: Upgrade): Promise<Ra
   return upgraded;
 }
 
-/** Treats a reference to an absent record as if that record had been deleted. */
-function resolveMissingParents(tables: RecordTables): void {
-  for (const { childType, field, parentType, onDelete } of RECORD_REFERENCES) {
+/**
+ * Points a record whose parent is absent at the reference's placeholder or, without one, removes
+ * it. Returns the number of placeholders added.
+ */
+function resolveMissingParents(tables: RecordTables): number {
+  let placeholderCount = 0;
+  for (const { childType, field, parentType, placeholder } of RECORD_REFERENCES) {
+    const parents = tables[parentType];
     tables[childType]?.forEach((child, key, children) => {
-      if (child[field] === null || tables[parentType]?.has(child[field] as string)) return;
-      if (onDelete === 'cascade') children.delete(key);
-      if (onDelete === 'setNull') child[field] = null;
+      if (parents?.has(child[field] as string)) return;
+      if (!placeholder) {
+        children.delete(key);
+        return;
+      }
+      child[field] = placeholder.id;
+      if (parents?.has(placeholder.id)) return;
+      const { createdAt } = child;
+      parents?.set(placeholder.id, { ...placeholder, createdAt, updatedAt: createdAt });
+      placeholderCount += 1;
     });
   }
-}
-
-const PLACEHOLDER_VALUE = { id: 'recovered-actions', label: 'Other actions', isCustom: true };
-
-/** Files actions under a placeholder, so that one unreadable value does not lose them. */
-function adoptOrphanedActions({ action: actions, value: values }: RecordTables): void {
-  actions?.forEach((action) => {
-    if (values?.has(action.valueId as string)) return;
-    const { createdAt } = action;
-    values?.set(PLACEHOLDER_VALUE.id, { ...PLACEHOLDER_VALUE, createdAt, updatedAt: createdAt });
-    action.valueId = PLACEHOLDER_VALUE.id;
-  });
+  return placeholderCount;
 }
 
 /**
@@ -94,12 +95,9 @@ export async function readRecordLists(
     });
   }
 
-  const valueCount = tables.value?.size ?? 0;
-  adoptOrphanedActions(tables);
-  resolveMissingParents(tables);
+  const placeholderCount = resolveMissingParents(tables);
   const records = createRecordLists(
     Object.fromEntries(Object.entries(tables).map(([type, table]) => [type, [...table.values()]]))
   );
-  const placeholderCount = records.value.length - valueCount;
   return { records, unreadableCount: totalCount + placeholderCount - countRecords(records) };
 }

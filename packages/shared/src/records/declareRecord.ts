@@ -17,11 +17,12 @@ type ColumnTypes<Item> = {
   ]: Item[Field] extends boolean | null ? 'boolean' : 'json';
 };
 
+/** A foreign key. Deleting the parent deletes the records that refer to it. */
 export interface Reference {
   /** The record type whose key the field holds. It must be declared before the referring type. */
   type: string;
-  /** Matches the column's ON DELETE clause. With `ignore`, the column has no foreign key. */
-  onDelete: 'cascade' | 'setNull' | 'ignore';
+  /** The parent, without its timestamps, for a record whose own parent is unreadable. */
+  placeholder?: { id: string } & Record<string, unknown>;
 }
 
 interface BackupRules<Item> {
@@ -29,6 +30,8 @@ interface BackupRules<Item> {
   merge: MergeRule<Item>;
   /** A record from the backup is dropped when a stored record has the same identity. */
   getIdentity?: (record: Item) => string;
+  /** Adds to the kept record the writing of the one that merge or getIdentity dropped. */
+  combine?: (kept: Item, dropped: Item) => Item;
   /** True for a record that never leaves the phone. */
   isExcluded?: (record: Item) => boolean;
   /** The type's line in the restore summary, or null for none. */

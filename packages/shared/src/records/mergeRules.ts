@@ -16,7 +16,7 @@ const COPY_ID_SEPARATOR = '_copy_';
 const MAX_ORIGINAL_ID_LENGTH = 48;
 
 /** Compares fields or parsed records, whose keys are always in schema order. */
-export function areValuesEqual(first: unknown, second: unknown): boolean {
+export function areEqualAsJson(first: unknown, second: unknown): boolean {
   return first === second || JSON.stringify(first) === JSON.stringify(second);
 }
 
@@ -58,6 +58,14 @@ export function keepBothTexts<Item extends { id: string; text: string; updatedAt
   return [stored, { ...incoming, id: idPrefix + COPY_ID_SEPARATOR + idSuffix }];
 }
 
+/** Returns one text that contains both, or keptText when that would exceed maxLength. */
+export function combineTexts(keptText: string, droppedText: string, maxLength: number): string {
+  if (keptText.includes(droppedText)) return keptText;
+  if (droppedText.includes(keptText)) return droppedText;
+  const joinedText = `${keptText} / ${droppedText}`;
+  return joinedText.length <= maxLength ? joinedText : keptText;
+}
+
 /** Takes the backup's value for each field that is empty or an untouched default on the phone. */
 export function mergeSettings<Item extends Record<string, unknown>>(
   defaults: object,
@@ -68,7 +76,7 @@ export function mergeSettings<Item extends Record<string, unknown>>(
   const merged: Record<string, unknown> = { ...stored };
   for (const [field, defaultValue] of Object.entries(defaults)) {
     const isEmpty = stored[field] === null || stored[field] === '';
-    const isUntouched = areValuesEqual(stored[field], defaultValue) && !wasReset(field);
+    const isUntouched = areEqualAsJson(stored[field], defaultValue) && !wasReset(field);
     if (isEmpty || isUntouched) merged[field] = incoming[field];
   }
   return merged as Item;

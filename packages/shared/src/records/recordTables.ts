@@ -6,12 +6,10 @@ export type RecordTables = Partial<Record<RecordType, Map<string, AnyRecord>>>;
 
 function deleteRecord(tables: RecordTables, type: RecordType, key: string): void {
   tables[type]?.delete(key);
-  for (const { parentType, childType, field, onDelete } of RECORD_REFERENCES) {
+  for (const { parentType, childType, field } of RECORD_REFERENCES) {
     if (parentType !== type) continue;
-    tables[childType]?.forEach((child, childKey, children) => {
-      if (child[field] !== key) return;
-      if (onDelete === 'cascade') deleteRecord(tables, childType, childKey);
-      if (onDelete === 'setNull') children.set(childKey, { ...child, [field]: null });
+    tables[childType]?.forEach((child, childKey) => {
+      if (child[field] === key) deleteRecord(tables, childType, childKey);
     });
   }
 }
@@ -30,8 +28,8 @@ export function listAffectedTypes(changes: readonly RecordChange[]): RecordType[
     (operation === 'save' ? savedTypes : deletedTypes).add(type);
   }
   // References are ordered by child type, and a parent is declared first, so one pass is enough.
-  for (const { parentType, childType, onDelete } of RECORD_REFERENCES) {
-    if (onDelete !== 'ignore' && deletedTypes.has(parentType)) deletedTypes.add(childType);
+  for (const { parentType, childType } of RECORD_REFERENCES) {
+    if (deletedTypes.has(parentType)) deletedTypes.add(childType);
   }
   return [...new Set([...savedTypes, ...deletedTypes])];
 }

@@ -52,17 +52,18 @@ export function listSaveChanges(lists: Partial<RecordLists>): RecordSave[] {
   );
 }
 
-interface RecordReference extends Pick<Reference, 'onDelete'> {
+interface RecordReference {
   childType: RecordType;
   field: string;
   parentType: RecordType;
+  placeholder: Reference['placeholder'];
 }
 
 export const RECORD_REFERENCES = RECORD_TYPES.flatMap((childType) =>
   Object.entries(getDeclaration(childType).references ?? {}).map(
     ([field, reference]): RecordReference => {
-      const { type, onDelete } = reference as Reference;
-      return { childType, field, parentType: type as RecordType, onDelete };
+      const { type, placeholder } = reference as Reference;
+      return { childType, field, parentType: type as RecordType, placeholder };
     }
   )
 );

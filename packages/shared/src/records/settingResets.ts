@@ -1,4 +1,4 @@
-import { areValuesEqual } from './mergeRules';
+import { areEqualAsJson } from './mergeRules';
 import { getDeclaration } from './registry';
 import type { AnyRecord, RecordChange, RecordLists, RecordSave, RecordType } from './types';
 
@@ -17,8 +17,8 @@ export function listSettingResets(
 
   const next: AnyRecord = change.record;
   return Object.keys(defaults)
-    .filter((field) => areValuesEqual(next[field], defaults[field]))
-    .filter((field) => !areValuesEqual(next[field], previous[field]))
+    .filter((field) => areEqualAsJson(next[field], defaults[field]))
+    .filter((field) => !areEqualAsJson(next[field], previous[field]))
     .map((field) => ({
       operation: 'save',
       type: 'settingReset',

@@ -4,6 +4,7 @@ import { Fragment, useCallback, type ReactNode } from 'react';
 import { Notice, Page, QueryErrorNotice } from '@/components/ui';
 import { useRepositoryQuery } from '@/hooks';
 import { UnreadableRecordError, type RecordCollections } from '@/services/repository/Repository';
+import { useRecordStore } from '@/store';
 
 const MISSING_MESSAGE = 'This is no longer on this phone.';
 const UNREADABLE_MESSAGE = 'This is damaged and cannot be opened. Linden has left it as it is.';
@@ -17,11 +18,7 @@ interface RecordLoaderProps<Type extends RecordType> {
   children: (record: RecordMap[Type] | null) => ReactNode;
 }
 
-/**
- * Renders a form only after its record is read, so that a failed read never looks like an empty
- * record. It reads once per id, and remounts the form when id changes.
- */
-export function RecordLoader<Type extends RecordType>({
+function RecordReader<Type extends RecordType>({
   type,
   id,
   isOptional = false,
@@ -53,4 +50,14 @@ export function RecordLoader<Type extends RecordType>({
       />
     </Page>
   );
+}
+
+/**
+ * Renders a form only after its record is read, so that a failed read never looks like an empty
+ * record. It reads again, and remounts the form, only when id changes or a restore overwrites the
+ * record. The form would otherwise save its stale copy over the restored one.
+ */
+export function RecordLoader<Type extends RecordType>(props: RecordLoaderProps<Type>) {
+  const overwriteCount = useRecordStore((state) => state.overwriteCounts.get(props.id ?? '') ?? 0);
+  return <RecordReader key={overwriteCount} {...props} />;
 }

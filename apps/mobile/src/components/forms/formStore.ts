@@ -10,7 +10,7 @@ import {
 } from '@linden/shared';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { ChangeFactory, RecordCache } from '@/store';
+import { createWriteQueue, type ChangeFactory, type RecordCache } from '@/store';
 
 /** How a form stores values that she has not saved. */
 export interface AutosavePolicy<Values> {
@@ -26,6 +26,7 @@ export interface FormConfig<Schemas extends FormSchemas> {
   draftKey: DraftKey;
   schemas: Schemas;
   values: FormValues<Schemas>;
+  /** The values with which Back does not ask. */
   cleanValues: FormValues<Schemas>;
   savedValues: FormValues<Schemas>;
   autosave: AutosavePolicy<FormValues<Schemas>>;
@@ -54,7 +55,7 @@ interface FormState<Schemas extends FormSchemas> {
   autosave: () => Promise<void>;
   /** Resolves to false when a field is invalid. */
   save: (buildChanges: ChangeBuilder<Schemas>, after: AfterSave) => Promise<boolean>;
-  /** Resolves to the values that were given up, or to null when there were none. */
+  /** Resolves to the discarded values, or to null when there were none. */
   discard: () => Promise<FormValues<Schemas> | null>;
   /** Commits the changes in place of the form's values. The form writes nothing afterwards. */
   finish: (createChanges: ChangeFactory) => Promise<void>;
@@ -73,13 +74,7 @@ export function createFormStore<Schemas extends FormSchemas>(
   const { draftKey, schemas, autosave: policy } = config;
   let { cleanValues, values: storedValues } = config;
   let isFinished = false;
-  let lastWrite: Promise<unknown> = Promise.resolve();
-
-  function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
-    const result = lastWrite.then(write, write);
-    lastWrite = result;
-    return result;
-  }
+  const enqueueWrite = createWriteQueue();
 
   function addDraftDelete(createChanges: ChangeFactory): ChangeFactory {
     return async (cache) => [

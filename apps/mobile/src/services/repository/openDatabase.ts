@@ -1,7 +1,7 @@
 import { SINGLETON_ID, type ProgressListener } from '@linden/shared';
 
 import { migrateDatabase } from './migrations';
-import { getRecord } from './reads';
+import { countRows, getRecord } from './reads';
 import { DamagedDatabaseError, UnreadableRecordError } from './Repository';
 import { listDamagedFiles } from './rescue/damagedFiles';
 import type { SqlConnection, SqlDriver } from './SqlDriver';
@@ -47,6 +47,9 @@ export async function openDatabase(
   try {
     await prepareConnection(driver, onProgress);
     if (await getRecord(driver, 'profile', SINGLETON_ID)) return;
+    if ((await countRows(driver, 'profile')) > 0) {
+      throw new UnreadableRecordError(`The id of the profile row is not "${SINGLETON_ID}"`);
+    }
     // A finished rescue always writes a profile.
     const damagedFile = (await listDamagedFiles(driver)).at(-1);
     if (damagedFile) throw new UnfinishedRescueError(damagedFile.name);

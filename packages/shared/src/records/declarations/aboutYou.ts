@@ -3,8 +3,8 @@ import { z } from 'zod/v3';
 import { CIRCUMSTANCES, type CircumstanceId } from '../../content/circumstances';
 import { id, localDate, shortText, singletonFields, timestamp } from '../commonFields';
 import { declareRecord, declareSettings } from '../declareRecord';
-import { fieldSchemas } from '../fields';
-import { keepNewer } from '../mergeRules';
+import { fieldSchemas, MAX_LENGTH } from '../fields';
+import { combineTexts, keepNewer } from '../mergeRules';
 import { getValueLabelKey } from '../valueLabelKey';
 
 const circumstanceId = z.enum(
@@ -19,6 +19,19 @@ export const dayPlanFields = {
   fallback: planChoice,
   note: fieldSchemas.checkInNote,
 };
+
+const dayPlanSchema = z.object({ occurrence: localDate, ...dayPlanFields }).nullable();
+
+type StoredPlan = z.infer<typeof dayPlanSchema>;
+
+/** Returns the plan for the later occurrence. Two plans for one occurrence keep both notes. */
+function combinePlans(kept: StoredPlan, dropped: StoredPlan): StoredPlan {
+  if (!kept || !dropped) return kept ?? dropped;
+  if (kept.occurrence !== dropped.occurrence) {
+    return kept.occurrence > dropped.occurrence ? kept : dropped;
+  }
+  return { ...kept, note: combineTexts(kept.note, dropped.note, MAX_LENGTH.checkInNote) };
+}
 
 export const aboutYouRecords = {
   lossDetails: declareSettings({
@@ -43,7 +56,7 @@ export const aboutYouRecords = {
       /** The occurrence whose offer on Home was dismissed. */
       dismissedOccurrence: localDate.nullable(),
       /** Applies to one occurrence only. */
-      plan: z.object({ occurrence: localDate, ...dayPlanFields }).nullable(),
+      plan: dayPlanSchema,
       createdAt: timestamp,
       updatedAt: timestamp,
     }),
@@ -55,6 +68,7 @@ export const aboutYouRecords = {
     backup: {
       merge: keepNewer,
       getIdentity: ({ date, label }) => `${date.slice('YYYY-'.length)} ${getValueLabelKey(label)}`,
+      combine: (kept, dropped) => ({ ...kept, plan: combinePlans(kept.plan, dropped.plan) }),
       summary: { singular: 'date that matters', plural: 'dates that matter' },
     },
   }),

@@ -4,11 +4,20 @@ import { id, intensity, localDate, timestamp } from '../commonFields';
 import { declareRecord } from '../declareRecord';
 import { fieldSchemas } from '../fields';
 import { keepNewer } from '../mergeRules';
+import { getValueLabelKey } from '../valueLabelKey';
 
 const timestamps = { createdAt: timestamp, updatedAt: timestamp };
 
 /** Ascends with difficulty. A restore can produce equal ranks, which createdAt then orders. */
 const rank = z.number().int();
+
+const PLACEHOLDER_ITEM = {
+  id: 'recovered-steps',
+  kind: 'activity',
+  text: 'Other steps',
+  rank: 0,
+  isRegained: false,
+};
 
 export const careRecords = {
   /** Holds only her answers. Check-in counts and changes are derived when it is shown. */
@@ -48,7 +57,7 @@ export const careRecords = {
     columnTypes: {},
     isCached: false,
     writingFields: [],
-    references: { actionId: { type: 'action', onDelete: 'cascade' } },
+    references: { actionId: { type: 'action' } },
     backup: { merge: keepNewer, summary: null },
   }),
 
@@ -68,6 +77,7 @@ export const careRecords = {
     writingFields: ['text'],
     backup: {
       merge: keepNewer,
+      getIdentity: ({ kind, text }) => `${kind} ${getValueLabelKey(text)}`,
       summary: { singular: 'thing you want back', plural: 'things you want back' },
     },
   }),
@@ -79,8 +89,12 @@ export const careRecords = {
     columnTypes: {},
     isCached: false,
     writingFields: ['text'],
-    references: { itemId: { type: 'avoidedItem', onDelete: 'cascade' } },
-    backup: { merge: keepNewer, summary: null },
+    references: { itemId: { type: 'avoidedItem', placeholder: PLACEHOLDER_ITEM } },
+    backup: {
+      merge: keepNewer,
+      getIdentity: ({ itemId, text }) => `${itemId} ${getValueLabelKey(text)}`,
+      summary: null,
+    },
   }),
 
   approachAttempt: declareRecord({
@@ -98,7 +112,7 @@ export const careRecords = {
     columnTypes: {},
     isCached: false,
     writingFields: [],
-    references: { stepId: { type: 'approachStep', onDelete: 'cascade' } },
+    references: { stepId: { type: 'approachStep' } },
     backup: { merge: keepNewer, summary: null },
   }),
 };

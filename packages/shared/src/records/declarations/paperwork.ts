@@ -2,8 +2,8 @@ import { z } from 'zod/v3';
 
 import { id, timestamp } from '../commonFields';
 import { declareRecord } from '../declareRecord';
-import { fieldSchemas } from '../fields';
-import { keepNewer, type MergeContext } from '../mergeRules';
+import { fieldSchemas, MAX_LENGTH } from '../fields';
+import { combineTexts, keepNewer } from '../mergeRules';
 
 const paperworkTaskSchema = z.object({
   /** The id of a bundled task, or a generated id for a custom task. */
@@ -20,14 +20,16 @@ const paperworkTaskSchema = z.object({
 
 export type PaperworkTask = z.infer<typeof paperworkTaskSchema>;
 
-/** Marking a task on a new phone must not discard the notes that the backup has for it. */
-function mergeTasks(stored: PaperworkTask, incoming: PaperworkTask, context: MergeContext) {
-  const newer = keepNewer(stored, incoming, context);
-  const older = newer === stored ? incoming : stored;
+/** Two createdAt values mean that each phone wrote its own notes, so neither corrects the other. */
+function combineTasks(kept: PaperworkTask, dropped: PaperworkTask): PaperworkTask {
+  const combineNotes = (field: 'contactName' | 'reference') =>
+    kept.createdAt === dropped.createdAt
+      ? kept[field] || dropped[field]
+      : combineTexts(kept[field], dropped[field], MAX_LENGTH.taskNote);
   return {
-    ...newer,
-    contactName: newer.contactName || older.contactName,
-    reference: newer.reference || older.reference,
+    ...kept,
+    contactName: combineNotes('contactName'),
+    reference: combineNotes('reference'),
   };
 }
 
@@ -51,7 +53,8 @@ export const paperworkRecords = {
     isCached: false,
     writingFields: ['customTitle', 'contactName', 'reference'],
     backup: {
-      merge: mergeTasks,
+      merge: keepNewer,
+      combine: combineTasks,
       summary: { singular: 'thing to sort out', plural: 'things to sort out' },
     },
   }),

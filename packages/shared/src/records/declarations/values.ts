@@ -43,7 +43,12 @@ export const valueRecords = {
     columnTypes: {},
     isCached: false,
     writingFields: ['text'],
-    references: { valueId: { type: 'value', onDelete: 'cascade' } },
+    references: {
+      valueId: {
+        type: 'value',
+        placeholder: { id: 'recovered-actions', label: 'Other actions', isCustom: true },
+      },
+    },
     backup: { merge: keepNewer, summary: { singular: 'action', plural: 'actions' } },
   }),
 };

@@ -1,12 +1,9 @@
 import {
   countRecords,
-  getDeclaration,
+  createLockedProfile,
   listSaveChanges,
-  parseRecord,
   readRecordLists,
   scaleProgress,
-  SINGLETON_ID,
-  type Profile,
   type ProgressListener,
 } from '@linden/shared';
 
@@ -33,19 +30,6 @@ async function findDamagedFileName(driver: SqlDriver): Promise<string> {
     if (!isDamageError(error)) throw error;
   }
   return DATABASE_FILE_NAME;
-}
-
-/** Whether the lock was on is unknown, so it is on. */
-function createLockedProfile(): Profile {
-  const createdAt = new Date().toISOString();
-  return parseRecord('profile', {
-    ...getDeclaration('profile').defaults,
-    id: SINGLETON_ID,
-    onboardingDone: true,
-    lockEnabled: true,
-    createdAt,
-    updatedAt: createdAt,
-  });
 }
 
 /** Can be repeated after a failure or a kill at any point. The caller must exclude other statements. */
