@@ -16,7 +16,7 @@ export { useCurrentHour } from './useCurrentHour';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useIsLocked } from './useIsLocked';
 export { useIsScreenVisible } from './useIsScreenVisible';
-export { useKeepAwake } from './useKeepAwake';
+export { useIsKeptAwake, useKeepAwake } from './useKeepAwake';
 export { useOpenHelpNow } from './useOpenHelpNow';
 export { useLockApp } from './useLockApp';
 export { usePageBack } from './usePageBack';

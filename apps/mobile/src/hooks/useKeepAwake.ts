@@ -1,20 +1,26 @@
 import { useEffect } from 'react';
+import { create } from 'zustand';
 
 import { useServices } from '@/store';
 
 // KeepAwake is not reference-counted, and two mounted screens can overlap during a transition.
-let activeRequestCount = 0;
+const useRequestCount = create(() => 0);
 
 export function useKeepAwake(isActive: boolean): void {
   const { keepAwake } = useServices();
 
   useEffect(() => {
     if (!isActive) return undefined;
-    activeRequestCount += 1;
+    useRequestCount.setState((count) => count + 1);
     keepAwake.setEnabled(true);
     return () => {
-      activeRequestCount -= 1;
-      keepAwake.setEnabled(activeRequestCount > 0);
+      useRequestCount.setState((count) => count - 1);
+      keepAwake.setEnabled(useRequestCount.getState() > 0);
     };
   }, [isActive, keepAwake]);
+}
+
+/** True while a practice or a recording runs, or a note is shown to a doctor. */
+export function useIsKeptAwake(): boolean {
+  return useRequestCount((count) => count > 0);
 }

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { buildRecord, buildSaveChanges } from '../fixtures/records';
 import { test } from './fixtures';
+import { expectInView } from './inView';
 import { getControl, launchWithRecords, listRecords, pressControls } from './previewDriver';
 
 test('a word typed across the length limit moves whole to a new entry', async ({ page }) => {
@@ -10,6 +11,7 @@ test('a word typed across the length limit moves whole to a new entry', async ({
   await pressControls(page, 'Journal', 'New entry');
   await getControl(page, 'Your words').fill(keptText);
   await page.keyboard.type('remember');
+  await expectInView(getControl(page, 'Go on in a new entry'));
   await pressControls(page, 'Go on in a new entry');
 
   await expect(getControl(page, 'Your words')).toHaveValue('remember');
@@ -30,4 +32,17 @@ test('an overtyped entry goes back to its last save after a reload', async ({ pa
   await pressControls(page, 'Journal', /xyz/, 'Go back to what I last saved');
 
   await expect(getControl(page, 'Your words')).toHaveValue(entry.text);
+});
+
+test('Undo toasts do not cover the field of the next form', async ({ page }) => {
+  await launchWithRecords(page);
+  await pressControls(page, 'Journal', 'New entry');
+  // Two toasts reach well into the field.
+  for (const text of ['A quiet day.', 'A long night.']) {
+    await getControl(page, 'Your words').fill(text);
+    await pressControls(page, 'Back', 'Discard', 'New entry');
+  }
+
+  await expectInView(getControl(page, 'Your words'));
+  await expect(page.getByRole('alert')).toHaveCount(2);
 });

@@ -19,7 +19,7 @@ import {
 } from '@/hooks';
 import { createStyleHook, gaps } from '@/theme';
 
-export const THROWN_AWAY_MESSAGE = 'Draft thrown away.';
+export const DRAFT_DISCARDED_MESSAGE = 'Draft thrown away.';
 
 /** Returns "earlier today", "yesterday" or a date such as "3 January". */
 function useDraftDay(localDate: LocalDate): string {
@@ -79,9 +79,9 @@ interface DraftOfferProps extends Omit<DraftNoticeProps, 'children'> {
 export function DraftOffer({ draft, acceptLabel, onAccept, ...noticeProps }: DraftOfferProps) {
   const commit = useCommit();
 
-  const throwAway = useAsyncAction(async () => {
+  const discardDraft = useAsyncAction(async () => {
     await commit([buildDraftDelete(draft)]);
-    presentToast(THROWN_AWAY_MESSAGE, {
+    presentToast(DRAFT_DISCARDED_MESSAGE, {
       label: 'Undo',
       onPress: () => {
         commit([{ operation: 'save', type: 'draft', record: draft }]).catch(presentSaveFailure);
@@ -92,7 +92,7 @@ export function DraftOffer({ draft, acceptLabel, onAccept, ...noticeProps }: Dra
   return (
     <DraftNotice {...noticeProps}>
       <DraftButton label={acceptLabel} onPress={onAccept} />
-      <DraftButton label="Throw it away" onPress={throwAway} />
+      <DraftButton label="Throw it away" onPress={discardDraft} />
     </DraftNotice>
   );
 }

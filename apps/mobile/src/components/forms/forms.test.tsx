@@ -141,6 +141,30 @@ test('a failed save keeps the text, and its retry stores one record', async () =
   expect(actions.filter(({ text }) => text === TYPED_TEXT)).toHaveLength(1);
 });
 
+describe('a draft that cannot be stored', () => {
+  async function failDraftWrite() {
+    const services = await launchAndType();
+    failNextWrite(services);
+    await advanceTime(1000);
+    return services;
+  }
+
+  test('is reported', async () => {
+    await failDraftWrite();
+
+    expect(screen.getByText('Your draft could not be kept.')).toBeOnTheScreen();
+    expect(screen.getByText(/^This is not stored yet/)).toBeVisible();
+  });
+
+  test('is no longer reported once a retry succeeds', async () => {
+    const { repository } = await failDraftWrite();
+    await advanceTime(1000);
+
+    expect(await repository.draft.list()).toMatchObject([{ fields: { text: TYPED_TEXT } }]);
+    expect(screen.queryByText(/^This is not stored yet/)).toBeNull();
+  });
+});
+
 test('a slow delete leaves no draft of the deleted record', async () => {
   const services = await launchAndType(() => openValues('Edit Call my sister'));
   delayNextWrite(services, 3000);

@@ -15,14 +15,25 @@ import {
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { dismissToast, presentToast, useAccessMode, useAsyncAction, useCommit } from '@/hooks';
+import { Notice } from '@/components/ui';
+import {
+  dismissToast,
+  presentToast,
+  useAccessMode,
+  useAsyncAction,
+  useCommit,
+  useIsScreenVisible,
+} from '@/hooks';
 
-import { DraftButton, DraftNotice, DraftOffer, THROWN_AWAY_MESSAGE } from './DraftNotice';
+import { DraftButton, DraftNotice, DraftOffer, DRAFT_DISCARDED_MESSAGE } from './DraftNotice';
 import type { AutosavePolicy } from './formStore';
 import { useDraft } from './useDraft';
 import { useFormControls } from './useFormControls';
 
 const DRAFT_INTERVAL_MS = 1000;
+const DRAFT_FAILED_MESSAGE = 'Your draft could not be kept.';
+const DRAFT_FAILED_ADVICE =
+  'This is not stored yet, and will be lost if Linden closes. Your phone may be full.';
 
 /** All options are read once. To edit another subject, remount the form with a React key. */
 interface FormOptions<Schemas extends FormSchemas> {
@@ -86,14 +97,21 @@ export function useForm<Schemas extends FormSchemas>({
   const errors = showsErrors ? validateValues(schemas, values).errors : null;
   if (restoredDraft && !isDirty) setRestoredDraft(undefined);
 
+  // The notice can be scrolled out of view, so the start of a failure also shows a toast.
+  const hasAutosaveFailed = useStore(store, (state) => state.hasAutosaveFailed);
+  const showsDraftFailure = useIsScreenVisible() && hasAutosaveFailed && isDirty;
+  useEffect(() => {
+    if (showsDraftFailure) presentToast(DRAFT_FAILED_MESSAGE);
+  }, [showsDraftFailure]);
+
   // Undo fills this form in, so it must not replace new input or outlive the form.
   const undoId = getDraftId(draftKey);
   useEffect(() => (isDirty ? undefined : () => dismissToast(undoId)), [isDirty, undoId]);
 
-  async function throwAway() {
+  async function discardDraft() {
     if (!(await controls.discard())) return;
     const onPress = () => setValues(values);
-    presentToast(THROWN_AWAY_MESSAGE, { id: undoId, label: 'Undo', onPress });
+    presentToast(DRAFT_DISCARDED_MESSAGE, { id: undoId, label: 'Undo', onPress });
   }
 
   const acceptOffer = useAsyncAction(async (draft: Draft) => {
@@ -124,15 +142,18 @@ export function useForm<Schemas extends FormSchemas>({
     /** Stays the same across retries, so that a retry cannot duplicate the record. */
     newRecordId,
     restoredDraft,
-    /** The restored-draft notice and the question on Back. Render it first in the page. */
+    /** The draft notices and the question on Back. Render them first in the page. */
     notices: (
       <>
+        {showsDraftFailure && (
+          <Notice icon="file-alert-outline" tintName="amber" message={DRAFT_FAILED_ADVICE} />
+        )}
         {restoredDraft && (
           <DraftNotice
             localDate={restoredDraft.localDate}
             excerpt={restoredDraft.fields[quotedField ?? '']}
           >
-            <DraftButton label="Throw it away" onPress={() => void throwAway()} />
+            <DraftButton label="Throw it away" onPress={() => void discardDraft()} />
           </DraftNotice>
         )}
         {offeredDraft && !isDirty && (

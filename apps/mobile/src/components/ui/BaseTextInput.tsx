@@ -7,6 +7,7 @@ import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/them
 import { useScaledFont } from './AppText';
 import { ViewportHeightContext } from './reveal/PageScrollView';
 import { useRevealTarget } from './reveal/Reveal';
+import { useToastAvoidance } from './ToastSpacer';
 import { useFieldPhraseCheck } from './useFieldPhraseCheck';
 
 const MULTILINE_MIN_HEIGHT = 124;
@@ -52,6 +53,7 @@ export function BaseTextInput({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   useRevealTarget(inputRef, 'input', isFocused, inputProps.value);
+  useToastAvoidance(inputRef, { isFocused, isFormField: inputProps.enterKeyHint !== 'search' });
 
   return (
     <TextInput

@@ -1,7 +1,8 @@
-import { useRef } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks';
+import { gaps } from '@/theme';
 
 import { AppText } from './AppText';
 import { useIsPageCramped } from './useIsPageCramped';
@@ -10,7 +11,13 @@ import { useRevealTarget } from './reveal/Reveal';
 /** Lets a two-sentence error fit above the keyboard of a small phone. */
 const CRAMPED_MAX_SCALE = 1.25;
 
-export function FieldError({ message }: { message: string | null }) {
+interface FieldErrorProps {
+  message: string | null;
+  /** A button that resolves the error. It is kept in view with the message. */
+  children?: ReactNode;
+}
+
+export function FieldError({ message, children }: FieldErrorProps) {
   const viewRef = useRef<View>(null);
   const isCramped = useIsPageCramped();
   useAnnouncement(message);
@@ -18,7 +25,7 @@ export function FieldError({ message }: { message: string | null }) {
   if (message === null) return null;
 
   return (
-    <View ref={viewRef} collapsable={false} testID="field-error">
+    <View ref={viewRef} collapsable={false} testID="field-error" style={styles.container}>
       <AppText
         variant="bodyStrong"
         color="errorText"
@@ -26,6 +33,9 @@ export function FieldError({ message }: { message: string | null }) {
       >
         {message}
       </AppText>
+      {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { gap: gaps[4] } });

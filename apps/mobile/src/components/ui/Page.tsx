@@ -13,6 +13,7 @@ import { PageScrollView } from './reveal/PageScrollView';
 import { RevealContext } from './reveal/Reveal';
 import { createRevealController } from './reveal/revealController';
 import { Column } from './Stack';
+import { ToastSpacer, ToastSpacerContext } from './ToastSpacer';
 import { PressListenerContext } from './Touchable';
 import { FlaggedFieldContext } from './useFieldPhraseCheck';
 import { CrampedPageContext } from './useIsPageCramped';
@@ -66,6 +67,7 @@ export function Page({
   const { colors, isLargeText } = useAppTheme();
   const [revealController] = useState(createRevealController);
   const [isCramped, setIsCramped] = useState(false);
+  const [hasToastSpacer, setHasToastSpacer] = useState(false);
   const [flaggedFieldCount, countFlaggedField] = useReducer(
     (count: number, change: number) => count + change,
     0
@@ -110,11 +112,17 @@ export function Page({
         <CrampedPageContext value={isCramped}>
           <FlaggedFieldContext value={countFlaggedField}>
             <PageHeader backLabel={backLabel} />
-            <RevealContext value={revealController}>
-              <PressListenerContext value={revealController.handleContentPress}>
-                {content}
-              </PressListenerContext>
-            </RevealContext>
+            <ToastSpacerContext value={setHasToastSpacer}>
+              {/* One box, so that the spacer cannot displace the banner or the footer. */}
+              <View style={styles.fill}>
+                {hasToastSpacer && <ToastSpacer />}
+                <RevealContext value={revealController}>
+                  <PressListenerContext value={revealController.handleContentPress}>
+                    {content}
+                  </PressListenerContext>
+                </RevealContext>
+              </View>
+            </ToastSpacerContext>
             <PageSafetyBanner
               hasFlaggedField={flaggedFieldCount > 0}
               isCompact={isLargeText || isCramped}

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useIsLocked } from '@/hooks';
@@ -9,6 +8,7 @@ import { createStyleHook, radii, layoutMetrics, gaps, useAppTheme } from '@/them
 
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
+import { useToastHeight, useToastTop } from './ToastSpacer';
 
 function ToastContent({ id, message, action }: ActiveToast) {
   const styles = useStyles();
@@ -38,8 +38,12 @@ function ToastContent({ id, message, action }: ActiveToast) {
 
 function ToastList() {
   const styles = useStyles();
+  useEffect(() => () => useToastHeight.setState(0), []);
   return (
-    <View style={styles.list}>
+    <View
+      style={styles.list}
+      onLayout={(event) => useToastHeight.setState(event.nativeEvent.layout.height)}
+    >
       {useActiveToasts().map((toast) => (
         <ToastContent key={toast.id} {...toast} />
       ))}
@@ -74,7 +78,7 @@ function registerHost() {
 
 /** Shows toasts below the header, so that they never cover Help now. */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
+  const toastTop = useToastTop();
   const { reduceMotion } = useAppTheme();
 
   useEffect(() => registerHost(), []);
@@ -84,7 +88,7 @@ export function ToastHost() {
       type="info"
       config={toastConfig}
       swipeable={false}
-      topOffset={insets.top + layoutMetrics.headerHeight}
+      topOffset={toastTop}
       animationConfig={{ type: 'timing', duration: reduceMotion ? 0 : 200 }}
     />
   );

@@ -188,7 +188,7 @@ describe('a saved entry that was overtyped before the app closed', () => {
     await enterText(FIELD_LABEL, 'x');
     const relaunchedServices = await closeAndRelaunch(services);
     await pressControl('Journal');
-    await pressControl(/, x$/);
+    await pressControl(/^x,/);
     return relaunchedServices;
   }
 
@@ -205,7 +205,7 @@ describe('a saved entry that was overtyped before the app closed', () => {
     await enterText(FIELD_LABEL, 'xy');
     await closeAndRelaunch(services);
     await pressControl('Journal');
-    await pressControl(/, xy$/);
+    await pressControl(/^xy,/);
     await pressControl(GO_BACK_LABEL);
 
     expect(screen.getByDisplayValue(STORED_ENTRY.text)).toBeVisible();
@@ -214,7 +214,7 @@ describe('a saved entry that was overtyped before the app closed', () => {
   test('keeps both texts when it is only read', async () => {
     await reopenOvertypedEntry();
     await pressControl('Back');
-    await pressControl(/, x$/);
+    await pressControl(/^x,/);
 
     expect(screen.getByLabelText(GO_BACK_LABEL)).toBeVisible();
   });
@@ -438,12 +438,19 @@ describe('the length limit', () => {
     expect(screen.getByLabelText(FIELD_LABEL).props.value).toBe('Before. ');
   });
 
-  test('moves a word that is typed across it whole', async () => {
+  test.each([
+    ['with long pauses', ['b', 'e', 'r'], 20_000],
+    ['before the field is reset', ['b', 'be', 'ber'], 0],
+  ])('moves a whole word that is typed across it %s', async (_timing, suffixes, pauseMs) => {
     const keptText = 'word '.repeat(1999);
     const services = await openNewEntry();
     await enterText(FIELD_LABEL, `${keptText}remem`);
-    for (const letter of 'ber') await enterText(FIELD_LABEL, `${keptText}remem${letter}`);
-    await advanceTime(1000);
+    for (const suffix of suffixes) {
+      await enterText(FIELD_LABEL, `${keptText}remem${suffix}`);
+      await advanceTime(pauseMs);
+      expect(screen.queryByText('That would not fit')).toBeNull();
+    }
+    expect(screen.getByText('This entry is too full for "remember".')).toBeVisible();
     await pressControl('Go on in a new entry');
 
     expect(screen.getByDisplayValue('remember')).toBeVisible();

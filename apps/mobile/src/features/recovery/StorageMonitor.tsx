@@ -1,7 +1,7 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
 
-import { useAccessMode, useAppStateListener } from '@/hooks';
+import { useAccessMode, useAppStateListener, useIsKeptAwake } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 import { useRecordStore, useServices } from '@/store';
 
@@ -11,15 +11,19 @@ const BACKGROUND_IDLE_DELAY_MS = 1000;
 /** Lets Back leave the offer, although the screen beneath meets the damage again. */
 const MIN_OFFER_INTERVAL_MS = 30_000;
 
-/** Elsewhere, as in Help now or a practice, the offer of a rescue waits. */
-const INTERRUPTIBLE_ROUTES: readonly string[] = [
-  'Tabs',
-  'Welcome',
-  'JournalEditor',
-  'CheckIn',
-  'CheckInHistory',
-  'SaveBackup',
-  'Restore',
+/** The screens for a moment of distress. The offer of a rescue opens above any other. */
+const DISTRESS_ROUTES: readonly string[] = [
+  'HelpNow',
+  'SupportServices',
+  'SafetyPlan',
+  'TalkToSomeone',
+  'Reading',
+  'CalmNow',
+  'Breathing',
+  'HardMoments',
+  'Practice',
+  'Nights',
+  'NightPlayer',
 ] satisfies (keyof ReactNavigation.RootParamList)[];
 
 async function deleteExpiredFiles(repository: Repository): Promise<void> {
@@ -49,6 +53,7 @@ function useRescueOffer(): void {
   const { repository } = useServices();
   const container = useContext(NavigationContainerRefContext);
   const isUnlocked = useAccessMode() === 'full';
+  const isPracticeRunning = useIsKeptAwake();
   const [isOfferPending, setIsOfferPending] = useState(false);
 
   useEffect(() => {
@@ -61,16 +66,16 @@ function useRescueOffer(): void {
   }, [repository]);
 
   useEffect(() => {
-    if (!isOfferPending || !isUnlocked || !container) return undefined;
+    if (!isOfferPending || !isUnlocked || isPracticeRunning || !container) return undefined;
     const presentOffer = () => {
       const routeNames = container.getRootState()?.routes.map(({ name }) => name) ?? [];
       if (routeNames.includes('Rescue')) setIsOfferPending(false);
-      else if (INTERRUPTIBLE_ROUTES.includes(routeNames.at(-1) ?? '')) container.navigate('Rescue');
+      else if (!DISTRESS_ROUTES.includes(routeNames.at(-1) ?? '')) container.navigate('Rescue');
     };
     const unsubscribe = container.addListener('state', presentOffer);
     presentOffer();
     return unsubscribe;
-  }, [container, isOfferPending, isUnlocked]);
+  }, [container, isOfferPending, isUnlocked, isPracticeRunning]);
 }
 
 /** A component, so that its subscriptions render nothing else. */

@@ -1,11 +1,11 @@
 /** @jest-environment ./test/repository/sqliteEnvironment.js */
-import { advanceTime, enterText, launchApp, pressControl } from '@test/appDriver';
+import { advanceTime, enterText, launchApp, openStep, pressControl } from '@test/appDriver';
 import { createFakeServices } from '@test/fakeServices';
 import { zeroRootPage } from '@test/faults/pageDamage';
 import { createTemporaryDatabase } from '@test/faults/temporaryDatabase';
 import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
 import { buildRecord, buildSaveChanges } from '@test/fixtures/records';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 const DAY_MS = 86_400_000;
 
@@ -65,6 +65,31 @@ describe('damage that is met later', () => {
     await pressControl('Save');
 
     expect(await repository.journalEntry.list({ text: 'Not lost' })).toHaveLength(1);
+  });
+
+  test('is offered a rescue above any form whose draft meets it', async () => {
+    await launchWithDamage('compactionRequest');
+    await pressControl('Settings');
+    await pressControl(/^Nickname/);
+    await enterText('First name or nickname', 'Ann');
+    await advanceTime(1000);
+    await enterText('First name or nickname', 'Jo');
+    await advanceTime(1000);
+    await completeRescue();
+
+    expect(screen.getByDisplayValue('Jo')).toBeVisible();
+  });
+
+  test('is not mentioned until a recording is paused', async () => {
+    const { repository } = await launchWithDamage('compactionRequest');
+    await openStep('L1S2');
+    await pressControl(/^Play/);
+    await act(() => expect(repository.compact()).rejects.toThrow());
+    await advanceTime(1000);
+    expect(screen.queryByLabelText('Rescue my writing')).toBeNull();
+
+    await pressControl(/^Pause/);
+    expect(screen.getByLabelText('Rescue my writing')).toBeVisible();
   });
 
   test('is not mentioned until Help now is closed', async () => {

@@ -1,7 +1,7 @@
 import { createDraft, UNKNOWN_SUBJECT } from '@linden/shared';
 
 import { buildRecord, buildSaveChanges } from '../../fixtures/records';
-import { getControl, openStep, pressControls } from '../previewDriver';
+import { getControl, getText, openStep, pressControls } from '../previewDriver';
 
 const LETTER = buildRecord('journalEntry', {
   stepId: 'L4S5',
@@ -57,7 +57,7 @@ export const scenarios = [
       { text: LETTER.text },
       { journalEntry: [{ ...LETTER, text: 'x' }] }
     ),
-    open: (page) => pressControls(page, 'Journal', /, x$/),
+    open: (page) => pressControls(page, 'Journal', /^x,/),
     inView: ['Go back to what I last saved'],
   },
   {
@@ -87,11 +87,29 @@ export const scenarios = [
     },
   },
   {
+    name: 'draft-not-stored',
+    device: { failWrites: true },
+    async open(page) {
+      await pressControls(page, 'Settings', /^Nickname/);
+      await getControl(page, 'First name or nickname').fill('Ann');
+      await getText(page, /^This is not stored yet/).waitFor();
+    },
+  },
+  {
     name: 'draft-near-the-limit',
     async open(page) {
       await pressControls(page, 'Journal', 'New entry');
       await getControl(page, 'Your words').fill('A long day. '.repeat(830));
     },
     inView: ['9,960 of 10,000 characters', 'Save'],
+  },
+  {
+    name: 'draft-word-across-the-limit',
+    async open(page) {
+      await pressControls(page, 'Journal', 'New entry');
+      await getControl(page, 'Your words').fill('A long day. '.repeat(833));
+      await page.keyboard.type('Remember');
+    },
+    inView: ['Go on in a new entry', 'Save'],
   },
 ];

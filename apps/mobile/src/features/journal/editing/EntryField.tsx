@@ -4,14 +4,14 @@ import { useStore } from 'zustand';
 
 import { BaseTextInput, Column, FieldError } from '@/components/ui';
 
-import { OverflowDialog } from './OverflowDialog';
+import { OverflowOffer } from './OverflowOffer';
 import type { EntryForm } from './useEntryForm';
 import { useRefusedInput } from './useRefusedInput';
 
 export function EntryField({ form }: { form: EntryForm }) {
   const text = useStore(form.store, (state) => state.values.text);
   const showsErrors = useStore(form.store, (state) => state.showsErrors);
-  const { refusedText, refuseInput, clearRefusal } = useRefusedInput();
+  const { refusal, refuseInput, clearRefusal } = useRefusedInput();
 
   function changeText(input: string) {
     const nextText = normalizeText(input);
@@ -19,8 +19,8 @@ export function EntryField({ form }: { form: EntryForm }) {
       refuseInput(text, nextText);
       return;
     }
-    // An open offer stays, since dismissing the keyboard can commit an autocorrection.
-    if (refusedText === null) clearRefusal();
+    // An open dialog stays, since dismissing the keyboard can commit an autocorrection.
+    if (refusal?.isMidWord) clearRefusal();
     form.setValues({ text: nextText });
   }
 
@@ -35,8 +35,9 @@ export function EntryField({ form }: { form: EntryForm }) {
         style={styles.input}
       />
       <FieldError message={showsErrors ? getFieldError('journalText', text) : null} />
-      <OverflowDialog
-        refusedText={refusedText}
+      <OverflowOffer
+        acceptedText={text}
+        refusal={refusal}
         onContinue={form.continueInNewEntry}
         onClose={clearRefusal}
       />

@@ -1,36 +1,26 @@
 import { extendRefusedText } from '@linden/shared';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { presentToast } from '@/hooks';
+export interface Refusal {
+  /** The field's text as it would be with all of the refused input. */
+  text: string;
+  /** True while only single characters of one word have been refused. */
+  isMidWord: boolean;
+}
 
-const TYPING_PAUSE_MS = 1000;
-
-/**
- * Collects input that exceeds the length limit. refusedText stays null while she is in the middle
- * of a word, because a dialog would take the keyboard away from its remaining letters.
- */
+/** Collects input that exceeds the length limit. */
 export function useRefusedInput() {
-  const [refusal, setRefusal] = useState<{ text: string; isMidWord: boolean } | null>(null);
-
-  useEffect(() => {
-    if (!refusal?.isMidWord) return undefined;
-    const timeout = setTimeout(() => setRefusal({ ...refusal, isMidWord: false }), TYPING_PAUSE_MS);
-    return () => clearTimeout(timeout);
-  }, [refusal]);
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
 
   function refuseInput(acceptedText: string, nextText: string) {
-    const isMidWord =
-      nextText.startsWith(acceptedText) && /^\S$/u.test(nextText.slice(acceptedText.length));
-    if (isMidWord && !refusal) presentToast('This entry is full, so that was not added.');
-    setRefusal((previous) => ({
-      text: extendRefusedText(acceptedText, previous?.text ?? acceptedText, nextText),
-      isMidWord: isMidWord && (previous?.isMidWord ?? true),
-    }));
+    setRefusal((previous) => {
+      const previousText = previous?.text ?? acceptedText;
+      const text = extendRefusedText(acceptedText, previousText, nextText);
+      const addsOneCharacter =
+        text.startsWith(previousText) && /^\S$/u.test(text.slice(previousText.length));
+      return { text, isMidWord: addsOneCharacter && (previous?.isMidWord ?? true) };
+    });
   }
 
-  return {
-    refusedText: refusal && !refusal.isMidWord ? refusal.text : null,
-    refuseInput,
-    clearRefusal: () => setRefusal(null),
-  };
+  return { refusal, refuseInput, clearRefusal: () => setRefusal(null) };
 }
