@@ -17,18 +17,19 @@ import { useCurrentHour, useRecords } from '@/hooks';
 export function HomeTab() {
   const { today, hour, now } = useCurrentHour();
   const [mountTime] = useState(now);
-  const latestCheckIn = useLatestCheckIn();
+  const latestCheckIn = useLatestCheckIn(today);
   const nextStep = getContinueStep(useRecords('stepProgress'));
   const { topCard, waitingLetter } = useTimelyCard(now, latestCheckIn);
   // Check in is further down the page than the card that answers it.
-  const hasNewCheckIn = latestCheckIn !== undefined && new Date(latestCheckIn.at) >= mountTime;
+  const hasNewCheckIn =
+    latestCheckIn !== undefined && new Date(latestCheckIn.updatedAt) >= mountTime;
 
   return (
     <Page footer={<CalmNowButton />}>
       <Column>
         <Greeting today={today} hour={hour} />
         {topCard && (
-          <Reveal isActive={hasNewCheckIn} trigger={latestCheckIn?.id}>
+          <Reveal isActive={hasNewCheckIn} trigger={latestCheckIn?.updatedAt}>
             {topCard}
           </Reveal>
         )}

@@ -23,6 +23,7 @@ export interface ChartPoint {
 export interface MoodSeries {
   range: ChartRange;
   startDate: LocalDate;
+  endDate: LocalDate;
   intervalCount: number;
   /** Oldest first. An interval without check-ins has no point. */
   points: ChartPoint[];
@@ -36,14 +37,18 @@ export function getChartBounds(range: ChartRange, today: LocalDate) {
   return { min: getMoodChartStartDate(today, range), max: today };
 }
 
-function getIntervalIndex(range: ChartRange, startDate: LocalDate, localDate: LocalDate): number {
+function getIntervalIndex(
+  { range, startDate, endDate }: Pick<MoodSeries, 'range' | 'startDate' | 'endDate'>,
+  localDate: LocalDate
+): number {
   switch (CHART_RANGES[range].interval) {
     case 'day':
       return countDaysBetween(startDate, localDate);
     case 'week':
       return Math.floor(countDaysBetween(startDate, localDate) / 7);
     case 'month':
-      return toCalendarMonth(localDate) - toCalendarMonth(startDate);
+      // Counted back from endDate, so that the axis has 13 months even when the range touches 12.
+      return 12 + toCalendarMonth(localDate) - toCalendarMonth(endDate);
   }
 }
 
@@ -53,10 +58,10 @@ export function buildMoodSeries(
   range: ChartRange,
   today: LocalDate
 ): MoodSeries {
-  const startDate = getMoodChartStartDate(today, range);
+  const axis = { range, startDate: getMoodChartStartDate(today, range), endDate: today };
   const daysByIndex = new Map<number, [DailyMood, ...DailyMood[]]>();
   for (const day of dailyMoods) {
-    const index = getIntervalIndex(range, startDate, day.localDate);
+    const index = getIntervalIndex(axis, day.localDate);
     const days = daysByIndex.get(index);
     if (days) days.push(day);
     else daysByIndex.set(index, [day]);
@@ -68,5 +73,5 @@ export function buildMoodSeries(
     lastDate: (days.at(-1) ?? days[0]).localDate,
     meanMood: calculateMeanMood(days),
   }));
-  return { range, startDate, intervalCount: getIntervalIndex(range, startDate, today) + 1, points };
+  return { ...axis, intervalCount: getIntervalIndex(axis, today) + 1, points };
 }

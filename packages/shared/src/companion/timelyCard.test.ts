@@ -8,9 +8,9 @@ test.each([
   ['grounding', 'hardDayNote'],
   ['hardDayNote', 'night'],
   ['night', 'date'],
-  ['date', 'letter'],
-  ['letter', 'action'],
-  ['action', 'plannedDate'],
+  ['date', 'action'],
+  ['action', 'letter'],
+  ['letter', 'plannedDate'],
   ['plannedDate', 'invitation'],
   ['invitation', 'suggestion'],
 ])('%s outranks %s', (higherName, lowerName) => {
@@ -37,5 +37,8 @@ test.each([
   [2, '2027-01-08T13:00:00Z', false],
   [3, '2027-01-08T10:00:00Z', false],
 ])('after mood %i at 10:00 UTC, the hard-day note is due at %s: %s', (mood, now, expected) => {
-  expect(isHardDayNoteDue({ mood, at: '2027-01-08T10:00:00.000Z' }, new Date(now))).toBe(expected);
+  const at = '2027-01-08T10:00:00.000Z';
+  const checkIn = { mood, localDate: '2027-01-08', at, updatedAt: at };
+
+  expect(isHardDayNoteDue(checkIn, new Date(now))).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import type { CheckIn } from '../records';
+import { isRecentCheckIn } from '../rules/moods';
 import { MAX_LOW_MOOD } from './suggestion';
 
 const HARD_DAY_NOTE_DURATION_MS = 3 * 3_600_000;
@@ -10,8 +11,8 @@ export const TIMELY_CARD_ORDER = [
   'hardDayNote',
   'night',
   'date',
-  'letter',
   'action',
+  'letter',
   'plannedDate',
   'invitation',
   'suggestion',
@@ -34,8 +35,6 @@ export function selectTimelyCard<Card>(dueCards: DueCards<Card>) {
   };
 }
 
-export function isHardDayNoteDue({ mood, at }: Pick<CheckIn, 'mood' | 'at'>, now: Date): boolean {
-  return (
-    mood <= MAX_LOW_MOOD && Math.abs(now.getTime() - Date.parse(at)) < HARD_DAY_NOTE_DURATION_MS
-  );
+export function isHardDayNoteDue(checkIn: CheckIn, now: Date): boolean {
+  return checkIn.mood <= MAX_LOW_MOOD && isRecentCheckIn(checkIn, now, HARD_DAY_NOTE_DURATION_MS);
 }

@@ -37,6 +37,16 @@ export function getUpcomingDate(importantDate: ImportantDate, today: LocalDate):
   return { importantDate, occurrence, daysUntil: countDaysBetween(today, occurrence), plan };
 }
 
+/** Returns the plan to store when importantDate moves to newDate. A past occurrence's stays as it is. */
+export function moveDayPlan(
+  importantDate: ImportantDate,
+  newDate: LocalDate,
+  today: LocalDate
+): DayPlan | null {
+  const { plan } = getUpcomingDate(importantDate, today);
+  return plan ? { ...plan, occurrence: getNextOccurrence(newDate, today) } : importantDate.plan;
+}
+
 /**
  * todaysDates includes dismissed dates. Of the others within NOTICE_DAYS, pendingDate is the nearest
  * that is today or has no plan, and plannedDate the nearest that has one.

@@ -4,7 +4,7 @@ export const CIRCUMSTANCES = [
   { id: 'longIllness', title: 'A long illness', label: 'It was a long illness, or dementia' },
   { id: 'suddenDeath', title: 'A sudden death', label: 'It was sudden, or from drink or drugs' },
   { id: 'suicide', title: 'After a suicide', label: 'My partner died by suicide' },
-  { id: 'children', title: 'Children', label: 'I have children or stepchildren' },
+  { id: 'children', title: 'Children', label: 'I have children at home' },
   { id: 'work', title: 'Work', label: 'I have a job' },
   {
     id: 'unmarried',

@@ -36,7 +36,8 @@ test.each([
   [1, '2027-01-07T10:00:00Z', false],
   [2, '2027-01-08T10:00:00Z', false],
 ])('isRecentLowestMood for mood %i at 10:00 UTC, read at %s, is %s', (mood, now, expected) => {
-  expect(isRecentLowestMood({ mood, at: '2027-01-08T10:00:00.000Z' }, new Date(now))).toBe(
-    expected
-  );
+  const at = '2027-01-08T10:00:00.000Z';
+  const checkIn = { mood, localDate: '2027-01-08', at, updatedAt: at };
+
+  expect(isRecentLowestMood(checkIn, new Date(now))).toBe(expected);
 });

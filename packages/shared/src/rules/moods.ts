@@ -1,6 +1,6 @@
 import { MOOD_LABELS } from '../content/labels';
 import type { CheckIn } from '../records';
-import type { LocalDate } from './localDate';
+import { addDays, toLocalDate, type LocalDate } from './localDate';
 
 export const MOODS = { veryHard: 1, hard: 2, gettingBy: 3, allRight: 4, good: 5 } as const;
 
@@ -40,9 +40,19 @@ export function roundMood(meanMood: number): number {
   return Math.ceil(meanMood - 0.5);
 }
 
-/** True within an hour of a check-in with the lowest mood. */
-export function isRecentLowestMood({ mood, at }: Pick<CheckIn, 'mood' | 'at'>, now: Date): boolean {
-  // now can precede at when the caller sampled the clock before the save.
-  const differenceMs = Math.abs(now.getTime() - Date.parse(at));
-  return mood === MOODS.veryHard && differenceMs < GROUNDING_OFFER_DURATION_MS;
+/** True for durationMs after checkIn was made or edited, if it is for today or yesterday. */
+export function isRecentCheckIn(checkIn: CheckIn, now: Date, durationMs: number): boolean {
+  // now can precede a timestamp when the caller sampled the clock before the save.
+  const isRecent = (timestamp: string) =>
+    Math.abs(now.getTime() - Date.parse(timestamp)) < durationMs;
+  return (
+    checkIn.localDate >= addDays(toLocalDate(now), -1) &&
+    [checkIn.at, checkIn.updatedAt].some(isRecent)
+  );
+}
+
+export function isRecentLowestMood(checkIn: CheckIn, now: Date): boolean {
+  return (
+    checkIn.mood === MOODS.veryHard && isRecentCheckIn(checkIn, now, GROUNDING_OFFER_DURATION_MS)
+  );
 }

@@ -99,3 +99,49 @@ test('a check-in made at 08:00 in Auckland says 08:00 in another time zone', asy
 
   expect(screen.getByLabelText(/^Hard, Monday 4 January 2027, 8:00 am/)).toBeVisible();
 });
+
+describe('after a Very hard check-in, Home', () => {
+  async function saveVeryHard() {
+    await pressControl('Very hard');
+    await pressControl('Save');
+  }
+
+  test('offers help after westward travel to an earlier date', async () => {
+    const at = new Date(2027, 0, 8, 6).toISOString();
+    await launchWithRecords({ checkIn: [buildCheckIn('2027-01-09', 5, { at })] });
+    await pressControl(/^Check in,/);
+    await saveVeryHard();
+
+    expect(screen.getByLabelText('Open Help now')).toBeVisible();
+  });
+
+  test('offers help when an earlier check-in was changed to it', async () => {
+    const at = new Date(2027, 0, 8, 6).toISOString();
+    await launchEditor(buildCheckIn('2027-01-08', 3, { at }));
+    await saveVeryHard();
+    await pressControl('Back');
+
+    expect(screen.getByLabelText('Open Help now')).toBeVisible();
+  });
+
+  test('counts a third day that is saved seconds after midnight', async () => {
+    jest.setSystemTime(new Date(2027, 0, 8, 23, 59, 50));
+    await launchWithRecords({
+      checkIn: [buildCheckIn('2027-01-07', 1), buildCheckIn('2027-01-08', 1)],
+    });
+    await advanceTime(20_000);
+    await pressControl(/^Check in,/);
+    await saveVeryHard();
+
+    expect(screen.getByLabelText('Talk to someone')).toBeVisible();
+  });
+
+  test('does not treat one for last week as the present', async () => {
+    await launchWithRecords();
+    await startCheckIn();
+    await pickValue(/^Date,/, 'date', new Date(2026, 11, 30));
+    await saveVeryHard();
+
+    expect(screen.queryByLabelText('Open Help now')).toBeNull();
+  });
+});

@@ -136,6 +136,17 @@ describe('a due action', () => {
     expect(await repository.action.list()).toMatchObject([expected]);
   });
 
+  test('is not hidden by an unread letter', async () => {
+    await launchWithRecords({
+      value: [buildRecord('value')],
+      action: [buildAction()],
+      journalEntry: [buildRecord('journalEntry', { kind: 'selfLetter', returnDate: '2026-12-01' })],
+    });
+
+    expect(screen.getByText('Call my sister')).toBeVisible();
+    expect(screen.getByText('A letter from you')).toBeVisible();
+  });
+
   test('stays on Home when the write fails', async () => {
     failNextWrite(await launchWithActions(buildAction()));
     await pressControl('Done');

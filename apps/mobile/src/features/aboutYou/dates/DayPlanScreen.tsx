@@ -10,6 +10,7 @@ import { NextPieces } from '@/features/library';
 import type { ScreenProps } from '@/types/routes';
 
 import { chipStyles } from '../chipStyles';
+import { DeletedDatePage } from './DeletedDatePage';
 import { useDayPlanForm } from './useDayPlanForm';
 import { useUpcomingDate } from './useUpcomingDate';
 
@@ -54,5 +55,5 @@ function DayPlanForm({ upcomingDate }: { upcomingDate: UpcomingDate }) {
 
 export function DayPlanScreen({ route }: ScreenProps<'DayPlan'>) {
   const upcomingDate = useUpcomingDate(route.params.importantDateId);
-  return upcomingDate && <DayPlanForm upcomingDate={upcomingDate} />;
+  return upcomingDate ? <DayPlanForm upcomingDate={upcomingDate} /> : <DeletedDatePage />;
 }

@@ -6,12 +6,13 @@ import { ContactList } from '@/features/help';
 import { NextPieces } from '@/features/library';
 import type { ScreenProps } from '@/types/routes';
 
+import { DeletedDatePage } from './DeletedDatePage';
 import { useUpcomingDate } from './useUpcomingDate';
 
 export function ImportantDayScreen({ route, navigation }: ScreenProps<'ImportantDay'>) {
   const upcomingDate = useUpcomingDate(route.params.importantDateId);
-  if (!upcomingDate) return null;
-  const { importantDate, plan } = upcomingDate;
+  if (!upcomingDate) return <DeletedDatePage />;
+  const { importantDate, plan, daysUntil } = upcomingDate;
 
   return (
     <Page title={importantDate.label} subtitle={formatUpcomingDay(upcomingDate)}>
@@ -28,11 +29,13 @@ export function ImportantDayScreen({ route, navigation }: ScreenProps<'Important
         ) : (
           <AppText>Mark the day, or let it go by quietly. Either is all right.</AppText>
         )}
-        <AppButton
-          label={plan ? 'Change the plan' : 'Plan the day'}
-          variant={plan ? 'plain' : 'primary'}
-          onPress={() => navigation.navigate('DayPlan', route.params)}
-        />
+        {daysUntil >= 0 && (
+          <AppButton
+            label={plan ? 'Change the plan' : 'Plan the day'}
+            variant={plan ? 'plain' : 'primary'}
+            onPress={() => navigation.navigate('DayPlan', route.params)}
+          />
+        )}
       </Surface>
       <NextPieces pieceIds={['anniversaries', 'freeEntry']} />
       <ContactList title="Your people" />

@@ -1,7 +1,13 @@
-import { enterText, failNextWrite, launchWithRecords, pressControl } from '@test/appDriver';
+import {
+  enterText,
+  failNextWrite,
+  launchWithRecords,
+  pressControl,
+  setAppState,
+} from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { closeAndRelaunch } from '@test/interruptions';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const NOTE_FIELD = 'Names, times or your own idea (optional)';
 
@@ -43,6 +49,28 @@ test('a plan made by tapping comes back on the day', async () => {
   await pressControl('See your plan');
 
   for (const choice of choices) expect(screen.getByText(choice)).toBeVisible();
+});
+
+test('correcting the day keeps its plan', async () => {
+  const { repository } = await launchWithDate('1976-01-11');
+  for (const name of ['Plan the day', 'Go for a walk', 'Save']) await pressControl(name);
+  for (const name of ['Remembering', /^Our anniversary/, /^Day and month/])
+    await pressControl(name);
+  fireEvent(screen.getByLabelText('Choose a date'), 'change', new Date(1976, 0, 12));
+  await pressControl('Save');
+
+  expect(await repository.importantDate.list()).toMatchObject([
+    { plan: { occurrence: '2027-01-12', activity: 'Go for a walk' } },
+  ]);
+});
+
+test("the day's page, left open overnight, no longer says Today", async () => {
+  await launchWithDate('1976-01-08');
+  await pressControl('Today: Our anniversary');
+  jest.setSystemTime(new Date(2027, 0, 10, 9));
+  await setAppState('active');
+
+  expect(screen.getByText('Friday 8 January')).toBeVisible();
 });
 
 test("last year's plan is not filled in", async () => {

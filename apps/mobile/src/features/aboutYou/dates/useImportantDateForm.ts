@@ -1,4 +1,11 @@
-import { buildDraftDelete, fieldSchemas, recordSchemas, requireChoice } from '@linden/shared';
+import {
+  buildDraftDelete,
+  fieldSchemas,
+  moveDayPlan,
+  recordSchemas,
+  requireChoice,
+  toLocalDate,
+} from '@linden/shared';
 
 import { useForm } from '@/components/forms';
 import { useRecords } from '@/hooks';
@@ -23,9 +30,11 @@ export function useImportantDateForm(importantDateId: string | undefined) {
 
   const saveDate = () =>
     void form.save((fields) => {
-      const updatedAt = new Date().toISOString();
-      const defaults = { id, dismissedOccurrence: null, plan: null, createdAt: updatedAt };
-      const record = { ...(storedRecord ?? defaults), ...fields, updatedAt };
+      const now = new Date();
+      const updatedAt = now.toISOString();
+      const plan = storedRecord ? moveDayPlan(storedRecord, fields.date, toLocalDate(now)) : null;
+      const defaults = { id, dismissedOccurrence: null, createdAt: updatedAt };
+      const record = { ...(storedRecord ?? defaults), ...fields, plan, updatedAt };
       return [{ operation: 'save', type: 'importantDate', record }];
     });
 

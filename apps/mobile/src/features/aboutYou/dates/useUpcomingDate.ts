@@ -1,11 +1,15 @@
-import { getUpcomingDate, toLocalDate, type UpcomingDate } from '@linden/shared';
+import { countDaysBetween, getUpcomingDate, type UpcomingDate } from '@linden/shared';
 import { useState } from 'react';
 
-import { useRecords } from '@/hooks';
+import { useCurrentHour, useRecords } from '@/hooks';
 
-/** Reads the clock once, so that a page left open past midnight keeps its occurrence. */
+/** Keeps the occurrence that the screen opened with, so daysUntil is negative once it has passed. */
 export function useUpcomingDate(importantDateId: string): UpcomingDate | undefined {
-  const [openedDate] = useState(() => toLocalDate(new Date()));
+  const { today } = useCurrentHour();
+  const [openedDate] = useState(today);
   const importantDate = useRecords('importantDate').find(({ id }) => id === importantDateId);
-  return importantDate && getUpcomingDate(importantDate, openedDate);
+  if (!importantDate) return undefined;
+
+  const upcomingDate = getUpcomingDate(importantDate, openedDate);
+  return { ...upcomingDate, daysUntil: countDaysBetween(today, upcomingDate.occurrence) };
 }

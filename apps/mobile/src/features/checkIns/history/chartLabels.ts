@@ -15,13 +15,13 @@ export const RANGE_NAMES: Record<ChartRange, string> = {
   year: 'last year',
 };
 
-const YEAR_AXIS_MONTH_OFFSETS = [0, 3, 6, 9, 12];
+const YEAR_AXIS_MONTH_OFFSETS = [-12, -9, -6, -3, 0];
 
 /** Returns evenly spaced labels, from the start of the range to today. */
-export function listDateAxisLabels({ range, startDate }: MoodSeries): string[] {
+export function listDateAxisLabels({ range, startDate, endDate }: MoodSeries): string[] {
   if (range !== 'year') return [formatDayAndMonth(startDate), 'Today'];
   return YEAR_AXIS_MONTH_OFFSETS.map((offset) =>
-    formatCalendarMonth(toCalendarMonth(startDate) + offset).slice(0, 3)
+    formatCalendarMonth(toCalendarMonth(endDate) + offset).slice(0, 3)
   );
 }
 

@@ -11,12 +11,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { OfferCard } from '@/components/cards';
 import { Reveal } from '@/components/ui';
-import { useAsyncAction, useCommit, useRecords, useSettings } from '@/hooks';
+import { useAsyncAction, useCommit, useSettings } from '@/hooks';
 
 export function LowMoodCard({ pattern, today }: { pattern: LowMoodPattern; today: LocalDate }) {
   const navigation = useNavigation();
   const commit = useCommit();
-  const hasContacts = useRecords('crisisContact').length > 0;
   const [{ estimatedLossDate }] = useSettings('lossDetails');
   const monthCount = countMonthsSinceLoss(estimatedLossDate, today);
   const isEarly = monthCount !== null && monthCount < LOW_MOOD_OFFER.earlyMonthCount;
@@ -37,10 +36,7 @@ export function LowMoodCard({ pattern, today }: { pattern: LowMoodPattern; today
         tintName="peach"
         title={LOW_MOOD_OFFER.titles[pattern]}
         message={isEarly ? LOW_MOOD_OFFER.earlyMessage : LOW_MOOD_OFFER.laterMessage}
-        action={{
-          label: 'Talk to someone',
-          onPress: () => navigation.navigate(hasContacts ? 'TalkToSomeone' : 'SupportServices'),
-        }}
+        action={{ label: 'Talk to someone', onPress: () => navigation.navigate('TalkToSomeone') }}
         otherActions={[
           { label: 'A note for my doctor', onPress: () => navigation.navigate('DoctorNotes') },
           { label: 'Not now', onPress: dismissCard },

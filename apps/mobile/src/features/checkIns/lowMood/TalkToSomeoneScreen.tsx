@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { LinkRow, Page, RowGroup } from '@/components/ui';
 import { ContactList } from '@/features/help';
+import { useOpenHelpNow } from '@/hooks';
 
+/** Includes the crisis line, because most bereavement services are closed at night. */
 export function TalkToSomeoneScreen() {
   const navigation = useNavigation();
+  const openHelpNow = useOpenHelpNow();
   return (
     <Page title="Talk to someone" subtitle={'You can begin with "It has been hard."'}>
       <RowGroup tintName="peach">
@@ -14,6 +17,13 @@ export function TalkToSomeoneScreen() {
           label="People who can help"
           description="Services that know about grief"
           onPress={() => navigation.navigate('SupportServices')}
+        />
+        <LinkRow
+          icon="lifebuoy"
+          tintName="peach"
+          label="A crisis line"
+          description="If it cannot wait"
+          onPress={openHelpNow}
         />
       </RowGroup>
       <ContactList title="Your own people" />

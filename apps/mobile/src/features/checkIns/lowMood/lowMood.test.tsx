@@ -46,11 +46,15 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeVisible();
 });
 
-test('without contacts, Talk to someone opens the bereavement services', async () => {
+test.each([
+  [/^People who can help/, 'People who can help'],
+  [/^A crisis line/, 'Help now'],
+])('under Talk to someone, %s opens "%s"', async (controlName, expectedHeading) => {
   await launchHome();
   await pressControl(OFFER_BUTTON);
+  await pressControl(controlName);
 
-  expect(screen.getByRole('heading', { name: 'People who can help' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeVisible();
 });
 
 test('with contacts, Talk to someone lets her call one', async () => {

@@ -7,7 +7,7 @@ export const LATER_LIFE_READINGS = [
     title: 'Managing alone, and who to call',
     summary: 'A little help, so that you stay in charge.',
     audioAsset: 'reading_managing_alone',
-    scene: { artwork: 'BasketAtDoor', tint: 'teal' },
+    scene: { artwork: 'TelephoneByLamp', tint: 'teal' },
     topicIds: ['circumstances', 'moneyHomeAndWork'],
     suitableMonths: ANY_MONTH,
     circumstanceIds: ['laterLife'],

@@ -67,7 +67,7 @@ You know just how to care for someone who is worn out. There is one such person 
     title: 'I only remember the illness',
     summary: 'Finding your way back to the years before.',
     audioAsset: 'reading_memories_of_illness',
-    scene: { artwork: 'KeepsakeBox', tint: 'amber' },
+    scene: { artwork: 'RibbonedBooks', tint: 'amber' },
     topicIds: ['circumstances'],
     suitableMonths: { from: 1, until: Infinity },
     circumstanceIds: ['longIllness'],

@@ -6,7 +6,7 @@ export const UNMARRIED_READINGS = [
     title: 'Not counted as the widow',
     summary: 'When there was no wedding, or no welcome.',
     audioAsset: 'reading_not_being_counted',
-    scene: { artwork: 'BirdsOnBranch', tint: 'violet' },
+    scene: { artwork: 'FlowersAndCards', tint: 'violet' },
     topicIds: ['circumstances'],
     suitableMonths: ANY_MONTH,
     circumstanceIds: ['unmarried'],
