@@ -1,5 +1,7 @@
 const { availableParallelism } = require('node:os');
 
+const projectDefaults = require('./tools/jest/projectDefaults');
+
 // A zone with daylight saving and a UTC offset, so that UTC-based date logic fails its tests.
 process.env.TZ = 'America/New_York';
 
@@ -9,12 +11,10 @@ module.exports = {
   projects: [
     '<rootDir>/apps/mobile',
     {
+      ...projectDefaults,
       displayName: 'node',
       roots: ['<rootDir>/packages', '<rootDir>/tools'],
       testMatch: ['**/*.test.ts'],
-      transform: {
-        '\\.ts$': ['babel-jest', { configFile: require.resolve('./apps/mobile/babel.config.js') }],
-      },
     },
   ],
 };

@@ -1,3 +1,5 @@
+const projectDefaults = require('../../tools/jest/projectDefaults');
+
 const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
@@ -7,15 +9,13 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 module.exports = {
+  ...projectDefaults,
   displayName: 'mobile',
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['**/*.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
-  moduleNameMapper: { '^@test/(.*)$': '<rootDir>/test/$1' },
-  transform: {
-    '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
-  },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 };

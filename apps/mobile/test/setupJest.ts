@@ -6,7 +6,10 @@ jest.mock(
 );
 
 // React captures a stack trace for every element, and Jest raises Node's default limit to 100.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 5;
+
+// The preset wraps Date.now in a mock, which would record React's calls for every component.
+performance.now = Date.now;
 
 // The expected times are on a 12-hour clock, whatever the machine's locale.
 Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
@@ -15,3 +18,10 @@ Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
 
 // Scenes are decorative and would dominate render time. Scene.test.tsx renders the real ones.
 jest.mock('@/components/illustrations/Scene', () => ({ Scene: () => null }));
+
+// AppRegistry is a read-only module namespace, so tests spy on a copy.
+jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({
+  AppRegistry: {
+    ...jest.requireActual('react-native/Libraries/ReactNative/AppRegistry').AppRegistry,
+  },
+}));
