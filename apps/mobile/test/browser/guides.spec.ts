@@ -46,6 +46,17 @@ test('captions stay in view at one height, at the largest text on a small screen
   expect(heights.size).toBe(1);
 });
 
+test('the caption stays in view during a pause, at the largest text', async ({ page }) => {
+  await launchApp(page);
+  await openScenario(page, {}, VARIANTS.smallLight);
+  await pressControls(page, 'Calm now', 'Short body scan');
+  await getControl(page, /^0:(?!00)\d\d of /).waitFor();
+
+  await pressControls(page, 'Pause');
+
+  await expectInView(page.getByTestId('caption'));
+});
+
 test('Show transcript brings the transcript into view on a small screen', async ({ page }) => {
   await launchApp(page);
   await openScenario(page, {}, VARIANTS.smallLight);

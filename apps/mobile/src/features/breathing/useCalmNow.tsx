@@ -5,7 +5,7 @@ import { AppButton, AppText, Column, Row } from '@/components/ui';
 import { useHardDayNote } from '@/features/hardDayNote';
 import { EmergencySigns, SettingsDisclosure } from '@/features/sessions';
 import { useAccessMode } from '@/hooks';
-import { createStyleHook, gaps } from '@/theme';
+import { createStyleHook, gaps, useAppTheme } from '@/theme';
 
 import { BreathingOptions } from './BreathingOptions';
 import { useBreathingSetup } from './useBreathingSetup';
@@ -63,6 +63,7 @@ function OtherWays({ onLeave }: { onLeave: () => void }) {
 /** The content and the pinned button of Calm now. onLeave runs before each navigation. */
 export function useCalmNow(onLeave: () => void = () => {}) {
   const { settings, setSettings, startBreathing } = useBreathingSetup();
+  const { isLargeText } = useAppTheme();
 
   function handleStart() {
     onLeave();
@@ -76,8 +77,9 @@ export function useCalmNow(onLeave: () => void = () => {}) {
         <SettingsDisclosure summary={`Breathe gently for ${settings.breathingDurationMin} minutes`}>
           <BreathingOptions settings={settings} onChange={setSettings} />
         </SettingsDisclosure>
+        {isLargeText && <EmergencySigns isCompact />}
         <OtherWays onLeave={onLeave} />
-        <EmergencySigns />
+        {!isLargeText && <EmergencySigns />}
       </>
     ),
   };

@@ -17,7 +17,7 @@ interface NightOptionsProps {
 }
 
 export function NightOptions({ isSound, settings, onChange }: NightOptionsProps) {
-  const sequel = NIGHT_SOUNDS.find(({ id }) => id === settings.nightSoundId) ?? MORE_RECORDINGS;
+  const nextChoice = NIGHT_SOUNDS.find(({ id }) => id === settings.nightSoundId) ?? MORE_RECORDINGS;
   return (
     <Column gap={12}>
       <DurationChoices
@@ -27,7 +27,7 @@ export function NightOptions({ isSound, settings, onChange }: NightOptionsProps)
         onChange={(nightDurationMin) => onChange({ ...settings, nightDurationMin })}
       />
       {!isSound && (
-        <SettingsDisclosure summary={`After this one: ${sequel.title.toLowerCase()}`}>
+        <SettingsDisclosure summary={`After this one: ${nextChoice.title.toLowerCase()}`}>
           <ChoiceGroup label="When this one ends, go on to" role="radiogroup">
             {[MORE_RECORDINGS, ...NIGHT_SOUNDS].map(({ id, title }) => (
               <ChoiceChip

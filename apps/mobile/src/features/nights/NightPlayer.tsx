@@ -2,7 +2,7 @@ import { NIGHT_PRACTICES, findSoundByAsset } from '@linden/shared';
 import { StyleSheet } from 'react-native';
 
 import { Scene } from '@/components/illustrations';
-import { AppText, Column, Page } from '@/components/ui';
+import { AppText, Column, Page, Reveal } from '@/components/ui';
 import {
   Caption,
   PLAYER_MAX_SCALE,
@@ -72,16 +72,20 @@ export function NightPlayer({
         <AppText variant="title" role="heading">
           {choice.title}
         </AppText>
-        {!isCompact && <AppText color="textMuted">{choice.summary}</AppText>}
+        {!isCompact && !isLargeText && <AppText color="textMuted">{choice.summary}</AppText>}
         {currentTitle !== choice.title && (
           <AppText color="textMuted">{`Now: ${currentTitle}`}</AppText>
         )}
       </Column>
-      {!isLargeText && (
+      {isLargeText ? (
+        <Reveal>
+          <EmergencySigns isCompact />
+        </Reveal>
+      ) : (
         <Scene sceneId={choice.id} style={isCompact ? styles.strip : styles.scene} />
       )}
       <NightOptions isSound={choice.isSound} settings={settings} onChange={setSettings} />
-      <EmergencySigns />
+      {!isLargeText && <EmergencySigns />}
       {isSpeech && <Transcript audioAsset={audioAsset} />}
       {!isUnattended && <FavoriteSwitch exerciseId={choice.id} />}
     </Page>

@@ -3,18 +3,25 @@ import { getPractice, NIGHT_PRACTICES, NIGHT_SOUNDS } from '@linden/shared';
 import { Page, RowGroup, TitledSection } from '@/components/ui';
 import { PracticeRow } from '@/features/library';
 import { EmergencySigns } from '@/features/sessions';
-import { useNightPalette } from '@/theme';
+import { useAppTheme, useNightPalette } from '@/theme';
 
 import { NightCard } from './NightCard';
 import { SoundRow } from './SoundRow';
 import { useLastNight } from './useLastNight';
 
+const SUBTITLE = 'A voice or a sound that fades out, then lets your phone sleep.';
+
 export function NightsScreen() {
+  const { isLargeText } = useAppTheme();
   const { hasChosen } = useLastNight();
   useNightPalette();
 
   return (
-    <Page title="Nights" subtitle="A voice or a sound that fades out, then lets your phone sleep.">
+    <Page
+      title="Nights"
+      {...(!isLargeText && { subtitle: SUBTITLE })}
+      footer={<EmergencySigns isCompact />}
+    >
       {hasChosen && <NightCard />}
       <RowGroup>
         <PracticeRow
@@ -36,7 +43,6 @@ export function NightsScreen() {
           ))}
         </RowGroup>
       </TitledSection>
-      <EmergencySigns />
     </Page>
   );
 }

@@ -43,13 +43,10 @@ function CaptionText({ playback, audioAsset }: { playback: Playback; audioAsset:
 
 /** Shows the words being spoken, a few lines at a time. Belongs in the footer, above the controls. */
 export function Caption({ playback }: { playback: Playback }) {
-  const { isLargeText } = useAppTheme();
   const { audioAsset, isSpeech } = usePlaybackState(playback, (state) => state.item);
-  // With large text, a pause gives the space back to the page.
   const isVisible = usePlaybackState(
     playback,
-    (state) =>
-      isPlaybackActive(state) || (state.status === 'paused' && state.hasPlayed && !isLargeText)
+    (state) => isPlaybackActive(state) || (state.status === 'paused' && state.hasPlayed)
   );
   return isSpeech && isVisible && <CaptionText playback={playback} audioAsset={audioAsset} />;
 }

@@ -1,10 +1,12 @@
+import { EMERGENCY_SIGNS_TEXT } from '@linden/shared';
+
 import { getText, openStep, pressControls } from '../previewDriver';
 
 export const scenarios = [
   {
     name: 'breathing-calm-now',
     open: (page) => pressControls(page, 'Calm now'),
-    inView: ['Start', 'Change'],
+    inView: ['Start', 'Change', EMERGENCY_SIGNS_TEXT],
   },
   {
     name: 'breathing-calm-now-settings',

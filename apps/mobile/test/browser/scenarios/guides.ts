@@ -1,3 +1,5 @@
+import { EMERGENCY_SIGNS_TEXT } from '@linden/shared';
+
 import { buildRecord, buildSaveChanges } from '../../fixtures/records';
 import { getControl, openStep, pressControls } from '../previewDriver';
 
@@ -66,6 +68,7 @@ export const scenarios = [
   {
     name: 'guides-awake-at-night',
     open: (page) => pressControls(page, /^Hard moments/, /^Awake at 3/),
+    inView: ['Play', EMERGENCY_SIGNS_TEXT],
   },
   {
     name: 'guides-content-warning',

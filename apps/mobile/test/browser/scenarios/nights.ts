@@ -1,3 +1,5 @@
+import { EMERGENCY_SIGNS_TEXT } from '@linden/shared';
+
 import { buildRecord, buildSaveChanges } from '../../fixtures/records';
 import { pressControls } from '../previewDriver';
 
@@ -8,12 +10,12 @@ export const scenarios = [
     name: 'nights-last-choice',
     changes: buildSaveChanges({ playbackSettings: [buildRecord('playbackSettings')] }),
     open: (page) => openNights(page),
-    inView: [/^Play for 60 minutes/],
+    inView: [/^Play for 60 minutes/, EMERGENCY_SIGNS_TEXT],
   },
   {
     name: 'nights-recording',
     open: (page) => openNights(page, /^An evening walk/),
-    inView: ['Play'],
+    inView: ['Play', EMERGENCY_SIGNS_TEXT],
   },
   {
     name: 'nights-options',
@@ -22,12 +24,12 @@ export const scenarios = [
   {
     name: 'nights-recording-playing',
     open: (page) => openNights(page, /^An evening walk/, 'Play'),
-    inView: ['Pause', 'Dark screen'],
+    inView: ['Pause', 'Dark screen', EMERGENCY_SIGNS_TEXT],
   },
   {
     name: 'nights-sound-playing',
     open: (page) => openNights(page, /^Rain/, 'Play'),
-    inView: ['Pause', 'Dark screen'],
+    inView: ['Pause', 'Dark screen', EMERGENCY_SIGNS_TEXT],
   },
   {
     name: 'nights-dark-screen-instructions',

@@ -25,7 +25,15 @@ export function CalmPracticePage({ practice, autoplay }: CalmPracticePageProps) 
   const hasStarted = useHasStarted(playback);
 
   return (
-    <Page footer={<GuideFooter playback={playback} isBodyScan={isBodyScan} />}>
+    <Page
+      footer={
+        <GuideFooter
+          playback={playback}
+          isBodyScan={isBodyScan}
+          intensityAfter={recording.intensityAfter}
+        />
+      }
+    >
       <AppText variant="title" role="heading">
         {practice.title}
       </AppText>

@@ -6,7 +6,7 @@ import { AppText, LinkRow, Page, Paragraphs, RowGroup } from '@/components/ui';
 import { usePlaybackState, useRecordedPlayback } from '@/features/player';
 import { EmergencySigns, FavoriteSwitch } from '@/features/sessions';
 import { useAccessMode } from '@/hooks';
-import { useNightPalette } from '@/theme';
+import { useAppTheme, useNightPalette } from '@/theme';
 
 import { GuideFooter } from '../GuideFooter';
 import { GuideScene } from '../GuideScene';
@@ -46,16 +46,22 @@ export function HardMomentPage({ practice, autoplay, links }: HardMomentPageProp
   const hasPlayed = usePlaybackState(recording.playback, (state) => state.hasPlayed);
   const [topicId] = practice.topicIds;
   const isForNight = practice.id === 'awakeAtNight';
+  const { isLargeText } = useAppTheme();
   useNightPalette(isForNight);
 
   return (
-    <Page footer={<GuideFooter playback={recording.playback} />}>
+    <Page
+      footer={
+        <GuideFooter playback={recording.playback} intensityAfter={recording.intensityAfter} />
+      }
+    >
       <AppText variant="title" role="heading">
         {practice.title}
       </AppText>
+      {isForNight && isLargeText && <EmergencySigns isCompact />}
       <GuideScene sceneId={practice.id} />
       {!hasPlayed && <Paragraphs template={practice.recognition} />}
-      {isForNight && <EmergencySigns />}
+      {isForNight && !isLargeText && <EmergencySigns />}
       {!isRestricted && <BeforeRating recording={recording} />}
       <RatingAndTranscript recording={recording} />
       {!isRestricted && <FollowUpSection followUp={practice.followUp} />}
