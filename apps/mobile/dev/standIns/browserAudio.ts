@@ -19,7 +19,7 @@ export const browserAudio: AudioService = {
       element.onloadedmetadata = resolve;
       element.onerror = reject;
     });
-    element.onended = onStop;
+    element.onended = () => onStop('completed');
 
     return {
       play(startSec) {

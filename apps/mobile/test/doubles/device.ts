@@ -55,6 +55,7 @@ export function installDevice(os: string) {
 
   const emitterMethods = { addListener: jest.fn(), removeListeners: jest.fn() };
   Object.assign(NativeModules, {
+    LindenAudioSession: os === 'ios' ? device.sound.audioSessionModule : undefined,
     NotifeeApiModule: { ...emitterMethods, ...device.notifee.nativeModule },
     RNCClipboard: { ...emitterMethods, ...device.clipboard },
     RNFSManager: { ...emitterMethods, ...device.fileSystem.nativeModule },

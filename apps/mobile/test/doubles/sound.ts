@@ -36,7 +36,7 @@ export function createSoundDouble(os: string) {
       lastPlayedKey = key;
       hasSessionObserver = true;
       state.isSessionActive = isIos;
-      isOtherAudioPlaying &&= state.mixWithOthers || (isIos && state.category === 'Ambient');
+      isOtherAudioPlaying &&= state.mixWithOthers;
       Object.assign(players.get(key), { isPlaying: true, onCompletion });
     },
     setSpeed(key, speed) {
@@ -57,6 +57,12 @@ export function createSoundDouble(os: string) {
 
   return {
     nativeModule,
+    /** Mirrors LindenAudioSession.m. */
+    audioSessionModule: {
+      async setMixablePlayback() {
+        Object.assign(state, { category: 'Playback', mixWithOthers: true });
+      },
+    },
     state,
     isOtherAudioPlaying: () => isOtherAudioPlaying,
     countLoadedPlayers: () => players.size,

@@ -1,5 +1,5 @@
 export interface TrackStatus {
-  /** Unreliable once the track has stopped: it can be 0. */
+  /** iOS returns to 0 at the end. An interrupted track keeps its position. */
   positionSec: number;
   isPlaying: boolean;
 }
@@ -15,11 +15,14 @@ export interface AudioTrack {
   release(): void;
 }
 
+/** Android also reports a playback error as 'completed'. */
+export type StopReason = 'completed' | 'interrupted';
+
 export interface TrackOptions {
   /** True to play over other apps' audio, false to stop it. */
   mixesWithOthers: boolean;
   /** Called when the track stops by itself. Not every stop is reported, so poll getStatus too. */
-  onStop: () => void;
+  onStop: (reason: StopReason) => void;
 }
 
 export interface AudioService {

@@ -69,6 +69,12 @@ describe.each(PLATFORMS)('on %s', (os) => {
     expect(device.sound.isOtherAudioPlaying()).toBe(true);
   });
 
+  test('a cue ignores the silent switch', async () => {
+    store.playCue('cue_inhale');
+    await advanceTime(0.5);
+    expect(device.sound.state.category).toBe('Playback');
+  });
+
   test('rejects a missing recording by name', async () => {
     await expect(audio.loadTrack('missing', {})).rejects.toThrow('audioAsset "missing"');
   });
@@ -162,13 +168,16 @@ describe('on iOS only', () => {
   });
 });
 
-test('Android pauses at its position when headphones are disconnected', async () => {
-  createStoreOn('android');
-  await playFrom(10, 1);
+test.each([11, 59.5])(
+  'Android pauses at %d s when headphones are disconnected',
+  async (positionSec) => {
+    createStoreOn('android');
+    await playFrom(positionSec - 1, 1);
 
-  device.emitEvent('audioBecomingNoisy');
-  expect(device.sound.countPlayingPlayers()).toBe(0);
+    device.emitEvent('audioBecomingNoisy');
+    expect(device.sound.countPlayingPlayers()).toBe(0);
 
-  await advanceTime(0);
-  expect(getPlayback()).toMatchObject({ positionSec: 11, status: 'paused' });
-});
+    await advanceTime(0);
+    expect(getPlayback()).toMatchObject({ positionSec, status: 'paused' });
+  }
+);

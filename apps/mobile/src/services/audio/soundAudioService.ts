@@ -1,7 +1,7 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 import Sound from 'react-native-sound';
 
-import type { AudioService, AudioTrack } from './AudioService';
+import type { AudioService, AudioTrack, TrackOptions } from './AudioService';
 import { acquireAudioSession, releaseAudioSession } from './audioSession';
 
 /** The library does not clamp seeks, so they are kept this far before the end. */
@@ -33,7 +33,11 @@ async function disableAutomaticResume(audioAsset: string): Promise<void> {
   }
 }
 
-function createTrack(audioAsset: string, player: Sound, onStop: () => void): AudioTrack {
+function createTrack(
+  audioAsset: string,
+  player: Sound,
+  onStop: TrackOptions['onStop']
+): AudioTrack {
   const noisySubscription = DeviceEventEmitter.addListener(AUDIO_BECOMING_NOISY_EVENT, abortTrack);
   let isRewound = false;
 
@@ -46,13 +50,13 @@ function createTrack(audioAsset: string, player: Sound, onStop: () => void): Aud
 
   function abortTrack() {
     release();
-    onStop();
+    onStop('interrupted');
   }
 
   function handleCompletion() {
     // iOS rewinds a finished player. Android does not, and also reports errors as completion.
     isRewound = Platform.OS === 'ios';
-    onStop();
+    onStop('completed');
   }
 
   function seek(positionSec: number) {
@@ -84,8 +88,8 @@ function createTrack(audioAsset: string, player: Sound, onStop: () => void): Aud
 
 export const soundAudioService: AudioService = {
   async loadTrack(audioAsset, { mixesWithOthers, onStop }) {
-    acquireAudioSession(mixesWithOthers);
     try {
+      await acquireAudioSession(mixesWithOthers);
       return createTrack(audioAsset, await loadPlayer(audioAsset), onStop);
     } catch (error) {
       releaseAudioSession();

@@ -139,25 +139,36 @@ it('ends when a seek passes the duration', async () => {
 it.each([
   [0.5, 'ended'],
   [3, 'paused'],
-])('treats a stop %d s before the duration as %s', async (remainingSec, expectedStatus) => {
-  store.seekTo(SOURCE, durationSec - remainingSec);
-  await playForSeconds(0);
+])(
+  'treats a late completion %d s before the duration as %s',
+  async (remainingSec, expectedStatus) => {
+    store.seekTo(SOURCE, durationSec - remainingSec);
+    await playForSeconds(0);
+    const [, { onStop }] = audio.loadTrack.mock.calls[0];
 
-  audio.tracks[0].interrupt();
-  await advanceSeconds(1);
+    audio.tracks[0].interrupt();
+    await advanceSeconds(0.3);
+    onStop('completed');
+    await advanceSeconds(0);
 
-  expect(getPlayback().status).toBe(expectedStatus);
-});
+    expect(getPlayback().status).toBe(expectedStatus);
+  }
+);
 
-it('does not go on to the next item after an interruption', async () => {
-  store.setNextItemSelector(SOURCE, () => OTHER_SOURCE.firstItem);
-  await playForSeconds(5);
+it.each([0.5, 30])(
+  'starts no next item after an interruption %d s before the end',
+  async (remainingSec) => {
+    store.setNextItemSelector(SOURCE, () => OTHER_SOURCE.firstItem);
+    store.seekTo(SOURCE, durationSec - remainingSec);
+    await playForSeconds(0);
 
-  audio.tracks[0].interrupt();
-  await advanceSeconds(5);
+    audio.tracks[0].interrupt();
+    await advanceSeconds(5);
 
-  expect(listPlayingFlags()).toEqual([false]);
-});
+    expect(listPlayingFlags()).toEqual([false]);
+    expect(getPlayback().status).toBe('paused');
+  }
+);
 
 it('replays from the start after the end', async () => {
   store.seekTo(SOURCE, durationSec - 2);

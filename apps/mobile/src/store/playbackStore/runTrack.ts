@@ -1,11 +1,13 @@
 import { AppState } from 'react-native';
 
-import type { AudioService, AudioTrack } from '@/services/audio/AudioService';
+import type { AudioService, AudioTrack, StopReason } from '@/services/audio/AudioService';
 
 /** Android emits no event when it pauses a player for lost audio focus. */
 const POLL_INTERVAL_MS = 250;
-/** A track that stops this close to its duration has ended. Any earlier stop is an interruption. */
+/** A track that stops further than this from its duration has not ended, whatever it reports. */
 const END_TOLERANCE_SEC = 1;
+/** A poll can see the stop before the completion callback arrives, so it waits this many polls. */
+const MAX_COMPLETION_POLLS = 2;
 /** Seeks are unacknowledged: a first status this far from the target predates the seek. */
 const SEEK_TOLERANCE_SEC = 1;
 
@@ -36,6 +38,8 @@ export function runTrack(audio: AudioService, request: TrackRequest) {
   let isStopped = false;
   let seekCount = 0;
   let isSeekPending = false;
+  let isCompletionReported = false;
+  let stoppedPollCount = 0;
 
   const pollTimer = setInterval(() => void pollStatus(), POLL_INTERVAL_MS);
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
@@ -56,6 +60,15 @@ export function runTrack(audio: AudioService, request: TrackRequest) {
     request.onStop?.(outcome);
   }
 
+  // Position alone would take a call in the last second for the end, and start the next item.
+  function classifyStop(reportedSec: number) {
+    const hasCompleted = isCompletionReported || reportedSec === 0 || reportedSec >= durationSec;
+    stoppedPollCount += 1;
+    if (durationSec - positionSec > END_TOLERANCE_SEC) stopWith('interrupted');
+    else if (hasCompleted) stopWith('ended');
+    else if (stoppedPollCount > MAX_COMPLETION_POLLS) stopWith('interrupted');
+  }
+
   async function pollStatus() {
     const seekCountAtRequest = seekCount;
     const status = await track?.getStatus();
@@ -69,9 +82,16 @@ export function runTrack(audio: AudioService, request: TrackRequest) {
       positionSec = Math.min(status.positionSec, durationSec);
       request.onProgress?.(positionSec, playedSec);
     }
-    if (!status.isPlaying) {
-      stopWith(durationSec - positionSec <= END_TOLERANCE_SEC ? 'ended' : 'interrupted');
+    if (!status.isPlaying) classifyStop(status.positionSec);
+  }
+
+  function handleStopEvent(reason: StopReason) {
+    if (reason === 'interrupted') {
+      stopWith('interrupted');
+      return;
     }
+    isCompletionReported = true;
+    void pollStatus();
   }
 
   function startTrack(loadedTrack: AudioTrack) {
@@ -87,7 +107,7 @@ export function runTrack(audio: AudioService, request: TrackRequest) {
   }
 
   audio
-    .loadTrack(audioAsset, { mixesWithOthers, onStop: () => void pollStatus() })
+    .loadTrack(audioAsset, { mixesWithOthers, onStop: handleStopEvent })
     .then(startTrack, () => stopWith('failed'));
 
   return {

@@ -51,3 +51,14 @@ test.each([
   await playForSeconds(5);
   expect(screen.getByText('0:45')).toBeVisible();
 });
+
+test('the screen can sleep again after an unanswered call', async () => {
+  await launchPhone();
+  await openStep('L1S2');
+  await playForSeconds(40);
+  device.keepAwake.deactivateKeepAwake.mockClear();
+
+  await ignoreCall();
+
+  expect(device.keepAwake.deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
