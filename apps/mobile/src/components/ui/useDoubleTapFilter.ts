@@ -28,7 +28,7 @@ let previous: { tap: Tap; control: Control } | null = null;
 function isSecondTap(tap: Tap, control: Control): boolean {
   if (!previous) return false;
   const intervalMs = tap.timeMs - previous.tap.timeMs;
-  // False for a screen reader's activation, which has no position.
+  // False for a TalkBack or keyboard activation, which has no position.
   const isNearby = Math.hypot(tap.x - previous.tap.x, tap.y - previous.tap.y) < MAX_DISTANCE;
   if (control === previous.control) return isNearby && intervalMs < SAME_CONTROL_INTERVAL_MS;
 

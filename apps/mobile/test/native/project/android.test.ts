@@ -221,3 +221,8 @@ test('every recording has a valid resource name', () => {
   expect(fileNames).not.toEqual([]);
   expect(fileNames.filter((fileName) => !/^[a-z][a-z0-9_]*\.m4a$/.test(fileName))).toEqual([]);
 });
+
+test("the navigation bar follows the app's night mode, not the system's", () => {
+  const source = readText(`${KOTLIN_DIRECTORY}/MainActivity.kt`);
+  expect(listCaptures(source, /([\w.]+)\.uiMode/g)).toEqual(['resources.configuration']);
+});

@@ -46,9 +46,9 @@ test('every file reference exists', () => {
   expect(missingPaths).toEqual([]);
 });
 
-test('every Swift file is compiled', () => {
+test('every source file is compiled', () => {
   expect(listBuildPhaseFileNames('PBXSourcesBuildPhase')).toEqual(
-    listFileNames('ios/Linden', /\.swift$/)
+    listFileNames('ios/Linden', /\.(m|swift)$/)
   );
 });
 
@@ -72,6 +72,21 @@ test('the icon shortcuts have the URLs that the app handles', () => {
 test('the share adapter sets the key that the scene delegate reads', () => {
   const [key] = listCaptures(readText('ios/Linden/SceneDelegate.swift'), /forKey: "(\w+)"/g);
   expect(readText('src/services/files/shareSheet.ts')).toContain(`Settings.set({ ${key}:`);
+});
+
+test('the audio adapter calls the module and method that the app exports', () => {
+  const source = readText('ios/Linden/LindenAudioSession.m');
+  const [moduleName] = listCaptures(source, /@implementation (\w+)/g);
+  const [methodName] = listCaptures(source, /RCT_EXPORT_METHOD\((\w+)/g);
+  expect(readText('src/services/audio/audioSession.ts')).toMatch(
+    new RegExp(`NativeModules\\W+${moduleName}\\b.*\\.${methodName}\\(`)
+  );
+});
+
+test("the switcher cover takes the main window's color scheme", () => {
+  expect(readText('ios/Linden/SceneDelegate.swift')).toContain(
+    'cover.overrideUserInterfaceStyle = window?.overrideUserInterfaceStyle'
+  );
 });
 
 test('the version matches package.json', () => {
