@@ -1,10 +1,11 @@
-import type { RecordSave } from '@linden/shared';
+import type { RecordChange } from '@linden/shared';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { zeroRootPage } from './database/workerSqliteDriver';
 import { deviceState } from './deviceState';
-import { createSampleData, createSampleHistory } from './sampleData';
+import { createSampleHistory } from './sampleData';
+import { createShowcaseData } from './showcaseData';
 import { browserServices, browserShortcuts } from './standIns/browserServices';
 
 const TOGGLES = [
@@ -22,7 +23,7 @@ export function DeveloperPanel() {
   const state = useStore(deviceState);
   const [loadStatus, setLoadStatus] = useState('Sample data shows after Begin.');
 
-  function loadRecords(changes: RecordSave[]) {
+  function loadRecords(changes: RecordChange[]) {
     setLoadStatus('Loading...');
     browserServices.repository.applyChanges(changes).then(
       () => location.reload(),
@@ -43,7 +44,7 @@ export function DeveloperPanel() {
           {label}
         </label>
       ))}
-      <button onClick={() => loadRecords(createSampleData())}>Load sample data</button>
+      <button onClick={() => loadRecords(createShowcaseData())}>Load sample data</button>
       <button onClick={() => loadRecords(createSampleHistory(18_000))}>Load ten years</button>
       <button onClick={() => void zeroRootPage('favoritePractice').then(() => location.reload())}>
         Damage the database

@@ -1,11 +1,16 @@
+import { getPiece } from '@linden/shared';
 import { useState } from 'react';
 
-import { Page, PageTitle, SearchInput, useIsPageCramped } from '@/components/ui';
+import { Page, PageTitle, SearchInput, TitledSection, useIsPageCramped } from '@/components/ui';
 import { useAppTheme } from '@/theme';
 
+import { PieceList } from './PieceList';
 import { SearchResults } from './SearchResults';
 import { TopicGrid } from './TopicGrid';
 import { usePieceSearch } from './usePieceSearch';
+
+/** Listed here as well as in their topics, so that their own pages are within three taps of Home. */
+const TOOL_IDS = ['thingsToSortOut', 'supportServices', 'doctorNote', 'notEased'];
 
 /** Gives up its space to the first result when the keyboard covers most of the page. */
 function CollapsibleTitle() {
@@ -28,6 +33,11 @@ export function FindSupportScreen() {
       />
       {results && <SearchResults pieces={results} />}
       {!results?.length && <TopicGrid />}
+      {!results && (
+        <TitledSection title="More that can help">
+          <PieceList pieces={TOOL_IDS.map(getPiece)} />
+        </TitledSection>
+      )}
     </Page>
   );
 }

@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native';
 async function openWhatHelps(recordLists) {
   await launchWithRecords(recordLists);
   await pressControl(/^Hard moments/);
-  await pressControl('What helps me');
+  await pressControl(/^What helps me/);
 }
 
 test('What helps me lists a favorite practice', async () => {

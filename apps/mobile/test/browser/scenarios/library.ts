@@ -11,16 +11,20 @@ const history = buildSaveChanges({
 });
 
 export const scenarios = [
-  { name: 'library-hard-moments', open: (page) => pressControls(page, /^Hard moments/) },
-  { name: 'library-nights', open: (page) => pressControls(page, /^Hard moments/, 'Nights') },
+  {
+    name: 'library-hard-moments',
+    open: (page) => pressControls(page, /^Hard moments/),
+    inView: [/^Awake at 3/],
+  },
+  { name: 'library-nights', open: (page) => pressControls(page, /^Hard moments/, /^Nights/) },
   {
     name: 'library-what-helps-empty',
-    open: (page) => pressControls(page, /^Hard moments/, 'What helps me'),
+    open: (page) => pressControls(page, /^Hard moments/, /^What helps me/),
   },
   {
     name: 'library-what-helps-full',
     changes: history,
-    open: (page) => pressControls(page, /^Hard moments/, 'What helps me'),
+    open: (page) => pressControls(page, /^Hard moments/, /^What helps me/),
   },
   {
     name: 'home-date-near',
