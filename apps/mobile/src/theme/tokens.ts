@@ -20,7 +20,7 @@ const fontFamilies = {
 
 /** maxScale limits the app and system scales combined, so that long words still fit on a line. */
 export const textVariants = {
-  display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 40, maxScale: 1.3 },
+  display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 40, maxScale: 1.15 },
   title: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 32, maxScale: 1.8 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 28, maxScale: 2.1 },
   subheading: { fontFamily: fontFamilies.semiBold, fontSize: 18, lineHeight: 26, maxScale: 2.3 },

@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { BUTTON_COLORS, type ButtonEmphasis } from './buttonColors';
 import { Touchable } from './Touchable';
 
+/** With large text a longer label wraps, and would leave its icon alone at the edge. */
+const MAX_LABEL_LENGTH_WITH_ICON = 16;
+
 interface AppButtonProps {
   label: string;
   /** Defaults to label. When set, it must contain label, for voice control. */
@@ -17,6 +20,8 @@ interface AppButtonProps {
   disabled?: boolean;
   /** Answers even the second tap of a double tap. */
   isRepeatable?: boolean;
+  /** Lower it for a minor button that would push the page's content out of view. */
+  maxScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,9 +33,11 @@ export function AppButton({
   icon,
   disabled = false,
   isRepeatable = false,
+  maxScale = 1.8,
   style,
 }: AppButtonProps) {
-  const { colors } = useAppTheme();
+  const { colors, isLargeText } = useAppTheme();
+  const hasSpaceForIcon = !isLargeText || label.length <= MAX_LABEL_LENGTH_WITH_ICON;
   const { background, foreground } = BUTTON_COLORS[variant];
   return (
     <Touchable
@@ -40,12 +47,12 @@ export function AppButton({
       isRepeatable={isRepeatable}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >
-      {icon && <Glyph name={icon} color={colors[foreground]} />}
+      {icon && hasSpaceForIcon && <Glyph name={icon} color={colors[foreground]} />}
       <AppText
         variant="subheading"
         color={foreground}
         isCentered
-        maxScale={1.8}
+        maxScale={maxScale}
         style={styles.label}
       >
         {label}

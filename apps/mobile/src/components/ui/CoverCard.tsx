@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Scene, type IllustrationId } from '@/components/illustrations';
-import { gaps } from '@/theme';
+import { gaps, useAppTheme } from '@/theme';
 
 import { Column } from './Stack';
 import { TouchableSurface } from './Surface';
@@ -15,9 +15,10 @@ interface CoverCardProps {
 }
 
 export function CoverCard({ sceneId, children, ...touchableProps }: CoverCardProps) {
+  const { isLargeText } = useAppTheme();
   return (
     <TouchableSurface {...touchableProps} style={styles.card}>
-      <Scene sceneId={sceneId} style={styles.cover} />
+      {!isLargeText && <Scene sceneId={sceneId} style={styles.cover} />}
       <Column gap={4} style={styles.body}>
         {children}
       </Column>

@@ -22,16 +22,18 @@ export function HelpNowScreen({ navigation, route }: ScreenProps<'HelpNow'>) {
       <RowGroup>
         {!isRestricted && (
           <LinkRow
-            icon="clipboard-text-outline"
+            icon="shield-outline"
+            tintName="peach"
             label="My safety plan"
-            description="What to do, in your own words"
+            description="Your own steps for a very bad time."
             onPress={() => navigation.navigate('SafetyPlan')}
           />
         )}
         <LinkRow
           icon="account-group-outline"
+          tintName="peach"
           label="People who can help"
-          description="Bereavement services and widows' groups"
+          description="Grief helplines, and groups for widows."
           onPress={() => navigation.navigate('SupportServices')}
         />
       </RowGroup>

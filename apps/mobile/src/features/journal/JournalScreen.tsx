@@ -24,22 +24,26 @@ import { MonthHeading } from './list/MonthHeading';
 import { SearchField } from './list/SearchField';
 import { useJournalView } from './list/useJournalView';
 
+const RELATED_LINKS = [
+  { label: 'Values & Actions', routeName: 'Values' },
+  { label: 'Saved thoughts', routeName: 'SavedThoughts' },
+] as const;
+
+/** One row at every text size, so that the first entry starts in view. */
 function RelatedLinks() {
   const navigation = useNavigation();
   return (
-    <Row wraps gap={8}>
-      <AppButton
-        label="Values & Actions"
-        variant="secondary"
-        onPress={() => navigation.navigate('Values')}
-        style={styles.link}
-      />
-      <AppButton
-        label="Saved thoughts"
-        variant="secondary"
-        onPress={() => navigation.navigate('SavedThoughts')}
-        style={styles.link}
-      />
+    <Row gap={8}>
+      {RELATED_LINKS.map(({ label, routeName }) => (
+        <AppButton
+          key={routeName}
+          label={label}
+          variant="secondary"
+          maxScale={1.2}
+          onPress={() => navigation.navigate(routeName)}
+          style={styles.link}
+        />
+      ))}
     </Row>
   );
 }
@@ -133,4 +137,6 @@ export function JournalScreen() {
   );
 }
 
-const styles = StyleSheet.create({ link: { flexGrow: 1, paddingHorizontal: gaps[8] } });
+const styles = StyleSheet.create({
+  link: { flex: 1, alignSelf: 'stretch', paddingHorizontal: gaps[8] },
+});

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 
-import { AppButton, AppText, QueryErrorNotice } from '@/components/ui';
+import { AppButton, Notice, QueryErrorNotice } from '@/components/ui';
 import { EntryRow } from '@/features/journal';
 import { useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 import type { RememberedKind } from '@/types/routes/journal';
 
 const ENTRY_COUNT = 2;
+const ICONS = { memory: 'flower-outline', partnerLetter: 'email-outline' } as const;
 
 interface RecentEntriesProps {
   kind: RememberedKind;
@@ -27,7 +28,9 @@ export function RecentEntries({ kind, emptyMessage, allLabel, children }: Recent
   const { data: page, hasFailed, retry } = useRepositoryQuery(['journalEntry'], listEntries);
   if (hasFailed) return <QueryErrorNotice onRetry={retry} />;
   if (!page) return null;
-  if (page.items.length === 0) return <AppText color="textMuted">{emptyMessage}</AppText>;
+  if (page.items.length === 0) {
+    return <Notice icon={ICONS[kind]} tintName="rose" message={emptyMessage} />;
+  }
 
   return (
     <>

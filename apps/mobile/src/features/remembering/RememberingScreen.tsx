@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Scene } from '@/components/illustrations';
-import { AppButton, Page, PageTitle, Row, RowGroup, TitledSection } from '@/components/ui';
+import { AppButton, Page, Row, RowGroup, TitledSection } from '@/components/ui';
 import { ImportantDateList } from '@/features/aboutYou';
 import { gaps, useAppTheme } from '@/theme';
 
@@ -15,17 +15,23 @@ export function RememberingScreen() {
   const navigation = useNavigation();
   const { isLargeText } = useAppTheme();
   const partnerName = usePartnerName();
+  // With large text, the footer has space for one button.
+  const letterButton = (
+    <AppButton
+      label="Write a letter"
+      variant="secondary"
+      onPress={() => navigation.navigate('Starters', { kind: 'partnerLetter' })}
+      style={!isLargeText && styles.button}
+    />
+  );
 
   return (
     <Page
+      title={getRememberingTitle(partnerName)}
+      subtitle="Memories, letters and dates. The hard ones belong here too."
       footer={
         <Row gap={8}>
-          <AppButton
-            label="Write a letter"
-            variant="secondary"
-            onPress={() => navigation.navigate('Starters', { kind: 'partnerLetter' })}
-            style={styles.button}
-          />
+          {!isLargeText && letterButton}
           <AppButton
             label="Add a memory"
             onPress={() => navigation.navigate('Starters', { kind: 'memory' })}
@@ -35,10 +41,6 @@ export function RememberingScreen() {
       }
     >
       {!isLargeText && <Scene sceneId="remembering" style={styles.scene} />}
-      <PageTitle
-        title={getRememberingTitle(partnerName)}
-        subtitle="Memories, letters and dates. The hard ones belong here too."
-      />
       <TitledSection title="Memories">
         <RecentEntries
           kind="memory"
@@ -59,6 +61,7 @@ export function RememberingScreen() {
           emptyMessage="For news, thanks, or the last word in an argument."
           allLabel="All letters"
         />
+        {isLargeText && letterButton}
       </TitledSection>
       <ImportantDateList
         onOpen={(importantDateId) =>

@@ -50,7 +50,7 @@ export function CheckInHistoryScreen() {
             <RowGroup>
               <LinkRow
                 icon="stethoscope"
-                tintName="peach"
+                tintName="sky"
                 label="A note for my doctor"
                 onPress={() => navigation.navigate('DoctorNotes')}
               />

@@ -56,7 +56,7 @@ export function DayField({ summary, question, value, options, getError, onChange
         <AppText variant="footnoteStrong" color="textMuted" style={styles.summary}>
           {summary}
         </AppText>
-        <AppText variant="footnoteStrong" color="primaryText" maxScale={1.3} style={styles.action}>
+        <AppText variant="footnoteStrong" color="primaryText" maxScale={1.3}>
           {actionLabel}
         </AppText>
       </Touchable>
@@ -95,6 +95,5 @@ export function DayField({ summary, question, value, options, getError, onChange
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: gaps[8] },
   summary: { flex: 1 },
-  action: { textDecorationLine: 'underline' },
   choices: { paddingBottom: gaps[8] },
 });
