@@ -1,10 +1,11 @@
-import { getDraftId } from '../drafts';
+import { buildDraftDelete, getDraftId } from '../drafts';
 import {
   createSliceReporter,
   forEachSlice,
   getDeclaration,
   getRecordKey,
   getSettingResetId,
+  LAST_SAVE_FORM,
   RECORD_REFERENCES,
   RECORD_TYPES,
   type AnyRecord,
@@ -116,6 +117,17 @@ function listDeletes({ type, stored, replacementKeys }: TypeMerge): RecordChange
     .map((id) => ({ operation: 'delete', type, id }));
 }
 
+/** Deletes a last save that the restored entry contains, because Discard would revert to it. */
+function listLastSaveDeletes(drafts: readonly Draft[], merges: TypeMerge[]): RecordChange[] {
+  const entrySaves = merges.find(({ type }) => type === 'journalEntry')?.saves;
+  return drafts
+    .filter(({ form, subject, fields }) => {
+      const restoredText = entrySaves?.get(subject)?.text as string | undefined;
+      return form === LAST_SAVE_FORM && restoredText?.includes(String(fields.text));
+    })
+    .map(buildDraftDelete);
+}
+
 /**
  * Returns the changes that restore incoming on top of stored: none when the backup adds nothing.
  * conflictCount is the number of records that are kept in two versions, and overwrittenKeys are
@@ -156,7 +168,11 @@ export async function mergeBackup(
 
   return {
     // Deletes come last, after the records that referred to them have been redirected.
-    changes: [...merges.flatMap(listSaves), ...merges.flatMap(listDeletes)],
+    changes: [
+      ...merges.flatMap(listSaves),
+      ...merges.flatMap(listDeletes),
+      ...listLastSaveDeletes(stored.draft, merges),
+    ],
     conflictCount: merges.flatMap(({ copyKeys, saves }) => copyKeys.filter((key) => saves.has(key)))
       .length,
     overwrittenKeys: merges.flatMap(({ stored, saves }) =>

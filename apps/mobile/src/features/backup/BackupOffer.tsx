@@ -37,9 +37,9 @@ export function BackupOffer() {
       <Row wraps gap={4} style={styles.buttons}>
         <AppButton label="Not now" variant="plain" onPress={dismissOffer} />
         <AppButton
-          label="Make a backup"
+          label="Save a backup"
           variant="plain"
-          onPress={() => navigation.navigate('Backup')}
+          onPress={() => navigation.navigate('SaveBackup')}
         />
       </Row>
     </Notice>

@@ -1,4 +1,11 @@
-import { getDeclaration, MAX_BACKUP_BYTES, parseBackup, serializeBackup } from '@linden/shared';
+import {
+  createDraft,
+  getDeclaration,
+  LAST_SAVE_FORM,
+  MAX_BACKUP_BYTES,
+  parseBackup,
+  serializeBackup,
+} from '@linden/shared';
 import {
   advanceTime,
   enterText,
@@ -347,6 +354,23 @@ describe('Restore on a phone in use', () => {
     expect(await listTexts(services)).toEqual(['Here', 'There']);
   });
 
+  test("does not let Discard revert a restored entry to this phone's earlier save", async () => {
+    const services = await launchWithRecords({
+      journalEntry: [buildEntry('A', { text: 'Roses and' })],
+      draft: [createDraft({ form: LAST_SAVE_FORM, subject: 'A' }, { text: 'Roses' }, new Date())],
+    });
+    const journalEntry = [
+      buildEntry('A', { text: 'Roses and rain', updatedAt: '2027-01-01T00:00:00.000Z' }),
+    ];
+    await openFile(services, createFile(buildBackupText({ journalEntry })));
+    for (const name of ['Restore', 'Journal', /Roses/]) await pressControl(name);
+    await enterText('Your words', 'x');
+    await advanceTime(5000);
+    for (const name of ['Back', 'Discard']) await pressControl(name);
+
+    expect(await listTexts(services)).toEqual(['Roses and rain']);
+  });
+
   test('brings back the lock and untouched settings after Begin', async () => {
     const services = await launchApp();
     const { repository, notifications } = services;
@@ -452,16 +476,15 @@ describe('the backup offer', () => {
     await openJournalWithOffer();
     await pressControl('Not now');
 
-    expect(screen.queryByLabelText('Make a backup')).toBeNull();
+    expect(screen.queryByLabelText('Save a backup')).toBeNull();
   });
 
   test('is hidden after a backup', async () => {
     await openJournalWithOffer();
-    await pressControl('Make a backup');
     await pressControl('Save a backup');
     await pressControl('Choose where to keep it');
     await pressControl('Done');
 
-    expect(screen.queryByLabelText('Make a backup')).toBeNull();
+    expect(screen.queryByLabelText('Save a backup')).toBeNull();
   });
 });
