@@ -3,7 +3,13 @@ import { expect } from '@playwright/test';
 import { buildRecord, buildSaveChanges } from '../fixtures/records';
 import { test } from './fixtures';
 import { expectInView } from './inView';
-import { getControl, launchWithRecords, listRecords, pressControls } from './previewDriver';
+import {
+  getControl,
+  getText,
+  launchWithRecords,
+  listRecords,
+  pressControls,
+} from './previewDriver';
 
 test('a word typed across the length limit moves whole to a new entry', async ({ page }) => {
   const keptText = 'word '.repeat(1999);
@@ -45,4 +51,19 @@ test('Undo toasts do not cover the field of the next form', async ({ page }) => 
 
   await expectInView(getControl(page, 'Your words'));
   await expect(page.getByRole('alert')).toHaveCount(2);
+});
+
+test('an Undo toast does not cover the crisis line on a small screen', async ({ page }) => {
+  const preferences = [buildRecord('preferences', { helplineCountry: 'US' })];
+  await page.setViewportSize({ width: 360, height: 640 });
+  await launchWithRecords(page, buildSaveChanges({ preferences }), { textScale: 1.6 });
+  await pressControls(page, 'Journal', 'New entry');
+  await getControl(page, 'Your words').fill('A quiet day.');
+  await pressControls(page, 'Back', 'Discard');
+  await expectInView(getControl(page, 'Undo'));
+  await pressControls(page, 'Help now');
+
+  await expectInView(getText(page, '988 Suicide & Crisis Lifeline'));
+  await expectInView(getControl(page, 'Call 988 Suicide & Crisis Lifeline'));
+  await expectInView(getControl(page, 'Undo'));
 });

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useRoute } from '@react-navigation/native';
 import { useContext, useReducer, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,12 +23,18 @@ import { CrampedPageContext } from './useIsPageCramped';
 const CRAMPED_FRAME_HEIGHT = 460;
 
 export function PageTitle({ title, subtitle }: { title: string; subtitle?: string | undefined }) {
+  // In large text, a long subtitle would push the page's first choice out of view.
+  const subtitleVariant = useAppTheme().isLargeText ? 'footnote' : 'body';
   return (
     <Column gap={4}>
       <AppText variant="display" role="heading">
         {title}
       </AppText>
-      {subtitle !== undefined && <AppText color="textMuted">{subtitle}</AppText>}
+      {subtitle !== undefined && (
+        <AppText variant={subtitleVariant} color="textMuted">
+          {subtitle}
+        </AppText>
+      )}
     </Column>
   );
 }
@@ -68,6 +75,7 @@ export function Page({
   const [revealController] = useState(createRevealController);
   const [isCramped, setIsCramped] = useState(false);
   const [hasToastSpacer, setHasToastSpacer] = useState(false);
+  const isHelpNow = useRoute().name === 'HelpNow';
   const [flaggedFieldCount, countFlaggedField] = useReducer(
     (count: number, change: number) => count + change,
     0
@@ -115,7 +123,7 @@ export function Page({
             <ToastSpacerContext value={setHasToastSpacer}>
               {/* One box, so that the spacer cannot displace the banner or the footer. */}
               <View style={styles.fill}>
-                {hasToastSpacer && <ToastSpacer />}
+                {(hasToastSpacer || isHelpNow) && <ToastSpacer />}
                 <RevealContext value={revealController}>
                   <PressListenerContext value={revealController.handleContentPress}>
                     {content}

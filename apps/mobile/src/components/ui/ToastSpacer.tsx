@@ -24,7 +24,7 @@ export function ToastSpacer() {
     if (toastHeight === 0) setHasSpacer(false);
   }, [toastHeight, setHasSpacer]);
 
-  return <View style={{ height: toastHeight + gaps[8] }} />;
+  return toastHeight > 0 && <View style={{ height: toastHeight + gaps[8] }} />;
 }
 
 /**
