@@ -46,7 +46,7 @@ interface MoodCount {
   count: number;
 }
 
-interface Response {
+interface QuestionResponse {
   question: DoctorQuestion;
   answer: DoctorAnswer;
   previous: DoctorAnswer | undefined;
@@ -65,7 +65,7 @@ function formatTopics(questions: readonly DoctorQuestion[]): string {
   return questions.map(({ topic }) => topic.toLowerCase()).join(', ');
 }
 
-function getChangeLabel({ question, answer, previous }: Response) {
+function getChangeLabel({ question, answer, previous }: QuestionResponse) {
   if (!previous || previous === answer) return null;
   if (answer.isUnranked || previous.isUnranked) return 'Different';
   return question.answers.indexOf(answer) > question.answers.indexOf(previous)
@@ -73,7 +73,7 @@ function getChangeLabel({ question, answer, previous }: Response) {
     : 'Easier';
 }
 
-function describeChanges(responses: readonly Response[]): string[] {
+function describeChanges(responses: readonly QuestionResponse[]): string[] {
   if (!responses.some(({ previous }) => previous)) return ['I answered no question both times.'];
   const lines = CHANGE_LABELS.flatMap((label) => {
     const questions = responses
@@ -109,7 +109,7 @@ function listRequests({ requestIds, customRequest }: DoctorNote): string[] {
   return customRequest === null ? labels : [...labels, customRequest];
 }
 
-function toSummaryAnswer({ question, answer, previous }: Response): SummaryAnswer {
+function toSummaryAnswer({ question, answer, previous }: QuestionResponse): SummaryAnswer {
   const previousAnswer = previous && previous !== answer ? previous.label : null;
   return { topic: question.topic, answer: answer.label, previousAnswer };
 }

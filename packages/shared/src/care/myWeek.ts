@@ -6,10 +6,14 @@ import {
   type WeekItem,
 } from '../records';
 import { setActionStatus } from '../rules/actions';
-import { addDays, countDaysBetween, toLocalDate, type LocalDate } from '../rules/localDate';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  toLocalDate,
+  type LocalDate,
+} from '../rules/localDate';
 import { createValue, findValueByLabel } from '../rules/values';
-
-const WEEK_DAY_COUNT = 7;
 
 /** A filled slot of My week. */
 export interface WeekEntry {
@@ -23,16 +27,16 @@ export interface Week {
   plannedActions: readonly Action[];
 }
 
-/** An endDate more than a week ahead came from a wrong clock, and must not hold the slot. */
+/** An endDate more than a week ahead came from a wrong clock, and counts as ended. */
 export function hasWeekEnded({ endDate }: WeekItem, today: LocalDate): boolean {
   const remainingDayCount = countDaysBetween(today, endDate);
-  return remainingDayCount < 0 || remainingDayCount > WEEK_DAY_COUNT;
+  return remainingDayCount < 0 || remainingDayCount > DAYS_PER_WEEK;
 }
 
 /** Returns the last day of the week in progress, or of a week that starts today. */
 export function getWeekEndDate(entries: readonly WeekEntry[], today: LocalDate): LocalDate {
   const currentEntry = entries.find(({ item }) => !hasWeekEnded(item, today));
-  return currentEntry?.item.endDate ?? addDays(today, WEEK_DAY_COUNT - 1);
+  return currentEntry?.item.endDate ?? addDays(today, DAYS_PER_WEEK - 1);
 }
 
 interface WeekChoice {
@@ -51,8 +55,8 @@ function buildSetAside(action: Action, now: Date): RecordChange {
 }
 
 /**
- * Fills a slot. It reuses a planned action with the same text, or else the slot's own planned
- * action. A done action stays in her history.
+ * Fills a slot. It reuses a planned action with the same text that no other slot has, or else the
+ * slot's own planned action. A done action is never overwritten.
  */
 export function buildWeekItemSave(
   { slotId, text, valueLabel, newActionId }: WeekChoice,
@@ -68,8 +72,12 @@ export function buildWeekItemSave(
     ({ item, action }) => item.id === slotId && action.status === 'planned'
   )?.action;
   const textKey = getValueLabelKey(text);
+  const isInOtherSlot = (action: Action) =>
+    entries.some(({ item }) => item.id !== slotId && item.actionId === action.id);
   const reusedAction =
-    plannedActions.find((action) => getValueLabelKey(action.text) === textKey) ?? slotAction;
+    plannedActions.find(
+      (action) => getValueLabelKey(action.text) === textKey && !isInOtherSlot(action)
+    ) ?? slotAction;
   const { id, createdAt } = reusedAction ?? { id: newActionId, createdAt: updatedAt };
   const action: Action = {
     id,

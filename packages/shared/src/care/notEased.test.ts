@@ -3,7 +3,14 @@ import { getReading, getStep, VALUE_LABELS } from '../content';
 import { searchPieces } from '../findSupport';
 import { addDays } from '../rules/localDate';
 import { estimateLossDate, LOSS_PERIODS } from '../rules/lossPeriods';
-import { getWeekEndDate, hasWeekEnded, moveInOrder, UNSORTED_RANK, WEEK_SLOTS } from '.';
+import {
+  buildWeekItemSave,
+  getWeekEndDate,
+  hasWeekEnded,
+  moveInOrder,
+  UNSORTED_RANK,
+  WEEK_SLOTS,
+} from '.';
 
 const TODAY = '2027-01-08';
 
@@ -20,6 +27,23 @@ test('an item added during a week ends with that week', () => {
   const entries = [{ item: { endDate: '2027-01-01' } }, { item: { endDate: '2027-01-11' } }];
 
   expect(getWeekEndDate(entries, TODAY)).toBe('2027-01-11');
+});
+
+test("a slot does not take over another slot's action with the same text", () => {
+  const action = { id: 'existing', text: 'Walk with Ruth', status: 'planned' };
+  const item = { id: 'contact', actionId: action.id, endDate: TODAY };
+  const choice = {
+    slotId: 'selfCare',
+    text: action.text,
+    valueLabel: 'Health',
+    newActionId: 'new',
+  };
+  const week = { entries: [{ item, action }], plannedActions: [action] };
+
+  expect(buildWeekItemSave(choice, week, [], new Date(2027, 0, 8)).at(-1).record).toMatchObject({
+    id: 'selfCare',
+    actionId: 'new',
+  });
 });
 
 test('ideas use only listed values', () => {

@@ -1,9 +1,13 @@
-import { MONTH_NAMES, parseLocalDate, toLocalDate, type LocalDate } from '../rules/localDate';
+import {
+  DAYS_PER_WEEK,
+  MONTH_NAMES,
+  parseLocalDate,
+  toLocalDate,
+  type LocalDate,
+} from '../rules/localDate';
 
 /** Months since January of year 0, so that months add and compare as numbers. */
 export type CalendarMonth = number;
-
-const DAYS_PER_WEEK = 7;
 
 export function toCalendarMonth(localDate: LocalDate): CalendarMonth {
   return Number(localDate.slice(0, 4)) * 12 + Number(localDate.slice(5, 7)) - 1;

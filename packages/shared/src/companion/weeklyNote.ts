@@ -1,8 +1,13 @@
 import { WEEKLY_NOTES, type WeeklyNote } from '../content/notes';
-import { addDays, countDaysBetween, parseLocalDate, type LocalDate } from '../rules/localDate';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  parseLocalDate,
+  type LocalDate,
+} from '../rules/localDate';
 import type { NoteHistory } from './noteHistory';
 
-const DAYS_PER_WEEK = 7;
 export const MIN_REPEAT_INTERVAL_WEEKS = 53;
 /** Lets the week's note come back after one other note was shown under a wrong clock. */
 const CURRENT_ENTRY_SEARCH_DEPTH = 2;

@@ -1,4 +1,5 @@
-import type { Draft, RecordChange } from '../records';
+import type { Draft } from '../records/declarations/drafts';
+import type { RecordChange } from '../records/types';
 import { toLocalDate } from '../rules/localDate';
 
 export type DraftFields = Draft['fields'];

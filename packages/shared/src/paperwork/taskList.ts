@@ -73,7 +73,7 @@ function isClaim({ declaration }: ListedTask): boolean {
   return declaration?.timeLimitKind === 'claim';
 }
 
-/** Returns the first open task and the first other open claim, so no claim waits behind a chore. */
+/** Returns the first open task and the first other open claim, because claims have time limits. */
 export function selectNextTasks(tasks: readonly ListedTask[]): ListedTask[] {
   const [first, ...rest] = tasks.filter((task) => task.status === 'open');
   return [first, rest.find(isClaim) ?? rest[0]].filter((task) => task !== undefined);

@@ -1,5 +1,5 @@
 import type { TemplateText } from '../content/types';
-import type { EntryKind } from '../records';
+import type { EntryKind } from '../records/declarations/journal';
 
 export const HARD_DAY_NOTE_PROMPT =
   'Write a note for your next hard day. What can you try first? Who can you call? What will you need to hear?';

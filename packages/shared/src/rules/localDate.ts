@@ -3,6 +3,8 @@ export type LocalDate = string;
 
 const MS_PER_DAY = 86_400_000;
 
+export const DAYS_PER_WEEK = 7;
+
 export const MONTH_NAMES = [
   'January',
   'February',
@@ -46,6 +48,15 @@ export function parseLocalDate(localDate: LocalDate): Date {
 export function addDays(localDate: LocalDate, dayCount: number): LocalDate {
   const date = parseLocalDate(localDate);
   date.setDate(date.getDate() + dayCount);
+  return toLocalDate(date);
+}
+
+/** Returns the same day monthCount months later, or the last day of a shorter month. */
+export function addMonths(localDate: LocalDate, monthCount: number): LocalDate {
+  const date = parseLocalDate(localDate);
+  const dayOfMonth = date.getDate();
+  date.setMonth(date.getMonth() + monthCount);
+  if (date.getDate() !== dayOfMonth) date.setDate(0);
   return toLocalDate(date);
 }
 

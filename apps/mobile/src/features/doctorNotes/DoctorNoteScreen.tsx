@@ -7,9 +7,9 @@ import {
   AppText,
   Column,
   DeleteButton,
+  LoadingPage,
   Notice,
   Page,
-  QueryErrorNotice,
 } from '@/components/ui';
 import {
   DELETE_FAILED_MESSAGE,
@@ -20,6 +20,7 @@ import {
   useRepositoryQuery,
 } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
+import { useAppTheme } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
 import { loadDoctorNote } from './loadDoctorNote';
@@ -31,6 +32,7 @@ import { useHandOver } from './useHandOver';
 export function DoctorNoteScreen({ navigation, route }: ScreenProps<'DoctorNote'>) {
   const { noteId } = route.params;
   const { today } = useCurrentHour();
+  const { isLargeText } = useAppTheme();
   const commit = useCommit();
   const closeScreen = useCloseScreen();
   const draft = useDraft(getNoteDraftKey(noteId));
@@ -48,9 +50,10 @@ export function DoctorNoteScreen({ navigation, route }: ScreenProps<'DoctorNote'
     closeScreen();
   }, DELETE_FAILED_MESSAGE);
 
-  if (hasFailed || !data) return <Page>{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>;
+  if (hasFailed || !data) return <LoadingPage hasFailed={hasFailed} onRetry={retry} />;
   const { note, summary } = data;
   const canEdit = canEditDoctorNote(note, today);
+  const shareButton = <ShareSummaryButton summary={summary} localDate={note.localDate} />;
   const editNote = () => navigation.navigate('DoctorQuestions', { noteId });
 
   return (
@@ -59,7 +62,7 @@ export function DoctorNoteScreen({ navigation, route }: ScreenProps<'DoctorNote'
       footer={
         <>
           <AppButton label="Show my doctor" onPress={() => handOver(summary)} />
-          <ShareSummaryButton summary={summary} localDate={note.localDate} />
+          {!isLargeText && shareButton}
         </>
       }
     >
@@ -78,6 +81,7 @@ export function DoctorNoteScreen({ navigation, route }: ScreenProps<'DoctorNote'
             ? 'When you show this page, the rest of Linden locks behind it.'
             : 'To lock the rest of Linden while you show this page, turn on the lock in Settings.'}
         </AppText>
+        {isLargeText && shareButton}
         {canEdit && (
           <AppButton
             label="Change my answers"

@@ -1,13 +1,7 @@
-import {
-  createDoctorPage,
-  PRINTING_ADVICE,
-  type DoctorSummary,
-  type LocalDate,
-} from '@linden/shared';
+import { createDoctorPage, type DoctorSummary, type LocalDate } from '@linden/shared';
 import { useState } from 'react';
 
-import { AppButton, ConfirmDialog } from '@/components/ui';
-import { useSharing } from '@/hooks';
+import { AppButton, SharePageDialog } from '@/components/ui';
 
 interface ShareSummaryButtonProps {
   summary: DoctorSummary;
@@ -15,26 +9,16 @@ interface ShareSummaryButtonProps {
 }
 
 export function ShareSummaryButton({ summary, localDate }: ShareSummaryButtonProps) {
-  const { shareFile } = useSharing();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-
-  const sharePage = () =>
-    void shareFile({
-      name: `linden-note-${localDate}.html`,
-      mimeType: 'text/html',
-      text: createDoctorPage(summary),
-    });
 
   return (
     <>
       <AppButton label="Share or print" variant="secondary" onPress={() => setIsDialogOpen(true)} />
-      <ConfirmDialog
+      <SharePageDialog
         isOpen={isDialogOpen}
         title="Share this note?"
-        message={`The file will leave Linden, and anyone who has it can read it. ${PRINTING_ADVICE}`}
-        confirmLabel="Share the file"
-        cancelLabel="Not now"
-        onConfirm={sharePage}
+        fileName={`linden-note-${localDate}.html`}
+        createHtml={() => createDoctorPage(summary)}
         onClose={() => setIsDialogOpen(false)}
       />
     </>

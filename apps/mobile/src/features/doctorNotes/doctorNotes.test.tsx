@@ -134,7 +134,7 @@ test('the shared file counts her check-ins, and holds none of her other writing'
     ],
     journalEntry: [buildRecord('journalEntry', { text: 'Private words' })],
   });
-  await openDoctorNotes(STORED_NOTE_ROW, 'Share or print', 'Share the file');
+  await openDoctorNotes(STORED_NOTE_ROW, 'Share or print', 'Share the page');
   const [{ text }] = files.shareFile.mock.lastCall;
 
   expect(text).toContain('Very hard 1,');

@@ -45,7 +45,7 @@ test.each([
   ['three years after the death', 156, []],
   ['who says nothing of herself', null, []],
 ])(
-  'for two years, Home keeps company with a widow %s',
+  'over two years, Home shows only suitable, unrepeated content to a widow %s',
   async (_description, startWeek, circumstanceIds) => {
     const visits = await listWeeklyVisits(
       startWeek === null

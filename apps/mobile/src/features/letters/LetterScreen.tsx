@@ -1,7 +1,7 @@
 import {
+  addMonths,
   formatDateWithWeekday,
   formatLocalDate,
-  getReturnDate,
   SELF_LETTER_PROMPT,
   type JournalEntry,
   type LocalDate,
@@ -57,7 +57,7 @@ function LetterPage({ letter }: { letter: JournalEntry }) {
         <AppButton
           label="Bring this back in a year"
           variant="plain"
-          onPress={() => closeLetter(getReturnDate(today, 12))}
+          onPress={() => closeLetter(addMonths(today, 12))}
         />
       </Column>
     </Page>

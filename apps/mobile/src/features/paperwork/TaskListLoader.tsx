@@ -1,7 +1,7 @@
 import type { TaskListInput } from '@linden/shared';
 import type { ReactNode } from 'react';
 
-import { Page, QueryErrorNotice } from '@/components/ui';
+import { LoadingPage } from '@/components/ui';
 import { useCountry } from '@/features/help';
 import { useRepositoryQuery, useSettings } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
@@ -20,6 +20,6 @@ export function TaskListLoader({ children }: { children: (input: TaskListInput) 
     loadAnswersAndRecords
   );
 
-  if (!data || hasFailed) return <Page>{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>;
+  if (!data || hasFailed) return <LoadingPage hasFailed={hasFailed} onRetry={retry} />;
   return children({ ...data, countryCode: country?.code, partnerName });
 }

@@ -2,7 +2,7 @@ import { isBlank } from '@linden/shared';
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Column, OptionRow, TextField } from '@/components/ui';
+import { AppText, Column, RadioList, TextField } from '@/components/ui';
 
 const IDEAS_LABEL = 'Or start from an idea';
 
@@ -11,7 +11,7 @@ interface IdeaFieldProps<Idea> extends ComponentProps<typeof TextField> {
   onSelectIdea: (idea: Idea) => void;
 }
 
-/** A text field over ideas that fill it. They go once the text is her own, so none overwrites it. */
+/** ideas are hidden once value is the user's own text, so that selecting one cannot overwrite it. */
 export function IdeaField<Idea extends { text: string }>({
   ideas,
   onSelectIdea,
@@ -19,6 +19,11 @@ export function IdeaField<Idea extends { text: string }>({
 }: IdeaFieldProps<Idea>) {
   const { value } = fieldProps;
   const showsIdeas = ideas.some(({ text }) => isBlank(value) || text === value);
+
+  function selectIdea(text: string) {
+    const idea = ideas.find((candidate) => candidate.text === text);
+    if (idea) onSelectIdea(idea);
+  }
 
   return (
     <>
@@ -32,17 +37,12 @@ export function IdeaField<Idea extends { text: string }>({
       {showsIdeas && (
         <Column gap={8}>
           <AppText variant="bodyStrong">{IDEAS_LABEL}</AppText>
-          <Column gap={8} role="radiogroup" aria-label={IDEAS_LABEL}>
-            {ideas.map((idea) => (
-              <OptionRow
-                key={idea.text}
-                role="radio"
-                label={idea.text}
-                isSelected={idea.text === value}
-                onPress={() => onSelectIdea(idea)}
-              />
-            ))}
-          </Column>
+          <RadioList
+            label={IDEAS_LABEL}
+            options={ideas.map(({ text }) => ({ id: text, label: text }))}
+            selectedId={value}
+            onSelect={selectIdea}
+          />
         </Column>
       )}
     </>

@@ -1,13 +1,12 @@
-import { formatMemoryPage, formatQuantity, PRINTING_ADVICE } from '@linden/shared';
+import { formatMemoryPage, formatQuantity } from '@linden/shared';
 import { useState } from 'react';
 
-import { AppButton, ConfirmDialog, EmptyView, Page, PagedList, PageTitle } from '@/components/ui';
-import { presentToast, useAsyncAction, useSharing, type PageLoader } from '@/hooks';
+import { AppButton, EmptyView, Page, PagedList, PageTitle, SharePageDialog } from '@/components/ui';
+import { presentToast, useAsyncAction, useSettings, type PageLoader } from '@/hooks';
 import type { JournalEntrySummary } from '@/services/repository/Repository';
 import { useServices } from '@/store';
 
 import { MemoryCheckbox } from './MemoryCheckbox';
-import { usePartnerName } from './usePartnerName';
 
 const listMemoryPage: PageLoader<JournalEntrySummary> = (repository, request) =>
   repository.listJournalPage(request, '', { kind: 'memory' });
@@ -15,8 +14,7 @@ const listMemoryPage: PageLoader<JournalEntrySummary> = (repository, request) =>
 /** Nothing is selected at first, because some memories are not for other people. */
 export function PrintMemoriesScreen() {
   const { repository } = useServices();
-  const { shareFile } = useSharing();
-  const partnerName = usePartnerName();
+  const [{ partnerName }] = useSettings('lossDetails');
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const hasSelection = selectedIds.size > 0;
@@ -38,10 +36,9 @@ export function PrintMemoriesScreen() {
     else presentToast('Please tick one memory or more first.');
   }
 
-  async function createPageFile() {
+  async function createHtml() {
     const memories = (await listMemories()).filter(({ id }) => selectedIds.has(id));
-    const text = formatMemoryPage(memories, partnerName);
-    return { name: 'linden-memories.html', mimeType: 'text/html', text } as const;
+    return formatMemoryPage(memories, partnerName);
   }
 
   return (
@@ -68,12 +65,11 @@ export function PrintMemoriesScreen() {
         }
         emptyView={<EmptyView sceneId="remembering" message="Go back to add a memory first." />}
       />
-      <ConfirmDialog
+      <SharePageDialog
         isOpen={isDialogOpen}
         title={`Share ${formatQuantity(selectedIds.size, 'memory', 'memories')}?`}
-        message={`The page will leave Linden, as a file that anyone can read. ${PRINTING_ADVICE}`}
-        confirmLabel="Share the page"
-        onConfirm={() => void shareFile(createPageFile)}
+        fileName="linden-memories.html"
+        createHtml={createHtml}
         onClose={() => setIsDialogOpen(false)}
       />
     </Page>

@@ -5,16 +5,16 @@ import { StyleSheet } from 'react-native';
 import { Scene } from '@/components/illustrations';
 import { AppButton, Page, Row, RowGroup, TitledSection } from '@/components/ui';
 import { ImportantDateList } from '@/features/aboutYou';
+import { useSettings } from '@/hooks';
 import { gaps, useAppTheme } from '@/theme';
 
 import { RecentEntries } from './RecentEntries';
 import { RememberingSwitchRow } from './RememberingSwitchRow';
-import { usePartnerName } from './usePartnerName';
 
 export function RememberingScreen() {
   const navigation = useNavigation();
   const { isLargeText } = useAppTheme();
-  const partnerName = usePartnerName();
+  const [{ partnerName }] = useSettings('lossDetails');
   // With large text, the footer has space for one button.
   const letterButton = (
     <AppButton

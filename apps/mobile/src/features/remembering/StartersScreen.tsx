@@ -7,11 +7,11 @@ import {
 
 import { AppButton, Notice, Page } from '@/components/ui';
 import { PromptChoices } from '@/features/journal';
+import { useSettings } from '@/hooks';
 import { useAppTheme } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
 import { useDictationTip } from './useDictationTip';
-import { usePartnerName } from './usePartnerName';
 
 const DICTATION_TIP =
   "Sore hands? The microphone on your keyboard can type for you. It is your phone's own, with its own privacy settings.";
@@ -25,7 +25,7 @@ const CONTENT_BY_KIND = {
 export function StartersScreen({ navigation, route }: ScreenProps<'Starters'>) {
   const { kind } = route.params;
   const { title, themes } = CONTENT_BY_KIND[kind];
-  const partnerName = usePartnerName();
+  const [{ partnerName }] = useSettings('lossDetails');
   const { isTipShown, hideTip } = useDictationTip();
   const isListOutOfView = useAppTheme().isLargeText && isTipShown;
 

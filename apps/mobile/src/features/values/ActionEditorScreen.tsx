@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { RecordLoader } from '@/components/forms';
-import { Page, QueryErrorNotice } from '@/components/ui';
+import { LoadingPage } from '@/components/ui';
 import { useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 import type { ScreenProps, StackRoutes } from '@/types/routes';
@@ -19,7 +19,7 @@ function OfferedActionEditor(params: StackRoutes['ActionEditor'] & { initialText
   const { data: action, hasFailed, retry } = useRepositoryQuery([], loadAction);
 
   if (action === undefined) {
-    return <Page background="card">{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>;
+    return <LoadingPage background="card" hasFailed={hasFailed} onRetry={retry} />;
   }
   return <ActionForm {...params} storedAction={action} />;
 }

@@ -1,8 +1,7 @@
-import { MAX_LENGTH } from '@linden/shared';
-
-import { AppButton, Column, DeleteButton, Notice, Page, TextField } from '@/components/ui';
+import { AppButton, Column, DeleteButton, Notice, Page } from '@/components/ui';
 
 import { ActionIdeas } from './ActionIdeas';
+import { ActionTextField } from './ActionTextField';
 import { DueDateField } from './DueDateField';
 import { useActionForm, type ActionFormOptions } from './useActionForm';
 import { ValueField } from './ValueField';
@@ -32,14 +31,7 @@ export function ActionForm(options: ActionFormOptions) {
           <AppButton label="Bring back" onPress={() => form.saveAction('planned')} />
         </Notice>
       )}
-      <TextField
-        label="One small action"
-        maxLength={MAX_LENGTH.actionText}
-        multiline
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        {...form.bindText('text')}
-      />
+      <ActionTextField {...form.bindText('text')} />
       {stepId !== undefined && (
         <ActionIdeas
           stepId={stepId}
@@ -50,7 +42,7 @@ export function ActionForm(options: ActionFormOptions) {
       {form.asksForValue && (
         <ValueField
           selectedLabel={form.values.valueLabel}
-          suggestedLabel={valueLabel}
+          suggestedLabels={valueLabel ? [valueLabel] : []}
           error={form.getError('valueLabel')}
           onSelect={(label) => form.setValues({ valueLabel: label })}
         />

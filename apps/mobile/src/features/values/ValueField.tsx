@@ -6,16 +6,16 @@ import { useRecords } from '@/hooks';
 
 interface ValueFieldProps {
   selectedLabel: string | null;
-  suggestedLabel: string | undefined;
+  suggestedLabels: readonly string[];
   error: string | null;
   onSelect: (label: string) => void;
 }
 
-/** Asks which value an action is kept under: one of hers, the suggested one, or any other. */
-export function ValueField({ selectedLabel, suggestedLabel, error, onSelect }: ValueFieldProps) {
+/** Asks which value an action is kept under: a stored one, one of suggestedLabels, or any other. */
+export function ValueField({ selectedLabel, suggestedLabels, error, onSelect }: ValueFieldProps) {
   const values = useRecords('value');
-  const firstLabels = [...values.map(({ label }) => label), suggestedLabel];
-  const [isExpanded, setIsExpanded] = useState(!firstLabels.some(Boolean));
+  const firstLabels = [...values.map(({ label }) => label), ...suggestedLabels];
+  const [isExpanded, setIsExpanded] = useState(firstLabels.length === 0);
   const labels = deduplicateValueLabels(
     [...firstLabels, ...(isExpanded ? VALUE_LABELS : []), selectedLabel].filter(
       (label) => typeof label === 'string'

@@ -5,7 +5,7 @@ import {
   ImportantDateEditorScreen,
   ImportantDayScreen,
 } from '@/features/aboutYou';
-import { SmallerActionScreen } from '@/features/home';
+import { SmallerActionScreen } from '@/features/values';
 import { EarlierNotesScreen, WeeklyNoteScreen } from '@/features/weeklyNotes';
 
 import { Stack } from '../Stack';

@@ -114,7 +114,7 @@ export const scenarios = [
   },
   createScenario('tool', TOOL, { inView: [/^This is not for the early months/] }),
   createScenario('week-empty', WEEK, { changes: [], inView: [/^Looking after myself/] }),
-  createScenario('week', WEEK, { inView: ['Stop my week'] }),
+  createScenario('week', WEEK, { inView: [/^Looking after myself/] }),
   createScenario('week-editor', [...WEEK, /^Looking after myself/, 'Cook myself one hot meal'], {
     inView: ['Health'],
   }),

@@ -12,17 +12,17 @@ export function TalkToSomeoneScreen() {
     <Page title="Talk to someone" subtitle={'You can begin with "It has been hard."'}>
       <RowGroup tintName="peach">
         <LinkRow
-          icon="hand-heart-outline"
+          icon="account-group-outline"
           tintName="peach"
           label="People who can help"
-          description="Services that know about grief"
+          description="Grief helplines, and groups for widows."
           onPress={() => navigation.navigate('SupportServices')}
         />
         <LinkRow
           icon="lifebuoy"
           tintName="peach"
           label="A crisis line"
-          description="If it cannot wait"
+          description="If it cannot wait."
           onPress={openHelpNow}
         />
       </RowGroup>

@@ -2,7 +2,7 @@ import { DOCTOR_QUESTIONS, type DoctorQuestion } from '@linden/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppButton, AppText, Column, OptionRow, Page, ProgressTrack, Row } from '@/components/ui';
+import { AppButton, AppText, Column, Page, ProgressTrack, RadioList, Row } from '@/components/ui';
 import { EmergencySigns } from '@/features/sessions';
 import { useTemplateRenderer } from '@/hooks';
 
@@ -75,17 +75,12 @@ export function QuestionPage({
           </AppText>
         )}
       </Column>
-      <Column gap={8} role="radiogroup" aria-label={promptText}>
-        {question.answers.map(({ id, label }) => (
-          <OptionRow
-            key={id}
-            role="radio"
-            label={label}
-            isSelected={id === answerId}
-            onPress={() => onAnswer(id)}
-          />
-        ))}
-      </Column>
+      <RadioList
+        label={promptText}
+        options={question.answers}
+        selectedId={answerId}
+        onSelect={onAnswer}
+      />
       {question.showsEmergencySigns && <EmergencySigns />}
       {exitButton}
     </Page>

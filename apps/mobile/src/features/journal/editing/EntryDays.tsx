@@ -1,4 +1,4 @@
-import { addDays, formatDateWithWeekday, formatLocalDate, getReturnDate } from '@linden/shared';
+import { addDays, addMonths, formatDateWithWeekday, formatLocalDate } from '@linden/shared';
 
 import { useCurrentHour } from '@/hooks';
 
@@ -36,9 +36,9 @@ export function ReturnDayField({ form }: { form: EntryForm }) {
       question="When would you like it on Home?"
       value={returnDate}
       options={[
-        { label: 'In a month', day: getReturnDate(today, 1) },
-        { label: 'In six months', day: getReturnDate(today, 6) },
-        { label: 'In a year', day: getReturnDate(today, 12) },
+        { label: 'In a month', day: addMonths(today, 1) },
+        { label: 'In six months', day: addMonths(today, 6) },
+        { label: 'In a year', day: addMonths(today, 12) },
         { label: 'Never', day: null },
       ]}
       getError={(day) => (day > today ? null : 'Please choose a day after today.')}

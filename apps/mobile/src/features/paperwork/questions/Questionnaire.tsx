@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Scene } from '@/components/illustrations';
-import { AppButton, AppText, Column, OptionRow, Page, Reveal } from '@/components/ui';
+import { AppButton, AppText, Column, Page, RadioList, Reveal } from '@/components/ui';
 import { CountryChoices, useCountry } from '@/features/help';
 import { useAnnouncement } from '@/hooks';
 import { useAppTheme } from '@/theme';
@@ -26,7 +26,7 @@ function QuestionPage({ answers, closesOnFinish = false }: QuestionnaireProps) {
   const question = questions[index];
   useAnnouncement(question?.prompt ?? null);
   if (!question) return null;
-  const selectedId = answers.find(({ id }) => id === question.id)?.answerId;
+  const selectedId = answers.find(({ id }) => id === question.id)?.answerId ?? null;
 
   return (
     <Page
@@ -45,17 +45,12 @@ function QuestionPage({ answers, closesOnFinish = false }: QuestionnaireProps) {
               {question.prompt}
             </AppText>
           </Column>
-          <Column gap={8} role="radiogroup" aria-label={question.prompt}>
-            {question.answers.map(({ id, label }) => (
-              <OptionRow
-                key={id}
-                role="radio"
-                label={label}
-                isSelected={id === selectedId}
-                onPress={() => answerQuestion(question.id, id)}
-              />
-            ))}
-          </Column>
+          <RadioList
+            label={question.prompt}
+            options={question.answers}
+            selectedId={selectedId}
+            onSelect={(answerId) => answerQuestion(question.id, answerId)}
+          />
         </Column>
       </Reveal>
     </Page>

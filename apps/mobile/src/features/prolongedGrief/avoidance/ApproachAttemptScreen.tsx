@@ -7,7 +7,7 @@ import {
 } from '@linden/shared';
 import { useCallback } from 'react';
 
-import { Page, QueryErrorNotice } from '@/components/ui';
+import { LoadingPage } from '@/components/ui';
 import { useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 import type { ScreenProps } from '@/types/routes';
@@ -56,9 +56,5 @@ export function ApproachAttemptScreen({ route }: ScreenProps<'ApproachAttempt'>)
     [],
     useCallback((repository: Repository) => loadAttempt(repository, stepId), [stepId])
   );
-  return data ? (
-    <Attempt {...data} />
-  ) : (
-    <Page>{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>
-  );
+  return data ? <Attempt {...data} /> : <LoadingPage hasFailed={hasFailed} onRetry={retry} />;
 }

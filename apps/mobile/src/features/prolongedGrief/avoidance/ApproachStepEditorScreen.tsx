@@ -12,13 +12,13 @@ import { AppButton, DeleteButton, Page } from '@/components/ui';
 import type { ScreenProps } from '@/types/routes';
 
 import { IdeaField } from '../IdeaField';
-import { getStepDraftKey } from './draftKeys';
+import { getApproachStepDraftKey } from './draftKeys';
 
 const SCHEMAS = { text: fieldSchemas.avoidanceText };
 
 function StepForm({ item, storedStep }: { item: AvoidedItem; storedStep: ApproachStep | null }) {
   const form = useForm({
-    draftKey: getStepDraftKey((storedStep ?? item).id),
+    draftKey: getApproachStepDraftKey((storedStep ?? item).id),
     schemas: SCHEMAS,
     initialValues: { text: storedStep?.text ?? '' },
   });

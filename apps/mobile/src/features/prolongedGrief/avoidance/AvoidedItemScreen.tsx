@@ -6,8 +6,8 @@ import {
   AppText,
   Column,
   DeleteButton,
+  LoadingPage,
   Page,
-  QueryErrorNotice,
   RowGroup,
   SwitchRow,
 } from '@/components/ui';
@@ -26,7 +26,7 @@ export function AvoidedItemScreen({ navigation, route }: ScreenProps<'AvoidedIte
   const [isOrdering, setIsOrdering] = useState(false);
   const { data, hasFailed, retry, setRegained, deleteItem } = useAvoidedItem(itemId);
 
-  if (hasFailed || !data) return <Page>{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>;
+  if (hasFailed || !data) return <LoadingPage hasFailed={hasFailed} onRetry={retry} />;
   const { item, steps, attempts, latestAttempt } = data;
 
   if (isOrdering) {
@@ -39,7 +39,7 @@ export function AvoidedItemScreen({ navigation, route }: ScreenProps<'AvoidedIte
     );
   }
 
-  // Linden never moves her on: the main button repeats the step that she last tried.
+  // currentStep never advances by itself: it is the step of latestAttempt.
   const currentStep = steps.find(({ id }) => id === latestAttempt?.stepId) ?? steps[0];
   const verb = latestAttempt && isAttemptOpen(latestAttempt, today) ? 'Go on with' : 'Try';
   const addStep = () => navigation.navigate('ApproachStepEditor', { item });

@@ -6,8 +6,8 @@ import {
   AppButton,
   AppText,
   LinkRow,
+  LoadingPage,
   Page,
-  QueryErrorNotice,
   RowGroup,
   TitledSection,
 } from '@/components/ui';
@@ -52,7 +52,7 @@ export function AvoidedItemsScreen() {
   const { title } = NOT_EASED_PARTS.avoidance;
 
   if (hasFailed || !items) {
-    return <Page title={title}>{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>;
+    return <LoadingPage title={title} hasFailed={hasFailed} onRetry={retry} />;
   }
   const avoidedItems = items.filter(({ isRegained }) => !isRegained);
   const regainedItems = items.filter(({ isRegained }) => isRegained);

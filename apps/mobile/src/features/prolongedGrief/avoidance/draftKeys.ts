@@ -5,6 +5,6 @@ export function getItemDraftKey(itemId: string | undefined): DraftKey {
 }
 
 /** subjectId is a stored step's id or, for a new step, its item's id. */
-export function getStepDraftKey(subjectId: string): DraftKey {
+export function getApproachStepDraftKey(subjectId: string): DraftKey {
   return { form: 'approachStep', subject: subjectId };
 }

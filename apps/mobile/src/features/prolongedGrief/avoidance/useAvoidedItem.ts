@@ -10,7 +10,7 @@ import {
 } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 
-import { getItemDraftKey, getStepDraftKey } from './draftKeys';
+import { getApproachStepDraftKey, getItemDraftKey } from './draftKeys';
 
 async function loadAvoidedItem(repository: Repository, itemId: string) {
   const item = await repository.avoidedItem.get(itemId);
@@ -37,7 +37,10 @@ export function useAvoidedItem(itemId: string) {
 
   const deleteItem = useAsyncAction(async () => {
     const stepIds = query.data?.steps.map(({ id }) => id) ?? [];
-    const draftKeys = [getItemDraftKey(itemId), ...[itemId, ...stepIds].map(getStepDraftKey)];
+    const draftKeys = [
+      getItemDraftKey(itemId),
+      ...[itemId, ...stepIds].map(getApproachStepDraftKey),
+    ];
     await commit([
       { operation: 'delete', type: 'avoidedItem', id: itemId },
       ...draftKeys.map(buildDraftDelete),

@@ -10,7 +10,7 @@ import {
 } from '@linden/shared';
 import { useState } from 'react';
 
-import { AppButton, ConfirmDialog, Page, QueryErrorNotice } from '@/components/ui';
+import { AppButton, ConfirmDialog, LoadingPage, Page } from '@/components/ui';
 import { DoctorNoteLink } from '@/features/doctorNotes';
 import { useCurrentHour } from '@/hooks';
 
@@ -55,18 +55,14 @@ export function MyWeekScreen() {
   const { title } = NOT_EASED_PARTS.myWeek;
 
   if (hasFailed || !week) {
-    return <Page title={title}>{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>;
+    return <LoadingPage title={title} hasFailed={hasFailed} onRetry={retry} />;
   }
   const { entries } = week;
   const hasStarted = entries.length > 0;
   const showsEmptySlots = !isReviewDue(entries, today);
 
   return (
-    <Page
-      title={title}
-      subtitle={describeWeek(entries, today)}
-      footer={hasStarted && <StopWeekButton />}
-    >
+    <Page title={title} subtitle={describeWeek(entries, today)}>
       {!hasStarted && <GuideButton partId="myWeek" />}
       {SLOT_IDS.map((slotId) => {
         const entry = entries.find(({ item }) => item.id === slotId);
@@ -78,6 +74,7 @@ export function MyWeekScreen() {
       })}
       {hasStarted && <GuideButton partId="myWeek" />}
       <DoctorNoteLink />
+      {hasStarted && <StopWeekButton />}
     </Page>
   );
 }

@@ -1,12 +1,12 @@
 import { MAX_LENGTH, WEEK_SLOTS, type Week, type WeekItem } from '@linden/shared';
 
-import { AppButton, Page, QueryErrorNotice, Reveal } from '@/components/ui';
+import { AppButton, LoadingPage, Page, Reveal } from '@/components/ui';
+import { ValueField } from '@/features/values';
 import type { ScreenProps } from '@/types/routes';
 
 import { IdeaField } from '../IdeaField';
 import { useWeek } from './useWeek';
 import { useWeekItemForm } from './useWeekItemForm';
-import { ValueField } from './ValueField';
 
 function WeekItemForm({ slotId, week }: { slotId: WeekItem['id']; week: Week }) {
   const form = useWeekItemForm(slotId, week);
@@ -35,9 +35,9 @@ function WeekItemForm({ slotId, week }: { slotId: WeekItem['id']; week: Week }) 
       >
         <ValueField
           suggestedLabels={slot.ideas.map(({ valueLabel }) => valueLabel)}
-          valueLabel={form.values.valueLabel}
+          selectedLabel={form.values.valueLabel}
           error={form.getError('valueLabel')}
-          onChange={(valueLabel) => form.setValues({ valueLabel })}
+          onSelect={(valueLabel) => form.setValues({ valueLabel })}
         />
       </Reveal>
     </Page>
@@ -47,5 +47,5 @@ function WeekItemForm({ slotId, week }: { slotId: WeekItem['id']; week: Week }) 
 export function WeekItemEditorScreen({ route }: ScreenProps<'WeekItemEditor'>) {
   const { data: week, hasFailed, retry } = useWeek();
   if (week) return <WeekItemForm slotId={route.params.slotId} week={week} />;
-  return <Page background="card">{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>;
+  return <LoadingPage background="card" hasFailed={hasFailed} onRetry={retry} />;
 }

@@ -1,15 +1,11 @@
-import {
-  fieldSchemas,
-  listSmallerVersions,
-  MAX_LENGTH,
-  setActionStatus,
-  type Action,
-} from '@linden/shared';
+import { fieldSchemas, listSmallerVersions, setActionStatus, type Action } from '@linden/shared';
 
 import { RecordLoader, useForm } from '@/components/forms';
-import { AppButton, ChoiceChip, ChoiceGroup, Page, TextField } from '@/components/ui';
-import { getActionDraftKey } from '@/features/values';
+import { AppButton, ChoiceChip, ChoiceGroup, Page } from '@/components/ui';
 import type { ScreenProps } from '@/types/routes';
+
+import { getActionDraftKey } from './actionDraftKey';
+import { ActionTextField } from './ActionTextField';
 
 const SCHEMAS = { text: fieldSchemas.actionText };
 
@@ -37,14 +33,7 @@ function SmallerActionForm({ action }: { action: Action }) {
       footer={<AppButton label="Save" onPress={() => saveAction('planned')} />}
     >
       {form.notices}
-      <TextField
-        label="One small action"
-        maxLength={MAX_LENGTH.actionText}
-        multiline
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        {...form.bindText('text')}
-      />
+      <ActionTextField {...form.bindText('text')} />
       <ChoiceGroup role="radiogroup" label="Change the words, or tap one of these">
         {listSmallerVersions(form.values.text).map(({ label, text }) => (
           <ChoiceChip
