@@ -99,7 +99,7 @@ export function createSampleData(): RecordSave[] {
   const updatedAt = now.toISOString();
   const createdAt = updatedAt;
   const times = { createdAt, updatedAt };
-  const action = { ...times, valueId: 'sample-family' };
+  const action = { ...times, valueId: 'sample-family', stepId: null };
 
   return [
     ...createSampleHistory(30),

@@ -78,10 +78,15 @@ export function buildWeekItemSave(
     plannedActions.find(
       (action) => getValueLabelKey(action.text) === textKey && !isInOtherSlot(action)
     ) ?? slotAction;
-  const { id, createdAt } = reusedAction ?? { id: newActionId, createdAt: updatedAt };
+  const { id, stepId, createdAt } = reusedAction ?? {
+    id: newActionId,
+    stepId: null,
+    createdAt: updatedAt,
+  };
   const action: Action = {
     id,
     valueId: value.id,
+    stepId,
     text,
     dueDate: endDate,
     status: 'planned',

@@ -4,31 +4,34 @@ import { LinkRow, QueryErrorNotice, RowGroup } from '@/components/ui';
 import { useRecords, useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 
-/** The lesson has two steps in which she plans an action. */
-const ACTION_COUNT = 2;
+const PLANNING_STEP_IDS = ['L3S3', 'L3S5'];
 const STATUS_LABELS = {
   planned: 'You planned this',
   done: 'You planned this, and did it',
   dropped: 'You planned this, then set it aside',
 };
 
-const listLatestActions = ({ action }: Repository) =>
-  action.listPage(
-    { cursor: null, limit: ACTION_COUNT },
-    { createdAt: { max: new Date().toISOString() } }
+async function listLatestActions({ action }: Repository) {
+  const createdAt = { max: new Date().toISOString() };
+  const pages = await Promise.all(
+    PLANNING_STEP_IDS.map((stepId) =>
+      action.listPage({ cursor: null, limit: 1 }, { stepId, createdAt })
+    )
   );
+  return pages.flatMap(({ items }) => items);
+}
 
-/** The actions that she planned last. Each opens its editor, to make it smaller or set it aside. */
+/** The latest action from each of Lesson 3's planning steps. Each row opens its editor. */
 export function PlannedActions() {
   const navigation = useNavigation();
   const values = useRecords('value');
   const { data, hasFailed, retry } = useRepositoryQuery(['action', 'value'], listLatestActions);
   if (hasFailed) return <QueryErrorNotice onRetry={retry} />;
-  if (!data?.items.length) return null;
+  if (!data?.length) return null;
 
   return (
     <RowGroup tintName="amber">
-      {data.items.map(({ id, valueId, text, status }) => {
+      {data.map(({ id, valueId, text, status }) => {
         const valueLabel = values.find((value) => value.id === valueId)?.label ?? '';
         return (
           <LinkRow

@@ -13,7 +13,7 @@ import { useCustomValueForm } from './useCustomValueForm';
 import { ValueCardList } from './ValueCardList';
 import { ValuePicker } from './ValuePicker';
 
-/** True once she has planned an action since starting the step, or since reopening a complete one. */
+/** True once an action was planned in the step since it was started or, if complete, reopened. */
 function useHasPlannedAction(stepId: string): boolean {
   const progress = useRecords('stepProgress').find((record) => record.stepId === stepId);
   const [startedAt] = useState(() => {
@@ -22,8 +22,8 @@ function useHasPlannedAction(stepId: string): boolean {
   });
   const countActions = useCallback(
     ({ action }: Repository) =>
-      action.count({ createdAt: { min: startedAt, max: new Date().toISOString() } }, 1),
-    [startedAt]
+      action.count({ stepId, createdAt: { min: startedAt, max: new Date().toISOString() } }, 1),
+    [stepId, startedAt]
   );
   return Boolean(useRepositoryQuery(['action', 'value'], countActions).data);
 }

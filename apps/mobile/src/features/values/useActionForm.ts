@@ -33,7 +33,7 @@ export interface ActionFormOptions extends Omit<StackRoutes['ActionEditor'], 'ac
 }
 
 function buildActionSave(
-  base: Action | Pick<Action, 'id'>,
+  base: Action | Pick<Action, 'id' | 'stepId'>,
   { valueLabel, ...fields }: ValidValues<typeof SCHEMAS>,
   status: Action['status'],
   storedValues: Value[]
@@ -51,7 +51,7 @@ function buildActionSave(
 }
 
 export function useActionForm(options: ActionFormOptions) {
-  const { valueLabel = '', storedAction, initialText } = options;
+  const { valueLabel = '', storedAction, initialText, stepId = null } = options;
   const { repository } = useServices();
   const values = useRecords('value');
   const isOffered = initialText !== undefined;
@@ -79,7 +79,7 @@ export function useActionForm(options: ActionFormOptions) {
     if (text === undefined) return;
     const previous = storedAction ?? (isOffered ? await findPlannedAction(repository, text) : null);
     await form.save(
-      (fields, cache) => buildActionSave(previous ?? { id }, fields, status, cache.value),
+      (fields, cache) => buildActionSave(previous ?? { id, stepId }, fields, status, cache.value),
       { message: isOffered ? ACTION_SAVED_MESSAGE : undefined }
     );
   });

@@ -69,6 +69,6 @@ export const scenarios = [
       crisisContact: [buildRecord('crisisContact')],
     }),
     open: (page) => pressControls(page, 'Talk to someone'),
-    inView: [/^People who can help/],
+    inView: [/^Call /],
   },
 ];

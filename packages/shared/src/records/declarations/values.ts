@@ -31,6 +31,8 @@ export const valueRecords = {
     schema: z.object({
       id,
       valueId: id,
+      /** The lesson step in which it was planned. Null when planned elsewhere, and in version 1. */
+      stepId: id.nullable(),
       text: fieldSchemas.actionText,
       dueDate: localDate.nullable(),
       status: z.enum(['planned', 'done', 'dropped']),

@@ -2,14 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 
 import { LinkRow, Page, RowGroup } from '@/components/ui';
 import { ContactList } from '@/features/help';
-import { useOpenHelpNow } from '@/hooks';
+import { useOpenHelpNow, useRecords } from '@/hooks';
 
 /** Includes the crisis line, because most bereavement services are closed at night. */
 export function TalkToSomeoneScreen() {
   const navigation = useNavigation();
   const openHelpNow = useOpenHelpNow();
+  const hasContacts = useRecords('crisisContact').length > 0;
+  const contactList = <ContactList title="Your own people" />;
+
   return (
     <Page title="Talk to someone" subtitle={'You can begin with "It has been hard."'}>
+      {hasContacts && contactList}
       <RowGroup tintName="peach">
         <LinkRow
           icon="account-group-outline"
@@ -26,7 +30,7 @@ export function TalkToSomeoneScreen() {
           onPress={openHelpNow}
         />
       </RowGroup>
-      <ContactList title="Your own people" />
+      {!hasContacts && contactList}
     </Page>
   );
 }

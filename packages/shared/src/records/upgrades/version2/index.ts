@@ -6,6 +6,7 @@ import type { AllConversions } from './convertFrom';
 import { draftConversions } from './drafts';
 import { journalConversions } from './journal';
 import { practiceConversions } from './practices';
+import { valueConversions } from './values';
 
 export const VERSION_2_CONVERSIONS = {
   ...aboutYouConversions,
@@ -13,6 +14,7 @@ export const VERSION_2_CONVERSIONS = {
   ...draftConversions,
   ...journalConversions,
   ...practiceConversions,
+  ...valueConversions,
 } satisfies AllConversions;
 
 /** The types that need a table definition: those that are new or converted. */

@@ -3,6 +3,7 @@ export const valueTables = {
     columns: `
       id TEXT PRIMARY KEY,
       valueId TEXT NOT NULL REFERENCES value (id) ON DELETE CASCADE,
+      stepId TEXT,
       text TEXT NOT NULL,
       dueDate TEXT,
       status TEXT NOT NULL,
