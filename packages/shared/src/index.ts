@@ -9,6 +9,7 @@ export {
   COUNTRIES,
   findCountry,
   findCountryForLocale,
+  getSourceHost,
   type Country,
   type CountryCode,
   type Helpline,

@@ -33,3 +33,8 @@ export function findCountry(code: string | null | undefined): Country | undefine
 export function findCountryForLocale(locale: string): Country | undefined {
   return findCountry(/-([A-Z]{2})\b/.exec(locale)?.[1]);
 }
+
+/** source is a page's address without a URL scheme. */
+export function getSourceHost(source: string): string {
+  return source.replace(/\/.*/, '');
+}

@@ -1,6 +1,6 @@
 export { listCountryNotes } from './countries';
 export { formatTaskList, listTaskNotes } from './formatTaskList';
-export { isTaskListOffered, OFFER_MONTH_COUNT } from './homeOffer';
+export { isTaskListOffered } from './homeOffer';
 export {
   TASK_PERIOD_LABELS,
   TASK_PERIODS,

@@ -20,7 +20,6 @@ export { PagedList } from './PagedList';
 export { Paragraphs } from './Paragraphs';
 export { ProgressTrack } from './ProgressTrack';
 export { QueryErrorNotice } from './QueryErrorNotice';
-export { RecyclingList } from './RecyclingList';
 export { Reveal } from './reveal/Reveal';
 export { RevealOnReturn } from './reveal/RevealOnReturn';
 export { RowGroup } from './RowGroup';

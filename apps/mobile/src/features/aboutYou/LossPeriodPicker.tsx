@@ -1,4 +1,4 @@
-import { LOSS_PERIODS } from '@linden/shared';
+import { LOSS_PERIOD_PROMPT, LOSS_PERIODS } from '@linden/shared';
 
 import { ChoiceChip, ChoiceGroup } from '@/components/ui';
 import { useTemplateRenderer } from '@/hooks';
@@ -11,7 +11,7 @@ export function LossPeriodPicker({
 }: LossDetailsFieldProps) {
   const renderText = useTemplateRenderer();
   return (
-    <ChoiceGroup role="radiogroup" label={renderText('About how long ago did {partner} die?')}>
+    <ChoiceGroup role="radiogroup" label={renderText(LOSS_PERIOD_PROMPT)}>
       {LOSS_PERIODS.map((period) => (
         <ChoiceChip
           key={period.label}

@@ -60,6 +60,16 @@ test('reselecting the stored period keeps the stored estimate', async () => {
   expect(await repository.lossDetails.list()).toMatchObject([{ estimatedLossDate: '2025-11-27' }]);
 });
 
+test('reselecting the period replaces an estimate made with the clock ahead', async () => {
+  const { repository } = await launchAboutYou({
+    lossDetails: [{ ...LOSS_DETAILS, estimatedLossDate: '2029-01-01' }],
+  });
+  await pressControl('Less than a month');
+  await pressControl('Save');
+
+  expect(await repository.lossDetails.list()).toMatchObject([{ estimatedLossDate: '2026-12-25' }]);
+});
+
 test.each([
   ['Remove name', 'partnerName'],
   ['Rather not say', 'estimatedLossDate'],

@@ -59,7 +59,8 @@ export function useLossDetailsForm() {
   const { estimatedLossDate } = form.values;
 
   function selectPeriod(period: LossPeriod | null) {
-    if (storedDate !== null && period === getLossPeriod(storedDate, today)) {
+    // A storedDate after today came from a wrong clock, and is replaced.
+    if (storedDate !== null && storedDate <= today && period === getLossPeriod(storedDate, today)) {
       // A new estimate would discard the time that has passed since the stored one.
       form.setValues({ estimatedLossDate: storedDate });
     } else {

@@ -12,7 +12,7 @@ import { usePieceSearch } from './usePieceSearch';
 /** Listed here as well as in their topics, so that their own pages are within three taps of Home. */
 const TOOL_IDS = ['thingsToSortOut', 'supportServices', 'doctorNote', 'notEased'];
 
-/** Gives up its space to the first result when the keyboard covers most of the page. */
+/** Hidden while the keyboard covers most of the page, to keep the first result visible. */
 function CollapsibleTitle() {
   return !useIsPageCramped() && <PageTitle title="Find support" />;
 }

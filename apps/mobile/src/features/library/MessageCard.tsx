@@ -1,13 +1,13 @@
 import { renderMessage, type TemplateText } from '@linden/shared';
 
 import { AppButton, AppText, Surface } from '@/components/ui';
-import { useRecords, useSharing } from '@/hooks';
+import { useSettings, useSharing } from '@/hooks';
 
 /** Words meant for someone else. What is shown is exactly what is shared. */
 export function MessageCard({ label, text }: { label: string; text: TemplateText }) {
   const { shareText } = useSharing();
-  const [lossDetails] = useRecords('lossDetails');
-  const message = renderMessage(text, lossDetails?.partnerName ?? null);
+  const [{ partnerName }] = useSettings('lossDetails');
+  const message = renderMessage(text, partnerName);
   return (
     <Surface tintName="sky">
       <AppText variant="heading" role="heading">

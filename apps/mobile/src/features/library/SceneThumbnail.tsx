@@ -11,13 +11,13 @@ export function DeferredScene(sceneProps: ComponentProps<typeof Scene>) {
   return isReady ? <Scene {...sceneProps} /> : <View style={sceneProps.style} />;
 }
 
-/** Decorative, so it gives up its width when the text is large. */
+/** Decorative, so it is omitted when isLargeText. */
 export function SceneThumbnail({ sceneId }: { sceneId: IllustrationId }) {
   if (useAppTheme().isLargeText) return null;
   return <DeferredScene sceneId={sceneId} style={styles.thumbnail} />;
 }
 
-/** Stands in for a scene, so that the text of mixed rows lines up. */
+/** Has the size of SceneThumbnail, so that the labels of mixed rows align. */
 export function GlyphThumbnail({ icon, tintName }: { icon: GlyphName; tintName: TintName }) {
   const { tints, isLargeText } = useAppTheme();
   if (isLargeText) return null;

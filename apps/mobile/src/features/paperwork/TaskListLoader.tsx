@@ -11,7 +11,7 @@ async function loadAnswersAndRecords({ paperworkAnswer, paperworkTask }: Reposit
   return { answers, records };
 }
 
-/** Renders a page only after a successful read, so that a failure never looks like lost marks. */
+/** Renders a page only after a successful read, so that a failure never looks like lost data. */
 export function TaskListLoader({ children }: { children: (input: TaskListInput) => ReactNode }) {
   const { country } = useCountry();
   const [{ partnerName }] = useSettings('lossDetails');

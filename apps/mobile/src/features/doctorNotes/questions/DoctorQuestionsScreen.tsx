@@ -27,9 +27,9 @@ function DoctorQuestions({ storedNote }: { storedNote: DoctorNote | null }) {
   const navigation = useNavigation();
   const { key: source } = useRoute();
   const form = useDoctorNoteForm(storedNote);
-  const { page, pageIndex, hasTurnedPage, turnPage } = useQuestionPages(form);
-  const closeScreen = usePageBack(pageIndex > 0, () => turnPage(-1));
-  const showNextPage = () => turnPage(1);
+  const { page, pageIndex, hasChangedPage, changePage } = useQuestionPages(form);
+  const closeScreen = usePageBack(pageIndex > 0, () => changePage(-1));
+  const showNextPage = () => changePage(1);
 
   const finishNote = useAsyncAction(async () => {
     if (!(await form.saveNote())) return;
@@ -47,7 +47,7 @@ function DoctorQuestions({ storedNote }: { storedNote: DoctorNote | null }) {
     closeScreen();
   });
 
-  const notices = !hasTurnedPage && form.notices;
+  const notices = !hasChangedPage && form.notices;
   const questionProps = {
     number: pageIndex + 1,
     notices,

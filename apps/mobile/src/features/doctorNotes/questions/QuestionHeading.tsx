@@ -1,7 +1,7 @@
 import { AppText } from '@/components/ui';
 import { useAnnouncement } from '@/hooks';
 
-/** Spoken when it appears, because turning a page opens no new screen. */
+/** Announced on mount, because a page change opens no new screen. */
 export function QuestionHeading({ text }: { text: string }) {
   useAnnouncement(text);
   return (

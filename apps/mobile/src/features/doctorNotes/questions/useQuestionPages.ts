@@ -25,16 +25,16 @@ export function useQuestionPages({ values, restoredDraft }: DoctorNoteForm) {
     if (restoredDraft?.localDate !== today) return 0;
     return pages.findLastIndex((page) => page.kind === 'question' && page.answerId !== null) + 1;
   });
-  const [hasTurnedPage, setHasTurnedPage] = useState(false);
+  const [hasChangedPage, setHasChangedPage] = useState(false);
 
-  // The draft was thrown away.
-  if (!restoredDraft && !hasTurnedPage && pageIndex > 0) setPageIndex(0);
+  // The draft was discarded.
+  if (!restoredDraft && !hasChangedPage && pageIndex > 0) setPageIndex(0);
 
-  function turnPage(offset: -1 | 1) {
-    setHasTurnedPage(true);
+  function changePage(offset: -1 | 1) {
+    setHasChangedPage(true);
     setPageIndex(pageIndex + offset);
   }
 
   const page: NotePage = pages[pageIndex] ?? { kind: 'requests' };
-  return { page, pageIndex, hasTurnedPage, turnPage };
+  return { page, pageIndex, hasChangedPage, changePage };
 }

@@ -1,10 +1,10 @@
-import { COUNTRIES, type Country } from '@linden/shared';
+import { COUNTRIES, getSourceHost, type Country } from '@linden/shared';
 
 import { AppText, Page, RowGroup, StaticRow } from '@/components/ui';
 
 function describeSources({ crisisLine, emergency, services }: Country): string {
   return [crisisLine, emergency, ...services]
-    .flatMap(({ phone, source }) => (phone ? `${phone}: ${source.split('/')[0]}` : []))
+    .flatMap(({ phone, source }) => (phone ? `${phone}: ${getSourceHost(source)}` : []))
     .join('\n');
 }
 

@@ -25,7 +25,7 @@ function describeTask(task: ListedTask): string {
     .join('. ');
 }
 
-/** The circle marks the task done, or takes the mark off. The rest of the row opens it. */
+/** The checkbox sets task.status to 'done' or 'open'. The rest of the row opens the task. */
 export function TaskRow({ task }: { task: ListedTask }) {
   const navigation = useNavigation();
   const { colors, isLargeText } = useAppTheme();

@@ -7,7 +7,7 @@ import { STATUS_ICONS } from '../statusIcons';
 
 interface StatusCardProps {
   status: TaskStatus;
-  /** True when she has just made the mark. */
+  /** True when status was changed during this visit. */
   isAnnounced: boolean;
   onChange: () => void;
   onUndo: () => void;

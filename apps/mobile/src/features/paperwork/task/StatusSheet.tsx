@@ -4,7 +4,7 @@ import { AppButton, Column, ModalSheet } from '@/components/ui';
 
 import { STATUS_ICONS } from '../statusIcons';
 
-const MARKS = ['done', 'waiting', 'delegated', 'notNeeded'] as const;
+const SELECTABLE_STATUSES = ['done', 'waiting', 'delegated', 'notNeeded'] as const;
 
 interface StatusSheetProps {
   isOpen: boolean;
@@ -16,7 +16,7 @@ export function StatusSheet({ onSelect, ...sheetProps }: StatusSheetProps) {
   return (
     <ModalSheet title="Mark it as" {...sheetProps}>
       <Column gap={8}>
-        {MARKS.map((status) => (
+        {SELECTABLE_STATUSES.map((status) => (
           <AppButton
             key={status}
             label={TASK_STATUS_LABELS[status]}

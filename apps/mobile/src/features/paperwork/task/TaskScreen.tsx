@@ -18,18 +18,18 @@ function TaskPage({ task }: { task: ListedTask }) {
   const closeScreen = useCloseScreen();
   const saveStatus = useTaskStatusWriter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // The status before the last mark of this visit. Without one, Undo reopens the task.
+  // The status before the last change of this visit. Without one, Undo reopens the task.
   const [previousStatus, setPreviousStatus] = useState<TaskStatus | null>(null);
   const { id, status, declaration } = task;
   const isMarked = status !== 'open';
 
-  const markTask = useAsyncAction(async (newStatus: TaskStatus) => {
+  const changeStatus = useAsyncAction(async (newStatus: TaskStatus) => {
     await saveStatus(id, newStatus);
     if (newStatus !== status) setPreviousStatus(status);
     setIsSheetOpen(false);
   });
 
-  const undoMark = useAsyncAction(async () => {
+  const undoStatusChange = useAsyncAction(async () => {
     await saveStatus(id, previousStatus ?? 'open');
     setPreviousStatus(null);
   });
@@ -56,7 +56,7 @@ function TaskPage({ task }: { task: ListedTask }) {
             status={status}
             isAnnounced={previousStatus !== null}
             onChange={() => setIsSheetOpen(true)}
-            onUndo={undoMark}
+            onUndo={undoStatusChange}
           />
           <TaskNotesRow task={task} />
         </Column>
@@ -65,7 +65,11 @@ function TaskPage({ task }: { task: ListedTask }) {
       {!isMarked && <TaskNotesRow task={task} />}
       {declaration?.nextIds && <NextPieces pieceIds={declaration.nextIds} />}
       {!declaration && <CustomTaskActions taskId={id} />}
-      <StatusSheet isOpen={isSheetOpen} onSelect={markTask} onClose={() => setIsSheetOpen(false)} />
+      <StatusSheet
+        isOpen={isSheetOpen}
+        onSelect={changeStatus}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </Page>
   );
 }

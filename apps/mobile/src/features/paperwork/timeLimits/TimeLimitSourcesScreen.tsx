@@ -1,10 +1,16 @@
-import { COUNTRIES, listCountryNotes, type Country, type CountryNote } from '@linden/shared';
+import {
+  COUNTRIES,
+  getSourceHost,
+  listCountryNotes,
+  type Country,
+  type CountryNote,
+} from '@linden/shared';
 
 import { AppText, Page, RowGroup, StaticRow, TitledSection } from '@/components/ui';
 
 function listSourceHosts({ timeLimit, contact }: CountryNote): string[] {
   const sources = [...timeLimit.sources, ...(contact ? [contact.source] : [])];
-  return [...new Set(sources.map((source) => source.replace(/\/.*/, '')))];
+  return [...new Set(sources.map(getSourceHost))];
 }
 
 function CountrySources({ country }: { country: Country }) {

@@ -43,7 +43,7 @@ test('no value is created until she taps it', async () => {
   await enterText(/^What did you once enjoy/, 'Tune the piano');
   await pressControl('Save');
 
-  expect(screen.getByText('Please tap a value to file it under.')).toBeVisible();
+  expect(screen.getByText('Please tap a word to keep it under.')).toBeVisible();
   expect(await repository.value.list()).toEqual([]);
 });
 

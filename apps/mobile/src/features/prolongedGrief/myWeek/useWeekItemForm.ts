@@ -14,7 +14,7 @@ import { useRecords } from '@/hooks';
 
 const SCHEMAS = {
   text: fieldSchemas.actionText,
-  valueLabel: requireChoice(fieldSchemas.valueLabel, 'Please tap a value to file it under.'),
+  valueLabel: requireChoice(fieldSchemas.valueLabel, 'Please tap a word to keep it under.'),
 };
 
 interface Idea {
