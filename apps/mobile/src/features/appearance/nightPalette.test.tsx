@@ -25,6 +25,8 @@ test.each([
   ['06:00', 'system', 'light'],
 ])('at %s, the appearance %s uses the %s palette', async (localTime, appearance, paletteName) => {
   await launchAt(localTime, appearance);
+  // Home's heading takes its color from the sky behind it, not from the palette.
+  await pressControl('Lessons');
 
   expectPalette(paletteName);
 });
