@@ -11,7 +11,7 @@ const DISTRESS_PATHS = [
   ['Your note for a hard day', 'Calm now', /what helps me/],
   ['The empty house', 'Hard moments', /^The empty house/],
   ['Put a thought on a leaf', 'Hard moments', /^Put a thought on a leaf/],
-  ['Making room', 'Hard moments', /^Make room for a feeling/],
+  ['Make room for a feeling', 'Hard moments', /^Make room for a feeling/],
   ['Awake at 3 a.m.', 'Nights', /^Awake at 3/],
   ['My safety plan', 'Help now', /^My safety plan/],
   ['People who can help', 'Help now', /^People who can help/],

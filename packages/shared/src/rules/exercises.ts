@@ -20,7 +20,7 @@ export const BREATHING_EXERCISE: Exercise = {
 export const MAKING_ROOM_EXERCISE: Exercise = {
   type: 'makingRoom',
   id: 'makingRoom',
-  title: 'Making room',
+  title: 'Make room for a feeling',
 };
 
 export function listExercises(): Exercise[] {

@@ -96,7 +96,7 @@ export const scenarios = [
     changes: buildSaveChanges({
       favoritePractice: [buildRecord('favoritePractice', { id: 'makingRoom' })],
     }),
-    open: (page) => pressControls(page, 'Calm now', 'What helps me', 'Making room'),
+    open: (page) => pressControls(page, 'Calm now', 'What helps me', 'Make room for a feeling'),
     inView: ['Start the guide'],
   },
   { name: 'guides-reading', open: (page) => pressControls(page, 'Help now', /^Asking a doctor/) },

@@ -228,7 +228,8 @@ describe('making room step', () => {
 it('stores a session outside the lesson, and no progress', async () => {
   const favoritePractice = [buildRecord('favoritePractice', { id: 'makingRoom' })];
   const { repository } = await launchWithRecords({ favoritePractice });
-  for (const name of ['Calm now', 'What helps me', 'Making room']) await pressControl(name);
+  for (const name of ['Calm now', 'What helps me', 'Make room for a feeling'])
+    await pressControl(name);
   await playGuide(PAST_END_SEC);
 
   await pressControl('Done');
