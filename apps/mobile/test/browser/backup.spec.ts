@@ -5,17 +5,12 @@ import { expect } from '@playwright/test';
 
 import { buildSaveChanges, FIXTURE_RECORD_LISTS } from '../fixtures/records';
 import { dropFile } from './dropFile';
-import { test } from './fixtures';
-import {
-  getControl,
-  getText,
-  launchWithRecords,
-  listRecords,
-  pressControls,
-} from './previewDriver';
+import { scenarioTest as test } from './fixtures';
+import { getControl, getText, listRecords, pressControls } from './previewDriver';
+import { openScenario, VARIANTS } from './scenarios';
 
 test('a backup restores every record after Erase', async ({ page }) => {
-  await launchWithRecords(page, buildSaveChanges(FIXTURE_RECORD_LISTS));
+  await openScenario(page, { changes: buildSaveChanges(FIXTURE_RECORD_LISTS) }, VARIANTS.light);
   const download = page.waitForEvent('download');
   await pressControls(page, 'Settings', /^Move to a new phone/, 'Save a backup', /^Choose where/);
   const backupText = await readFile(await (await download).path(), 'utf8');

@@ -51,7 +51,10 @@ export const test = baseTest.extend({
   page: ({ page, baseURL }, runTest) => runMonitoredTest(page, baseURL, runTest),
 });
 
-/** Shares one loaded page per worker. Each test must start with openScenario, which resets the app. */
+/**
+ * Shares one loaded page per worker, since a new context costs more than most tests. Each test must
+ * start with openScenario, which resets the app.
+ */
 export const scenarioTest = baseTest.extend({
   workerPage: [
     async ({ browser }, runWorker, { project }) => {

@@ -1,9 +1,9 @@
 import { buildRecord, buildSaveChanges } from '../fixtures/records';
 
-import { test } from './fixtures';
+import { scenarioTest as test } from './fixtures';
 import { expectInView } from './inView';
-import { getControl, getText, launchWithRecords, pressControls } from './previewDriver';
-import { VARIANTS } from './scenarios';
+import { getControl, getText, pressControls } from './previewDriver';
+import { openScenario, VARIANTS } from './scenarios';
 
 const UNITED_STATES = buildSaveChanges({
   preferences: [buildRecord('preferences', { helplineCountry: 'US' })],
@@ -14,14 +14,14 @@ async function expectCrisisLineInView(page, name = '988 Suicide & Crisis Lifelin
   await expectInView(getControl(page, `Call ${name}`));
 }
 
-for (const { viewport, textScale } of [VARIANTS.light, VARIANTS.smallLight]) {
-  test.describe(`at ${viewport.width} by ${viewport.height}, text size ${textScale}`, () => {
-    test.use({ viewport });
+for (const variant of [VARIANTS.light, VARIANTS.smallLight]) {
+  const { viewport, textScale } = variant;
 
+  test.describe(`at ${viewport.width} by ${viewport.height}, text size ${textScale}`, () => {
     test('the crisis line is in view on returning from the reading on suicide', async ({
       page,
     }) => {
-      await launchWithRecords(page, UNITED_STATES, { textScale });
+      await openScenario(page, { changes: UNITED_STATES }, variant);
       await pressControls(
         page,
         'Help now',
@@ -34,7 +34,7 @@ for (const { viewport, textScale } of [VARIANTS.light, VARIANTS.smallLight]) {
     });
 
     test('the crisis line is in view after Help now in the Calm now sheet', async ({ page }) => {
-      await launchWithRecords(page, UNITED_STATES, { textScale });
+      await openScenario(page, { changes: UNITED_STATES }, variant);
       await pressControls(page, 'Help now', 'Calm now', 'Help now');
 
       await expectCrisisLineInView(page);
@@ -43,7 +43,7 @@ for (const { viewport, textScale } of [VARIANTS.light, VARIANTS.smallLight]) {
     test('the banner leads to the choice of country, and a choice to its line', async ({
       page,
     }) => {
-      await launchWithRecords(page, [], { textScale });
+      await openScenario(page, {}, variant);
       await pressControls(page, 'Journal', 'New entry');
       await page.getByRole('textbox').last().fill('I want to die');
       await pressControls(page, /Find someone to talk to$/);

@@ -2,20 +2,15 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
-import { test } from './fixtures';
+import { scenarioTest as test } from './fixtures';
 import { expectInView } from './inView';
-import {
-  getControl,
-  launchWithRecords,
-  openKeyboard,
-  openStep,
-  pressControls,
-} from './previewDriver';
+import { getControl, openKeyboard, openStep, pressControls } from './previewDriver';
+import { openScenario, VARIANTS } from './scenarios';
 
 const SMALL_SCREEN = { width: 320, height: 568 };
 
 test('a journal entry survives a reload, is found by search and is exported', async ({ page }) => {
-  await launchWithRecords(page);
+  await openScenario(page, {}, VARIANTS.light);
   await pressControls(page, 'Journal');
   for (const text of ['The roses are out. 🌹\nJosé planted them.', 'Soup for one.']) {
     await pressControls(page, 'New entry');
@@ -43,8 +38,7 @@ for (const [screenName, openScreen] of Object.entries({
   test(`the journal ${screenName} keeps its field, banner and Save above the keyboard`, async ({
     page,
   }) => {
-    await page.setViewportSize(SMALL_SCREEN);
-    await launchWithRecords(page, [], { textScale: 1.6 });
+    await openScenario(page, {}, { ...VARIANTS.smallLight, viewport: SMALL_SCREEN });
     await openScreen(page);
     await getControl(page, 'Your words').fill(`I want to die.${'\nAnother line.'.repeat(39)}`);
     await openKeyboard(page);

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { test } from './fixtures';
-import { getControl, getText, launchWithRecords } from './previewDriver';
+import { scenarioTest as test } from './fixtures';
+import { getControl, getText } from './previewDriver';
+import { openScenario, VARIANTS } from './scenarios';
 import { submitThought } from './scenarios/thoughts';
 
 const REFRAMED = 'I am noticing the thought that it was my fault';
@@ -15,7 +16,7 @@ async function dragLeaf(page, distance) {
 }
 
 test('dragging the leaf downstream floats it out of view', async ({ page }) => {
-  await launchWithRecords(page);
+  await openScenario(page, {}, VARIANTS.light);
   await submitThought(page, 'It was my fault');
   await dragLeaf(page, 140);
 
@@ -24,7 +25,7 @@ test('dragging the leaf downstream floats it out of view', async ({ page }) => {
 });
 
 test('the leaf does not move under reduce motion', async ({ page }) => {
-  await launchWithRecords(page, [], { reduceMotion: true });
+  await openScenario(page, { profile: { reduceMotion: true } }, VARIANTS.light);
   await submitThought(page, 'It was my fault');
   const initialBox = await getText(page, REFRAMED).boundingBox();
   await dragLeaf(page, 140);

@@ -1,19 +1,19 @@
 import { addDays, toLocalDate } from '@linden/shared';
 import { expect } from '@playwright/test';
 
-import { test } from './fixtures';
+import { scenarioTest as test } from './fixtures';
 import {
   getControl,
   getText,
   launchApp,
-  launchWithRecords,
   listRecords,
   openStep,
   pressControls,
 } from './previewDriver';
+import { openScenario, VARIANTS } from './scenarios';
 
 test('an action planned in Lesson 3 persists until its value is deleted', async ({ page }) => {
-  await launchWithRecords(page);
+  await openScenario(page, {}, VARIANTS.light);
   await openStep(page, 'L3S3');
   await pressControls(page, 'Family', 'Add an action for Family', /^Due date/);
   await getControl(page, 'Choose a date').fill(addDays(toLocalDate(new Date()), -1));
