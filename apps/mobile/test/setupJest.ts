@@ -6,10 +6,11 @@ jest.mock(
 );
 
 // React captures a stack trace for every element, and Jest raises Node's default limit to 100.
-Error.stackTraceLimit = 5;
+Error.stackTraceLimit = 10;
 
-// The preset wraps Date.now in a mock, which would record React's calls for every component.
-performance.now = Date.now;
+// React keeps this clock under fake timers. While it is constant, React captures those traces for
+// only 10,000 elements, and its scheduling does not depend on the machine's speed.
+performance.now = () => 0;
 
 // The expected times are on a 12-hour clock, whatever the machine's locale.
 Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {

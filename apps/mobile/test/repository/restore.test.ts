@@ -264,10 +264,16 @@ describe('any two sets of values and actions', () => {
       })
     );
 
+  // The properties share a seed, so each pair of inputs is restored only once.
+  const resultsByInput = new Map();
   const assertForAnyRestore = (assertResult) =>
     fc.assert(
       fc.asyncProperty(anyLists, anyLists, async (stored, incoming) => {
-        await assertResult({ stored, incoming, result: await restoreRecords(stored, incoming) });
+        const key = JSON.stringify([stored, incoming]);
+        if (!resultsByInput.has(key)) {
+          resultsByInput.set(key, await restoreRecords(stored, incoming));
+        }
+        await assertResult({ stored, incoming, result: resultsByInput.get(key) });
       }),
       { seed: 1 }
     );

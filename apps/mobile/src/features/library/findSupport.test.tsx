@@ -1,3 +1,4 @@
+/** @isolated The search index must not have been built by an earlier test file. */
 import { PRACTICES, READINGS } from '@linden/shared';
 import { enterText, launchWithRecords, openStep, pressControl } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';

@@ -1,0 +1,3 @@
+import { defineBatch } from './defineBatch';
+
+defineBatch(3);
