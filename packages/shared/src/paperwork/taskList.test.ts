@@ -141,8 +141,12 @@ it("keeps the backup's notes when the task was marked later on this phone", () =
     updatedAt: '2020-01-01T00:00:00.000Z',
   };
   const stored = buildTask('bank', { status: 'done' });
+  const { merge, combine } = paperworkRecords.paperworkTask.backup;
+  const kept = merge(stored, incoming, { now: stored.updatedAt });
 
-  expect(
-    paperworkRecords.paperworkTask.backup.merge(stored, incoming, { now: stored.updatedAt })
-  ).toMatchObject({ status: 'done', contactName: 'Priya', reference: 'B-7' });
+  expect(combine(kept, incoming)).toMatchObject({
+    status: 'done',
+    contactName: 'Priya',
+    reference: 'B-7',
+  });
 });
