@@ -1,19 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { buildRecord, buildSaveChanges } from '../fixtures/records';
-import { test } from './fixtures';
+import { scenarioTest as test } from './fixtures';
 import { expectInView } from './inView';
-import {
-  getControl,
-  getText,
-  launchWithRecords,
-  listRecords,
-  pressControls,
-} from './previewDriver';
+import { getControl, getText, listRecords, pressControls } from './previewDriver';
+import { openScenario, VARIANTS } from './scenarios';
 
 test('a word typed across the length limit moves whole to a new entry', async ({ page }) => {
   const keptText = 'word '.repeat(1999);
-  await launchWithRecords(page);
+  await openScenario(page, {}, VARIANTS.light);
   await pressControls(page, 'Journal', 'New entry');
   await getControl(page, 'Your words').fill(keptText);
   await page.keyboard.type('remember');
@@ -29,7 +24,11 @@ test('a word typed across the length limit moves whole to a new entry', async ({
 
 test('an overtyped entry goes back to its last save after a reload', async ({ page }) => {
   const entry = buildRecord('journalEntry', { text: 'The roses came out.' });
-  await launchWithRecords(page, buildSaveChanges({ journalEntry: [entry] }));
+  await openScenario(
+    page,
+    { changes: buildSaveChanges({ journalEntry: [entry] }) },
+    VARIANTS.light
+  );
   await pressControls(page, 'Journal', /The roses came out/);
   await getControl(page, 'Your words').fill('xyz');
   await pressControls(page, 'Help now');
@@ -41,7 +40,7 @@ test('an overtyped entry goes back to its last save after a reload', async ({ pa
 });
 
 test('Undo toasts do not cover the field of the next form', async ({ page }) => {
-  await launchWithRecords(page);
+  await openScenario(page, {}, VARIANTS.light);
   await pressControls(page, 'Journal', 'New entry');
   // Two toasts reach well into the field.
   for (const text of ['A quiet day.', 'A long night.']) {
@@ -55,8 +54,7 @@ test('Undo toasts do not cover the field of the next form', async ({ page }) => 
 
 test('an Undo toast does not cover the crisis line on a small screen', async ({ page }) => {
   const preferences = [buildRecord('preferences', { helplineCountry: 'US' })];
-  await page.setViewportSize({ width: 360, height: 640 });
-  await launchWithRecords(page, buildSaveChanges({ preferences }), { textScale: 1.6 });
+  await openScenario(page, { changes: buildSaveChanges({ preferences }) }, VARIANTS.smallLight);
   await pressControls(page, 'Journal', 'New entry');
   await getControl(page, 'Your words').fill('A quiet day.');
   await pressControls(page, 'Back', 'Discard');

@@ -1,21 +1,13 @@
 import { getNarrationScript } from '@linden/shared';
 import { expect } from '@playwright/test';
 
-import { test } from './fixtures';
+import { scenarioTest as test } from './fixtures';
 import { expectInView } from './inView';
-import {
-  getControl,
-  getText,
-  launchApp,
-  launchWithRecords,
-  listRecords,
-  openStep,
-  pressControls,
-} from './previewDriver';
+import { getControl, getText, listRecords, openStep, pressControls } from './previewDriver';
 import { openScenario, VARIANTS } from './scenarios';
 
 test('a body scan plays its recording and restores its region after a reload', async ({ page }) => {
-  await launchWithRecords(page);
+  await openScenario(page, {}, VARIANTS.light);
   await openStep(page, 'L1S4');
   await pressControls(page, 'Play');
   await getControl(page, /^0:0[2-9] of /).waitFor();
@@ -31,7 +23,6 @@ test('a body scan plays its recording and restores its region after a reload', a
 test('captions stay in view at one height, at the largest text on a small screen', async ({
   page,
 }) => {
-  await launchApp(page);
   await openScenario(page, {}, VARIANTS.smallLight);
   await pressControls(page, 'Calm now', 'Short body scan');
 
@@ -47,7 +38,6 @@ test('captions stay in view at one height, at the largest text on a small screen
 });
 
 test('the caption stays in view during a pause, at the largest text', async ({ page }) => {
-  await launchApp(page);
   await openScenario(page, {}, VARIANTS.smallLight);
   await pressControls(page, 'Calm now', 'Short body scan');
   await getControl(page, /^0:(?!00)\d\d of /).waitFor();
@@ -58,7 +48,6 @@ test('the caption stays in view during a pause, at the largest text', async ({ p
 });
 
 test('Show transcript brings the transcript into view on a small screen', async ({ page }) => {
-  await launchApp(page);
   await openScenario(page, {}, VARIANTS.smallLight);
 
   await pressControls(page, /^Hard moments/, /^The empty house/, 'Show transcript');
@@ -68,7 +57,6 @@ test('Show transcript brings the transcript into view on a small screen', async 
 });
 
 test('a hard moment shows Play without scrolling on a small screen', async ({ page }) => {
-  await launchApp(page);
   await openScenario(page, {}, VARIANTS.smallLight);
 
   await pressControls(page, /^Hard moments/, /^Someone said something hurtful/);
