@@ -1,4 +1,4 @@
-// Runs the same tests as jest.config.js, with the screen test files grouped into batches.
+// Runs every test except those of test:faults, with the screen test files grouped into batches.
 const path = require('node:path');
 
 const mobileConfig = require('./apps/mobile/jest.config');
@@ -16,7 +16,11 @@ module.exports = {
       ...mobileConfig,
       rootDir: path.join(__dirname, 'apps/mobile'),
       testMatch: [...mobileConfig.testMatch, '**/*.batch.ts'],
-      testPathIgnorePatterns: ['/node_modules/', ...listScreenTests().map(escapeRegExp)],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        '<rootDir>/test/(faults|model)/',
+        ...listScreenTests().map(escapeRegExp),
+      ],
     },
     nodeProject,
   ],

@@ -7,7 +7,8 @@ process.env.TZ = 'America/New_York';
 
 module.exports = {
   maxWorkers: Math.min(4, availableParallelism()),
-  testTimeout: 60_000,
+  // On an empty cache, the first test of a screen also compiles the app.
+  testTimeout: 120_000,
   projects: [
     '<rootDir>/apps/mobile',
     {

@@ -2,6 +2,8 @@ const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
 const APP_DIRECTORY = path.join(__dirname, '../..');
+/** Its tests belong to test:faults. */
+const MODEL_DIRECTORY = path.join(APP_DIRECTORY, 'test/model');
 const TEST_FILE_PATTERN = /\.test\.tsx?$/;
 /** Matches a test file that needs a sandbox of its own. */
 const ISOLATED_SOURCE_PATTERN = /jest\.mock\(|@jest-environment|@isolated/;
@@ -17,6 +19,7 @@ function listTestFiles(directoryName) {
 function listScreenTests() {
   return ['src', 'test']
     .flatMap(listTestFiles)
+    .filter((filePath) => !filePath.startsWith(MODEL_DIRECTORY))
     .sort()
     .map((filePath) => ({ filePath, source: readFileSync(filePath, 'utf8') }))
     .filter(({ source }) => source.includes("/appDriver'") && !ISOLATED_SOURCE_PATTERN.test(source))
