@@ -14,6 +14,7 @@ const BASE_INPUT = {
   estimatedLossDate: null,
   circumstanceIds: [],
   helpfulPractices: [],
+  hasStartedTaskList: false,
 };
 
 /** Returns one suggestion a day. checkIn, if given, is made on each of them. */
@@ -31,6 +32,17 @@ const listPieceIds = (...args) => listSuggestions(...args).map(({ pieceId }) => 
 test('three weeks after the death, the first suggestion is "The first weeks"', () => {
   expect(listPieceIds(1, { daysSinceLoss: 21 })).toEqual(['firstWeeks']);
 });
+
+test.each([
+  [false, true],
+  [true, false],
+])(
+  'with hasStartedTaskList %s, the task list is suggested: %s',
+  (hasStartedTaskList, isExpected) => {
+    const pieceIds = listPieceIds(30, { daysSinceLoss: 21, hasStartedTaskList });
+    expect(pieceIds.includes('thingsToSortOut')).toBe(isExpected);
+  }
+);
 
 describe.each([null, 21, 152, 1096])('at day count %s', (daysSinceLoss) => {
   test('a fortnight has ten different suggestions or more', () => {

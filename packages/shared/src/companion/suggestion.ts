@@ -44,6 +44,8 @@ interface SuggestionInput {
   estimatedLossDate: LocalDate | null;
   circumstanceIds: readonly CircumstanceId[];
   helpfulPractices: readonly Practice[];
+  /** Things to sort out is suggested only until the user has begun it. */
+  hasStartedTaskList: boolean;
 }
 
 interface Suggestion {
@@ -113,7 +115,7 @@ export function getSuggestion(input: SuggestionInput): Suggestion | undefined {
     ...PRACTICES.filter(
       ({ id, category }) => category !== 'night' && !RESERVED_PRACTICE_IDS.includes(id)
     ),
-    ...SUGGESTED_TOOLS,
+    ...SUGGESTED_TOOLS.filter(({ id }) => id !== 'thingsToSortOut' || !input.hasStartedTaskList),
   ]);
   const candidates = [...readings, ...activities];
   const dayIndex = Math.abs(countDaysBetween(input.startDate, today));

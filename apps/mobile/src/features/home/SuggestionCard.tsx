@@ -11,7 +11,12 @@ import { memo } from 'react';
 import { LinkCard } from '@/components/cards';
 import { PieceThumbnail, useOpenPiece } from '@/features/library';
 import { useSessionHistory } from '@/features/whatHelps';
-import { useProfile, useRecords } from '@/hooks';
+import { useProfile, useRecords, useRepositoryQuery } from '@/hooks';
+import type { Repository } from '@/services/repository/Repository';
+
+async function hasTaskListAnswer(repository: Repository): Promise<boolean> {
+  return (await repository.paperworkAnswer.count({}, 1)) > 0;
+}
 
 interface SuggestionCardProps {
   today: LocalDate;
@@ -27,6 +32,7 @@ export const SuggestionCard = memo(function SuggestionCard({
   const [lossDetails] = useRecords('lossDetails');
   const favorites = useRecords('favoritePractice');
   const sessions = useSessionHistory().data ?? [];
+  const taskListQuery = useRepositoryQuery(['paperworkAnswer'], hasTaskListAnswer);
   const startTime = lossDetails?.updatedAt ?? profile?.createdAt;
 
   const suggestion = getSuggestion({
@@ -36,6 +42,7 @@ export const SuggestionCard = memo(function SuggestionCard({
     estimatedLossDate: lossDetails?.estimatedLossDate ?? null,
     circumstanceIds: lossDetails?.circumstanceIds ?? [],
     helpfulPractices: listHelpfulPractices(favorites, sessions),
+    hasStartedTaskList: taskListQuery.data ?? false,
   });
   if (!suggestion) return null;
 
