@@ -97,7 +97,7 @@ export function useForm<Schemas extends FormSchemas>({
   const errors = showsErrors ? validateValues(schemas, values).errors : null;
   if (restoredDraft && !isDirty) setRestoredDraft(undefined);
 
-  // The notice can be scrolled out of view, so the start of a failure also shows a toast.
+  // The input can displace the notice from view, so the start of a failure also shows a toast.
   const hasAutosaveFailed = useStore(store, (state) => state.hasAutosaveFailed);
   const showsDraftFailure = useIsScreenVisible() && hasAutosaveFailed && isDirty;
   useEffect(() => {
@@ -146,7 +146,12 @@ export function useForm<Schemas extends FormSchemas>({
     notices: (
       <>
         {showsDraftFailure && (
-          <Notice icon="file-alert-outline" tintName="amber" message={DRAFT_FAILED_ADVICE} />
+          <Notice
+            icon="file-alert-outline"
+            tintName="amber"
+            message={DRAFT_FAILED_ADVICE}
+            isAnnounced
+          />
         )}
         {restoredDraft && (
           <DraftNotice

@@ -97,11 +97,7 @@ export function Page({
   }
 
   const content = isScrollable ? (
-    <PageScrollView
-      // Lets a hardware keyboard scroll a page that has no controls.
-      tabIndex={0}
-      contentContainerStyle={[styles.column, styles.content]}
-    >
+    <PageScrollView contentContainerStyle={[styles.column, styles.content]}>
       {title !== undefined && <PageTitle title={title} subtitle={subtitle} />}
       {children}
     </PageScrollView>

@@ -39,10 +39,7 @@ export function SavedThoughtsScreen({ navigation }: ScreenProps<'SavedThoughts'>
           <SavedThoughtCard note={item} onDelete={() => setNoteIdToDelete(item.id)} />
         )}
         emptyView={
-          <EmptyView
-            sceneId="emptyThoughts"
-            message="Thoughts that you save will appear here, from Lesson 2 or from the button below."
-          />
+          <EmptyView sceneId="emptyThoughts" message="Thoughts that you save will appear here." />
         }
       />
       <ConfirmDialog

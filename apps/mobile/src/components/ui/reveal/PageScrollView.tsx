@@ -85,6 +85,8 @@ export function PageScrollView({
     <ViewportHeightContext value={viewportHeight}>
       <ScrollView
         ref={scrollRef}
+        // Lets a hardware keyboard scroll a page that has no controls.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         onLayout={handleLayout}
         onScroll={handleScroll}
