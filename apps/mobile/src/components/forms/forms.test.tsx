@@ -152,7 +152,7 @@ describe('a draft that cannot be stored', () => {
   test('is reported', async () => {
     await failDraftWrite();
 
-    expect(screen.getByText('Your draft could not be kept.')).toBeOnTheScreen();
+    expect(screen.getByText('Draft not kept.')).toBeOnTheScreen();
     expect(screen.getByText(/^This is not stored yet/)).toBeVisible();
   });
 

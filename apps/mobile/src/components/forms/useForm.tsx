@@ -31,7 +31,8 @@ import { useDraft } from './useDraft';
 import { useFormControls } from './useFormControls';
 
 const DRAFT_INTERVAL_MS = 1000;
-const DRAFT_FAILED_MESSAGE = 'Your draft could not be kept.';
+// One line at the largest text size, so that the field still fits above the keyboard.
+const DRAFT_FAILED_MESSAGE = 'Draft not kept.';
 const DRAFT_FAILED_ADVICE =
   'This is not stored yet, and will be lost if Linden closes. Your phone may be full.';
 
