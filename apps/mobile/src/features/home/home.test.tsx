@@ -8,6 +8,7 @@ import {
   setAppState,
 } from '@test/appDriver';
 import { listPlayingAssets } from '@test/audioDriver';
+import { createFakeServices } from '@test/fakeServices';
 import { buildRecord } from '@test/fixtures/records';
 import { screen } from '@testing-library/react-native';
 
@@ -163,4 +164,19 @@ describe('a due action', () => {
 
     expect(screen.getByText('Post the card')).toBeVisible();
   });
+});
+
+test.each([
+  ['have loaded', 1, Promise.resolve([])],
+  ['are still loading', 0, new Promise(() => {})],
+])('when the other cards %s, Home has %i suggestions', async (_state, expectedCount, result) => {
+  const services = createFakeServices();
+  jest.spyOn(services.repository.journalEntry, 'list').mockReturnValue(result);
+  const lossDetails = buildRecord('lossDetails', {
+    estimatedLossDate: '2026-12-18',
+    updatedAt: new Date().toISOString(),
+  });
+  await launchWithRecords({ lossDetails: [lossDetails] }, services);
+
+  expect(screen.queryAllByText('The first weeks')).toHaveLength(expectedCount);
 });

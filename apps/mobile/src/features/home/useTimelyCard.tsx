@@ -81,7 +81,10 @@ export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
     invitation: isReturning && isInvitationOpen(homeSettings, estimatedLossDate, today) && (
       <InvitationCard today={today} isSettled={isSettled} />
     ),
-    suggestion: canSuggest && <SuggestionCard today={today} latestCheckIn={latestCheckIn} />,
+    // Shown earlier, it could be replaced under the user's finger by a card that is still loading.
+    suggestion: isSettled && canSuggest && (
+      <SuggestionCard today={today} latestCheckIn={latestCheckIn} />
+    ),
   });
 
   const waitingLetter = isLetterWaiting && letter && (
