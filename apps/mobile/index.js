@@ -38,6 +38,9 @@ const services = {
   shortcuts: createUrlShortcuts(),
 };
 
+// Opens while the first view is being set up. App repeats the call, and reports a failure.
+void Promise.allSettled([services.repository.open()]);
+
 const urlListener = listenForUrls((url) => {
   services.files.receiveUrl(url);
   services.shortcuts.receiveUrl(url);

@@ -58,6 +58,8 @@ const secondTabNotice = setTimeout(() => {
 // Only one tab can open the database, so each tab holds this lock until it closes.
 void navigator.locks.request('linden-database', () => {
   clearTimeout(secondTabNotice);
+  // As the phone's entry point does.
+  void Promise.allSettled([browserServices.repository.open()]);
   renderApp();
   createRootById('panel').render(<DeveloperPanel />);
   return new Promise(() => {});

@@ -1,10 +1,196 @@
-export * from './backup';
-export * from './care';
-export * from './companion';
-export * from './checkIns';
-export * from './content';
-export * from './drafts';
-export * from './findSupport';
+// By name, so that the phone evaluates a module on first use. `export *` would evaluate it at launch.
+export {
+  BACKUP_MIME_TYPE,
+  BACKUP_TYPES,
+  BACKUP_VERSION,
+  countRecords,
+  createLockedProfile,
+  formatQuantity,
+  getBackupFileName,
+  MAX_BACKUP_BYTES,
+  mergeBackup,
+  parseBackup,
+  readRecordLists,
+  serializeBackup,
+  summarizeRecords,
+  type Backup,
+  type ParseBackupResult,
+} from './backup';
+export {
+  AVOIDANCE_GUIDANCE,
+  AVOIDED_KINDS,
+  buildWeekItemDrop,
+  buildWeekItemSave,
+  canEditDoctorNote,
+  createDoctorPage,
+  createDoctorSummary,
+  DOCTOR_NOTE_GUIDANCE,
+  DOCTOR_QUESTIONS,
+  DOCTOR_REQUESTS,
+  doctorNoteFormSchemas,
+  findLatestAttempt,
+  getCheckInRange,
+  getWeekEndDate,
+  hasWeekEnded,
+  isAttemptOpen,
+  isCrisisAnswer,
+  isInEarlyMonths,
+  LOSS_PERIOD_PROMPT,
+  moveInOrder,
+  NOT_EASED_GUIDANCE,
+  NOT_EASED_MIN_MONTH_COUNT,
+  NOT_EASED_PARTS,
+  SUPERVISION_REASONS,
+  UNSORTED_RANK,
+  WEEK_GUIDANCE,
+  WEEK_SLOTS,
+  type DoctorQuestion,
+  type DoctorSummary,
+  type NotEasedPartId,
+  type SummaryAnswer,
+  type SummarySection,
+  type Week,
+  type WeekEntry,
+} from './care';
+export {
+  appendNoteHistoryEntry,
+  CYCLE_DAYS,
+  DAY_PLAN_QUESTIONS,
+  EARLY_MONTH_COUNT,
+  findWeeklyNote,
+  formatUpcomingDay,
+  getDueDateRange,
+  getNoteWeekStart,
+  getSuggestion,
+  getUpcomingDate,
+  hasNoteHistoryEntry,
+  INVITATION_DURATION_DAYS,
+  isHardDayNoteDue,
+  isInvitationOpen,
+  isWithinFirstVisit,
+  listDayPlanAnswers,
+  listSmallerVersions,
+  listSuggestedDateLabels,
+  LOW_MOOD_PIECE_IDS,
+  MAX_LOW_MOOD,
+  MAX_OVERDUE_DAYS,
+  MIN_REPEAT_INTERVAL_WEEKS,
+  moveDayPlan,
+  NOTE_PERIODS,
+  NOTICE_DAYS,
+  PIECE_IDS_BY_TAG,
+  replaceNameInDateLabel,
+  selectDueAction,
+  selectTimelyCard,
+  selectUpcomingDates,
+  selectWeeklyNote,
+  TIMELY_CARD_ORDER,
+  type UpcomingDate,
+} from './companion';
+export {
+  ACUTE_THRESHOLDS,
+  buildMoodSeries,
+  CHART_RANGES,
+  detectLowMoodPattern,
+  DISMISSAL_THRESHOLDS,
+  formatCalendarMonth,
+  formatMeanMood,
+  getCalendarMonthBounds,
+  getChartBounds,
+  getCheckInTime,
+  getLowMoodWindow,
+  getMoodChartStartDate,
+  isSupportDismissed,
+  listCalendarWeeks,
+  listTopTags,
+  LOW_MOOD_OFFER,
+  resolveCheckInMoment,
+  summarizeMoods,
+  SUSTAINED_THRESHOLDS,
+  toCalendarMonth,
+  type CalendarMonth,
+  type ChartPoint,
+  type ChartRange,
+  type CheckInMoment,
+  type LowMoodPattern,
+  type MomentChoices,
+  type MoodSeries,
+  type TagCount,
+} from './checkIns';
+export {
+  CALM_PRACTICES,
+  CIRCUMSTANCES,
+  CRISIS_GUIDANCE,
+  ELSEWHERE_GUIDANCE,
+  EMERGENCY_SIGNS_TEXT,
+  EMOTION_LABELS,
+  getDeclaredScene,
+  getLesson,
+  getNarrationScript,
+  getPractice,
+  getReading,
+  getStep,
+  getTopic,
+  HARD_MOMENTS,
+  JOURNAL_PROMPT_THEMES,
+  LEAF_EXERCISE,
+  LESSONS,
+  listNarrationScripts,
+  NIGHT_PRACTICES,
+  PRACTICES,
+  READINGS,
+  renderMessage,
+  renderTemplate,
+  SAFETY_BANNER_TEXT,
+  SAFETY_PLAN_PARTS,
+  splitParagraphs,
+  TOPICS,
+  VALUE_LABELS,
+  WEEKLY_NOTES,
+  type BodyRegion,
+  type CalmPractice,
+  type CalmPracticeId,
+  type FollowUp,
+  type HardMoment,
+  type JournalPromptTheme,
+  type Lesson,
+  type LessonId,
+  type Practice,
+  type PracticeId,
+  type Reading,
+  type ReadingId,
+  type SceneDeclaration,
+  type SceneId,
+  type Step,
+  type StepOfType,
+  type StepType,
+  type TemplateText,
+  type TopicId,
+  type WeeklyNote,
+} from './content';
+export {
+  areValuesEqual,
+  buildDraftDelete,
+  buildDraftSave,
+  createDraft,
+  findDraft,
+  getDraftId,
+  readDraftFields,
+  requireChoice,
+  UNKNOWN_SUBJECT,
+  validateValues,
+  type DraftKey,
+  type FormSchemas,
+  type FormValues,
+  type ValidValues,
+} from './drafts';
+export {
+  getPiece,
+  indexNextPieces,
+  listTopicSections,
+  searchPieces,
+  type Piece,
+} from './findSupport';
 export {
   COUNTRIES,
   findCountry,
@@ -16,36 +202,239 @@ export {
   type SupportCategory,
   type SupportService,
 } from './countries';
-export * from './paperwork';
+export {
+  buildTaskSave,
+  formatTaskList,
+  hasTimeLimit,
+  isTaskFinished,
+  isTaskListOffered,
+  isTaskPending,
+  listCountryNotes,
+  listTaskNotes,
+  listTaskQuestions,
+  listTasks,
+  listTimeLimitedTasks,
+  listUnansweredQuestions,
+  selectNextTasks,
+  TASK_PERIOD_LABELS,
+  TASK_PERIODS,
+  TASK_STATUS_LABELS,
+  TIME_LIMIT_CAVEAT,
+  TIME_LIMIT_LABEL,
+  UNSURE_ANSWER_ID,
+  type CountryNote,
+  type ListedTask,
+  type TaskDeclaration,
+  type TaskListInput,
+  type TaskPeriod,
+  type TaskStatus,
+} from './paperwork';
 export { html, PRINTING_ADVICE, type Html } from './printable';
 export { getRecordingTiming, NIGHT_SOUNDS, type NightSound } from './recordings';
-export * from './records';
-export * from './remembering';
-export * from './rules/actions';
-export * from './rules/backupOffer';
-export * from './rules/breathingPhase';
-export * from './rules/dateLabels';
-export * from './rules/exercises';
-export * from './rules/exerciseSession';
-export * from './rules/exerciseTimer';
-export * from './rules/greeting';
-export * from './rules/initials';
-export * from './rules/journalEntry';
-export * from './rules/journalExport';
-export * from './rules/journalOverflow';
-export * from './rules/localDate';
-export * from './rules/lossPeriods';
-export * from './rules/moods';
-export * from './rules/narrationCues';
-export * from './rules/nightQueue';
-export * from './rules/phoneNumber';
-export * from './rules/playbackItem';
-export * from './rules/practiceHistory';
-export * from './rules/progress';
-export * from './rules/reframeThought';
-export * from './rules/reminders';
-export * from './rules/safetyPlan';
-export * from './rules/search';
-export * from './rules/time';
-export * from './rules/values';
-export * from './safety';
+export {
+  applyChangeToTables,
+  BREATHING_DURATIONS_MIN,
+  BREATHING_PATTERNS,
+  CHECK_IN_TAGS,
+  createRecordId,
+  createRecordLists,
+  createSliceReporter,
+  dayPlanFields,
+  fieldSchemas,
+  forEachSlice,
+  formatCount,
+  getDeclaration,
+  getFieldError,
+  getRecordKey,
+  getRecordSchema,
+  getValueLabelKey,
+  isBlank,
+  isCachedType,
+  isValidField,
+  LAST_SAVE_FORM,
+  listAffectedTypes,
+  listSaveChanges,
+  listSettingResets,
+  listStrings,
+  listWriting,
+  MAX_LENGTH,
+  MAX_TEXT_SCALE,
+  MIN_TEXT_SCALE,
+  normalizeText,
+  parseRecord,
+  RECORD_REFERENCES,
+  RECORD_TYPES,
+  SAFETY_PLAN_SECTIONS,
+  scaleProgress,
+  SINGLETON_ID,
+  SLICE_SIZE,
+  tryParseRecord,
+  UPGRADES,
+  VERSION_2_UPGRADE,
+  yieldToEventLoop,
+  type Action,
+  type AnyRecord,
+  type ApproachAttempt,
+  type ApproachStep,
+  type AvoidedItem,
+  type CachedRecordType,
+  type CheckIn,
+  type CheckInTag,
+  type ColumnType,
+  type Conversion,
+  type DoctorNote,
+  type Draft,
+  type EntryKind,
+  type ExerciseSession,
+  type FieldName,
+  type ImportantDate,
+  type JournalEntry,
+  type PaperworkAnswer,
+  type PaperworkTask,
+  type PlaybackPosition,
+  type PlaybackSettings,
+  type Preferences,
+  type Profile,
+  type ProgressListener,
+  type RawRecordLists,
+  type RecordChange,
+  type RecordLists,
+  type RecordMap,
+  type RecordSave,
+  type RecordTables,
+  type RecordType,
+  type ReminderSetting,
+  type SafetyPlanItem,
+  type SettingFields,
+  type SettingsType,
+  type SliceReporter,
+  type StepProgress,
+  type SupportDismissal,
+  type ThoughtNote,
+  type TypeRebuiltInVersion2,
+  type Upgrade,
+  type Value,
+  type WeekItem,
+} from './records';
+export {
+  formatMemoryPage,
+  getDefaultReturnDate,
+  getPromptKind,
+  getRememberingTitle,
+  HARD_DAY_NOTE_PROMPT,
+  LETTER_STARTERS,
+  MEMORY_STARTER_THEMES,
+  renderStarter,
+  SELF_LETTER_PROMPT,
+} from './remembering';
+export { isActionOverdue, listCurrentActions, setActionStatus } from './rules/actions';
+export { BACKUP_OFFER_ENTRY_COUNT, getBackupOfferStartDate } from './rules/backupOffer';
+export { getBreathingPhase, type BreathingPhase } from './rules/breathingPhase';
+export { formatDayAndMonth, formatRelativeDate } from './rules/dateLabels';
+export {
+  BREATHING_EXERCISE,
+  findExercise,
+  getExerciseId,
+  MAKING_ROOM_EXERCISE,
+  type Exercise,
+} from './rules/exercises';
+export {
+  canContinueSession,
+  createExerciseSession,
+  makingRoomSchemas,
+} from './rules/exerciseSession';
+export {
+  advanceTimer,
+  pauseTimer,
+  resumeTimer,
+  startTimer,
+  type ExerciseTimer,
+} from './rules/exerciseTimer';
+export { getGreetingForHour, getTimeOfDay, isNightHour, type TimeOfDay } from './rules/greeting';
+export { getInitials } from './rules/initials';
+export {
+  createJournalEntry,
+  formatEntryDate,
+  getEntryTitle,
+  setEntryDate,
+} from './rules/journalEntry';
+export { formatJournalExport, getJournalExportFileName } from './rules/journalExport';
+export { extendRefusedText, splitIntoChunks, splitOverflow } from './rules/journalOverflow';
+export {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  formatDateWithWeekday,
+  formatLocalDate,
+  MONTH_NAMES,
+  parseLocalDate,
+  toLocalDate,
+  WEEKDAY_NAMES,
+  type LocalDate,
+} from './rules/localDate';
+export {
+  countMonthsSinceLoss,
+  estimateLossDate,
+  getLossPeriod,
+  LOSS_PERIODS,
+  type LossPeriod,
+} from './rules/lossPeriods';
+export {
+  calculateDailyMoods,
+  getMoodLabel,
+  GROUNDING_OFFER_DURATION_MS,
+  isRecentLowestMood,
+  MOODS,
+  roundMood,
+  type DailyMood,
+} from './rules/moods';
+export { createCaptionCues, createRegionCues, findActiveCue } from './rules/narrationCues';
+export { planNightQueue } from './rules/nightQueue';
+export { getDialString } from './rules/phoneNumber';
+export {
+  createPlaybackItem,
+  findSoundByAsset,
+  getPlayingTimeSec,
+  type PlaybackItem,
+} from './rules/playbackItem';
+export {
+  isHighIntensity,
+  listEasingExercises,
+  listHelpfulPractices,
+  listMarkedExercises,
+  MIN_HIGH_INTENSITY,
+} from './rules/practiceHistory';
+export {
+  completeStep,
+  countCompleteLessons,
+  findNextLesson,
+  findUnfinishedStep,
+  getContinueStep,
+  getLessonProgress,
+  getStepStatus,
+  type LessonProgress,
+  type ProgressStatus,
+} from './rules/progress';
+export { reframeThought } from './rules/reframeThought';
+export { getNextReminderDate } from './rules/reminders';
+export {
+  createContactDeleteChanges,
+  createContactSaveChanges,
+  createPlanItemAddChanges,
+  createPlanItemDeleteChanges,
+  formatPlanEntry,
+  formatSafetyPlan,
+  getPlanItemDraftKey,
+  isSamePlanEntry,
+  planEntrySchemas,
+  type PlanEntry,
+} from './rules/safetyPlan';
+export {
+  createSearchExcerpt,
+  foldForSearch,
+  listSearchTerms,
+  type ExcerptPart,
+} from './rules/search';
+export { formatLocalTime, formatMinutesSeconds, parseLocalTime, toLocalTime } from './rules/time';
+export { createValue, deduplicateValueLabels, findValueByLabel } from './rules/values';
+export { mentionsSelfHarm } from './safety';

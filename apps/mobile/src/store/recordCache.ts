@@ -22,10 +22,12 @@ export const EMPTY_CACHE = Object.fromEntries<unknown>(
 ) as RecordCache;
 
 export async function readCache(repository: Repository): Promise<RecordCache> {
+  // The phone's driver makes one round trip per query, and many of these tables are empty.
+  const storedTypes = await repository.listStoredTypes(CACHED_TYPES);
   const entries = await Promise.all(
-    CACHED_TYPES.map(async (type) => [type, await repository[type].list()])
+    storedTypes.map(async (type) => [type, await repository[type].list()])
   );
-  return Object.fromEntries(entries) as RecordCache;
+  return { ...EMPTY_CACHE, ...Object.fromEntries(entries) } as RecordCache;
 }
 
 function normalizeChange(change: RecordChange): RecordChange {

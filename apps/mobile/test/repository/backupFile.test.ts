@@ -1,8 +1,8 @@
 import {
   BACKUP_VERSION,
+  getRecordSchema,
   MAX_BACKUP_BYTES,
   parseBackup,
-  recordSchemas,
   serializeBackup,
   summarizeRecords,
 } from '@linden/shared';
@@ -74,7 +74,7 @@ describe('parseBackup', () => {
   });
 
   test('refuses a million empty records without validating one', async () => {
-    const validate = jest.spyOn(recordSchemas.checkIn, 'safeParse');
+    const validate = jest.spyOn(getRecordSchema('checkIn'), 'safeParse');
     const records = { ...backupJson.records, checkIn: Array(1_000_000).fill({}) };
     expect((await parseBackup(stringifyWith({ records }))).cause).toBe('altered');
     expect(validate).not.toHaveBeenCalled();

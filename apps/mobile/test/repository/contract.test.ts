@@ -31,6 +31,12 @@ describe.each([
 
   const saveRecord = (type, overrides) => repository[type].save(buildRecord(type, overrides));
 
+  test('lists only the requested types that have a record', async () => {
+    await saveRecord('value');
+    await saveRecord('checkIn');
+    expect(await repository.listStoredTypes(['profile', 'value'])).toEqual(['value']);
+  });
+
   describe.each(RECORD_TYPES)('%s collection', (type) => {
     const record = FIXTURE_RECORDS[type];
 

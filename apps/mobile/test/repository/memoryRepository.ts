@@ -120,6 +120,7 @@ export function createMemoryRepository(): Repository {
   return {
     ...Object.fromEntries(RECORD_TYPES.map((type) => [type, createCollection(type)])),
     open: async () => {},
+    listStoredTypes: async (types) => types.filter((type) => tables[type].size > 0),
     applyChanges,
     importChanges: applyChanges,
     readSnapshot: async (types) => ({

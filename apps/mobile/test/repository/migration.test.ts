@@ -31,6 +31,17 @@ test('a populated version 1 opens with every record', async () => {
   expect(await listAllRecords(repository)).toMatchObject(expectedLists);
 });
 
+test('a listener follows a migration that an earlier call to open started', async () => {
+  // Progress is reported only when a task has run long.
+  let nowMs = 0;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 100));
+  const onProgress = jest.fn();
+  await Promise.all([repository.open(), repository.open(onProgress)]);
+  clock.mockRestore();
+
+  expect(onProgress).toHaveBeenCalled();
+});
+
 test('an invalid row survives the migration', async () => {
   await driver.query({ sql: "UPDATE checkIn SET tags = '[' WHERE id = '00007'" });
   const { invalidRows } = await repository.readSnapshot(['checkIn']);

@@ -1,10 +1,10 @@
 /** @jest-environment ./test/repository/sqliteEnvironment.js */
 import {
   getDeclaration,
+  getRecordSchema,
   isCachedType,
   RECORD_REFERENCES,
   RECORD_TYPES,
-  recordSchemas,
 } from '@linden/shared';
 
 import { createSqlRepository } from '@/services/repository/sqlRepository';
@@ -18,7 +18,7 @@ beforeAll(() => repository.open());
 
 test.each(RECORD_TYPES)('table %s has the fields and nullability of its schema', async (type) => {
   const columns = await driver.query({ sql: `PRAGMA table_info(${type})` });
-  const fields = Object.entries(recordSchemas[type].shape);
+  const fields = Object.entries(getRecordSchema(type).shape);
   expect(new Map(columns.map(({ name, notnull }) => [name, notnull === 0]))).toEqual(
     new Map(fields.map(([name, schema]) => [name, schema.safeParse(null).success]))
   );

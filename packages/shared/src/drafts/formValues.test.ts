@@ -1,10 +1,10 @@
-import { fieldSchemas, recordSchemas } from '../records';
+import { fieldSchemas, getRecordSchema } from '../records';
 import { readDraftFields, requireChoice, validateValues } from './formValues';
 
 const SCHEMAS = {
-  mood: requireChoice(recordSchemas.checkIn.shape.mood, 'Choose one.'),
+  mood: requireChoice(getRecordSchema('checkIn').shape.mood, 'Choose one.'),
   phone: fieldSchemas.phone,
-  dueDate: recordSchemas.action.shape.dueDate,
+  dueDate: getRecordSchema('action').shape.dueDate,
 };
 
 describe('readDraftFields', () => {

@@ -39,7 +39,6 @@ interface BackupRules<Item> {
 }
 
 export interface RecordDeclaration<Item> {
-  schema: z.ZodType<Item, z.ZodTypeDef, unknown> & { shape: Record<string, z.ZodTypeAny> };
   key: FieldName<Item>;
   /** Sorts records from oldest to newest. The key breaks ties. */
   order: readonly FieldName<Item>[];
@@ -61,9 +60,18 @@ type Rules<Item> = Pick<RecordDeclaration<Item>, 'writingFields' | 'references' 
   columnTypes: ColumnTypes<Item>;
 };
 
+/** A factory, because zod is slow to build a schema and a launch needs few of them. */
+interface SchemaSource<Schema extends z.AnyZodObject = z.AnyZodObject> {
+  createSchema: () => Schema;
+}
+
+export type DeclaredRecord<Declaration extends SchemaSource> = z.infer<
+  ReturnType<Declaration['createSchema']>
+>;
+
 /** Checks the rules against the schema, and keeps the literal type of isCached. */
 export function declareRecord<Schema extends z.AnyZodObject, IsCached extends boolean>(
-  declaration: { schema: Schema; isCached: IsCached } & NoInfer<Rules<z.infer<Schema>>>
+  declaration: SchemaSource<Schema> & { isCached: IsCached } & NoInfer<Rules<z.infer<Schema>>>
 ) {
   return declaration;
 }
@@ -80,7 +88,7 @@ type SettingsRules<Item> = Pick<Rules<Item>, 'columnTypes' | 'writingFields'> & 
 export function declareSettings<Schema extends z.AnyZodObject>({
   mergeExceptions,
   ...declaration
-}: { schema: Schema } & NoInfer<SettingsRules<z.infer<Schema>>>) {
+}: SchemaSource<Schema> & NoInfer<SettingsRules<z.infer<Schema>>>) {
   const merge: MergeRule<z.infer<Schema>> = (stored, incoming, context) => ({
     ...mergeSettings(declaration.defaults, stored, incoming, context),
     ...mergeExceptions?.(stored, incoming),

@@ -43,57 +43,64 @@ export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
-function createTextSchema(maxLength: number, normalize: (text: string) => string) {
-  return z
-    .string()
-    .transform(normalize)
-    .refine(
-      (text) => text.length <= maxLength,
-      `There is room for ${formatCount(maxLength)} characters here.`
-    );
+const anyText = z.string();
+
+/** One transform with both checks: each chained refinement would slow every launch and backup. */
+function createTextSchema(
+  normalize: (text: string) => string,
+  maxLength: number,
+  blankMessage?: string
+) {
+  return anyText.transform((input, context) => {
+    const text = normalize(input);
+    if (text.length > maxLength) {
+      const message = `There is room for ${formatCount(maxLength)} characters here.`;
+      context.addIssue({ code: 'custom', message });
+    } else if (blankMessage !== undefined && isBlank(text)) {
+      context.addIssue({ code: 'custom', message: blankMessage });
+    }
+    return text;
+  });
 }
 
-function requireText(schema: z.ZodType<string>, blankMessage: string) {
-  return schema.refine((text) => !isBlank(text), blankMessage);
+/** Without blankMessage, the line may be blank. */
+function createLineSchema(maxLength: number, blankMessage?: string) {
+  return createTextSchema(normalizeLine, maxLength, blankMessage);
 }
-
-const labelSchema = createTextSchema(MAX_LENGTH.label, normalizeLine);
 
 /** Rules for typed input, shared by forms and record schemas. The messages are shown to the user. */
 export const fieldSchemas = {
-  nickname: createTextSchema(MAX_LENGTH.nickname, normalizeLine),
-  partnerName: createTextSchema(MAX_LENGTH.partnerName, normalizeLine),
-  checkInNote: createTextSchema(MAX_LENGTH.checkInNote, normalizeText),
-  doctorRequest: createTextSchema(MAX_LENGTH.doctorRequest, normalizeLine),
-  taskNote: createTextSchema(MAX_LENGTH.taskNote, normalizeLine),
-  journalText: requireText(
-    createTextSchema(MAX_LENGTH.journalText, normalizeText),
+  nickname: createLineSchema(MAX_LENGTH.nickname),
+  partnerName: createLineSchema(MAX_LENGTH.partnerName),
+  checkInNote: createTextSchema(normalizeText, MAX_LENGTH.checkInNote),
+  doctorRequest: createLineSchema(MAX_LENGTH.doctorRequest),
+  taskNote: createLineSchema(MAX_LENGTH.taskNote),
+  journalText: createTextSchema(
+    normalizeText,
+    MAX_LENGTH.journalText,
     'There is nothing to save yet. One word is enough.'
   ),
-  thoughtText: requireText(
-    createTextSchema(MAX_LENGTH.thoughtText, normalizeLine),
+  thoughtText: createLineSchema(
+    MAX_LENGTH.thoughtText,
     'Please write the thought first. A few words are enough.'
   ),
-  actionText: requireText(
-    createTextSchema(MAX_LENGTH.actionText, normalizeLine),
+  actionText: createLineSchema(
+    MAX_LENGTH.actionText,
     'Please write the action first. It can be very small.'
   ),
-  safetyPlanText: requireText(
-    createTextSchema(MAX_LENGTH.safetyPlanText, normalizeLine),
-    'Please write a few words first.'
-  ),
-  avoidanceText: requireText(
-    createTextSchema(MAX_LENGTH.avoidanceText, normalizeLine),
+  safetyPlanText: createLineSchema(MAX_LENGTH.safetyPlanText, 'Please write a few words first.'),
+  avoidanceText: createLineSchema(
+    MAX_LENGTH.avoidanceText,
     'Please write a few words, or choose an idea.'
   ),
-  taskTitle: requireText(
-    createTextSchema(MAX_LENGTH.taskTitle, normalizeLine),
+  taskTitle: createLineSchema(
+    MAX_LENGTH.taskTitle,
     'Please write what needs doing. A few words are enough.'
   ),
-  valueLabel: requireText(labelSchema, 'Please write a word for what matters to you.'),
-  emotion: requireText(labelSchema, 'Please choose a feeling, or write your own.'),
-  contactLabel: requireText(labelSchema, 'Please add a name, so you know who this is.'),
-  dateLabel: requireText(labelSchema, 'Please give this date a name.'),
+  valueLabel: createLineSchema(MAX_LENGTH.label, 'Please write a word for what matters to you.'),
+  emotion: createLineSchema(MAX_LENGTH.label, 'Please choose a feeling, or write your own.'),
+  contactLabel: createLineSchema(MAX_LENGTH.label, 'Please add a name, so you know who this is.'),
+  dateLabel: createLineSchema(MAX_LENGTH.label, 'Please give this date a name.'),
   phone: z
     .string()
     .transform(normalizePhoneNumber)

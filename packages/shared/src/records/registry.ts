@@ -1,3 +1,5 @@
+import type { z } from 'zod/v3';
+
 import { declarations } from './declarations';
 import type { RecordDeclaration, Reference } from './declareRecord';
 import type {
@@ -6,6 +8,7 @@ import type {
   RecordLists,
   RecordMap,
   RecordSave,
+  RecordSchemas,
   RecordType,
 } from './types';
 
@@ -19,9 +22,12 @@ export function isCachedType(type: RecordType): type is CachedRecordType {
   return declarations[type].isCached;
 }
 
-export const recordSchemas = Object.fromEntries(
-  RECORD_TYPES.map((type) => [type, declarations[type].schema])
-) as { [Type in RecordType]: (typeof declarations)[Type]['schema'] };
+const schemasByType: Partial<Record<RecordType, unknown>> = {};
+
+export function getRecordSchema<Type extends RecordType>(type: Type): RecordSchemas[Type] {
+  schemasByType[type] ??= declarations[type].createSchema();
+  return schemasByType[type] as RecordSchemas[Type];
+}
 
 export function getRecordKey(type: RecordType, record: AnyRecord): string {
   return record[declarations[type].key] as string;
@@ -29,7 +35,7 @@ export function getRecordKey(type: RecordType, record: AnyRecord): string {
 
 /** Returns the normalized record, or throws a ZodError. */
 export function parseRecord<Type extends RecordType>(type: Type, input: unknown): RecordMap[Type] {
-  return getDeclaration(type).schema.parse(input) as RecordMap[Type];
+  return getRecordSchema(type).parse(input) as RecordMap[Type];
 }
 
 /** Returns the normalized record, or null when input is invalid. */
@@ -37,7 +43,12 @@ export function tryParseRecord<Type extends RecordType>(
   type: Type,
   input: unknown
 ): RecordMap[Type] | null {
-  return (getDeclaration(type).schema.safeParse(input).data ?? null) as RecordMap[Type] | null;
+  return (getRecordSchema(type).safeParse(input).data ?? null) as RecordMap[Type] | null;
+}
+
+export function isValidField(type: RecordType, field: string, value: unknown): boolean {
+  const shape: Partial<z.ZodRawShape> = getRecordSchema(type).shape;
+  return shape[field]?.safeParse(value).success ?? false;
 }
 
 /** Types that are not in lists are empty. */

@@ -17,6 +17,10 @@ export function scaleProgress(
   return (fraction) => listener?.(start + fraction * (end - start));
 }
 
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 /** Await it after each slice of bulk work, with the number of records in that slice. */
 export type SliceReporter = (recordCount: number) => Promise<void>;
 
@@ -28,7 +32,7 @@ export function createSliceReporter(totalCount = 0, onProgress?: ProgressListene
     finishedCount += recordCount;
     if (Math.abs(Date.now() - taskStartTime) < MAX_TASK_DURATION_MS) return;
     onProgress?.(finishedCount < totalCount ? finishedCount / totalCount : 1);
-    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     taskStartTime = Date.now();
   };
 }

@@ -1,6 +1,5 @@
-import type { z } from 'zod/v3';
-
 import type { declarations } from './declarations';
+import type { DeclaredRecord } from './declareRecord';
 
 type Declarations = typeof declarations;
 
@@ -13,7 +12,11 @@ type TypesDeclaredWith<Rules> = {
 export type CachedRecordType = TypesDeclaredWith<{ isCached: true }>;
 export type SettingsType = TypesDeclaredWith<{ defaults: object }>;
 
-export type RecordMap = { [Type in RecordType]: z.infer<Declarations[Type]['schema']> };
+export type RecordMap = { [Type in RecordType]: DeclaredRecord<Declarations[Type]> };
+
+export type RecordSchemas = {
+  [Type in RecordType]: ReturnType<Declarations[Type]['createSchema']>;
+};
 
 export type RecordLists = { [Type in RecordType]: RecordMap[Type][] };
 

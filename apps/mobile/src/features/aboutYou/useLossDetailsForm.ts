@@ -2,8 +2,8 @@ import {
   estimateLossDate,
   fieldSchemas,
   getLossPeriod,
+  getRecordSchema,
   isBlank,
-  recordSchemas,
   replaceNameInDateLabel,
   SINGLETON_ID,
   type LossPeriod,
@@ -17,8 +17,8 @@ import type { RecordCache } from '@/store';
 
 const SCHEMAS = {
   partnerName: fieldSchemas.partnerName,
-  estimatedLossDate: recordSchemas.lossDetails.shape.estimatedLossDate,
-  circumstanceIds: recordSchemas.lossDetails.shape.circumstanceIds,
+  estimatedLossDate: getRecordSchema('lossDetails').shape.estimatedLossDate,
+  circumstanceIds: getRecordSchema('lossDetails').shape.circumstanceIds,
 };
 
 function buildChanges(fields: ValidValues<typeof SCHEMAS>, cache: RecordCache): RecordChange[] {

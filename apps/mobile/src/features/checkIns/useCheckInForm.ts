@@ -1,8 +1,8 @@
 import {
   CHECK_IN_TAGS,
   fieldSchemas,
+  getRecordSchema,
   isBlank,
-  recordSchemas,
   requireChoice,
   resolveCheckInMoment,
   toLocalDate,
@@ -18,7 +18,7 @@ import { useForm } from '@/components/forms';
 
 /** originalDate stays valid even when travel or a wrong clock has put it after today. */
 function createSchemas(originalDate: LocalDate | undefined) {
-  const { mood, tags, localDate, localTime } = recordSchemas.checkIn.shape;
+  const { mood, tags, localDate, localTime } = getRecordSchema('checkIn').shape;
   const isAllowedDate = (date: LocalDate) =>
     date === originalDate || date <= toLocalDate(new Date());
   return {

@@ -2,7 +2,7 @@ import {
   createValue,
   fieldSchemas,
   findValueByLabel,
-  recordSchemas,
+  getRecordSchema,
   requireChoice,
   setActionStatus,
   type Action,
@@ -23,7 +23,7 @@ export const ACTION_SAVED_MESSAGE = 'Saved in Journal, under Values & Actions.';
 
 const SCHEMAS = {
   text: fieldSchemas.actionText,
-  dueDate: recordSchemas.action.shape.dueDate,
+  dueDate: getRecordSchema('action').shape.dueDate,
   valueLabel: requireChoice(fieldSchemas.valueLabel, 'Please tap a word to keep it under.'),
 };
 

@@ -2,6 +2,8 @@
  * Converts between text and base64-encoded UTF-8 with the engine's built-ins. The `utf8` mode of
  * react-native-fs does the same in JavaScript, in one task that takes seconds per megabyte.
  */
+import { yieldToEventLoop } from '@linden/shared';
+
 import { InvalidUtf8Error } from './FileService';
 
 declare function atob(base64: string): string;
@@ -12,10 +14,6 @@ export const SLICE_LENGTH = 256 * 1024;
 
 /** A lead byte at the end of a string, with fewer than three continuation bytes after it. */
 const TRAILING_SEQUENCE = /[\xc0-\xff][\x80-\xbf]{0,2}$/;
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** Yields at least one slice. Their bytes, concatenated, are the UTF-8 encoding of text. */
 export function* encodeBase64Slices(text: string): Generator<string> {

@@ -85,8 +85,13 @@ export interface DamagedFile {
 export type RecordCollections = { [Type in RecordType]: RecordCollection<RecordMap[Type]> };
 
 export interface Repository extends RecordCollections {
-  /** Opens and migrates the database. Idempotent, and can be called again after a rejection. */
+  /**
+   * Opens and migrates the database. Idempotent, and can be called again after a rejection.
+   * onMigrationProgress also follows a migration that an earlier call started.
+   */
   open(onMigrationProgress?: ProgressListener): Promise<void>;
+  /** Returns those of types that have at least one row. */
+  listStoredTypes<Type extends RecordType>(types: readonly Type[]): Promise<Type[]>;
   /** Applies all changes in one transaction. */
   applyChanges(changes: readonly RecordChange[]): Promise<void>;
   /** Like applyChanges, but in slices, and only for records that are already validated. */

@@ -13,13 +13,16 @@ type Task<Result> = (connection: SqlConnection) => Promise<Result>;
 export function createDatabase(driver: SqlDriver) {
   const damageListeners = new Set<() => void>();
   let opening: Promise<void> | null = null;
+  let progressListener: ProgressListener | undefined;
   let lastExclusiveTask: Promise<unknown> = Promise.resolve();
 
-  function openOnce(onProgress?: ProgressListener): Promise<void> {
-    opening ??= openDatabase(driver, onProgress).catch((error: unknown) => {
-      opening = null;
-      throw error;
-    });
+  function openOnce(): Promise<void> {
+    opening ??= openDatabase(driver, (fraction) => progressListener?.(fraction)).catch(
+      (error: unknown) => {
+        opening = null;
+        throw error;
+      }
+    );
     return opening;
   }
 
@@ -64,7 +67,10 @@ export function createDatabase(driver: SqlDriver) {
   };
   return {
     ...sharedConnection,
-    open: (onProgress?: ProgressListener) => enqueueShared(() => openOnce(onProgress)),
+    open: (onProgress?: ProgressListener) => {
+      progressListener = onProgress ?? progressListener;
+      return enqueueShared(openOnce);
+    },
     runExclusive: <Result>(task: Task<Result>) => enqueueExclusive(() => runWhenOpen(task)),
     erase: () => enqueueExclusive(eraseDatabase),
     rescue: (onProgress?: ProgressListener) =>

@@ -2,6 +2,7 @@ import {
   createRecordLists,
   createSliceReporter,
   getDeclaration,
+  isValidField,
   SLICE_SIZE,
   tryParseRecord,
   type AnyRecord,
@@ -140,6 +141,16 @@ export async function countRows(
   return Number(row?.count);
 }
 
+export async function listStoredTypes<Type extends RecordType>(
+  connection: SqlConnection,
+  types: readonly Type[]
+): Promise<Type[]> {
+  // An index could answer for a table whose own root page is damaged.
+  const columns = types.map((type) => `EXISTS (SELECT 1 FROM "${type}" NOT INDEXED) AS "${type}"`);
+  const [row] = await connection.query({ sql: `SELECT ${columns.join(', ')}` });
+  return types.filter((type) => row?.[type]);
+}
+
 /** Omits a group in which one of the fields is invalid. */
 export async function countRowsByFields(
   connection: SqlConnection,
@@ -147,7 +158,7 @@ export async function countRowsByFields(
   fields: readonly string[],
   conditions: readonly SqlCondition[]
 ): Promise<AnyRecord[]> {
-  const { schema, columnTypes } = getDeclaration(type);
+  const { columnTypes } = getDeclaration(type);
   const { sql, params } = joinConditions(conditions);
   const columns = quoteNames(fields);
   const rows = await connection.query({
@@ -157,9 +168,7 @@ export async function countRowsByFields(
   });
   return rows
     .map((row) => decodeRow(row, columnTypes))
-    .filter((group) =>
-      fields.every((field) => schema.shape[field]?.safeParse(group[field]).success)
-    );
+    .filter((group) => fields.every((field) => isValidField(type, field, group[field])));
 }
 
 /** Reads every row of the types in slices, oldest first. The caller must exclude writes. */

@@ -1,4 +1,4 @@
-import { getDeclaration, type AnyRecord, type ColumnType, type RecordType } from '@linden/shared';
+import { getRecordSchema, type AnyRecord, type ColumnType, type RecordType } from '@linden/shared';
 
 import type { SqlRow, SqlStatement, SqlValue } from './SqlDriver';
 
@@ -9,7 +9,7 @@ export function quoteNames(names: readonly string[]): string {
 
 /** A record type's table has its name, and one column for each of its fields. */
 export function listColumns(type: RecordType): string[] {
-  return Object.keys(getDeclaration(type).schema.shape);
+  return Object.keys(getRecordSchema(type).shape);
 }
 
 export function encodeValue(value: unknown): SqlValue {

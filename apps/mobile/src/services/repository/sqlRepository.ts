@@ -16,6 +16,7 @@ import {
   getRecord,
   listRecordPage,
   listRecords,
+  listStoredTypes,
   readSnapshot,
 } from './reads';
 import type { RecordCollection, RecordCollections, Repository } from './Repository';
@@ -48,6 +49,7 @@ export function createSqlRepository(driver: SqlDriver): Repository {
   return {
     ...collections,
     open: database.open,
+    listStoredTypes: (types) => listStoredTypes(database, types),
     applyChanges: (changes) => applyChanges(database, changes),
     importChanges: (changes, onProgress) =>
       database.runExclusive((connection) => importChanges(connection, changes, onProgress)),

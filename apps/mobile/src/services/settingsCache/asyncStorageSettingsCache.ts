@@ -1,4 +1,4 @@
-import { recordSchemas } from '@linden/shared';
+import { getRecordSchema } from '@linden/shared';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { SettingsCache } from './SettingsCache';
@@ -7,7 +7,7 @@ const STORAGE_KEY = 'settings';
 
 const storage = createAsyncStorage('linden');
 
-const cachedSettingsSchema = recordSchemas.profile.pick({
+const cachedSettingsSchema = getRecordSchema('profile').pick({
   textScale: true,
   reduceMotion: true,
   appearance: true,

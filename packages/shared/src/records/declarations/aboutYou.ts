@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { CIRCUMSTANCES, type CircumstanceId } from '../../content/circumstances';
 import { id, localDate, shortText, singletonFields, timestamp } from '../commonFields';
-import { declareRecord, declareSettings } from '../declareRecord';
+import { declareRecord, declareSettings, type DeclaredRecord } from '../declareRecord';
 import { fieldSchemas, MAX_LENGTH } from '../fields';
 import { combineTexts, keepNewer } from '../mergeRules';
 import { getValueLabelKey } from '../valueLabelKey';
@@ -35,31 +35,33 @@ function combinePlans(kept: StoredPlan, dropped: StoredPlan): StoredPlan {
 
 export const aboutYouRecords = {
   lossDetails: declareSettings({
-    schema: z.object({
-      ...singletonFields,
-      partnerName: fieldSchemas.partnerName.nullable(),
-      /** Derived from "about how long ago", so that the answer ages. Never shown as a date. */
-      estimatedLossDate: localDate.nullable(),
-      circumstanceIds: z.array(circumstanceId).max(CIRCUMSTANCES.length),
-    }),
+    createSchema: () =>
+      z.object({
+        ...singletonFields,
+        partnerName: fieldSchemas.partnerName.nullable(),
+        /** Derived from "about how long ago", so that the answer ages. Never shown as a date. */
+        estimatedLossDate: localDate.nullable(),
+        circumstanceIds: z.array(circumstanceId).max(CIRCUMSTANCES.length),
+      }),
     defaults: { partnerName: null, estimatedLossDate: null, circumstanceIds: [] },
     columnTypes: { circumstanceIds: 'json' },
     writingFields: ['partnerName'],
   }),
 
   importantDate: declareRecord({
-    schema: z.object({
-      id,
-      label: fieldSchemas.dateLabel,
-      /** Recurs yearly on this month and day. */
-      date: localDate,
-      /** The occurrence whose offer on Home was dismissed. */
-      dismissedOccurrence: localDate.nullable(),
-      /** Applies to one occurrence only. */
-      plan: dayPlanSchema,
-      createdAt: timestamp,
-      updatedAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        id,
+        label: fieldSchemas.dateLabel,
+        /** Recurs yearly on this month and day. */
+        date: localDate,
+        /** The occurrence whose offer on Home was dismissed. */
+        dismissedOccurrence: localDate.nullable(),
+        /** Applies to one occurrence only. */
+        plan: dayPlanSchema,
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      }),
     key: 'id',
     order: ['createdAt'],
     columnTypes: { plan: 'json' },
@@ -74,4 +76,4 @@ export const aboutYouRecords = {
   }),
 };
 
-export type ImportantDate = z.infer<typeof aboutYouRecords.importantDate.schema>;
+export type ImportantDate = DeclaredRecord<typeof aboutYouRecords.importantDate>;

@@ -6,7 +6,7 @@ import { declareRecord } from '../declareRecord';
 export const backupRecords = {
   /** Marks a setting that was changed back to its default, which a restore must then keep. */
   settingReset: declareRecord({
-    schema: z.object({ id, createdAt: timestamp }),
+    createSchema: () => z.object({ id, createdAt: timestamp }),
     key: 'id',
     order: [],
     columnTypes: {},

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { id, intensity, localDate, timestamp } from '../commonFields';
-import { declareRecord } from '../declareRecord';
+import { declareRecord, type DeclaredRecord } from '../declareRecord';
 import { fieldSchemas } from '../fields';
 import { keepNewer } from '../mergeRules';
 import { getValueLabelKey } from '../valueLabelKey';
@@ -22,17 +22,18 @@ const PLACEHOLDER_ITEM = {
 export const careRecords = {
   /** Holds only her answers. Check-in counts and changes are derived when it is shown. */
   doctorNote: declareRecord({
-    schema: z.object({
-      id,
-      estimatedLossDate: localDate.nullable(),
-      /** Answer ids by question id. A skipped question has no entry. */
-      answers: z.record(id, id),
-      /** The bundled questions that she wants to ask. */
-      requestIds: z.array(id),
-      customRequest: fieldSchemas.doctorRequest.nullable(),
-      localDate,
-      ...timestamps,
-    }),
+    createSchema: () =>
+      z.object({
+        id,
+        estimatedLossDate: localDate.nullable(),
+        /** Answer ids by question id. A skipped question has no entry. */
+        answers: z.record(id, id),
+        /** The bundled questions that she wants to ask. */
+        requestIds: z.array(id),
+        customRequest: fieldSchemas.doctorRequest.nullable(),
+        localDate,
+        ...timestamps,
+      }),
     key: 'id',
     order: ['localDate', 'createdAt'],
     columnTypes: { answers: 'json', requestIds: 'json' },
@@ -46,12 +47,13 @@ export const careRecords = {
 
   /** Links an action to one of the three slots of My week. The id is the slot's. */
   weekItem: declareRecord({
-    schema: z.object({
-      id: z.enum(['selfCare', 'contact', 'personal']),
-      actionId: id,
-      endDate: localDate,
-      updatedAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        id: z.enum(['selfCare', 'contact', 'personal']),
+        actionId: id,
+        endDate: localDate,
+        updatedAt: timestamp,
+      }),
     key: 'id',
     order: [],
     columnTypes: {},
@@ -62,14 +64,15 @@ export const careRecords = {
   }),
 
   avoidedItem: declareRecord({
-    schema: z.object({
-      id,
-      kind: z.enum(['place', 'object', 'activity']),
-      text: fieldSchemas.avoidanceText,
-      rank,
-      isRegained: z.boolean(),
-      ...timestamps,
-    }),
+    createSchema: () =>
+      z.object({
+        id,
+        kind: z.enum(['place', 'object', 'activity']),
+        text: fieldSchemas.avoidanceText,
+        rank,
+        isRegained: z.boolean(),
+        ...timestamps,
+      }),
     key: 'id',
     order: ['rank', 'createdAt'],
     columnTypes: { isRegained: 'boolean' },
@@ -83,7 +86,8 @@ export const careRecords = {
   }),
 
   approachStep: declareRecord({
-    schema: z.object({ id, itemId: id, text: fieldSchemas.avoidanceText, rank, ...timestamps }),
+    createSchema: () =>
+      z.object({ id, itemId: id, text: fieldSchemas.avoidanceText, rank, ...timestamps }),
     key: 'id',
     order: ['rank', 'createdAt'],
     columnTypes: {},
@@ -98,15 +102,16 @@ export const careRecords = {
   }),
 
   approachAttempt: declareRecord({
-    schema: z.object({
-      id,
-      stepId: id,
-      status: z.enum(['started', 'finished', 'stopped']),
-      intensityBefore: intensity,
-      intensityAfter: intensity.nullable(),
-      localDate,
-      ...timestamps,
-    }),
+    createSchema: () =>
+      z.object({
+        id,
+        stepId: id,
+        status: z.enum(['started', 'finished', 'stopped']),
+        intensityBefore: intensity,
+        intensityAfter: intensity.nullable(),
+        localDate,
+        ...timestamps,
+      }),
     key: 'id',
     order: ['createdAt'],
     columnTypes: {},
@@ -117,8 +122,8 @@ export const careRecords = {
   }),
 };
 
-export type DoctorNote = z.infer<typeof careRecords.doctorNote.schema>;
-export type WeekItem = z.infer<typeof careRecords.weekItem.schema>;
-export type AvoidedItem = z.infer<typeof careRecords.avoidedItem.schema>;
-export type ApproachStep = z.infer<typeof careRecords.approachStep.schema>;
-export type ApproachAttempt = z.infer<typeof careRecords.approachAttempt.schema>;
+export type DoctorNote = DeclaredRecord<typeof careRecords.doctorNote>;
+export type WeekItem = DeclaredRecord<typeof careRecords.weekItem>;
+export type AvoidedItem = DeclaredRecord<typeof careRecords.avoidedItem>;
+export type ApproachStep = DeclaredRecord<typeof careRecords.approachStep>;
+export type ApproachAttempt = DeclaredRecord<typeof careRecords.approachAttempt>;

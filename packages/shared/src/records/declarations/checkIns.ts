@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { id, localDate, localTime, singletonFields, timestamp } from '../commonFields';
-import { declareRecord } from '../declareRecord';
+import { declareRecord, type DeclaredRecord } from '../declareRecord';
 import { fieldSchemas } from '../fields';
 import { keepNewer } from '../mergeRules';
 
@@ -17,17 +17,18 @@ export const CHECK_IN_TAGS = [
 
 export const checkInRecords = {
   checkIn: declareRecord({
-    schema: z.object({
-      id,
-      mood: z.number().int().min(1).max(5),
-      tags: z.array(z.enum(CHECK_IN_TAGS)).max(CHECK_IN_TAGS.length),
-      note: fieldSchemas.checkInNote.nullable(),
-      localDate,
-      /** Null when added for an earlier day without a time, and in version 1. */
-      localTime: localTime.nullable(),
-      at: timestamp,
-      updatedAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        id,
+        mood: z.number().int().min(1).max(5),
+        tags: z.array(z.enum(CHECK_IN_TAGS)).max(CHECK_IN_TAGS.length),
+        note: fieldSchemas.checkInNote.nullable(),
+        localDate,
+        /** Null when added for an earlier day without a time, and in version 1. */
+        localTime: localTime.nullable(),
+        at: timestamp,
+        updatedAt: timestamp,
+      }),
     key: 'id',
     order: ['localDate', 'at'],
     columnTypes: { tags: 'json' },
@@ -37,7 +38,7 @@ export const checkInRecords = {
   }),
   /** Her latest "Not now" to Home's offer of help. The pattern behind the offer is never stored. */
   supportDismissal: declareRecord({
-    schema: z.object({ ...singletonFields, localDate }),
+    createSchema: () => z.object({ ...singletonFields, localDate }),
     key: 'id',
     order: [],
     columnTypes: {},
@@ -47,6 +48,6 @@ export const checkInRecords = {
   }),
 };
 
-export type CheckIn = z.infer<typeof checkInRecords.checkIn.schema>;
+export type CheckIn = DeclaredRecord<typeof checkInRecords.checkIn>;
 export type CheckInTag = CheckIn['tags'][number];
-export type SupportDismissal = z.infer<typeof checkInRecords.supportDismissal.schema>;
+export type SupportDismissal = DeclaredRecord<typeof checkInRecords.supportDismissal>;

@@ -2,21 +2,22 @@ import { z } from 'zod/v3';
 
 import { mergeNoteHistories } from '../../companion/noteHistory';
 import { id, localDate, singletonFields } from '../commonFields';
-import { declareSettings } from '../declareRecord';
+import { declareSettings, type DeclaredRecord } from '../declareRecord';
 
 export const companionRecords = {
   /** One singleton, so that Home adds one query to the launch. */
   homeSettings: declareSettings({
-    schema: z.object({
-      ...singletonFields,
-      weeklyNotesEnabled: z.boolean(),
-      /** Bounded by the number of notes, because showing a note removes its earlier entries. */
-      noteHistory: z.array(z.object({ noteId: id, weekStart: localDate })),
-      keptNoteIds: z.array(id),
-      /** The day on which Home first showed the invitation to About you. */
-      invitationDate: localDate.nullable(),
-      invitationClosed: z.boolean(),
-    }),
+    createSchema: () =>
+      z.object({
+        ...singletonFields,
+        weeklyNotesEnabled: z.boolean(),
+        /** Bounded by the number of notes, because showing a note removes its earlier entries. */
+        noteHistory: z.array(z.object({ noteId: id, weekStart: localDate })),
+        keptNoteIds: z.array(id),
+        /** The day on which Home first showed the invitation to About you. */
+        invitationDate: localDate.nullable(),
+        invitationClosed: z.boolean(),
+      }),
     defaults: {
       weeklyNotesEnabled: true,
       noteHistory: [],
@@ -38,4 +39,4 @@ export const companionRecords = {
   }),
 };
 
-export type HomeSettings = z.infer<typeof companionRecords.homeSettings.schema>;
+export type HomeSettings = DeclaredRecord<typeof companionRecords.homeSettings>;

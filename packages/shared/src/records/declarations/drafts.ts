@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { id, localDate, shortText, timestamp } from '../commonFields';
-import { declareRecord } from '../declareRecord';
+import { declareRecord, type DeclaredRecord } from '../declareRecord';
 import { MAX_LENGTH } from '../fields';
 import { keepNewer } from '../mergeRules';
 
@@ -13,14 +13,15 @@ const scalar = z.union([z.string().max(MAX_LENGTH.journalText), z.number(), z.bo
 export const draftRecords = {
   /** Every field of one form, for the record, value, section, step or day in subject. */
   draft: declareRecord({
-    schema: z.object({
-      id: shortText,
-      form: id,
-      subject: shortText,
-      fields: z.record(z.union([scalar, z.array(scalar)])),
-      localDate,
-      updatedAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        id: shortText,
+        form: id,
+        subject: shortText,
+        fields: z.record(z.union([scalar, z.array(scalar)])),
+        localDate,
+        updatedAt: timestamp,
+      }),
     key: 'id',
     order: ['updatedAt'],
     columnTypes: { fields: 'json' },
@@ -30,4 +31,4 @@ export const draftRecords = {
   }),
 };
 
-export type Draft = z.infer<typeof draftRecords.draft.schema>;
+export type Draft = DeclaredRecord<typeof draftRecords.draft>;

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { getDialString } from '../../rules/phoneNumber';
 import { id, timestamp } from '../commonFields';
-import { declareRecord } from '../declareRecord';
+import { declareRecord, type DeclaredRecord } from '../declareRecord';
 import { fieldSchemas } from '../fields';
 import { keepNewer } from '../mergeRules';
 import { getValueLabelKey } from '../valueLabelKey';
@@ -18,13 +18,14 @@ export const SAFETY_PLAN_SECTIONS = [
 
 export const helpRecords = {
   crisisContact: declareRecord({
-    schema: z.object({
-      id,
-      label: fieldSchemas.contactLabel,
-      phone: fieldSchemas.phone,
-      createdAt: timestamp,
-      updatedAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        id,
+        label: fieldSchemas.contactLabel,
+        phone: fieldSchemas.phone,
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      }),
     key: 'id',
     order: ['createdAt'],
     columnTypes: {},
@@ -38,14 +39,15 @@ export const helpRecords = {
   }),
 
   safetyPlanItem: declareRecord({
-    schema: z.object({
-      id,
-      section: z.enum(SAFETY_PLAN_SECTIONS),
-      text: fieldSchemas.safetyPlanText,
-      phone: fieldSchemas.phone.nullable(),
-      createdAt: timestamp,
-      updatedAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        id,
+        section: z.enum(SAFETY_PLAN_SECTIONS),
+        text: fieldSchemas.safetyPlanText,
+        phone: fieldSchemas.phone.nullable(),
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      }),
     key: 'id',
     order: ['createdAt'],
     columnTypes: {},
@@ -60,5 +62,5 @@ export const helpRecords = {
   }),
 };
 
-export type CrisisContact = z.infer<typeof helpRecords.crisisContact.schema>;
-export type SafetyPlanItem = z.infer<typeof helpRecords.safetyPlanItem.schema>;
+export type CrisisContact = DeclaredRecord<typeof helpRecords.crisisContact>;
+export type SafetyPlanItem = DeclaredRecord<typeof helpRecords.safetyPlanItem>;

@@ -1,26 +1,27 @@
 import { z } from 'zod/v3';
 
 import { id, localDate, localTime, shortText, singletonFields, timestamp } from '../commonFields';
-import { declareRecord, declareSettings } from '../declareRecord';
+import { declareRecord, declareSettings, type DeclaredRecord } from '../declareRecord';
 import { fieldSchemas } from '../fields';
 import { getOriginalId, keepBothTexts, keepStored } from '../mergeRules';
 
 export const journalRecords = {
   journalEntry: declareRecord({
-    schema: z.object({
-      id,
-      stepId: id.nullable(),
-      prompt: shortText.nullable(),
-      kind: z.enum(['entry', 'memory', 'partnerLetter', 'selfLetter', 'hardDayNote']),
-      text: fieldSchemas.journalText,
-      localDate,
-      /** Null for an entry from version 1, or one dated to another day. */
-      localTime: localTime.nullable(),
-      /** The day from which Home offers a selfLetter. Null once she has put it away. */
-      returnDate: localDate.nullable(),
-      createdAt: timestamp,
-      updatedAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        id,
+        stepId: id.nullable(),
+        prompt: shortText.nullable(),
+        kind: z.enum(['entry', 'memory', 'partnerLetter', 'selfLetter', 'hardDayNote']),
+        text: fieldSchemas.journalText,
+        localDate,
+        /** Null for an entry from version 1, or one dated to another day. */
+        localTime: localTime.nullable(),
+        /** The day from which Home offers a selfLetter. Null once she has put it away. */
+        returnDate: localDate.nullable(),
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      }),
     key: 'id',
     order: ['localDate', 'createdAt'],
     columnTypes: {},
@@ -35,24 +36,26 @@ export const journalRecords = {
   }),
 
   rememberingSettings: declareSettings({
-    schema: z.object({
-      ...singletonFields,
-      isShown: z.boolean(),
-      hasSeenDictationTip: z.boolean(),
-    }),
+    createSchema: () =>
+      z.object({
+        ...singletonFields,
+        isShown: z.boolean(),
+        hasSeenDictationTip: z.boolean(),
+      }),
     defaults: { isShown: true, hasSeenDictationTip: false },
     columnTypes: { isShown: 'boolean', hasSeenDictationTip: 'boolean' },
     writingFields: [],
   }),
 
   thoughtNote: declareRecord({
-    schema: z.object({
-      id,
-      text: fieldSchemas.thoughtText,
-      reframed: shortText,
-      localDate,
-      createdAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        id,
+        text: fieldSchemas.thoughtText,
+        reframed: shortText,
+        localDate,
+        createdAt: timestamp,
+      }),
     key: 'id',
     order: ['createdAt'],
     columnTypes: {},
@@ -65,6 +68,6 @@ export const journalRecords = {
   }),
 };
 
-export type JournalEntry = z.infer<typeof journalRecords.journalEntry.schema>;
+export type JournalEntry = DeclaredRecord<typeof journalRecords.journalEntry>;
 export type EntryKind = JournalEntry['kind'];
-export type ThoughtNote = z.infer<typeof journalRecords.thoughtNote.schema>;
+export type ThoughtNote = DeclaredRecord<typeof journalRecords.thoughtNote>;

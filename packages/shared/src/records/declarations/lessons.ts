@@ -1,17 +1,18 @@
 import { z } from 'zod/v3';
 
 import { id, timestamp } from '../commonFields';
-import { declareRecord } from '../declareRecord';
+import { declareRecord, type DeclaredRecord } from '../declareRecord';
 import { isLaterTimestamp, keepNewer } from '../mergeRules';
 
 export const lessonRecords = {
   stepProgress: declareRecord({
-    schema: z.object({
-      stepId: id,
-      status: z.enum(['notStarted', 'inProgress', 'complete']),
-      completedAt: timestamp.nullable(),
-      updatedAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        stepId: id,
+        status: z.enum(['notStarted', 'inProgress', 'complete']),
+        completedAt: timestamp.nullable(),
+        updatedAt: timestamp,
+      }),
     key: 'stepId',
     order: ['updatedAt'],
     columnTypes: {},
@@ -37,4 +38,4 @@ export const lessonRecords = {
   }),
 };
 
-export type StepProgress = z.infer<typeof lessonRecords.stepProgress.schema>;
+export type StepProgress = DeclaredRecord<typeof lessonRecords.stepProgress>;

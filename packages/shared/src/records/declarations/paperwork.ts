@@ -1,24 +1,26 @@
 import { z } from 'zod/v3';
 
 import { id, timestamp } from '../commonFields';
-import { declareRecord } from '../declareRecord';
+import { declareRecord, type DeclaredRecord } from '../declareRecord';
 import { fieldSchemas, MAX_LENGTH } from '../fields';
 import { combineTexts, keepNewer } from '../mergeRules';
 
-const paperworkTaskSchema = z.object({
-  /** The id of a bundled task, or a generated id for a custom task. */
-  id,
-  /** Both are null for a bundled task. */
-  customTitle: fieldSchemas.taskTitle.nullable(),
-  customPeriod: z.enum(['thisWeek', 'thisMonth', 'canWait']).nullable(),
-  status: z.enum(['open', 'done', 'waiting', 'delegated', 'notNeeded']),
-  contactName: fieldSchemas.taskNote,
-  reference: fieldSchemas.taskNote,
-  createdAt: timestamp,
-  updatedAt: timestamp,
-});
+function createTaskSchema() {
+  return z.object({
+    /** The id of a bundled task, or a generated id for a custom task. */
+    id,
+    /** Both are null for a bundled task. */
+    customTitle: fieldSchemas.taskTitle.nullable(),
+    customPeriod: z.enum(['thisWeek', 'thisMonth', 'canWait']).nullable(),
+    status: z.enum(['open', 'done', 'waiting', 'delegated', 'notNeeded']),
+    contactName: fieldSchemas.taskNote,
+    reference: fieldSchemas.taskNote,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  });
+}
 
-export type PaperworkTask = z.infer<typeof paperworkTaskSchema>;
+export type PaperworkTask = z.infer<ReturnType<typeof createTaskSchema>>;
 
 /** Two createdAt values mean that each phone wrote its own notes, so neither corrects the other. */
 function combineTasks(kept: PaperworkTask, dropped: PaperworkTask): PaperworkTask {
@@ -36,7 +38,7 @@ function combineTasks(kept: PaperworkTask, dropped: PaperworkTask): PaperworkTas
 export const paperworkRecords = {
   /** The id is the question's. */
   paperworkAnswer: declareRecord({
-    schema: z.object({ id, answerId: id, updatedAt: timestamp }),
+    createSchema: () => z.object({ id, answerId: id, updatedAt: timestamp }),
     key: 'id',
     order: [],
     columnTypes: {},
@@ -46,7 +48,7 @@ export const paperworkRecords = {
   }),
 
   paperworkTask: declareRecord({
-    schema: paperworkTaskSchema,
+    createSchema: createTaskSchema,
     key: 'id',
     order: ['createdAt'],
     columnTypes: {},
@@ -60,4 +62,4 @@ export const paperworkRecords = {
   }),
 };
 
-export type PaperworkAnswer = z.infer<typeof paperworkRecords.paperworkAnswer.schema>;
+export type PaperworkAnswer = DeclaredRecord<typeof paperworkRecords.paperworkAnswer>;

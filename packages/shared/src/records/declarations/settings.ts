@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { id, localTime, singletonFields, timestamp } from '../commonFields';
-import { declareSettings } from '../declareRecord';
+import { declareSettings, type DeclaredRecord } from '../declareRecord';
 import { fieldSchemas, MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '../fields';
 
 const breathingDurationMin = z.union([z.literal(2), z.literal(3), z.literal(5)]);
@@ -10,16 +10,17 @@ export const BREATHING_PATTERNS = ['4-4', '4-6'] as const;
 
 export const settingsRecords = {
   profile: declareSettings({
-    schema: z.object({
-      ...singletonFields,
-      nickname: fieldSchemas.nickname.nullable(),
-      onboardingDone: z.boolean(),
-      textScale: z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE),
-      reduceMotion: z.boolean(),
-      appearance: z.enum(['system', 'light', 'dark']),
-      lockEnabled: z.boolean(),
-      createdAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        ...singletonFields,
+        nickname: fieldSchemas.nickname.nullable(),
+        onboardingDone: z.boolean(),
+        textScale: z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE),
+        reduceMotion: z.boolean(),
+        appearance: z.enum(['system', 'light', 'dark']),
+        lockEnabled: z.boolean(),
+        createdAt: timestamp,
+      }),
     defaults: {
       nickname: null,
       onboardingDone: false,
@@ -38,20 +39,21 @@ export const settingsRecords = {
 
   /** Separate from the profile because Help now writes here before Begin. */
   preferences: declareSettings({
-    schema: z.object({
-      ...singletonFields,
-      helplineCountry: z
-        .string()
-        .regex(/^([A-Z]{2}|other)$/)
-        .nullable(),
-      breathingDurationMin,
-      breathingPattern: z.enum(BREATHING_PATTERNS),
-      spokenCuesEnabled: z.boolean(),
-      vibrationEnabled: z.boolean(),
-      thoughtDisplayMode: z.enum(['stream', 'card']),
-      /** When a backup was last made or its offer last dismissed. */
-      backupPromptedAt: timestamp.nullable(),
-    }),
+    createSchema: () =>
+      z.object({
+        ...singletonFields,
+        helplineCountry: z
+          .string()
+          .regex(/^([A-Z]{2}|other)$/)
+          .nullable(),
+        breathingDurationMin,
+        breathingPattern: z.enum(BREATHING_PATTERNS),
+        spokenCuesEnabled: z.boolean(),
+        vibrationEnabled: z.boolean(),
+        thoughtDisplayMode: z.enum(['stream', 'card']),
+        /** When a backup was last made or its offer last dismissed. */
+        backupPromptedAt: timestamp.nullable(),
+      }),
     defaults: {
       helplineCountry: null,
       breathingDurationMin: 2,
@@ -66,19 +68,20 @@ export const settingsRecords = {
   }),
 
   reminderSetting: declareSettings({
-    schema: z.object({
-      ...singletonFields,
-      enabled: z.boolean(),
-      time: localTime,
-      days: z.array(z.number().int().min(0).max(6)).min(1).max(7),
-      scheduledIds: z.array(id),
-    }),
+    createSchema: () =>
+      z.object({
+        ...singletonFields,
+        enabled: z.boolean(),
+        time: localTime,
+        days: z.array(z.number().int().min(0).max(6)).min(1).max(7),
+        scheduledIds: z.array(id),
+      }),
     defaults: { enabled: false, time: '10:00', days: [0, 1, 2, 3, 4, 5, 6], scheduledIds: [] },
     columnTypes: { enabled: 'boolean', days: 'json', scheduledIds: 'json' },
     writingFields: [],
   }),
 };
 
-export type Profile = z.infer<typeof settingsRecords.profile.schema>;
-export type Preferences = z.infer<typeof settingsRecords.preferences.schema>;
-export type ReminderSetting = z.infer<typeof settingsRecords.reminderSetting.schema>;
+export type Profile = DeclaredRecord<typeof settingsRecords.profile>;
+export type Preferences = DeclaredRecord<typeof settingsRecords.preferences>;
+export type ReminderSetting = DeclaredRecord<typeof settingsRecords.reminderSetting>;

@@ -1,20 +1,21 @@
 import { z } from 'zod/v3';
 
 import { id, localDate, timestamp } from '../commonFields';
-import { declareRecord } from '../declareRecord';
+import { declareRecord, type DeclaredRecord } from '../declareRecord';
 import { fieldSchemas } from '../fields';
 import { keepNewer } from '../mergeRules';
 import { getValueLabelKey } from '../valueLabelKey';
 
 export const valueRecords = {
   value: declareRecord({
-    schema: z.object({
-      id,
-      label: fieldSchemas.valueLabel,
-      isCustom: z.boolean(),
-      createdAt: timestamp,
-      updatedAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        id,
+        label: fieldSchemas.valueLabel,
+        isCustom: z.boolean(),
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      }),
     key: 'id',
     order: ['createdAt'],
     columnTypes: { isCustom: 'boolean' },
@@ -28,18 +29,19 @@ export const valueRecords = {
   }),
 
   action: declareRecord({
-    schema: z.object({
-      id,
-      valueId: id,
-      /** The lesson step in which it was planned. Null when planned elsewhere, and in version 1. */
-      stepId: id.nullable(),
-      text: fieldSchemas.actionText,
-      dueDate: localDate.nullable(),
-      status: z.enum(['planned', 'done', 'dropped']),
-      doneAt: timestamp.nullable(),
-      createdAt: timestamp,
-      updatedAt: timestamp,
-    }),
+    createSchema: () =>
+      z.object({
+        id,
+        valueId: id,
+        /** The lesson step in which it was planned. Null when planned elsewhere, and in version 1. */
+        stepId: id.nullable(),
+        text: fieldSchemas.actionText,
+        dueDate: localDate.nullable(),
+        status: z.enum(['planned', 'done', 'dropped']),
+        doneAt: timestamp.nullable(),
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      }),
     key: 'id',
     order: ['createdAt'],
     columnTypes: {},
@@ -55,5 +57,5 @@ export const valueRecords = {
   }),
 };
 
-export type Value = z.infer<typeof valueRecords.value.schema>;
-export type Action = z.infer<typeof valueRecords.action.schema>;
+export type Value = DeclaredRecord<typeof valueRecords.value>;
+export type Action = DeclaredRecord<typeof valueRecords.action>;

@@ -1,8 +1,8 @@
 import {
   buildDraftDelete,
   fieldSchemas,
+  getRecordSchema,
   moveDayPlan,
-  recordSchemas,
   requireChoice,
   toLocalDate,
 } from '@linden/shared';
@@ -13,7 +13,7 @@ import { useRecords } from '@/hooks';
 import { getDayPlanDraftKey } from './useDayPlanForm';
 
 const SCHEMAS = {
-  date: requireChoice(recordSchemas.importantDate.shape.date, 'Please choose the day.'),
+  date: requireChoice(getRecordSchema('importantDate').shape.date, 'Please choose the day.'),
   label: fieldSchemas.dateLabel,
 };
 

@@ -6,11 +6,11 @@ import {
   createRecordId,
   fieldSchemas,
   findDraft,
+  getRecordSchema,
   getStepStatus,
   isBlank,
   LAST_SAVE_FORM,
   MAX_LENGTH,
-  recordSchemas,
   setEntryDate,
   splitIntoChunks,
   type DraftKey,
@@ -25,7 +25,7 @@ import type { RecordCache } from '@/store';
 
 const AUTOSAVE_INTERVAL_MS = 5000;
 
-const { shape } = recordSchemas.journalEntry;
+const { shape } = getRecordSchema('journalEntry');
 
 export const ENTRY_SCHEMAS = {
   text: fieldSchemas.journalText,

@@ -1,8 +1,8 @@
 import {
   buildTaskSave,
   fieldSchemas,
+  getRecordSchema,
   MAX_LENGTH,
-  recordSchemas,
   TASK_PERIOD_LABELS,
   TASK_PERIODS,
   type PaperworkTask,
@@ -17,7 +17,7 @@ import { getCustomTaskDraftKey } from './draftKeys';
 
 const SCHEMAS = {
   customTitle: fieldSchemas.taskTitle,
-  customPeriod: recordSchemas.paperworkTask.shape.customPeriod.unwrap(),
+  customPeriod: getRecordSchema('paperworkTask').shape.customPeriod.unwrap(),
 };
 
 interface CustomTaskFormProps {

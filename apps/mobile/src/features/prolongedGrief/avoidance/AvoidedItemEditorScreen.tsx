@@ -2,9 +2,9 @@ import {
   AVOIDANCE_GUIDANCE,
   AVOIDED_KINDS,
   fieldSchemas,
+  getRecordSchema,
   isBlank,
   MAX_LENGTH,
-  recordSchemas,
   requireChoice,
   UNSORTED_RANK,
   type AvoidedItem,
@@ -19,7 +19,7 @@ import { getItemDraftKey } from './draftKeys';
 
 const SCHEMAS = {
   text: fieldSchemas.avoidanceText,
-  kind: requireChoice(recordSchemas.avoidedItem.shape.kind, 'Please choose the nearest one.'),
+  kind: requireChoice(getRecordSchema('avoidedItem').shape.kind, 'Please choose the nearest one.'),
 };
 
 const IDEAS = AVOIDED_KINDS.flatMap(({ id, examples }) =>

@@ -1,9 +1,9 @@
 import {
   formatDateWithWeekday,
+  getRecordSchema,
   getWeekEndDate,
   hasWeekEnded,
   NOT_EASED_PARTS,
-  recordSchemas,
   WEEK_GUIDANCE,
   type LocalDate,
   type WeekEntry,
@@ -18,7 +18,7 @@ import { GuideButton } from '../GuideButton';
 import { EmptySlotCard, FilledSlotCard } from './SlotCards';
 import { useWeek, useWeekWriter } from './useWeek';
 
-const SLOT_IDS = recordSchemas.weekItem.shape.id.options;
+const SLOT_IDS = getRecordSchema('weekItem').shape.id.options;
 
 function isReviewDue(entries: readonly WeekEntry[], today: LocalDate): boolean {
   return entries.some(({ item }) => hasWeekEnded(item, today));
