@@ -27,3 +27,11 @@ test('a toast outlasts the sheet in which it appeared', async () => {
 
   expect(screen.getByLabelText('Undo')).toBeOnTheScreen();
 });
+
+test('a toast that is showing when a sheet opens is on screen once', async () => {
+  await launchWithRecords();
+  offerUndo();
+  await pressControl('Calm now');
+
+  expect(screen.getAllByLabelText('Undo', { includeHiddenElements: true })).toHaveLength(1);
+});

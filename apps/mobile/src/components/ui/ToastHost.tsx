@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { useIsLocked } from '@/hooks';
 import { dismissAllToasts, dismissToast, useActiveToasts, type ActiveToast } from '@/hooks/toast';
@@ -51,37 +52,14 @@ function ToastList() {
   );
 }
 
-const toastConfig: ToastConfig = {
-  // The library only moves a hidden toast off screen, where a screen reader would still find it.
-  info: ({ isVisible }) => isVisible && <ToastList />,
-};
-
 /** The library shows one toast at a time, so that one holds the whole list. */
-function updateVisibility(toasts: ActiveToast[]) {
-  if (toasts.length === 0) Toast.hide();
-  else Toast.show({ type: 'info', autoHide: false, onHide: dismissAllToasts });
-}
+const toastConfig: ToastConfig = { info: () => <ToastList /> };
 
-let hostCount = 0;
-
-/** A sheet mounts a second host, which the library uses until that one unmounts. */
-function registerHost() {
-  hostCount += 1;
-  const unsubscribe = useActiveToasts.subscribe((toasts) => updateVisibility(toasts));
-  return () => {
-    hostCount -= 1;
-    unsubscribe();
-    if (hostCount === 0) dismissAllToasts();
-    else updateVisibility(useActiveToasts.getState());
-  };
-}
-
-/** Shows toasts below the header, so that they never cover Help now. */
-export function ToastHost() {
+function ToastOverlay() {
   const toastTop = useToastTop();
   const { reduceMotion } = useAppTheme();
 
-  useEffect(() => registerHost(), []);
+  useEffect(() => Toast.show({ type: 'info', autoHide: false }), []);
 
   return (
     <Toast
@@ -92,6 +70,28 @@ export function ToastHost() {
       animationConfig={{ type: 'timing', duration: reduceMotion ? 0 : 200 }}
     />
   );
+}
+
+/** The mounted hosts, oldest first. A sheet covers the app's host, and so mounts its own. */
+const useHostIds = create<string[]>(() => []);
+
+function registerHost(hostId: string) {
+  useHostIds.setState((hostIds) => [...hostIds, hostId], true);
+  return () => {
+    useHostIds.setState((hostIds) => hostIds.filter((id) => id !== hostId), true);
+    if (useHostIds.getState().length === 0) dismissAllToasts();
+  };
+}
+
+/** Shows toasts below the header, so that they never cover Help now. */
+export function ToastHost() {
+  const hostId = useId();
+  const hasToasts = useActiveToasts((toasts) => toasts.length > 0);
+  const isShowing = useHostIds((hostIds) => hasToasts && hostIds.at(-1) === hostId);
+
+  useEffect(() => registerHost(hostId), [hostId]);
+
+  return isShowing && <ToastOverlay />;
 }
 
 const useStyles = createStyleHook(({ colors, isDark }) => ({
