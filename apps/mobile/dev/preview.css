@@ -144,8 +144,8 @@ body {
   visibility: hidden;
 }
 
-/* A covered screen keeps its layout, as on a phone. Otherwise its list collapses and loses its place. */
+/* A covered screen keeps its layout, as on a phone. Otherwise its list collapses and loses its offset. */
 #app [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

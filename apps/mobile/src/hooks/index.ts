@@ -14,6 +14,7 @@ export { useCloseScreen } from './useCloseScreen';
 export { useCommit } from './useCommit';
 export { useCurrentHour } from './useCurrentHour';
 export { useDebouncedValue } from './useDebouncedValue';
+export { useIsAfterFirstFrame } from './useIsAfterFirstFrame';
 export { useIsLocked } from './useIsLocked';
 export { useIsScreenVisible } from './useIsScreenVisible';
 export { useIsKeptAwake, useKeepAwake } from './useKeepAwake';

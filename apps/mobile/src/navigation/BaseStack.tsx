@@ -59,7 +59,12 @@ export function BaseStack({ children }: { children: ReactNode }) {
       <Stack.Screen name="HelpNow" getComponent={() => HelpNowScreen} />
       <Stack.Screen name="SupportServices" getComponent={() => SupportServicesScreen} />
       <Stack.Screen name="CalmNow" getComponent={() => CalmNowScreen} />
-      <Stack.Screen name="Breathing" getComponent={() => BreathingScreen} />
+      <Stack.Screen
+        name="Breathing"
+        getComponent={() => BreathingScreen}
+        // The first inhale has begun, and a slide would hide its cue for a third of a second.
+        options={{ animation: reduceMotion ? 'none' : 'fade', animationDuration: 150 }}
+      />
       <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
       <Stack.Screen name="Reading" getComponent={() => ReadingScreen} />
       <Stack.Screen name="DoctorHandOver" getComponent={() => DoctorHandOverScreen} />

@@ -1,6 +1,7 @@
+import { ClosedSheet } from '@/components/ui';
 import { IncomingBackupProvider } from '@/features/backup';
 import { StorageMonitor } from '@/features/recovery';
-import { useProfile } from '@/hooks';
+import { useIsAfterFirstFrame, useProfile } from '@/hooks';
 import { FirstLaunchScreen } from '@/screens/FirstLaunchScreen';
 
 import { BaseStack, ThemedNavigationContainer } from './BaseStack';
@@ -17,6 +18,11 @@ import { settingsScreens } from './groups/settings';
 import { supportScreens } from './groups/support';
 import { MainTabs } from './MainTabs';
 import { Stack } from './Stack';
+
+/** Prepares Calm now while the first screen is being read. */
+function SheetPreloader() {
+  return useIsAfterFirstFrame() && <ClosedSheet />;
+}
 
 // The groups use getComponent, so that inline requires load a screen's module on its first visit.
 export function MainStack() {
@@ -44,6 +50,7 @@ export function MainStack() {
         </BaseStack>
       </IncomingBackupProvider>
       <StorageMonitor />
+      <SheetPreloader />
     </ThemedNavigationContainer>
   );
 }

@@ -1,47 +1,12 @@
-import { getContinueStep } from '@linden/shared';
-import { useState } from 'react';
-
-import { Column, Page, Reveal } from '@/components/ui';
+import { Page } from '@/components/ui';
 import { CalmNowButton } from '@/features/breathing';
-import { CheckInPrompt, useLatestCheckIn } from '@/features/checkIns';
-import {
-  ContinueCard,
-  Greeting,
-  RevisitLessonsCard,
-  ShortcutGrid,
-  useTimelyCard,
-} from '@/features/home';
-import { WeeklyNoteCard } from '@/features/weeklyNotes';
-import { useCurrentHour, useRecords } from '@/hooks';
+import { HomeCards } from '@/features/home';
 
+/** The queries are in HomeCards, so that their results do not render the page's frame again. */
 export function HomeTab() {
-  const { today, hour, now } = useCurrentHour();
-  const [mountTime] = useState(now);
-  const latestCheckIn = useLatestCheckIn(today);
-  const nextStep = getContinueStep(useRecords('stepProgress'));
-  const { topCard, waitingLetter } = useTimelyCard(now, latestCheckIn);
-  // Check in is further down the page than the card that answers it.
-  const hasNewCheckIn =
-    latestCheckIn !== undefined && new Date(latestCheckIn.updatedAt) >= mountTime;
-
   return (
     <Page footer={<CalmNowButton />}>
-      <Column>
-        <Greeting today={today} hour={hour} />
-        {topCard && (
-          <Reveal isActive={hasNewCheckIn} trigger={latestCheckIn?.updatedAt}>
-            {topCard}
-          </Reveal>
-        )}
-        {nextStep && <ContinueCard step={nextStep} />}
-        <Column gap={8}>
-          <WeeklyNoteCard today={today} isHero={!nextStep} />
-          {waitingLetter}
-          <CheckInPrompt hasCheckedInToday={latestCheckIn?.localDate === today} />
-          <ShortcutGrid today={today} />
-          {!nextStep && <RevisitLessonsCard />}
-        </Column>
-      </Column>
+      <HomeCards />
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { useScrollHandlers, type ActionSheetRef } from 'react-native-actions-sheet';
 import { LegacyScrollView } from 'react-native-gesture-handler';
@@ -50,7 +50,7 @@ function OpenSheet({ title, onClose, footer, isInstant = false, children }: Shee
   const { colors, reduceMotion } = useAppTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
 
-  useEffect(() => sheetRef.current?.show(), []);
+  useLayoutEffect(() => sheetRef.current?.show(), []);
 
   return (
     <ActionSheet
@@ -93,6 +93,11 @@ export function ModalSheet({ isOpen, ...sheetProps }: SheetProps & { isOpen: boo
       <OpenSheet {...sheetProps} />
     </RevealContext>
   );
+}
+
+/** Renders nothing. Mounting it loads the sheet and animation libraries ahead of the first opening. */
+export function ClosedSheet() {
+  return <ActionSheet drawUnderStatusBar={false} keyboardHandlerEnabled={false} />;
 }
 
 const useStyles = createStyleHook(({ colors }) => ({

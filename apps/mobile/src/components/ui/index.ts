@@ -12,7 +12,7 @@ export { GlyphButton } from './GlyphButton';
 export { GroundingOffer } from './GroundingOffer';
 export { LinkRow, StaticRow, SwitchRow } from './ListRow';
 export { LoadingPage } from './LoadingPage';
-export { ModalSheet } from './ModalSheet';
+export { ClosedSheet, ModalSheet } from './ModalSheet';
 export { Notice } from './Notice';
 export { CheckboxList, RadioList } from './OptionList';
 export { Page, PageTitle } from './Page';

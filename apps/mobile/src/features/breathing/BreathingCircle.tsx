@@ -1,5 +1,6 @@
 import type { BreathingPhase, ExerciseTimer } from '@linden/shared';
 import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   cancelAnimation,
   Easing,
@@ -7,6 +8,8 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+
+import { useIsAfterFirstFrame } from '@/hooks';
 
 import { PetalRings } from './PetalRings';
 
@@ -22,7 +25,7 @@ interface BreathingCircleProps {
 }
 
 /** Follows the timer with one UI-thread animation per phase. */
-export function BreathingCircle({ phase, status }: BreathingCircleProps) {
+function AnimatedRings({ phase, status }: BreathingCircleProps) {
   const expansion = useSharedValue(0);
 
   const startTransition = useEffectEvent(() => {
@@ -45,3 +48,17 @@ export function BreathingCircle({ phase, status }: BreathingCircleProps) {
 
   return <PetalRings expansion={expansion} />;
 }
+
+export function BreathingCircle(props: BreathingCircleProps) {
+  // The animation and its forty SVG nodes would otherwise delay the first cue.
+  const isReady = useIsAfterFirstFrame();
+  return (
+    <View aria-hidden testID="breathing-circle" style={styles.frame}>
+      {isReady && <AnimatedRings {...props} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, minHeight: 160, maxHeight: 400, overflow: 'hidden' },
+});

@@ -1,5 +1,5 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -56,12 +56,9 @@ export const PetalRings = memo(function PetalRings({
 }: Pick<AnimatedLayerProps, 'expansion'>) {
   const { colors, tints, isDark, isNight } = useAppTheme();
   const highlightColor = getSceneColors('teal', isDark, isNight).light;
-  // Deferred, so that some forty SVG nodes do not delay the first cue.
-  const isReady = useDeferredValue(true, false);
-  if (!isReady) return <View style={styles.frame} />;
 
   return (
-    <View aria-hidden testID="breathing-circle" style={styles.frame}>
+    <>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
         <Circle r={98} fill={tints.teal.background} stroke={tints.teal.muted} strokeWidth={1} />
       </Svg>
@@ -91,10 +88,6 @@ export const PetalRings = memo(function PetalRings({
           <Leaves color="leafShade" placements={[[-4.5, 5.5, 40, 1.6]]} />
         </SceneTheme>
       </AnimatedLayer>
-    </View>
+    </>
   );
-});
-
-const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 160, maxHeight: 400, overflow: 'hidden' },
 });

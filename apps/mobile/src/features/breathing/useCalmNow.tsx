@@ -2,7 +2,6 @@ import { CALM_PRACTICES, type CalmPracticeId } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 
 import { AppButton, AppText, Column, Row } from '@/components/ui';
-import { useHardDayNote } from '@/features/hardDayNote';
 import { EmergencySigns, SettingsDisclosure } from '@/features/sessions';
 import { useAccessMode } from '@/hooks';
 import { createStyleHook, gaps, useAppTheme } from '@/theme';
@@ -10,21 +9,7 @@ import { createStyleHook, gaps, useAppTheme } from '@/theme';
 import { BreathingOptions } from './BreathingOptions';
 import { useBreathingSetup } from './useBreathingSetup';
 
-function WhatHelpsButton({ onPress }: { onPress: () => void }) {
-  const styles = useStyles();
-  const hasNote = Boolean(useHardDayNote().data);
-  return (
-    <AppButton
-      label={hasNote ? 'My note, and what helps me' : 'What helps me'}
-      icon="heart-outline"
-      variant="plain"
-      onPress={onPress}
-      style={styles.button}
-    />
-  );
-}
-
-function OtherWays({ onLeave }: { onLeave: () => void }) {
+function OtherWays({ hasHardDayNote, onLeave }: { hasHardDayNote: boolean; onLeave: () => void }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isRestricted = useAccessMode() === 'restricted';
@@ -54,14 +39,22 @@ function OtherWays({ onLeave }: { onLeave: () => void }) {
             style={styles.button}
           />
         ))}
-        {!isRestricted && <WhatHelpsButton onPress={openWhatHelps} />}
+        {!isRestricted && (
+          <AppButton
+            label={hasHardDayNote ? 'My note, and what helps me' : 'What helps me'}
+            icon="heart-outline"
+            variant="plain"
+            onPress={openWhatHelps}
+            style={styles.button}
+          />
+        )}
       </Row>
     </Column>
   );
 }
 
 /** The content and the pinned button of Calm now. onLeave runs before each navigation. */
-export function useCalmNow(onLeave: () => void = () => {}) {
+export function useCalmNow(hasHardDayNote: boolean, onLeave: () => void = () => {}) {
   const { settings, setSettings, startBreathing } = useBreathingSetup();
   const { isLargeText } = useAppTheme();
 
@@ -78,7 +71,7 @@ export function useCalmNow(onLeave: () => void = () => {}) {
           <BreathingOptions settings={settings} onChange={setSettings} />
         </SettingsDisclosure>
         {isLargeText && <EmergencySigns isCompact />}
-        <OtherWays onLeave={onLeave} />
+        <OtherWays hasHardDayNote={hasHardDayNote} onLeave={onLeave} />
         {!isLargeText && <EmergencySigns />}
       </>
     ),

@@ -1,4 +1,4 @@
-import { useRepositoryQuery } from '@/hooks';
+import { useAccessMode, useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 
 async function getLatestNote({ journalEntry }: Repository) {
@@ -8,7 +8,12 @@ async function getLatestNote({ journalEntry }: Repository) {
   return notes.findLast(({ createdAt }) => createdAt <= now) ?? notes.at(-1) ?? null;
 }
 
-/** Queries her latest note for a hard day. data is null when she has written none. */
+function skipQuery() {
+  return Promise.resolve(null);
+}
+
+/** Queries the latest note for a hard day. data is null when there is none, or access is restricted. */
 export function useHardDayNote() {
-  return useRepositoryQuery(['journalEntry'], getLatestNote);
+  const isRestricted = useAccessMode() === 'restricted';
+  return useRepositoryQuery(['journalEntry'], isRestricted ? skipQuery : getLatestNote);
 }

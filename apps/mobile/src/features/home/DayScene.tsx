@@ -1,5 +1,5 @@
 import type { TimeOfDay } from '@linden/shared';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -16,6 +16,7 @@ import {
   Tree,
 } from '@/components/illustrations/parts';
 import { useSceneTheme } from '@/components/illustrations/SceneContext';
+import { useIsAfterFirstFrame } from '@/hooks';
 
 /** One unit is one point. The artwork is anchored at the bottom right, and a phone crops its left. */
 const SCENE_WIDTH = 600;
@@ -69,7 +70,7 @@ function Landscape({ timeOfDay }: { timeOfDay: TimeOfDay }) {
 /** The first frame has only the sky's color, so that the artwork does not delay the launch. */
 function DeferredLandscape({ timeOfDay }: { timeOfDay: TimeOfDay }) {
   const { colors } = useSceneTheme();
-  const isReady = useDeferredValue(true, false);
+  const isReady = useIsAfterFirstFrame();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: colors.zenith }]}>
       {isReady && <Landscape timeOfDay={timeOfDay} />}

@@ -31,10 +31,12 @@ export const SuggestionCard = memo(function SuggestionCard({
   const { profile } = useProfile();
   const [lossDetails] = useRecords('lossDetails');
   const favorites = useRecords('favoritePractice');
-  const sessions = useSessionHistory().data ?? [];
-  const taskListQuery = useRepositoryQuery(['paperworkAnswer'], hasTaskListAnswer);
-  const startTime = lossDetails?.updatedAt ?? profile?.createdAt;
+  const sessions = useSessionHistory().data;
+  const hasStartedTaskList = useRepositoryQuery(['paperworkAnswer'], hasTaskListAnswer).data;
+  // Either result can change the suggestion.
+  if (sessions === undefined || hasStartedTaskList === undefined) return null;
 
+  const startTime = lossDetails?.updatedAt ?? profile?.createdAt;
   const suggestion = getSuggestion({
     today,
     startDate: startTime === undefined ? today : toLocalDate(new Date(startTime)),
@@ -42,7 +44,7 @@ export const SuggestionCard = memo(function SuggestionCard({
     estimatedLossDate: lossDetails?.estimatedLossDate ?? null,
     circumstanceIds: lossDetails?.circumstanceIds ?? [],
     helpfulPractices: listHelpfulPractices(favorites, sessions),
-    hasStartedTaskList: taskListQuery.data ?? false,
+    hasStartedTaskList,
   });
   if (!suggestion) return null;
 

@@ -167,11 +167,12 @@ describe('a due action', () => {
 });
 
 test.each([
-  ['have loaded', 1, Promise.resolve([])],
-  ['are still loading', 0, new Promise(() => {})],
-])('when the other cards %s, Home has %i suggestions', async (_state, expectedCount, result) => {
+  ['journalEntry', 'has resolved', 1, Promise.resolve([])],
+  ['journalEntry', 'is pending', 0, new Promise(() => {})],
+  ['action', 'is pending', 0, new Promise(() => {})],
+])('when the %s query %s, Home has %i suggestions', async (type, _state, expectedCount, result) => {
   const services = createFakeServices();
-  jest.spyOn(services.repository.journalEntry, 'list').mockReturnValue(result);
+  jest.spyOn(services.repository[type], 'list').mockReturnValue(result);
   const lossDetails = buildRecord('lossDetails', {
     estimatedLossDate: '2026-12-18',
     updatedAt: new Date().toISOString(),

@@ -1,4 +1,1 @@
-export { ContinueCard, RevisitLessonsCard } from './ContinueCard';
-export { Greeting } from './Greeting';
-export { ShortcutGrid } from './ShortcutGrid';
-export { useTimelyCard } from './useTimelyCard';
+export { HomeCards } from './HomeCards';

@@ -4,11 +4,14 @@ import { useCallback } from 'react';
 import { useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 
-export function useDueAction(today: LocalDate): Action | undefined {
-  const listDueActions = useCallback(
-    (repository: Repository) =>
-      repository.action.list({ status: 'planned', dueDate: getDueDateRange(today) }),
+/** Returns null if no action is due, and undefined while loading. */
+export function useDueAction(today: LocalDate): Action | null | undefined {
+  const getDueAction = useCallback(
+    async ({ action }: Repository) => {
+      const actions = await action.list({ status: 'planned', dueDate: getDueDateRange(today) });
+      return selectDueAction(actions, today) ?? null;
+    },
     [today]
   );
-  return selectDueAction(useRepositoryQuery(['action'], listDueActions).data ?? [], today);
+  return useRepositoryQuery(['action'], getDueAction).data;
 }

@@ -26,7 +26,7 @@ import { SuggestionCard } from './SuggestionCard';
 import { useDueAction } from './useDueAction';
 
 /** Lists the cards that are due. selectTimelyCard decides between them. */
-export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
+export function useTimelyCard(now: Date, latestCheckIn: CheckIn | null | undefined) {
   const navigation = useNavigation();
   const today = toLocalDate(now);
   const { profile } = useProfile();
@@ -37,8 +37,8 @@ export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
   const action = useDueAction(today);
   const letter = useDueLetter();
   const hardDayNote = useHardDayNote().data;
-  // Queries resolve in the order of these calls.
-  const isSettled = hardDayNote !== undefined;
+  const queryResults = [latestCheckIn, lowMoodPattern, action, letter, hardDayNote];
+  const isSettled = !queryResults.includes(undefined);
 
   const offersHardDayNote = hardDayNote && latestCheckIn && isHardDayNoteDue(latestCheckIn, now);
   const appendHardDayNote = (helpOffer: ReactElement) => (
@@ -50,7 +50,7 @@ export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
 
   const isReturning = profile !== undefined && !isWithinFirstVisit(profile.createdAt, now);
   // Until the app knows something about the user, Continue is the one thing to do.
-  const canSuggest = isReturning || estimatedLossDate !== null || latestCheckIn !== undefined;
+  const canSuggest = isReturning || estimatedLossDate !== null || Boolean(latestCheckIn);
 
   const { topCard, isLetterWaiting } = selectTimelyCard<ReactElement>({
     grounding:
@@ -83,7 +83,7 @@ export function useTimelyCard(now: Date, latestCheckIn: CheckIn | undefined) {
     ),
     // Shown earlier, it could be replaced under the user's finger by a card that is still loading.
     suggestion: isSettled && canSuggest && (
-      <SuggestionCard today={today} latestCheckIn={latestCheckIn} />
+      <SuggestionCard today={today} latestCheckIn={latestCheckIn ?? undefined} />
     ),
   });
 

@@ -1,13 +1,14 @@
-import { useDeferredValue, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Glyph, type GlyphName } from '@/components/icons/Glyph';
 import { Scene, type IllustrationId } from '@/components/illustrations';
+import { useIsAfterFirstFrame } from '@/hooks';
 import { radii, useAppTheme, type TintName } from '@/theme';
 
 /** Keeps a list of scenes from delaying its first frame. `style` must determine the size. */
 export function DeferredScene(sceneProps: ComponentProps<typeof Scene>) {
-  const isReady = useDeferredValue(true, false);
+  const isReady = useIsAfterFirstFrame();
   return isReady ? <Scene {...sceneProps} /> : <View style={sceneProps.style} />;
 }
 

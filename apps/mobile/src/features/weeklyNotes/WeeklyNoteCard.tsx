@@ -1,5 +1,6 @@
-import type { LocalDate } from '@linden/shared';
+import type { LocalDate, WeeklyNote } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { HeroCard, LinkCard } from '@/components/cards';
 import { AppText } from '@/components/ui';
@@ -9,12 +10,8 @@ import { useWeeklyNote } from './useWeeklyNote';
 const CAPTION = "This week's note";
 const DETAIL = 'A minute to read or hear';
 
-// Not memoized: inside memo, React 19.2 never updates the useEffectEvent closure of useWeeklyNote.
-export function WeeklyNoteCard({ today, isHero }: { today: LocalDate; isHero: boolean }) {
+const NoteLink = memo(function NoteLink({ note, isHero }: { note: WeeklyNote; isHero: boolean }) {
   const navigation = useNavigation();
-  const note = useWeeklyNote(today);
-  if (!note) return null;
-
   const cardProps = {
     caption: CAPTION,
     title: note.title,
@@ -33,4 +30,10 @@ export function WeeklyNoteCard({ today, isHero }: { today: LocalDate; isHero: bo
       </AppText>
     </HeroCard>
   );
+});
+
+// Not memoized: inside memo, React 19.2 never updates the useEffectEvent closure of useWeeklyNote.
+export function WeeklyNoteCard({ today, isHero }: { today: LocalDate; isHero: boolean }) {
+  const note = useWeeklyNote(today);
+  return note && <NoteLink note={note} isHero={isHero} />;
 }
