@@ -1,13 +1,13 @@
-import {
-  getRecordKey,
-  isCachedType,
-  listWriting,
-  mentionsSelfHarm,
-  type RecordChange,
-} from '@linden/shared';
+import { getRecordKey, isCachedType, listWriting, type RecordChange } from '@linden/shared';
 import { useCallback } from 'react';
 
-import { useRecordStore, useTransientStore, type ChangeFactory, type RecordCache } from '@/store';
+import {
+  usePhraseChecker,
+  useRecordStore,
+  useTransientStore,
+  type ChangeFactory,
+  type RecordCache,
+} from '@/store';
 
 type ChangeSource = readonly RecordChange[] | ChangeFactory;
 
@@ -28,6 +28,7 @@ function listNewWriting(change: RecordChange, cache: RecordCache): string[] {
  */
 export function useCommit(): (source: ChangeSource) => Promise<void> {
   const commit = useRecordStore((state) => state.commit);
+  const checkPhrases = usePhraseChecker();
   const updateTransientState = useTransientStore((state) => state.update);
 
   return useCallback(
@@ -35,11 +36,11 @@ export function useCommit(): (source: ChangeSource) => Promise<void> {
       commit(async (cache) => {
         const changes = typeof source === 'function' ? await source(cache) : source;
         const texts = changes.flatMap((change) => listNewWriting(change, cache));
-        if (texts.some((text) => mentionsSelfHarm(text))) {
+        if (texts.some(checkPhrases)) {
           updateTransientState({ isSafetyBannerVisible: true });
         }
         return changes;
       }),
-    [commit, updateTransientState]
+    [checkPhrases, commit, updateTransientState]
   );
 }

@@ -1,5 +1,6 @@
-import { mentionsSelfHarm } from '@linden/shared';
 import { useMemo } from 'react';
+
+import { usePhraseChecker } from '@/store';
 
 import { useDebouncedValue } from './useDebouncedValue';
 
@@ -8,5 +9,6 @@ const CHECK_DELAY_MS = 400;
 /** Runs the phrase check in pauses between keystrokes, so that typing never waits for it. */
 export function useSelfHarmCheck(text: string): boolean {
   const debouncedText = useDebouncedValue(text, CHECK_DELAY_MS);
-  return useMemo(() => debouncedText !== '' && mentionsSelfHarm(debouncedText), [debouncedText]);
+  const checkPhrases = usePhraseChecker();
+  return useMemo(() => checkPhrases(debouncedText), [checkPhrases, debouncedText]);
 }

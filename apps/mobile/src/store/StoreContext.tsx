@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Services } from '@/services/Services';
 
+import { createPhraseChecker } from './phraseChecker';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createRecordStore, type RecordState } from './recordStore';
 import { createTransientStore, type TransientState } from './transientStore';
@@ -13,6 +14,8 @@ function createContextValue(services: Services) {
     recordStore: createRecordStore(services.repository),
     playbackStore: createPlaybackStore(services.audio),
     transientStore: createTransientStore(),
+    // Here, so that Erase drops the text that it holds.
+    checkPhrases: createPhraseChecker(),
   };
 }
 
@@ -45,4 +48,8 @@ export function useTransientStore<Selected>(
   selector: (state: TransientState) => Selected
 ): Selected {
   return useStore(useStoreContext().transientStore, selector);
+}
+
+export function usePhraseChecker(): (text: string) => boolean {
+  return useStoreContext().checkPhrases;
 }

@@ -8,6 +8,7 @@ export type { RecordCache } from './recordCache';
 export type { ChangeFactory } from './recordStore';
 export {
   StoreProvider,
+  usePhraseChecker,
   usePlaybackStore,
   useRecordStore,
   useServices,

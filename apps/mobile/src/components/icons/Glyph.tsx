@@ -1,4 +1,5 @@
 import { createIconSet } from '@react-native-vector-icons/common';
+import { memo } from 'react';
 
 import glyphMap from './glyphMap.json';
 
@@ -18,6 +19,6 @@ interface GlyphProps {
 }
 
 /** A decorative icon. The control around it carries the label. */
-export function Glyph({ name, color, size = 24 }: GlyphProps) {
+export const Glyph = memo(function Glyph({ name, color, size = 24 }: GlyphProps) {
   return <MaterialDesignIcons aria-hidden name={name} color={color} size={size} />;
-}
+});

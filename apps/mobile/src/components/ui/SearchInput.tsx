@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/icons/Glyph';
@@ -12,6 +13,20 @@ interface SearchInputProps {
   value: string;
   onChangeText: (text: string) => void;
 }
+
+const ClearButton = memo(function ClearButton({
+  onChangeText,
+}: Pick<SearchInputProps, 'onChangeText'>) {
+  return (
+    <View style={styles.clearButton}>
+      <GlyphButton
+        icon="close"
+        accessibilityLabel="Clear search"
+        onPress={() => onChangeText('')}
+      />
+    </View>
+  );
+});
 
 export function SearchInput({ placeholder = 'Search', ...inputProps }: SearchInputProps) {
   const { colors } = useAppTheme();
@@ -28,15 +43,7 @@ export function SearchInput({ placeholder = 'Search', ...inputProps }: SearchInp
       <View style={styles.icon}>
         <Glyph name="magnify" color={colors.textMuted} />
       </View>
-      {inputProps.value !== '' && (
-        <View style={styles.clearButton}>
-          <GlyphButton
-            icon="close"
-            accessibilityLabel="Clear search"
-            onPress={() => inputProps.onChangeText('')}
-          />
-        </View>
-      )}
+      {inputProps.value !== '' && <ClearButton onChangeText={inputProps.onChangeText} />}
     </View>
   );
 }

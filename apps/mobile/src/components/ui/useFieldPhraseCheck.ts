@@ -1,4 +1,3 @@
-import { mentionsSelfHarm } from '@linden/shared';
 import {
   createContext,
   useContext,
@@ -9,7 +8,7 @@ import {
 } from 'react';
 
 import { useIsScreenVisible, useSelfHarmCheck } from '@/hooks';
-import { useTransientStore } from '@/store';
+import { usePhraseChecker, useTransientStore } from '@/store';
 
 /** Adds to the page's count of fields that hold a phrase. */
 export const FlaggedFieldContext = createContext<Dispatch<1 | -1>>(() => {});
@@ -23,14 +22,14 @@ export function useFieldPhraseCheck(value: string): (typedText: string) => void 
   const countFlaggedField = useContext(FlaggedFieldContext);
   const updateTransientState = useTransientStore((state) => state.update);
   const isScreenVisible = useIsScreenVisible();
+  const checkPhrases = usePhraseChecker();
   const isFlagged = useSelfHarmCheck(value);
   // Wrapped, so that repeating a refused paste is a new state.
   const [typed, setTyped] = useState({ text: '' });
   const hasLeftField = typed.text !== value;
 
   const retainBanner = useEffectEvent(() => {
-    if (typed.text !== '' && mentionsSelfHarm(typed.text))
-      updateTransientState({ isSafetyBannerVisible: true });
+    if (checkPhrases(typed.text)) updateTransientState({ isSafetyBannerVisible: true });
   });
 
   const handleClose = useEffectEvent(() => {

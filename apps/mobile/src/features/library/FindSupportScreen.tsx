@@ -1,5 +1,6 @@
 import { getPiece } from '@linden/shared';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Page, PageTitle, SearchInput, TitledSection, useIsPageCramped } from '@/components/ui';
 import { useAppTheme } from '@/theme';
@@ -17,14 +18,14 @@ function CollapsibleTitle() {
   return !useIsPageCramped() && <PageTitle title="Find support" />;
 }
 
-export function FindSupportScreen() {
+/** Owns the query, so that a keystroke does not render the page's frame. */
+function PieceSearch() {
   const { isLargeText } = useAppTheme();
   const [query, setQuery] = useState('');
   const results = usePieceSearch(query);
 
   return (
-    <Page>
-      <CollapsibleTitle />
+    <>
       <SearchInput
         accessibilityLabel="Search in your own words"
         placeholder={isLargeText ? 'Search' : 'Search in your own words'}
@@ -32,12 +33,24 @@ export function FindSupportScreen() {
         onChangeText={setQuery}
       />
       {results && <SearchResults pieces={results} />}
-      {!results?.length && <TopicGrid />}
+      {/* Stays mounted, because it can return and leave again with each letter of a word. */}
+      <View style={{ display: results?.length ? 'none' : 'flex' }}>
+        <TopicGrid />
+      </View>
       {!results && (
         <TitledSection title="More that can help">
           <PieceList pieces={TOOL_IDS.map(getPiece)} />
         </TitledSection>
       )}
+    </>
+  );
+}
+
+export function FindSupportScreen() {
+  return (
+    <Page>
+      <CollapsibleTitle />
+      <PieceSearch />
     </Page>
   );
 }

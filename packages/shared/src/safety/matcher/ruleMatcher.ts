@@ -50,8 +50,9 @@ export function createRuleMatcher(
 
     function getRuleSpans(rule: Rule): Span[] {
       const { phrases, near } = rule;
+      if (!phrases.some((pattern) => spansByPattern.has(pattern))) return [];
       let spans = phrases.flatMap(getPatternSpans);
-      if (near && spans.length > 0) spans = spans.filter(createContextTest(near));
+      if (near) spans = spans.filter(createContextTest(near));
       if (spans.length === 0) return spans;
       const isExcludedNearby = createContextTest(rule.unlessNear);
       const isExcludedInSentence = createContextTest(rule.unlessInSentence, expandToSentence);

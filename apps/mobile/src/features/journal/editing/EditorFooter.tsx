@@ -15,30 +15,31 @@ function formatCounter({ length }: string): string | null {
   return `${formatCount(length)} of ${formatCount(MAX_LENGTH.journalText)} characters`;
 }
 
-interface EditorFooterProps {
-  form: EntryForm;
-  onSave: () => void;
-}
-
-/** Save, beside a warning that must stay in view: a failing autosave, or the length limit. */
-export function EditorFooter({ form, onSave }: EditorFooterProps) {
+/** A failing autosave, or the length limit. Near the limit, it renders at each keystroke. */
+function EditorWarning({ form }: { form: EntryForm }) {
   const hasAutosaveFailed = useStore(form.store, (state) => state.hasAutosaveFailed);
   const counterText = useStore(form.store, (state) => formatCounter(state.values.text));
   const warning = hasAutosaveFailed ? AUTOSAVE_FAILED_MESSAGE : counterText;
   useAnnouncement(hasAutosaveFailed ? AUTOSAVE_FAILED_MESSAGE : null);
+  if (warning === null) return null;
 
   return (
+    <AppText
+      variant="footnoteStrong"
+      color={hasAutosaveFailed ? 'errorText' : 'textMuted'}
+      maxScale={1.2}
+      style={styles.warning}
+    >
+      {warning}
+    </AppText>
+  );
+}
+
+/** Save, beside a warning that must stay in view. */
+export function EditorFooter({ form, onSave }: { form: EntryForm; onSave: () => void }) {
+  return (
     <Row>
-      {warning !== null && (
-        <AppText
-          variant="footnoteStrong"
-          color={hasAutosaveFailed ? 'errorText' : 'textMuted'}
-          maxScale={1.2}
-          style={styles.warning}
-        >
-          {warning}
-        </AppText>
-      )}
+      <EditorWarning form={form} />
       <AppButton label="Save" style={styles.button} onPress={onSave} />
     </Row>
   );
