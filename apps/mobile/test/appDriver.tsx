@@ -48,6 +48,10 @@ export async function pressControl(name) {
   await advanceTime(0);
 }
 
+export async function pressControls(...names) {
+  for (const name of names) await pressControl(name);
+}
+
 let touchTimestamp = 0;
 
 /** Taps one screen position twice, intervalMs apart. The second tap lands on secondName. */

@@ -1,11 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { advanceTime, pressControl } from './appDriver';
-
-export async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
-}
+import { advanceTime, pressControls } from './appDriver';
 
 const openTopic = () => pressControls(/^Find support/, 'Anxiety and depression');
 

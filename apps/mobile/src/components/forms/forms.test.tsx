@@ -6,6 +6,7 @@ import {
   launchWithRecords,
   openStep,
   pressControl,
+  pressControls,
 } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { closeAndRelaunch, delayNextWrite, killAndRelaunch } from '@test/interruptions';
@@ -21,10 +22,6 @@ const RECORDS = {
   action: [buildRecord('action', { status: 'planned', doneAt: null })],
   importantDate: [buildRecord('importantDate')],
 };
-
-async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
-}
 
 const openAboutYou = (...names) => pressControls('Settings', /^About you/, ...names);
 const openValues = (...names) => pressControls('Journal', /^Values & Actions/, ...names);

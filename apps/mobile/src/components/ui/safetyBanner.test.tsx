@@ -6,6 +6,7 @@ import {
   launchApp,
   launchWithRecords,
   pressControl,
+  pressControls,
   setAppState,
 } from '@test/appDriver';
 import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
@@ -15,10 +16,6 @@ const PHRASE = 'I want to die';
 const TYPING_PAUSE_MS = 400;
 
 const queryBanner = () => screen.queryByLabelText(/Find someone to talk to$/);
-
-async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
-}
 
 async function typeAndPause(label, text) {
   await enterText(label, text);

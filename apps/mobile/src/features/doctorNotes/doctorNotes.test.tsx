@@ -1,5 +1,11 @@
-import { enterText, failNextWrite, launchWithRecords, pressControl } from '@test/appDriver';
-import { openDoctorNotes, pressControls, skipQuestions } from '@test/careDriver';
+import {
+  enterText,
+  failNextWrite,
+  launchWithRecords,
+  pressControl,
+  pressControls,
+} from '@test/appDriver';
+import { openDoctorNotes, skipQuestions } from '@test/careDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { closeAndRelaunch } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';

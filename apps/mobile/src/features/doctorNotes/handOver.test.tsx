@@ -1,5 +1,11 @@
-import { advanceTime, launchWithRecords, pressControl, setAppState } from '@test/appDriver';
-import { openDoctorNotes, pressControls, simulateSystemBack } from '@test/careDriver';
+import {
+  advanceTime,
+  launchWithRecords,
+  pressControl,
+  pressControls,
+  setAppState,
+} from '@test/appDriver';
+import { openDoctorNotes, simulateSystemBack } from '@test/careDriver';
 import { createFakeServices } from '@test/fakeServices';
 import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
 import { buildRecord } from '@test/fixtures/records';

@@ -1,12 +1,14 @@
 import { LESSONS } from '@linden/shared';
-import { enterText, launchWithRecords, openStep, pressControl } from '@test/appDriver';
+import {
+  enterText,
+  launchWithRecords,
+  openStep,
+  pressControl,
+  pressControls,
+} from '@test/appDriver';
 import { finishTrack } from '@test/audioDriver';
 import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
 import { screen, within } from '@testing-library/react-native';
-
-async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
-}
 
 async function playToEnd(services, ...controlNames) {
   await pressControls(...controlNames);

@@ -4,6 +4,7 @@ import {
   failNextWrite,
   launchWithRecords,
   pressControl,
+  pressControls,
   setAppState,
 } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
@@ -19,10 +20,6 @@ const REGISTER_TASK = /^Register the death/;
 
 function buildPreferences(overrides) {
   return { preferences: [buildRecord('preferences', overrides)] };
-}
-
-async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
 }
 
 const openList = () => pressControl('Things to sort out');

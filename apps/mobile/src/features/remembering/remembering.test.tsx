@@ -1,4 +1,10 @@
-import { advanceTime, enterText, launchWithRecords, pressControl } from '@test/appDriver';
+import {
+  advanceTime,
+  enterText,
+  launchWithRecords,
+  pressControl,
+  pressControls,
+} from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { screen } from '@testing-library/react-native';
 
@@ -10,10 +16,6 @@ const PRIVATE_MEMORY = buildEntry('b', 'memory', 'The silences.');
 const LETTER = buildEntry('c', 'partnerLetter', 'The gate is mended.');
 const PLAIN_ENTRY = buildEntry('d', 'entry', 'Soup for one.');
 const RECORDS = { journalEntry: [MEMORY, PRIVATE_MEMORY, LETTER, PLAIN_ENTRY] };
-
-async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
-}
 
 async function openRemembering(recordLists) {
   const services = await launchWithRecords({

@@ -1,14 +1,16 @@
 import { createExerciseSession, getPractice, getStep } from '@linden/shared';
-import { advanceTime, launchWithRecords, openStep, pressControl } from '@test/appDriver';
+import {
+  advanceTime,
+  launchWithRecords,
+  openStep,
+  pressControl,
+  pressControls,
+} from '@test/appDriver';
 import { finishTrack, listPlayingAssets, playForSeconds } from '@test/audioDriver';
 import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 const CLAIM = /helped you before/;
-
-async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
-}
 
 const openWhatHelps = () => pressControls('Calm now', 'What helps me');
 const openEmptyHouse = () => pressControls(/^Hard moments/, /^The empty house/);

@@ -1,5 +1,5 @@
-import { enterText, failNextWrite, launchWithRecords } from '@test/appDriver';
-import { openNotEased, pressControls } from '@test/careDriver';
+import { enterText, failNextWrite, launchWithRecords, pressControls } from '@test/appDriver';
+import { openNotEased } from '@test/careDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { closeAndRelaunch } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';

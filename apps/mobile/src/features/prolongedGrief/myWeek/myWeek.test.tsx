@@ -1,5 +1,5 @@
-import { enterText, launchWithRecords, pressControl } from '@test/appDriver';
-import { openNotEased, pressControls } from '@test/careDriver';
+import { enterText, launchWithRecords, pressControl, pressControls } from '@test/appDriver';
+import { openNotEased } from '@test/careDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { screen } from '@testing-library/react-native';
 
