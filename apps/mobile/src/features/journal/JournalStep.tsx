@@ -37,6 +37,7 @@ function StepEditor({ step, isFirstEditor, ...options }: StepEditorProps) {
   }
 
   const startNewEntry = useAsyncAction(async () => {
+    if (!(await prepareExit('leave'))) return;
     await form.saveDraft();
     await commit([buildDraftDelete(getStepDraftKey(step.id))]);
     onContinue({ entryId: undefined, defaults });

@@ -162,3 +162,11 @@ describe('export', () => {
     expect(screen.getByText('Could not create the file; try again.')).toBeOnTheScreen();
   });
 });
+
+test('a search outlasts a visit to another tab', async () => {
+  await searchJournal('soup');
+  await pressControl('Home');
+  await pressControl('Journal');
+
+  expect(listRowLabels()).toEqual([NEWER_ROW]);
+});

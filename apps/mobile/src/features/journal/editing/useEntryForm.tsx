@@ -8,15 +8,16 @@ import {
   toLocalDate,
   type JournalEntry,
 } from '@linden/shared';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { DraftButton, DraftNotice, useDraft, useFormControls } from '@/components/forms';
 import { dismissToast, presentToast } from '@/hooks';
 
 import { createEntryWriter, ENTRY_SCHEMAS, getLastSaveKey, type EntryValues } from './entryWriter';
+import { useOpenEditor } from './openEditors';
 import type { EntryDefaults, EntryTarget } from './useCurrentEntry';
-import { registerOpenEditor, useUndoOffer } from './useUndoOffer';
+import { useUndoOffer } from './useUndoOffer';
 
 export interface EntryFormOptions {
   /** Null for a new entry. */
@@ -24,7 +25,7 @@ export interface EntryFormOptions {
   /** Set when the editor is inside a lesson step. */
   stepId: string | null;
   defaults: EntryDefaults;
-  /** Must replace this form with one for the entry in which her text continues. */
+  /** Must replace this form with a new one for target. */
   onContinue: (target: EntryTarget) => void;
 }
 
@@ -70,7 +71,7 @@ export function useEntryForm({ storedEntry, stepId, defaults, onContinue }: Entr
     { onDiscarded: useUndoOffer(writer) }
   );
   const { store } = form;
-  useEffect(() => registerOpenEditor(writer, store), [writer, store]);
+  useOpenEditor(writer, store, () => onContinue({ entryId: writer.entryId, defaults }));
 
   async function deleteEntry() {
     const id = writer.entryId;

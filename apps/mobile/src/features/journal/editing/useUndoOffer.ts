@@ -1,36 +1,10 @@
 import { isBlank } from '@linden/shared';
 
-import type { FormStore } from '@/components/forms';
 import { presentToast, useCommit } from '@/hooks';
 import { useServices } from '@/store';
 
-import {
-  areTextsEqual,
-  type ENTRY_SCHEMAS,
-  type EntryValues,
-  type EntryWriter,
-} from './entryWriter';
-
-type EntryStore = FormStore<typeof ENTRY_SCHEMAS>;
-
-const openEditors = new Map<EntryWriter, EntryStore>();
-
-/** Lets Undo reach this editor until the returned function is called. */
-export function registerOpenEditor(writer: EntryWriter, store: EntryStore): () => void {
-  openEditors.set(writer, store);
-  return () => openEditors.delete(writer);
-}
-
-/** Finds the editor that shows the same entry or, for a new entry, an empty one in its place. */
-function findOpenEditor({ entryId, stepId }: EntryWriter, savedValues: EntryValues) {
-  return [...openEditors].find(([writer, store]) => {
-    if (!isBlank(savedValues.text)) return writer.entryId === entryId;
-    const { isDirty, values } = store.getState();
-    return (
-      writer.entryId === entryId || (writer.stepId === stepId && !isDirty && isBlank(values.text))
-    );
-  })?.[1];
-}
+import { areTextsEqual, type EntryValues, type EntryWriter } from './entryWriter';
+import { findOpenEditor } from './openEditors';
 
 /** Returns a function that offers Undo for discarded values. It works after the editor has closed. */
 export function useUndoOffer(writer: EntryWriter) {

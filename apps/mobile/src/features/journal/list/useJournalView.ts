@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useServices } from '@/store';
+import { useRecordStore, useServices } from '@/store';
 
 import { isEntryHidden, type JournalView } from './journalQueries';
 
@@ -11,6 +11,9 @@ import { isEntryHidden, type JournalView } from './journalQueries';
  */
 export function useJournalView() {
   const { repository } = useServices();
+  const navigation = useNavigation();
+  const revision = useRecordStore(({ revisions }) => revisions.journalEntry);
+  const revisionAtBlur = useRef(revision);
   const [view, setView] = useState<JournalView>({ searchText: '', startMonth: null });
   const [listKey, setListKey] = useState(0);
   const openedEntryId = useRef<string>(null);
@@ -31,18 +34,25 @@ export function useJournalView() {
     openedEntryId.current = entryId;
   }, []);
 
-  // An entry that she edited out of the view would look deleted, so the whole list returns.
-  useFocusEffect(
-    useCallback(() => {
-      const entryId = openedEntryId.current;
-      openedEntryId.current = null;
-      if (entryId === null || !isNarrowed) return;
-      isEntryHidden(repository, entryId, view).then(
-        (isHidden) => isHidden && setStartMonth(null),
-        () => setStartMonth(null)
-      );
-    }, [isNarrowed, repository, setStartMonth, view])
-  );
+  // A saved entry that the view hides would look lost, so the whole list returns.
+  const widenViewIfNeeded = useEffectEvent(() => {
+    const entryId = openedEntryId.current;
+    openedEntryId.current = null;
+    if (!isNarrowed || revision === revisionAtBlur.current) return;
+    if (entryId === null) {
+      setStartMonth(null);
+      return;
+    }
+    isEntryHidden(repository, entryId, view).then(
+      (isHidden) => isHidden && setStartMonth(null),
+      () => setStartMonth(null)
+    );
+  });
+  const recordRevision = useEffectEvent(() => {
+    revisionAtBlur.current = revision;
+  });
+  useEffect(() => navigation.addListener('focus', () => widenViewIfNeeded()), [navigation]);
+  useEffect(() => navigation.addListener('blur', () => recordRevision()), [navigation]);
 
   return { view, listKey, isNarrowed, setSearchText, setStartMonth, trackOpenedEntry };
 }
