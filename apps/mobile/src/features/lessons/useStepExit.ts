@@ -12,12 +12,14 @@ export interface StepExitOptions {
   hasStarted?: boolean;
   /** Writes the step's own records first. The step stays open on false or a rejection. */
   beforeExit?: (reason: 'complete' | 'leave') => Promise<boolean | void>;
+  /** Called once Mark complete is stored. */
+  onCompleted?: () => void;
 }
 
 /** Marks the step in progress once it is started, and returns Mark complete and Leave. */
 export function useStepExit(
   stepId: string,
-  { form, hasStarted = false, beforeExit }: StepExitOptions
+  { form, hasStarted = false, beforeExit, onCompleted }: StepExitOptions
 ) {
   const commit = useCommit();
   const closeScreen = useCloseScreen();
@@ -32,6 +34,7 @@ export function useStepExit(
     if (hasExited.current || (await beforeExit?.(reason)) === false) return;
     if (reason === 'complete') {
       await (form?.finish ?? commit)((cache) => buildStepCompletion(stepId, cache));
+      onCompleted?.();
     } else {
       await form?.saveDraft();
       await commit((cache) => buildStepStart(stepId, cache));

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { useSessionRecorder, type SessionSubject } from '@/features/sessions';
+import { useSessionRecorder, type SessionLoader, type SessionSubject } from '@/features/sessions';
 import { isPlaybackActive, type PlaybackState } from '@/store';
 
 import { usePlayback, type PlaybackOptions } from './usePlayback';
@@ -8,13 +8,22 @@ import { useSavedPosition } from './usePlaybackPosition';
 
 export type RecordedPlayback = ReturnType<typeof useRecordedPlayback>;
 
+interface RecordedPlaybackOptions extends Pick<PlaybackOptions, 'autoplay'> {
+  /** Defaults to the session that is stored with the recording's position. */
+  loadSession?: SessionLoader | undefined;
+}
+
 /** A playback whose session is written on every stop and rating. A replay is a new session. */
 export function useRecordedPlayback(
   audioAsset: string,
   subject: SessionSubject,
-  { autoplay }: Pick<PlaybackOptions, 'autoplay'> = {}
+  { autoplay, loadSession }: RecordedPlaybackOptions = {}
 ) {
-  const recorder = useSessionRecorder(subject, useSavedPosition(audioAsset)?.sessionId);
+  const savedSessionId = useSavedPosition(audioAsset)?.sessionId;
+  const loadSavedSession: SessionLoader | undefined = savedSessionId
+    ? (repository) => repository.exerciseSession.get(savedSessionId)
+    : undefined;
+  const recorder = useSessionRecorder(subject, loadSession ?? loadSavedSession);
   const recordedSec = useRef(0);
   // A rating given during a pause stays stored, but is not preselected at the next stop.
   const [isRatedSinceStop, setIsRatedSinceStop] = useState(false);

@@ -2,4 +2,4 @@ export { DurationChoices } from './DurationChoices';
 export { EmergencySigns } from './EmergencySigns';
 export { FavoriteSwitch } from './FavoriteSwitch';
 export { SettingsDisclosure } from './SettingsDisclosure';
-export { useSessionRecorder, type SessionSubject } from './useSessionRecorder';
+export { useSessionRecorder, type SessionLoader, type SessionSubject } from './useSessionRecorder';

@@ -2,6 +2,7 @@ import { canContinueSession, createExerciseSession, type ExerciseSession } from 
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { presentSessionRetry, useAccessMode, useAppStateListener, useCommit } from '@/hooks';
+import type { Repository } from '@/services/repository/Repository';
 import { useServices } from '@/store';
 
 export type SessionSubject = Pick<ExerciseSession, 'kind'> &
@@ -14,19 +15,20 @@ type SessionChanges = Partial<
   >
 >;
 
+/** Resolves to the stored session that a screen may continue. */
+export type SessionLoader = (repository: Repository) => Promise<ExerciseSession | null>;
+
 /**
  * The only writer of ExerciseSession. The first update starts a session, and later ones rewrite it
  * until it is closed or its day has passed. Nothing is written while access is restricted.
+ * loadSession is called once, on mount.
  */
-export function useSessionRecorder(
-  subject: SessionSubject,
-  resumedSessionId: string | null = null
-) {
+export function useSessionRecorder(subject: SessionSubject, loadSession?: SessionLoader) {
   const { repository } = useServices();
   const commit = useCommit();
   const isRestricted = useAccessMode() === 'restricted';
   const [session, setSession] = useState<ExerciseSession | null>(null);
-  const [isLoading, setIsLoading] = useState(resumedSessionId !== null);
+  const [isLoading, setIsLoading] = useState(loadSession !== undefined);
   // One slot per session, so that a late retry writes that session's latest state.
   const slotRef = useRef({ session });
 
@@ -54,20 +56,18 @@ export function useSessionRecorder(
     saveSlot(slot);
   }
 
-  const resumeSession = useEffectEvent((stored: ExerciseSession | null) => {
+  function resumeSession(stored: ExerciseSession | null) {
     const isSameSubject = stored?.stepId === (subject.stepId ?? null);
     if (isSameSubject && !slotRef.current.session && canContinueSession(stored, new Date())) {
       replaceSession(stored);
     }
     setIsLoading(false);
+  }
+
+  const startLoading = useEffectEvent(() => {
+    loadSession?.(repository).then(resumeSession, () => resumeSession(null));
   });
-  useEffect(() => {
-    if (resumedSessionId === null) return;
-    repository.exerciseSession.get(resumedSessionId).then(
-      (stored) => resumeSession(stored),
-      () => resumeSession(null)
-    );
-  }, [repository, resumedSessionId]);
+  useEffect(() => startLoading(), []);
 
   useAppStateListener((appState) => {
     if (appState === 'active' && session && !canContinueSession(session, new Date())) {

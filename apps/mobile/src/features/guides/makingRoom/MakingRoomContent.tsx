@@ -76,7 +76,10 @@ export function MakingRoomFooter({ exercise }: { exercise: MakingRoomExercise })
   return exercise.phase === 'form' ? (
     <AppButton label="Start the guide" onPress={() => exercise.startGuide('listen')} />
   ) : (
-    <GuideFooter playback={exercise.playback} intensityAfter={exercise.recording.intensityAfter} />
+    <GuideFooter
+      playback={exercise.recording.playback}
+      intensityAfter={exercise.recording.intensityAfter}
+    />
   );
 }
 

@@ -15,9 +15,7 @@ export function MakingRoomStep({ step }: { step: StepOfType<'makingRoom'> }) {
       hasStarted={exercise.phase === 'guide'}
       isWorkDone={exercise.isFinished}
       repeatAction={{ label: 'Replay', onPress: exercise.finishSession }}
-      beforeExit={async (reason) => {
-        if (reason === 'complete') exercise.finishSession();
-      }}
+      onCompleted={exercise.finishSession}
       footer={<MakingRoomFooter exercise={exercise} />}
     >
       <MakingRoomContent exercise={exercise} exerciseId={step.id} introduction={step.body} />

@@ -1,5 +1,13 @@
 import { getRecordingTiming, getStep, parseBackup } from '@linden/shared';
-import { enterText, launchWithRecords, openStep, pressControl, setAppState } from '@test/appDriver';
+import {
+  enterText,
+  failNextWrite,
+  launchWithRecords,
+  openStep,
+  pressControl,
+  pressControls,
+  setAppState,
+} from '@test/appDriver';
 import { listPlayingAssets, playForSeconds, skipTime } from '@test/audioDriver';
 import backupV1 from '@test/fixtures/backup-v1.json';
 import { buildRecord } from '@test/fixtures/records';
@@ -9,6 +17,7 @@ import { screen } from '@testing-library/react-native';
 const STEP = getStep('L5S2');
 const PAST_END_SEC = Math.ceil(getRecordingTiming(STEP.audioAsset).durationSec);
 const ELEVEN_DAYS_MS = 11 * 86_400_000;
+const FAVORITES = [buildRecord('favoritePractice', { id: 'makingRoom' })];
 
 const reopenStep = () => pressControl(new RegExp(`^${STEP.title}`));
 
@@ -148,6 +157,52 @@ describe('making room step', () => {
     expect(await services.repository.exerciseSession.list()).toMatchObject([{ emotion: 'Anger' }]);
   });
 
+  it('starts another session when the emotion is changed after the end', async () => {
+    await playGuide(PAST_END_SEC);
+
+    await pressControls(
+      '4 out of 10',
+      'Change the feeling',
+      'Anger',
+      '9 out of 10',
+      'Start the guide'
+    );
+
+    expect(await services.repository.exerciseSession.list()).toMatchObject([
+      { emotion: 'Sadness', intensityBefore: 6, intensityAfter: 4 },
+      { emotion: 'Anger', intensityBefore: 9, intensityAfter: null },
+    ]);
+  });
+
+  it('is one session after reading the transcript, leaving and resuming', async () => {
+    await pressControls('Sadness', '6 out of 10', 'Read the transcript instead', 'Leave');
+    await reopenStep();
+
+    await pressControl('4 out of 10');
+
+    expect(await services.repository.exerciseSession.list()).toMatchObject([
+      { intensityBefore: 6, intensityAfter: 4 },
+    ]);
+  });
+
+  it('is still finished after Leave', async () => {
+    await playGuide(PAST_END_SEC);
+    await pressControl('Leave');
+
+    await reopenStep();
+
+    expect(screen.getByLabelText('Replay')).toBeOnTheScreen();
+  });
+
+  it('is still finished when Mark complete fails', async () => {
+    await playGuide(PAST_END_SEC);
+    failNextWrite(services);
+
+    await pressControl('Mark complete');
+
+    expect(screen.getByLabelText('Replay')).toBeOnTheScreen();
+  });
+
   it('is one session after leaving and resuming twice', async () => {
     await playGuide(10);
     for (const exitName of ['Leave', 'Back']) {
@@ -207,6 +262,17 @@ describe('making room step', () => {
     expectUnratedForm();
   });
 
+  it('starts another session when it has stayed open for 11 days after the end', async () => {
+    await playGuide(PAST_END_SEC);
+    await setAppState('background');
+    await skipTime(ELEVEN_DAYS_MS);
+    await setAppState('active');
+
+    await playGuide(5);
+
+    expect(screen.getByLabelText('Pause')).toBeOnTheScreen();
+  });
+
   it('asks for a fresh rating on Replay', async () => {
     await playGuide(PAST_END_SEC);
 
@@ -226,8 +292,7 @@ describe('making room step', () => {
 });
 
 it('stores a session outside the lesson, and no progress', async () => {
-  const favoritePractice = [buildRecord('favoritePractice', { id: 'makingRoom' })];
-  const { repository } = await launchWithRecords({ favoritePractice });
+  const { repository } = await launchWithRecords({ favoritePractice: FAVORITES });
   for (const name of ['Calm now', 'What helps me', 'Make room for a feeling'])
     await pressControl(name);
   await playGuide(PAST_END_SEC);
@@ -238,6 +303,20 @@ it('stores a session outside the lesson, and no progress', async () => {
     { kind: 'makingRoom', stepId: null, emotion: 'Sadness', completed: true },
   ]);
   expect(await repository.stepProgress.list()).toEqual([]);
+});
+
+it('a step keeps its session when the same guide is played outside the lesson', async () => {
+  await launchWithRecords({ favoritePractice: FAVORITES });
+  await openStep(STEP.id);
+  await playGuide(25);
+  await pressControls('Pause', '4 out of 10', 'Leave', 'Back', 'Home', 'Calm now', 'What helps me');
+  await pressControls('Make room for a feeling', 'Anger', '5 out of 10');
+  await playForSeconds(10, 'Start the guide');
+  await pressControls('Back', 'Back');
+
+  await openStep(STEP.id);
+
+  expect(screen.getByText('Sadness, 6 at the start')).toBeOnTheScreen();
 });
 
 describe('a step left in version 1', () => {

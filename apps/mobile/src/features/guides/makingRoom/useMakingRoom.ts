@@ -7,7 +7,11 @@ import { getStepDraftKey } from '@/features/lessons';
 import { usePlaybackState, useRecordedPlayback } from '@/features/player';
 import { useCurrentHour } from '@/hooks';
 
+import { useStepSessionLoader } from './useStepSessionLoader';
+
 const EMPTY_FORM = { emotion: '', intensityBefore: null };
+
+type GuideMode = 'listen' | 'read';
 
 export type MakingRoomExercise = ReturnType<typeof useMakingRoom>;
 
@@ -38,22 +42,29 @@ function useFeelingForm(stepId: string | null) {
 /** The form holds her answers until she starts, and the session after. stepId is null outside the lesson. */
 export function useMakingRoom(audioAsset: string, stepId: string | null) {
   const { form, rateBefore } = useFeelingForm(stepId);
-  const recording = useRecordedPlayback(audioAsset, { kind: 'makingRoom', stepId });
+  const loadSession = useStepSessionLoader(stepId);
+  const recording = useRecordedPlayback(
+    audioAsset,
+    { kind: 'makingRoom', stepId },
+    { loadSession }
+  );
   const { playback, recorder } = recording;
   const { session } = recorder;
-  const hasEnded = usePlaybackState(playback, (state) => state.status === 'ended');
   const hasPlayed = usePlaybackState(playback, (state) => state.hasPlayed);
-  const [isReading, setIsReading] = useState(false);
+  const [selectedMode, setSelectedMode] = useState<GuideMode | null>(null);
+  const wasOnlyRead = session?.durationSec === 0 && playback.savedPositionSec === 0;
+  const isReading = selectedMode === null ? wasOnlyRead : selectedMode === 'read';
 
-  function startGuide(mode: 'listen' | 'read') {
+  function startGuide(mode: GuideMode) {
     Keyboard.dismiss();
     const answers = form.validate();
     if (!answers) return;
+    if (session?.completed) finishSession();
     // A new session starts at the beginning. The player offers the earlier position.
     if (!session && mode === 'listen') playback.seekTo(0);
     recorder.updateSession(answers);
     form.setValues(EMPTY_FORM);
-    setIsReading(mode === 'read');
+    setSelectedMode(mode);
     if (mode === 'listen') playback.play();
   }
 
@@ -65,22 +76,20 @@ export function useMakingRoom(audioAsset: string, stepId: string | null) {
     });
   }
 
+  /** Returns to the form, because each session needs its own "before". */
   function finishSession() {
     playback.pause();
     recorder.closeSession();
     playback.reset();
   }
 
+  const isReadAndRated = isReading && !hasPlayed && session?.intensityAfter !== null;
   const phase = session && !form.isDirty ? 'guide' : 'form';
   return {
     phase: recorder.isLoading ? 'loading' : phase,
     form,
     recording,
-    /** Replay returns to the form, because each session needs its own "before". */
-    playback: { ...playback, play: hasEnded ? finishSession : playback.play },
-    isFinished:
-      phase === 'guide' &&
-      (hasEnded || (!hasPlayed && isReading && recording.intensityAfter !== null)),
+    isFinished: phase === 'guide' && (Boolean(session?.completed) || isReadAndRated),
     isReading,
     rateBefore,
     startGuide,
