@@ -15,10 +15,10 @@ interface LeafPageProps {
 }
 
 function LeafPage({ savedNote, onWriteAnother }: LeafPageProps) {
-  const exercise = useThoughtExercise(
-    { form: 'leaf', subject: savedNote?.id ?? '' },
-    savedNote?.text
-  );
+  const exercise = useThoughtExercise({
+    draftKey: { form: 'leaf', subject: savedNote?.id ?? '' },
+    savedText: savedNote?.text,
+  });
   const { form, stage } = exercise;
   const isFinished = stage === 'floated' || stage === 'card';
   const note = useFooterNote(exercise, isFinished);

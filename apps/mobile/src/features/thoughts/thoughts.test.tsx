@@ -7,9 +7,11 @@ import {
   launchWithRecords,
   openStep,
   pressControl,
+  pressControls,
   setAppState,
 } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
+import { closeAndRelaunch } from '@test/interruptions';
 
 const THOUGHT = 'It was my fault';
 const REFRAMED = 'I am noticing the thought that it was my fault';
@@ -241,4 +243,54 @@ test('the choice of a plain card is remembered', async () => {
   await pressControl(/^If only/);
 
   expect(screen.getByLabelText('A plain card')).toBeChecked();
+});
+
+describe('a thought that has floated by', () => {
+  test('is not kept as a draft', async () => {
+    const services = await submitThought();
+    await advanceTime(1000);
+    await pressControl('Let it float by');
+
+    const { repository } = await closeAndRelaunch(services);
+
+    expect(await repository.draft.list()).toEqual([]);
+  });
+
+  test('returns to the field with Change the words', async () => {
+    await submitThought();
+    await pressControls('Let it float by', 'Change the words');
+
+    expect(screen.getByLabelText('Your thought')).toHaveDisplayValue(THOUGHT);
+  });
+});
+
+describe('a step that is reopened after Save thought', () => {
+  async function reopenSavedStep() {
+    const services = await submitThought();
+    await pressControl('Save thought');
+    const relaunchedServices = await closeAndRelaunch(services);
+    await openStep('L2S3');
+    return relaunchedServices;
+  }
+
+  test('says that the thought is saved, and does not offer to save it again', async () => {
+    await reopenSavedStep();
+
+    expect(screen.getByText('Your thought is saved in the Journal tab.')).toBeVisible();
+    expect(screen.queryByLabelText('Save thought')).toBeNull();
+  });
+
+  test('can save another thought', async () => {
+    const { repository } = await reopenSavedStep();
+    await pressControls('Try another thought', 'If only I had known', 'Continue', 'Save thought');
+
+    expect(await repository.thoughtNote.count()).toBe(2);
+  });
+
+  test('has no draft after Mark complete', async () => {
+    const { repository } = await reopenSavedStep();
+    await pressControl('Mark complete');
+
+    expect(await repository.draft.list()).toEqual([]);
+  });
 });

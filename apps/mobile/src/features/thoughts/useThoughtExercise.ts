@@ -4,9 +4,10 @@ import {
   reframeThought,
   toLocalDate,
   type DraftKey,
+  type RecordChange,
   type ThoughtNote,
 } from '@linden/shared';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useForm } from '@/components/forms';
@@ -19,8 +20,8 @@ const SCHEMAS = { text: fieldSchemas.thoughtText };
 interface ShownThought extends Pick<ThoughtNote, 'text' | 'reframed'> {
   needsHelp: boolean;
   hasFloated: boolean;
-  /** The form's newRecordId when the thought was shown, which saving replaces. */
-  recordId: string;
+  /** The form's newRecordId when the thought was shown, which saving replaces. Null for savedText. */
+  recordId: string | null;
 }
 
 export type ThoughtExercise = ReturnType<typeof useThoughtExercise>;
@@ -38,8 +39,20 @@ function useDisplayMode() {
   return { displayMode, selectDisplayMode };
 }
 
-/** Writing a thought, then watching it. With savedText, it starts at watching that saved thought. */
-export function useThoughtExercise(draftKey: DraftKey, savedText?: string) {
+interface ThoughtExerciseOptions {
+  draftKey: DraftKey;
+  /** Starts at watching this saved thought. */
+  savedText: string | undefined;
+  /** Returns further changes for the transaction that saves a note. */
+  buildRelatedChanges?: (noteId: string) => RecordChange[];
+}
+
+/** Writing a thought, then watching it. */
+export function useThoughtExercise({
+  draftKey,
+  savedText,
+  buildRelatedChanges = () => [],
+}: ThoughtExerciseOptions) {
   const form = useForm({
     draftKey,
     schemas: SCHEMAS,
@@ -56,12 +69,11 @@ export function useThoughtExercise(draftKey: DraftKey, savedText?: string) {
     return { text, reframed, needsHelp, hasFloated: false, recordId: form.newRecordId };
   }
 
-  const [thought, setThought] = useState(() =>
-    savedText === undefined ? null : createThought(savedText)
+  const [thought, setThought] = useState((): ShownThought | null =>
+    savedText === undefined ? null : { ...createThought(savedText), recordId: null }
   );
 
-  const isNew = savedText === undefined;
-  const isSaved = thought !== null && (!isNew || thought.recordId !== form.newRecordId);
+  const isSaved = thought !== null && thought.recordId !== form.newRecordId;
 
   function submitThought() {
     const text = form.validate()?.text;
@@ -76,9 +88,12 @@ export function useThoughtExercise(draftKey: DraftKey, savedText?: string) {
     const now = new Date();
     const dates = { localDate: toLocalDate(now), createdAt: now.toISOString() };
     const record = { id: form.newRecordId, text, reframed, ...dates };
-    // The field is empty if she threw away a restored draft while the thought was shown.
+    // The field is empty once the thought has floated by, or its draft was thrown away.
     if (!form.isDirty) form.setValues({ text });
-    void form.save(() => [{ operation: 'save', type: 'thoughtNote', record }], { after: 'clear' });
+    void form.save(
+      () => [{ operation: 'save', type: 'thoughtNote', record }, ...buildRelatedChanges(record.id)],
+      { after: 'clear' }
+    );
   }
 
   function getStage() {
@@ -88,17 +103,29 @@ export function useThoughtExercise(draftKey: DraftKey, savedText?: string) {
     return thought.hasFloated ? 'floated' : 'leaf';
   }
 
+  function editThought() {
+    if (thought && !isSaved && !form.isDirty) form.setValues({ text: thought.text });
+    setThought(null);
+  }
+
+  // From these stages on, the screen promises that only Save keeps the thought.
+  const stage = getStage();
+  const { setValues } = form;
+  useEffect(() => {
+    if (stage === 'floated' || stage === 'card') setValues({ text: '' });
+  }, [stage, setValues]);
+
   return {
     form,
-    stage: getStage(),
+    stage,
     shownText: thought?.reframed ?? '',
     isSaved,
-    isNew,
+    isNew: thought?.recordId !== null,
     displayMode,
     selectDisplayMode,
     submitThought,
     saveThought,
-    editThought: () => setThought(null),
+    editThought,
     floatLeaf: () => setThought(thought && { ...thought, hasFloated: true }),
     restoreLeaf: () => setThought(thought && { ...thought, hasFloated: false }),
   } as const;
