@@ -1,4 +1,4 @@
-import type { StepOfType } from '@linden/shared';
+import { getStepStatus, type StepOfType } from '@linden/shared';
 import { useCallback, useState } from 'react';
 
 import { AppText, Paragraphs, Surface, TitledSection } from '@/components/ui';
@@ -13,17 +13,14 @@ import { useCustomValueForm } from './useCustomValueForm';
 import { ValueCardList } from './ValueCardList';
 import { ValuePicker } from './ValuePicker';
 
-/** True once an action was planned in the step since it was started or, if complete, reopened. */
+/** True once an action was planned in the step or, if it is complete, since it was reopened. */
 function useHasPlannedAction(stepId: string): boolean {
-  const progress = useRecords('stepProgress').find((record) => record.stepId === stepId);
-  const [startedAt] = useState(() => {
-    const now = new Date().toISOString();
-    return progress?.status === 'inProgress' && progress.updatedAt < now ? progress.updatedAt : now;
-  });
+  const isComplete = getStepStatus(stepId, useRecords('stepProgress')) === 'complete';
+  const [minCreatedAt] = useState(() => (isComplete ? new Date().toISOString() : ''));
   const countActions = useCallback(
     ({ action }: Repository) =>
-      action.count({ stepId, createdAt: { min: startedAt, max: new Date().toISOString() } }, 1),
-    [stepId, startedAt]
+      action.count({ stepId, createdAt: { min: minCreatedAt, max: new Date().toISOString() } }, 1),
+    [stepId, minCreatedAt]
   );
   return Boolean(useRepositoryQuery(['action', 'value'], countActions).data);
 }

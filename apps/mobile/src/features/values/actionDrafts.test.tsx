@@ -1,4 +1,10 @@
-import { enterText, launchWithRecords, pressControl } from '@test/appDriver';
+import {
+  enterText,
+  launchWithRecords,
+  openStep,
+  pressControl,
+  pressControls,
+} from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { closeAndRelaunch } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';
@@ -43,4 +49,17 @@ test('deleting a value deletes its draft', async () => {
   await pressControl('Delete');
 
   expect(await repository.draft.list()).toEqual([]);
+});
+
+test('a draft without a value comes back after the first value is chosen', async () => {
+  const services = await launchWithRecords();
+  await openStep('L3S3');
+  await pressControl('Plan an action');
+  await enterText(TEXT_FIELD, 'Ring my sister');
+  await closeAndRelaunch(services);
+  await openStep('L3S3');
+
+  await pressControls('Family', 'Plan an action');
+
+  expect(screen.getByLabelText(TEXT_FIELD)).toHaveDisplayValue('Ring my sister');
 });

@@ -1,4 +1,4 @@
-import { enterText, launchWithRecords, pressControl } from '@test/appDriver';
+import { enterText, launchWithRecords, pressControl, pressControls } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { screen } from '@testing-library/react-native';
 
@@ -72,4 +72,17 @@ test('her own wording, saved twice, is stored once', async () => {
   await pressControl('Save');
 
   expect(await repository.action.list()).toHaveLength(1);
+});
+
+test('saving the text of a planned action again keeps its date and value', async () => {
+  const { repository } = await launchOffer([FAMILY, { ...FRIENDSHIP, id: 'friendship' }]);
+  await enterText('One small action', 'Ring Ann');
+  await pressControls('Family', 'Tomorrow', 'Save');
+  const [{ id, dueDate }] = await repository.action.list();
+
+  await pressControl(OFFER);
+  await enterText('One small action', 'Ring Ann');
+  await pressControl('Save');
+
+  expect(await repository.action.list()).toMatchObject([{ id, dueDate, valueId: FAMILY.id }]);
 });

@@ -20,6 +20,7 @@ import { getActionDraftKey } from './actionDraftKey';
 import { findPlannedAction } from './actionQueries';
 
 export const ACTION_SAVED_MESSAGE = 'Saved in Journal, under Values & Actions.';
+const ALREADY_PLANNED_MESSAGE = 'This is already in Journal, under Values & Actions.';
 
 const SCHEMAS = {
   text: fieldSchemas.actionText,
@@ -74,12 +75,33 @@ export function useActionForm(options: ActionFormOptions) {
   });
   const id = storedAction?.id ?? form.newRecordId;
 
+  /** The form never showed plannedAction, so only the fields that were changed apply to it. */
+  function updatePlannedAction(plannedAction: Action) {
+    const plannedLabel = values.find((value) => value.id === plannedAction.valueId)?.label;
+    return form.save(
+      ({ text, dueDate, valueLabel: label }, cache) => {
+        const fields = {
+          text,
+          dueDate: dueDate ?? plannedAction.dueDate,
+          valueLabel: label === initialValue?.label ? (plannedLabel ?? label) : label,
+        };
+        return buildActionSave(plannedAction, fields, 'planned', cache.value);
+      },
+      { message: ALREADY_PLANNED_MESSAGE }
+    );
+  }
+
   const saveAction = useAsyncAction(async (status: Action['status']) => {
     const text = form.validate()?.text;
     if (text === undefined) return;
-    const previous = storedAction ?? (isOffered ? await findPlannedAction(repository, text) : null);
+    const plannedAction = isOffered && !storedAction && (await findPlannedAction(repository, text));
+    if (plannedAction) {
+      await updatePlannedAction(plannedAction);
+      return;
+    }
     await form.save(
-      (fields, cache) => buildActionSave(previous ?? { id, stepId }, fields, status, cache.value),
+      (fields, cache) =>
+        buildActionSave(storedAction ?? { id, stepId }, fields, status, cache.value),
       { message: isOffered ? ACTION_SAVED_MESSAGE : undefined }
     );
   });

@@ -142,3 +142,16 @@ test('Done in the picker opened from Lesson 3 lists a value that was typed but n
 
   expect(screen.getByLabelText('Add an action for Music')).toBeVisible();
 });
+
+test('an unfinished step counts an action that was stored just before its progress', async () => {
+  const action = buildRecord('action', { stepId: 'L3S3', createdAt: '2026-05-26T20:00:00.000Z' });
+  const progress = buildRecord('stepProgress', {
+    stepId: 'L3S3',
+    status: 'inProgress',
+    completedAt: null,
+    updatedAt: '2026-05-26T20:00:00.020Z',
+  });
+  await launchValuesStep({ ...FAMILY_ONLY, action: [action], stepProgress: [progress] });
+
+  expect(screen.getByText('Saved in Journal, under Values & Actions.')).toBeVisible();
+});
