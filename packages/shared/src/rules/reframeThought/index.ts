@@ -12,7 +12,12 @@ const AUXILIARY =
 
 /** Also matches a question without its mark. One that opens with a verb is not a clause anyway. */
 const QUESTION_PATTERN = new RegExp(
-  `\\?|^(?:(?:and|but|so) )?(?:why|how|who|what if|what['’]?s|(?:what|when|where) ${AUXILIARY})\\b`,
+  [
+    '\\?',
+    `^(?:why|how|who|what if|what['’]?s|(?:what|when|where) ${AUXILIARY})\\b`,
+    `\\b(?:why|how|what|when|where) ${AUXILIARY} (?:i|you|he|she|we|they)\\b`,
+    '\\b(?:could|should|would) (?:i|he|she|we|they) (?:be|have|still)\\b',
+  ].join('|'),
   'i'
 );
 

@@ -14,6 +14,10 @@ import {
 const OBJECT_PATTERN = /^(?:me|him|her|us|them|it|everything|the|a|my|his|our)$/;
 const NOUN_OR_VERB_PATTERN = /^(?:ache|call|end|laugh|look|need|ring|stare|stay|talk|visit)s$/;
 const TIME_PHRASE_PATTERN = /\b(?:day|night|morning|week|year|moment) (?:i|he|she|we|they)\b/i;
+/** A conjunction, or a word that takes the rest of the sentence as its object. */
+const DEPENDENT_OPENING_PATTERN =
+  /^(?:and|but|or|so|yet|if only|afraid|hoping|knowing|scared|thinking|wishing|wondering|worried),? /i;
+const POSSESSIVE_ENDING_PATTERN = /['’]s (?:care|help|laugh|love|work)\W*$/i;
 const MAIN_CLAUSE_MARKER_PATTERN = /,| (?:would|will|won|might)|['’]ll /i;
 
 /** Returns the first sentence's words in lower case, without adverbs or apostrophes. */
@@ -39,7 +43,7 @@ function isFiniteVerb(word: string, index: number, words: readonly string[]): bo
   if (word === 'is' || word === 'was') return true;
   if (AUXILIARIES.has(previous) || CONTRACTED_CLAUSES.has(previous)) return false;
   if (AUXILIARIES.has(word) || PAST_VERBS.has(word)) return true;
-  if (BASE_VERBS.has(word)) return previous.endsWith('s') || IRREGULAR_PLURALS.has(previous);
+  if (BASE_VERBS.has(word)) return /[^s]s$/.test(previous) || IRREGULAR_PLURALS.has(previous);
   if (BASE_VERBS.has(word.replace(/s$/, '')) || BASE_VERBS.has(word.replace(/es$/, '')))
     return true;
   return /ed$|^(?:left|let|made)$/.test(word) && OBJECT_PATTERN.test(words[index + 1] ?? '');
@@ -72,8 +76,9 @@ function hasMainVerb(words: readonly string[]): boolean {
 export function isClause(text: string): boolean {
   const words = listWords(text);
   const [first = '', ...rest] = words;
-  if (rest.length === 0 || /^if only\b/i.test(text)) return false;
+  if (rest.length === 0 || DEPENDENT_OPENING_PATTERN.test(text)) return false;
   if (isSubject(first) || /^\S+ and I \S/i.test(text)) return true;
+  if (POSSESSIVE_ENDING_PATTERN.test(text)) return false;
 
   // A word that can be a verb, such as Will or Work, is the subject only if its own verb is next.
   if (first === 'will' || first === 'may' || BASE_VERBS.has(first)) {

@@ -31,7 +31,7 @@ export const PROPER_NOUNS = createWordList(`
   mohammed muhammad neil nick nigel norman pat patrick paul pete peter phil philip raj ralph ravi ray
   raymond reg richard rick rob robert rod roger ron ronald roy russell ryan sam scott sean simon stan
   stephen steve steven stuart ted terry thomas tim tom tommy tony trevor vic victor walter wayne will
-  william
+  william channing clement fleming henning sterling
   alice alison amanda amy angela ann anna anne barbara beth betty brenda carol caroline catherine
   christine claire debbie deborah diane donna doris dorothy eileen elaine elizabeth ellen emily emma
   fatima fiona gill gloria hannah heather helen irene jackie jan jane janet jean jennifer jenny

@@ -36,6 +36,7 @@ const UNCHANGED_SENTENCES = splitThoughts(`
   John would have known what to do | Héloïse was right | Priya blames me | Oluwaseun suffered
   God is punishing me | Mum was right about him | Christmas will be unbearable | Sundays are too long
   IT WAS MY FAULT | ICU was the wrong choice | 3 years is too long to feel this | it was too soon
+  Clement was alone
 `);
 
 const FRAGMENTS = splitThoughts(`
@@ -51,6 +52,8 @@ const FRAGMENTS = splitThoughts(`
   If only I had known | If only I had known he was ill | If I had stayed | Because I was asleep
   Scared the money will run out | So many wasted years | Too much left unsaid | Tom
   The phone calls | All those hospital visits | On the day he died | wish things were different
+  But I should have known | And I wasn't there | Wishing things were different | His endless love
+  Knowing John was alone | Hoping things get better | Worried money will run out | John's care
 `);
 
 const QUESTIONS = splitThoughts(`
@@ -58,6 +61,7 @@ const QUESTIONS = splitThoughts(`
   Will I ever sleep | Will the pain ever stop | Will things get better | May I laugh again
   Did he know | Was it my fault | How could he leave me | Who will look after me
   What did I do wrong | How long will this last | Where is he now | What's wrong with me
+  If he loved me, why did he leave | If I had stayed would he be alive | Tom where are you
 `);
 
 const anyThought = fc
