@@ -34,3 +34,10 @@ export function delayNextWrite({ repository }, delayMs) {
     await applyChanges(changes);
   });
 }
+
+/** Leaves the app in the background until returnTime. */
+export async function leaveAndReturn(returnTime) {
+  await setAppState('background');
+  jest.setSystemTime(returnTime);
+  await setAppState('active');
+}

@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import type { Shortcut } from '@/services/shortcuts/Shortcuts';
 import { useRecordStore, useTransientStore } from '@/store';
+
+import { dismissAllToasts } from './toast';
 
 /**
  * Returns a function that locks the app at once, and opens shortcut above the lock screen.
@@ -17,7 +18,7 @@ export function useLockApp(): (shortcut?: Shortcut) => void {
     (shortcut) => {
       if (!isLockEnabled) return;
       Keyboard.dismiss();
-      Toast.hide();
+      dismissAllToasts();
       updateTransientState({ isAuthenticated: false, pendingShortcut: shortcut ?? null });
     },
     [isLockEnabled, updateTransientState]

@@ -1,4 +1,10 @@
-import { enterText, launchWithRecords, pressControl, setAppState } from '@test/appDriver';
+import {
+  advanceTime,
+  enterText,
+  launchWithRecords,
+  pressControl,
+  setAppState,
+} from '@test/appDriver';
 import { createFakeServices } from '@test/fakeServices';
 import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
 import { buildRecord } from '@test/fixtures/records';
@@ -115,3 +121,34 @@ test('a toast with an action is not shown while locked', async () => {
 
   expect(screen.getByLabelText('Undo')).toBeOnTheScreen();
 });
+
+test('the lock removes a toast', async () => {
+  await launchWithRecords(LOCKED_RECORDS);
+  await pressControl('Unlock');
+  act(() => presentToast('Saved in your journal.'));
+
+  await backgroundAndReturn();
+
+  expect(screen.queryByText('Saved in your journal.')).toBeNull();
+});
+
+test.each([
+  [1, 0],
+  [3600, 1],
+])(
+  '%i s after an unlock that ended in the background, %i lock screens show',
+  async (awaySec, expectedCount) => {
+    const { deviceAuth } = await launchWithRecords(LOCKED_RECORDS);
+    deviceAuth.authenticate.mockReturnValue(
+      new Promise((resolve) => setTimeout(resolve, 500, true))
+    );
+    await pressControl('Unlock');
+    await setAppState('background');
+    await advanceTime(500);
+
+    jest.setSystemTime(Date.now() + awaySec * 1000);
+    await setAppState('active');
+
+    expect(screen.queryAllByText('Linden is locked')).toHaveLength(expectedCount);
+  }
+);

@@ -2,6 +2,8 @@ import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
 /** How long a system dialog can cover the app before that counts as leaving it. */
 const DIALOG_TIMEOUT_MS = 60_000;
+/** How long the app can take to become active after the passcode prompt has closed. */
+const RETURN_TIMEOUT_MS = 5000;
 
 function subscribeToBackground(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (appState) => {
@@ -35,9 +37,20 @@ function subscribeToActivityStop(listener: () => void): () => void {
   };
 }
 
+/** An unlock can end in the background, after the events of leaving have passed. */
+function subscribeToLateReturn(listener: () => void): () => void {
+  if (AppState.currentState !== 'background') return () => {};
+  const startMs = Date.now();
+  const subscription = AppState.addEventListener('change', () => {
+    subscription.remove();
+    if (Math.abs(Date.now() - startMs) > RETURN_TIMEOUT_MS) listener();
+  });
+  return () => subscription.remove();
+}
+
 /** Calls listener when the user leaves the app. Returns a function that unsubscribes. */
 export function subscribeToAppExit(listener: () => void): () => void {
-  return Platform.OS === 'android'
-    ? subscribeToActivityStop(listener)
-    : subscribeToBackground(listener);
+  const subscribe = Platform.OS === 'android' ? subscribeToActivityStop : subscribeToBackground;
+  const unsubscribers = [subscribe(listener), subscribeToLateReturn(listener)];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
