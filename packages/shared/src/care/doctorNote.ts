@@ -11,6 +11,8 @@ export const doctorNoteFormSchemas = {
   lossPeriod: z.string().nullable(),
   /** In the order of DOCTOR_QUESTIONS. Null for a skipped question. */
   answerIds: z.array(z.string().nullable()).length(DOCTOR_QUESTIONS.length),
+  /** The local day of the first answer in answerIds. */
+  firstAnswerDate: z.string().nullable(),
   requestIds: z.array(z.string()),
   customRequest: fieldSchemas.doctorRequest,
 };

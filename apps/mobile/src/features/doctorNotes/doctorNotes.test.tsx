@@ -7,7 +7,7 @@ import {
 } from '@test/appDriver';
 import { openDoctorNotes, skipQuestions } from '@test/careDriver';
 import { buildRecord } from '@test/fixtures/records';
-import { closeAndRelaunch } from '@test/interruptions';
+import { closeAndRelaunch, leaveAndReturn } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';
 
 const STORED_NOTE = { doctorNote: [buildRecord('doctorNote')] };
@@ -153,4 +153,43 @@ test('a note can be deleted', async () => {
 
   expect(await repository.doctorNote.list()).toEqual([]);
   expect(screen.getByLabelText('Start a note')).toBeVisible();
+});
+
+describe('a note whose answers are from an earlier day', () => {
+  const APRIL = new Date(2027, 3, 8, 10);
+
+  async function answerFirstAndLastQuestions() {
+    const services = await startNote();
+    await pressControls('Skip', 'Well enough', 'Next');
+    await skipQuestions(10);
+    await pressControls('No');
+    return services;
+  }
+
+  test('starts at its first page, also after a second interruption', async () => {
+    await closeAndRelaunch(await answerFirstAndLastQuestions(), APRIL);
+    await openDoctorNotes('Finish my note', 'Skip', 'Badly most nights', 'Finish later');
+
+    await pressControls('Finish my note');
+
+    expect(screen.getByText('To begin')).toBeVisible();
+  });
+
+  test('returns to its first page when it has stayed open', async () => {
+    await answerFirstAndLastQuestions();
+
+    await leaveAndReturn(APRIL);
+
+    expect(screen.getByText('To begin')).toBeVisible();
+  });
+});
+
+test('an answered question offers Clear in place of Skip', async () => {
+  await startNote();
+  await pressControls('Skip', 'Well enough');
+  expect(screen.queryByLabelText('Skip')).toBeNull();
+
+  await pressControls('Clear my answer');
+
+  expect(screen.getByLabelText('Well enough')).not.toBeChecked();
 });

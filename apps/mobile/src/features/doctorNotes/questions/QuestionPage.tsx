@@ -17,7 +17,7 @@ interface QuestionPageProps {
   number: number;
   caption: string;
   answerId: string | null;
-  /** Called with null when she skips the question. */
+  /** Called with null to clear the answer. */
   onAnswer: (answerId: string | null) => void;
   onNext: () => void;
   notices: ReactNode;
@@ -36,16 +36,21 @@ export function QuestionPage({
 }: QuestionPageProps) {
   const promptText = useTemplateRenderer()(question.prompt);
 
-  function skipQuestion() {
-    onAnswer(null);
-    onNext();
-  }
-
   return (
     <Page
       footer={
         <Row gap={8}>
-          <AppButton label="Skip" variant="secondary" style={styles.skip} onPress={skipQuestion} />
+          {answerId === null ? (
+            <AppButton label="Skip" variant="secondary" style={styles.skip} onPress={onNext} />
+          ) : (
+            <AppButton
+              label="Clear"
+              accessibilityLabel="Clear my answer"
+              variant="plain"
+              style={styles.skip}
+              onPress={() => onAnswer(null)}
+            />
+          )}
           <AppButton
             label="Next"
             disabled={answerId === null}

@@ -54,6 +54,7 @@ export function useDoctorNoteForm(storedNote: DoctorNote | null) {
       lossPeriod:
         estimatedLossDate && getLossPeriod(estimatedLossDate, storedNote?.localDate ?? today).label,
       answerIds: DOCTOR_QUESTIONS.map(({ id }) => storedNote?.answers[id] ?? null),
+      firstAnswerDate: storedNote?.localDate ?? null,
       requestIds: storedNote?.requestIds ?? [],
       customRequest: storedNote?.customRequest ?? '',
     },
@@ -61,12 +62,15 @@ export function useDoctorNoteForm(storedNote: DoctorNote | null) {
   });
   const noteId = storedNote?.id ?? form.newRecordId;
 
-  const setAnswer = (questionIndex: number, answerId: string | null) =>
-    form.setValues({
-      answerIds: form.values.answerIds.map((id, index) =>
-        index === questionIndex ? answerId : id
-      ),
-    });
+  const firstAnswerDate = form.values.firstAnswerDate ?? form.restoredDraft?.localDate ?? null;
+
+  function setAnswer(questionIndex: number, answerId: string | null) {
+    const answerIds = form.values.answerIds.map((id, index) =>
+      index === questionIndex ? answerId : id
+    );
+    const isEmpty = !storedNote && answerIds.every((id) => id === null);
+    form.setValues({ answerIds, firstAnswerDate: isEmpty ? null : (firstAnswerDate ?? today) });
+  }
 
   const saveNote = () =>
     form.save(
@@ -76,7 +80,7 @@ export function useDoctorNoteForm(storedNote: DoctorNote | null) {
       { after: 'stay' }
     );
 
-  return { ...form, noteId, setAnswer, saveNote };
+  return { ...form, noteId, firstAnswerDate, setAnswer, saveNote };
 }
 
 export type DoctorNoteForm = ReturnType<typeof useDoctorNoteForm>;

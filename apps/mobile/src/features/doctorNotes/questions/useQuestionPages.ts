@@ -1,7 +1,7 @@
-import { DOCTOR_QUESTIONS, isCrisisAnswer, type DoctorQuestion } from '@linden/shared';
+import { DOCTOR_QUESTIONS, isCrisisAnswer, toLocalDate, type DoctorQuestion } from '@linden/shared';
 import { useState } from 'react';
 
-import { useCurrentHour } from '@/hooks';
+import { useAppStateListener, useCurrentHour } from '@/hooks';
 
 import type { DoctorNoteForm } from './useDoctorNoteForm';
 
@@ -17,15 +17,24 @@ function listPages(answerIds: readonly (string | null)[]): NotePage[] {
   return [{ kind: 'loss' }, ...questionPages, { kind: 'requests' }];
 }
 
-/** Today's draft resumes after its last answer. An older one starts again, so that she sees each. */
-export function useQuestionPages({ values, restoredDraft }: DoctorNoteForm) {
+/** Resumes after the last answer. With an answer from an earlier day, it shows every page again. */
+export function useQuestionPages({ values, restoredDraft, firstAnswerDate }: DoctorNoteForm) {
   const { today } = useCurrentHour();
   const pages = listPages(values.answerIds);
   const [pageIndex, setPageIndex] = useState(() => {
-    if (restoredDraft?.localDate !== today) return 0;
+    if (!restoredDraft || firstAnswerDate !== today) return 0;
     return pages.findLastIndex((page) => page.kind === 'question' && page.answerId !== null) + 1;
   });
   const [hasChangedPage, setHasChangedPage] = useState(false);
+
+  const [reviewDate, setReviewDate] = useState(today);
+  useAppStateListener((appState) => {
+    const currentDate = toLocalDate(new Date());
+    if (appState !== 'active' || currentDate === reviewDate) return;
+    setReviewDate(currentDate);
+    // The crisis page stays, because the user may be returning from its call.
+    if (pages[pageIndex]?.kind !== 'crisis') setPageIndex(0);
+  });
 
   // The draft was discarded.
   if (!restoredDraft && !hasChangedPage && pageIndex > 0) setPageIndex(0);
