@@ -1,10 +1,4 @@
-import {
-  addDays,
-  CHECK_IN_TAGS,
-  MAX_LENGTH,
-  resolveCheckInMoment,
-  type LocalDate,
-} from '@linden/shared';
+import { addDays, CHECK_IN_TAGS, MAX_LENGTH, type LocalDate } from '@linden/shared';
 import type { PropsWithChildren } from 'react';
 
 import {
@@ -18,7 +12,7 @@ import {
   PageTitle,
   TextField,
 } from '@/components/ui';
-import { useCurrentHour } from '@/hooks';
+import { useAppStateListener, useCurrentHour } from '@/hooks';
 
 import { TAG_LABELS } from './labels';
 import { MomentField } from './MomentField';
@@ -30,10 +24,20 @@ function getQuestion(localDate: LocalDate, today: LocalDate): string {
   return localDate === addDays(today, -1) ? 'How was yesterday?' : 'How was that day?';
 }
 
-export function CheckInForm({ children, ...options }: PropsWithChildren<CheckInFormOptions>) {
+interface CheckInFormProps extends CheckInFormOptions, PropsWithChildren {
+  /** Called on a return to the app, unless the form holds input that could not be stored. */
+  onAppReturn?: () => void;
+}
+
+export function CheckInForm({ children, onAppReturn, ...options }: CheckInFormProps) {
   const form = useCheckInForm(options);
   const { now, today } = useCurrentHour();
-  const moment = resolveCheckInMoment(options.originalMoment, form.values, now);
+  const moment = form.resolveMoment(form.values, now);
+
+  useAppStateListener((appState) => {
+    // The form's notices report a failure.
+    if (appState === 'active') form.saveDraft().then(onAppReturn, () => {});
+  });
 
   return (
     <Page background="card" footer={<AppButton label="Save" onPress={form.saveCheckIn} />}>

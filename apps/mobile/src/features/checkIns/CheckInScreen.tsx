@@ -2,7 +2,7 @@ import { toLocalDate, toLocalTime, type CheckInMoment, type Draft } from '@linde
 import { useState } from 'react';
 
 import { DraftOffer, RecordLoader } from '@/components/forms';
-import { useAppStateListener, useRecords } from '@/hooks';
+import { useRecords } from '@/hooks';
 import type { ScreenProps } from '@/types/routes';
 
 import { CheckInForm } from './CheckInForm';
@@ -19,7 +19,6 @@ function getDraftMoment({ subject: day, localDate, updatedAt }: Draft): CheckInM
 function NewCheckIn() {
   // Midnight does not replace the form while she is using it.
   const [today, setToday] = useState(() => toLocalDate(new Date()));
-  useAppStateListener((appState) => appState === 'active' && setToday(toLocalDate(new Date())));
   const [resumedDraft, setResumedDraft] = useState<Draft | null>(null);
   const day = resumedDraft?.subject ?? today;
   const offeredDraft = useRecords('draft').findLast(
@@ -32,6 +31,7 @@ function NewCheckIn() {
       draftKey={{ form: NEW_CHECK_IN_FORM, subject: day }}
       storedCheckIn={null}
       originalMoment={resumedDraft && getDraftMoment(resumedDraft)}
+      onAppReturn={() => setToday(toLocalDate(new Date()))}
     >
       {offeredDraft && !resumedDraft && (
         <DraftOffer

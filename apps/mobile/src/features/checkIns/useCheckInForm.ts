@@ -11,6 +11,7 @@ import {
   type CheckInTag,
   type DraftKey,
   type LocalDate,
+  type MomentChoices,
 } from '@linden/shared';
 import { useState } from 'react';
 
@@ -61,6 +62,12 @@ export function useCheckInForm({
   });
   const id = storedCheckIn?.id ?? form.newRecordId;
 
+  /** A draft that was started on initialDate has no localDate of its own. */
+  function resolveMoment({ localDate, localTime }: MomentChoices, now: Date) {
+    const choices = { localDate: localDate ?? initialDate ?? null, localTime };
+    return resolveCheckInMoment(originalMoment, choices, now);
+  }
+
   function toggleTag(toggledTag: CheckInTag) {
     const { tags } = form.values;
     form.setValues({
@@ -76,7 +83,7 @@ export function useCheckInForm({
         mood,
         tags,
         note: isBlank(note) ? null : note,
-        ...resolveCheckInMoment(originalMoment, momentChoices, now),
+        ...resolveMoment(momentChoices, now),
         updatedAt: now.toISOString(),
       };
       return [{ operation: 'save', type: 'checkIn', record }];
@@ -85,5 +92,5 @@ export function useCheckInForm({
   const deleteCheckIn = () =>
     void form.remove(() => [{ operation: 'delete', type: 'checkIn', id }]);
 
-  return { ...form, toggleTag, saveCheckIn, deleteCheckIn };
+  return { ...form, resolveMoment, toggleTag, saveCheckIn, deleteCheckIn };
 }
