@@ -178,6 +178,7 @@ export {
   readDraftFields,
   requireChoice,
   UNKNOWN_SUBJECT,
+  UNSAVED_NOTE_FORM,
   validateValues,
   type DraftKey,
   type FormSchemas,

@@ -10,6 +10,9 @@ export type DraftKey = Pick<Draft, 'form' | 'subject'>;
 /** The subject of a draft whose owner is unknown. Its form offers it and never fills it in. */
 export const UNKNOWN_SUBJECT = '(unknown subject)';
 
+/** Marks a hard-day note that has only been autosaved. Its subject is the entry's id. */
+export const UNSAVED_NOTE_FORM = 'unsavedHardDayNote';
+
 export function getDraftId({ form, subject }: DraftKey): string {
   return `${form}:${subject}`;
 }

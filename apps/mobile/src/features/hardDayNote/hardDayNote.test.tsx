@@ -1,6 +1,15 @@
-import { enterText, launchWithRecords, openStep, pressControl, setAppState } from '@test/appDriver';
+import {
+  advanceTime,
+  enterText,
+  launchWithRecords,
+  openStep,
+  pressControl,
+  pressControls,
+  setAppState,
+} from '@test/appDriver';
 import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
 import { buildRecord } from '@test/fixtures/records';
+import { closeAndRelaunch } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';
 
 const NOTE = buildRecord('journalEntry', { kind: 'hardDayNote', text: 'Ring Ruth. Eat toast.' });
@@ -72,4 +81,21 @@ test('Calm now does not offer the note while locked', async () => {
 
   expect(screen.getByLabelText('Start')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/what helps me$/i)).toBeNull();
+});
+
+test.each([
+  [['Leave'], NOTE.text],
+  [['Save', 'Leave'], 'Sit outside.'],
+  [['Mark complete'], 'Sit outside.'],
+])('after a second note and %j, the offered note is %j', async (exitNames, expectedText) => {
+  const services = await launchWithRecords({ journalEntry: [NOTE] });
+  await openStep('L5S7');
+  await enterText('Your words', 'Sit outside.');
+  await advanceTime(5000);
+  await pressControls(...exitNames);
+  await closeAndRelaunch(services);
+
+  await pressControls('Calm now', 'My note, and what helps me');
+
+  expect(screen.getByText(expectedText)).toBeVisible();
 });

@@ -1,11 +1,22 @@
+import { UNSAVED_NOTE_FORM } from '@linden/shared';
+
 import { useAccessMode, useRepositoryQuery } from '@/hooks';
 import type { Repository } from '@/services/repository/Repository';
 
-async function getLatestNote({ journalEntry }: Repository) {
+async function getLatestNote({ journalEntry, draft }: Repository) {
   const notes = await journalEntry.list({ kind: 'hardDayNote' });
+  if (notes.length <= 1) return notes[0] ?? null;
+
+  const unsavedIds = (await draft.list({ form: UNSAVED_NOTE_FORM })).map(({ subject }) => subject);
+  const savedNotes = notes.filter(({ id }) => !unsavedIds.includes(id));
   const now = new Date().toISOString();
-  // A note written under a wrong clock is used only when there is no other.
-  return notes.findLast(({ createdAt }) => createdAt <= now) ?? notes.at(-1) ?? null;
+  // A note from a wrong clock, or one that was only autosaved, is used when there is no other.
+  return (
+    savedNotes.findLast(({ createdAt }) => createdAt <= now) ??
+    savedNotes.at(-1) ??
+    notes.at(-1) ??
+    null
+  );
 }
 
 function skipQuery() {

@@ -13,6 +13,7 @@ import {
   MAX_LENGTH,
   setEntryDate,
   splitIntoChunks,
+  UNSAVED_NOTE_FORM,
   type DraftKey,
   type FormValues,
   type JournalEntry,
@@ -65,6 +66,7 @@ export function createEntryWriter(
 ) {
   const entryId = storedEntry?.id ?? createRecordId();
   const lastSaveKey = getLastSaveKey(entryId);
+  const unsavedNoteKey = { form: UNSAVED_NOTE_FORM, subject: entryId };
   let firstVersion = storedEntry;
 
   const getFirstDate = () => firstVersion?.localDate ?? null;
@@ -77,7 +79,7 @@ export function createEntryWriter(
     return [save, buildDraftSave(getStepDraftKey(stepId), { entryId: record.id })];
   }
 
-  function buildSave(values: EntryValues, cache: RecordCache): RecordChange[] {
+  function buildEntrySave(values: EntryValues, cache: RecordCache): RecordChange[] {
     const now = new Date();
     // A new entry is dated from its first write, because an empty editor can stay open for days.
     firstVersion ??= { ...createJournalEntry({ ...values, stepId }, now), id: entryId };
@@ -87,15 +89,32 @@ export function createEntryWriter(
     return buildRecordSave({ ...entry, updatedAt }, cache);
   }
 
+  function buildMarkerDelete({ draft }: RecordCache): RecordChange[] {
+    return findDraft(draft, unsavedNoteKey) ? [buildDraftDelete(unsavedNoteKey)] : [];
+  }
+
+  function buildSave(values: EntryValues, cache: RecordCache): RecordChange[] {
+    return [...buildEntrySave(values, cache), ...buildMarkerDelete(cache)];
+  }
+
+  function buildDelete(cache: RecordCache): RecordChange[] {
+    return [
+      { operation: 'delete', type: 'journalEntry', id: entryId },
+      ...buildMarkerDelete(cache),
+    ];
+  }
+
   const autosave: AutosavePolicy<EntryValues> = {
     intervalMs: AUTOSAVE_INTERVAL_MS,
     areEqual: areEntriesEqual,
     canStore: ({ text }) => !isBlank(text),
     buildChanges(values, savedValues, cache) {
-      if (!hasOwnText(values.text))
-        return [{ operation: 'delete', type: 'journalEntry', id: entryId }];
+      if (!hasOwnText(values.text)) return buildDelete(cache);
 
-      const changes = buildSave(values, cache);
+      const changes = buildEntrySave(values, cache);
+      if (values.kind === 'hardDayNote' && isBlank(savedValues.text)) {
+        changes.push(buildDraftSave(unsavedNoteKey, {}));
+      }
       const hasLastSave = findDraft(cache.draft, lastSaveKey) !== undefined;
       const needsLastSave = !isBlank(savedValues.text) && !areEntriesEqual(values, savedValues);
       if (hasLastSave === needsLastSave) return changes;
@@ -124,6 +143,7 @@ export function createEntryWriter(
     getFirstDate,
     hasOwnText,
     buildSave,
+    buildDelete,
     buildRecordSave,
     createFurtherEntries,
   };

@@ -74,9 +74,8 @@ export function useEntryForm({ storedEntry, stepId, defaults, onContinue }: Entr
   useOpenEditor(writer, store, () => onContinue({ entryId: writer.entryId, defaults }));
 
   async function deleteEntry() {
-    const id = writer.entryId;
-    if (!(await form.remove(() => [{ operation: 'delete', type: 'journalEntry', id }]))) return;
-    dismissToast(id);
+    if (!(await form.remove(writer.buildDelete))) return;
+    dismissToast(writer.entryId);
     presentToast('Entry deleted.');
   }
 
