@@ -13,8 +13,10 @@ export interface TransientState {
   pendingShortcut: Shortcut | null;
   /** Waits here until the lock's navigator mounts, and shows it. */
   pendingHandOver: DoctorSummary | null;
-  /** A choice made while locked, or whose save has not succeeded. It overrides the stored one. */
+  /** A choice whose save has not succeeded. It overrides the stored one. */
   unsavedCountryCode: string | null;
+  /** A choice made with restricted access. With full access, the stored one overrides it. */
+  restrictedCountryCode: string | null;
   update: (changes: Partial<Omit<TransientState, 'update'>>) => void;
 }
 
@@ -26,6 +28,7 @@ export function createTransientStore() {
     pendingShortcut: null,
     pendingHandOver: null,
     unsavedCountryCode: null,
+    restrictedCountryCode: null,
     update: (changes) => set(changes),
   }));
 }

@@ -16,9 +16,9 @@ function listDeletedIds(crisisContact, safetyPlanItem) {
     .map(({ id }) => id);
 }
 
-function saveRuth(item, changes) {
-  const records = { crisisContact: [RUTH], safetyPlanItem: [item] };
-  return createContactSaveChanges(records, { ...RUTH, ...changes })[1].record;
+function saveRuth(item, changes, crisisContact = [RUTH]) {
+  const records = { crisisContact, safetyPlanItem: [item] };
+  return createContactSaveChanges(records, { ...RUTH, ...changes })[1]?.record;
 }
 
 describe('deleting a contact', () => {
@@ -32,6 +32,10 @@ describe('deleting a contact', () => {
     const items = [buildItem('Ruth', '555 0142'), buildItem('Bob', '555 0142')];
 
     expect(listDeletedIds([RUTH, BOB], items)).toEqual(['ruth', 'Ruth']);
+  });
+
+  test('keeps an item that does not name the contact', () => {
+    expect(listDeletedIds([RUTH], [buildItem('Ruthie has my key', '555 0142')])).toEqual(['ruth']);
   });
 
   test('keeps the item when a duplicate of the contact remains', () => {
@@ -49,6 +53,19 @@ describe('editing a contact', () => {
       text: 'Ruth Lee',
       phone: '555 0199',
     });
+  });
+
+  test.each([
+    ['another contact', BOB],
+    ['a duplicate', { ...RUTH, id: 'duplicate' }],
+  ])('changes an item that names her when %s shares the number', (_name, otherContact) => {
+    const item = buildItem('Ruth, any hour', '555 0142');
+    expect(saveRuth(item, changes, [RUTH, otherContact])).toMatchObject({ phone: '555 0199' });
+  });
+
+  test('does not change a bundled crisis line with the same number', () => {
+    const contacts = [{ ...RUTH, phone: '116123' }];
+    expect(saveRuth(buildItem('Samaritans', '116 123'), changes, contacts)).toBeUndefined();
   });
 
   test('changes only the number of an item with custom text', () => {

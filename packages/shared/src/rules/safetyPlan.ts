@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { SAFETY_PLAN_PARTS } from '../content/crisisSupport';
-import type { Country } from '../countries';
+import { COUNTRIES, type Country } from '../countries';
 import { buildDraftDelete, type DraftKey } from '../drafts/draft';
 import {
   createRecordId,
@@ -69,13 +69,34 @@ export function createPlanItemDeleteChanges(itemId: string): RecordChange[] {
   ];
 }
 
-/** An item belongs to the one contact with its number. The name decides when several share it. */
-function listContactItems(records: PlanRecords, contactId: string): SafetyPlanItem[] {
+function includesName(text: string, name: string): boolean {
+  const joinWords = (words: string) =>
+    ` ${words
+      .toLowerCase()
+      .split(/[\s\p{P}]+/u)
+      .filter(Boolean)
+      .join(' ')} `;
+  return joinWords(text).includes(joinWords(name));
+}
+
+function isBundledLine(item: PlanEntry): boolean {
+  return COUNTRIES.some(({ crisisLine: { name, phone } }) =>
+    isSamePlanEntry(item, { text: name, phone })
+  );
+}
+
+/** Returns the contacts with the item's number, and those of them whose name is in its text. */
+function findItemContacts({ crisisContact }: PlanRecords, item: SafetyPlanItem) {
+  const byPhone = crisisContact.filter(({ phone }) => isSamePhone(phone, item.phone));
+  return { byPhone, byName: byPhone.filter(({ label }) => includesName(item.text, label)) };
+}
+
+/** An item follows a contact that it names or, when it names none, the only one with its number. */
+function listFollowingItems(records: PlanRecords, contactId: string): SafetyPlanItem[] {
   return records.safetyPlanItem.filter((item) => {
-    const contacts = records.crisisContact.filter(({ phone }) => isSamePhone(phone, item.phone));
-    const owners =
-      contacts.length > 1 ? contacts.filter(({ label }) => isSameText(label, item.text)) : contacts;
-    return owners.length === 1 && owners[0]?.id === contactId;
+    const { byPhone, byName } = findItemContacts(records, item);
+    const owners = byPhone.length === 1 && !isBundledLine(item) ? byPhone : byName;
+    return owners.some(({ id }) => id === contactId);
   });
 }
 
@@ -86,7 +107,7 @@ export function createContactSaveChanges(
 ): RecordChange[] {
   const { id, label, phone, updatedAt } = contact;
   const previousLabel = records.crisisContact.find((stored) => stored.id === id)?.label ?? '';
-  const itemChanges = listContactItems(records, id).map((item): RecordChange => {
+  const itemChanges = listFollowingItems(records, id).map((item): RecordChange => {
     const text = isSameText(item.text, previousLabel) ? label : item.text;
     return {
       operation: 'save',
@@ -97,14 +118,16 @@ export function createContactSaveChanges(
   return [{ operation: 'save', type: 'crisisContact', record: contact }, ...itemChanges];
 }
 
-/** Deletes the contact and its plan items. */
+/** Deletes the contact, and the plan items that name it and no other contact. */
 export function createContactDeleteChanges(
   records: PlanRecords,
   contactId: string
 ): RecordChange[] {
-  const itemChanges = listContactItems(records, contactId).flatMap(({ id }) =>
-    createPlanItemDeleteChanges(id)
-  );
+  const itemChanges = records.safetyPlanItem.flatMap((item) => {
+    const { byName } = findItemContacts(records, item);
+    const isOwned = byName.length === 1 && byName[0]?.id === contactId;
+    return isOwned ? createPlanItemDeleteChanges(item.id) : [];
+  });
   return [{ operation: 'delete', type: 'crisisContact', id: contactId }, ...itemChanges];
 }
 

@@ -4,7 +4,9 @@ import {
   launchApp,
   launchWithRecords,
   pressControl,
+  pressControls,
 } from '@test/appDriver';
+import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
 import { buildRecord } from '@test/fixtures/records';
 import { openHelpNow, openHelpNowWhileLocked } from '@test/helpDriver';
 import { screen } from '@testing-library/react-native';
@@ -144,4 +146,15 @@ describe('people who can help', () => {
 
     expect(screen.getByLabelText('Call Lifeline')).toBeVisible();
   });
+});
+
+test('a country chosen while locked gives way to the stored one after unlocking', async () => {
+  await launchWithRecords({
+    profile: [{ ...DEFAULT_PROFILE, lockEnabled: true }],
+    preferences: [buildRecord('preferences', { helplineCountry: 'GB' })],
+  });
+
+  await pressControls('Help now', /^Change country/, 'United States', 'Back', 'Unlock', 'Help now');
+
+  expect(screen.getByText('Samaritans')).toBeVisible();
 });

@@ -8,12 +8,17 @@ export function useCountry() {
   const { preferences, updatePreferences } = usePreferences();
   const isRestricted = useAccessMode() === 'restricted';
   const unsavedCode = useTransientStore((state) => state.unsavedCountryCode);
+  const restrictedCode = useTransientStore((state) => state.restrictedCountryCode);
   const updateTransientState = useTransientStore((state) => state.update);
-  const code = unsavedCode ?? preferences.helplineCountry;
+  const ownCode = unsavedCode ?? preferences.helplineCountry;
+  const code = isRestricted ? (restrictedCode ?? ownCode) : (ownCode ?? restrictedCode);
 
   function selectCountry(helplineCountry: CountryCode | 'other') {
-    updateTransientState({ unsavedCountryCode: helplineCountry });
-    if (isRestricted) return;
+    if (isRestricted) {
+      updateTransientState({ restrictedCountryCode: helplineCountry });
+      return;
+    }
+    updateTransientState({ unsavedCountryCode: helplineCountry, restrictedCountryCode: null });
     updatePreferences({ helplineCountry }).then(
       () => updateTransientState({ unsavedCountryCode: null }),
       presentSaveFailure

@@ -17,8 +17,15 @@ function PlanItemForm({ item }: { item: SafetyPlanItem }) {
   const form = usePlanEntryForm(getPlanItemDraftKey(item.id), item);
 
   const saveItem = () =>
-    void form.save((entry) => {
-      const record = { ...item, ...entry, updatedAt: new Date().toISOString() };
+    void form.save((entry, cache) => {
+      // Editing a contact can have changed the item since this form opened.
+      const current = cache.safetyPlanItem.find(({ id }) => id === item.id) ?? item;
+      const record = {
+        ...current,
+        text: entry.text === item.text ? current.text : entry.text,
+        phone: entry.phone === item.phone ? current.phone : entry.phone,
+        updatedAt: new Date().toISOString(),
+      };
       return [{ operation: 'save', type: 'safetyPlanItem', record }];
     });
 

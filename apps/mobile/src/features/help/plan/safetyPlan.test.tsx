@@ -1,4 +1,11 @@
-import { advanceTime, doubleTap, enterText, failNextWrite, pressControl } from '@test/appDriver';
+import {
+  advanceTime,
+  doubleTap,
+  enterText,
+  failNextWrite,
+  pressControl,
+  pressControls,
+} from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { openHelpNow } from '@test/helpDriver';
 import { closeAndRelaunch } from '@test/interruptions';
@@ -144,4 +151,22 @@ test('a stray space does not hold up Next part', async () => {
   await pressControl('Next part');
 
   expect(screen.getByText('Things I can do alone')).toBeVisible();
+});
+
+test("an open item editor keeps a number that was changed on the item's contact", async () => {
+  const item = buildRecord('safetyPlanItem', { text: 'Ruth next door', phone: CONTACT.phone });
+  const { repository } = await openPlanSection(/^4\./, {
+    crisisContact: [CONTACT],
+    safetyPlanItem: [item],
+  });
+  await pressControl('Edit Ruth next door');
+  await enterText('In your own words', 'Ruth, any hour');
+  await pressControls('Help now', 'Edit Ruth');
+  await enterText('Phone number', '555 0999');
+
+  await pressControls('Save', 'Back', 'Save');
+
+  expect(await repository.safetyPlanItem.list()).toMatchObject([
+    { text: 'Ruth, any hour', phone: '555 0999' },
+  ]);
 });
