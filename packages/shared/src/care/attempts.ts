@@ -1,5 +1,5 @@
 import type { ApproachAttempt } from '../records';
-import type { LocalDate } from '../rules/localDate';
+import { canContinueSession } from '../rules/exerciseSession';
 
 /** An attempt dated after now came from a wrong clock, and is never the latest. */
 export function findLatestAttempt(
@@ -13,6 +13,6 @@ export function findLatestAttempt(
 }
 
 /** An attempt can be resumed only on its own day, after which a second rating would mean little. */
-export function isAttemptOpen({ status, localDate }: ApproachAttempt, today: LocalDate): boolean {
-  return status === 'started' && localDate === today;
+export function isAttemptOpen(attempt: ApproachAttempt, now: Date): boolean {
+  return attempt.status === 'started' && canContinueSession(attempt, now);
 }

@@ -38,7 +38,10 @@ export function createExerciseSession(
 }
 
 /** A "before" rating describes one day, so a later day needs a session of its own. */
-export function canContinueSession(session: ExerciseSession, now: Date): boolean {
+export function canContinueSession(
+  session: Pick<ExerciseSession, 'localDate' | 'updatedAt'>,
+  now: Date
+): boolean {
   const idleMs = Math.abs(now.getTime() - Date.parse(session.updatedAt));
   return session.localDate === toLocalDate(now) || idleMs < MIDNIGHT_GRACE_MS;
 }

@@ -1,4 +1,5 @@
 import { CALM_PRACTICES, EMERGENCY_SIGNS_TEXT } from '@linden/shared';
+import { leaveAndReturn } from '@test/interruptions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
@@ -294,4 +295,18 @@ describe('the visual guide', () => {
     expect(screen.getByText('3', INCLUDE_HIDDEN)).toBeOnTheScreen();
     expect(screen.getByText('of 6', INCLUDE_HIDDEN)).toBeOnTheScreen();
   });
+});
+
+test('breathing that is resumed on the next day counts each second once', async () => {
+  const { repository } = await startFromCalmNow();
+  await advanceTime(70_000);
+  await leaveAndReturn(Date.now() + 86_400_000);
+
+  await pressControl('Resume');
+  await advanceTime(51_000);
+
+  expect(await repository.exerciseSession.list()).toMatchObject([
+    { durationSec: 70 },
+    { durationSec: 50 },
+  ]);
 });

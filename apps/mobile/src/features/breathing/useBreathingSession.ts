@@ -1,15 +1,19 @@
 import type { ExerciseTimer } from '@linden/shared';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useSessionRecorder } from '@/features/sessions';
 
 /** Records the session whenever the timer stops running, including on unmount. */
 export function useBreathingSession(timer: ExerciseTimer, stepId: string | null): void {
-  const { updateSession } = useSessionRecorder({ kind: 'breathing', stepId });
+  const { getSession, updateSession } = useSessionRecorder({ kind: 'breathing', stepId });
   const isRunning = timer.status === 'running';
+  const recordedSec = useRef(0);
 
-  const recordProgress = useEffectEvent(() =>
-    updateSession({ durationSec: timer.elapsedSec, completed: timer.status === 'finished' })
-  );
+  // Adds to the session, because a new day starts another one while the timer goes on.
+  const recordProgress = useEffectEvent(() => {
+    const durationSec = (getSession()?.durationSec ?? 0) + timer.elapsedSec - recordedSec.current;
+    recordedSec.current = timer.elapsedSec;
+    updateSession({ durationSec, completed: timer.status === 'finished' });
+  });
   useEffect(() => (isRunning ? () => recordProgress() : undefined), [isRunning]);
 }

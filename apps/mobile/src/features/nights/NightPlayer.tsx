@@ -19,6 +19,7 @@ import { DarkScreenButton } from './DarkScreenButton';
 import { getNightChoice } from './nightChoices';
 import { NightOptions } from './NightOptions';
 import { useLockOnLeave } from './useLockOnLeave';
+import { useNightIndex } from './useNightIndex';
 import { useNightPlayback } from './useNightPlayback';
 
 function describeRemainder(remainingMin: number): string {
@@ -93,7 +94,9 @@ export function NightPlayer({
 }
 
 export function NightPlayerScreen({ route: { params } }: ScreenProps<'NightPlayer'>) {
-  return <NightPlayer key={params.choiceId} {...params} />;
+  const nightIndex = useNightIndex();
+  const autoplay = nightIndex === 0 && (params.autoplay ?? false);
+  return <NightPlayer key={`${params.choiceId} ${nightIndex}`} {...params} autoplay={autoplay} />;
 }
 
 const styles = StyleSheet.create({

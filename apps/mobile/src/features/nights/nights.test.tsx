@@ -2,6 +2,7 @@ import { EMERGENCY_SIGNS_TEXT, NIGHT_PRACTICES, NIGHT_SOUNDS } from '@linden/sha
 import { launchWithRecords, pressControl, setAppState } from '@test/appDriver';
 import { finishTrack, listPlayingAssets, skipTime } from '@test/audioDriver';
 import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
+import { leaveAndReturn } from '@test/interruptions';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 const [RECORDING] = NIGHT_PRACTICES;
@@ -191,4 +192,15 @@ describe('Dark screen', () => {
       expect(screen.getByText('Linden is locked')).toBeOnTheScreen();
     });
   });
+});
+
+test('a player that is still open on a later night plays for the whole duration', async () => {
+  const services = await launchAtNight(SOUND, ['30 minutes', 'Play']);
+  const firstStartMs = Date.now();
+  while (Date.now() - firstStartMs < 24 * 60_000) await finishTrack(services);
+  await leaveAndReturn(Date.now() + 86_400_000);
+
+  await pressControl('Play');
+
+  expect(screen.getByText('About 30 minutes left')).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import {
   findLatestAttempt,
   isAttemptOpen,
-  toLocalDate,
   type ApproachAttempt,
   type ApproachStep,
 } from '@linden/shared';
@@ -17,19 +16,15 @@ import { useAttempt } from './useAttempt';
 
 interface AttemptProps {
   step: ApproachStep;
-  /** An attempt that she started today and has not ended. */
+  /** An attempt that can be resumed. */
   openAttempt: ApproachAttempt | null;
 }
 
 async function loadAttempt(repository: Repository, stepId: string): Promise<AttemptProps | null> {
   const now = new Date();
-  const today = toLocalDate(now);
   const step = await repository.approachStep.get(stepId);
-  const latest = findLatestAttempt(
-    await repository.approachAttempt.list({ stepId, localDate: today }),
-    now
-  );
-  return step && { step, openAttempt: latest && isAttemptOpen(latest, today) ? latest : null };
+  const latest = findLatestAttempt(await repository.approachAttempt.list({ stepId }), now);
+  return step && { step, openAttempt: latest && isAttemptOpen(latest, now) ? latest : null };
 }
 
 function Attempt({ step, openAttempt }: AttemptProps) {

@@ -22,7 +22,7 @@ import { useAvoidedItem } from './useAvoidedItem';
 
 export function AvoidedItemScreen({ navigation, route }: ScreenProps<'AvoidedItem'>) {
   const { itemId } = route.params;
-  const { today } = useCurrentHour();
+  const { now, today } = useCurrentHour();
   const [isOrdering, setIsOrdering] = useState(false);
   const { data, hasFailed, retry, setRegained, deleteItem } = useAvoidedItem(itemId);
 
@@ -41,7 +41,7 @@ export function AvoidedItemScreen({ navigation, route }: ScreenProps<'AvoidedIte
 
   // currentStep never advances by itself: it is the step of latestAttempt.
   const currentStep = steps.find(({ id }) => id === latestAttempt?.stepId) ?? steps[0];
-  const verb = latestAttempt && isAttemptOpen(latestAttempt, today) ? 'Go on with' : 'Try';
+  const verb = latestAttempt && isAttemptOpen(latestAttempt, now) ? 'Go on with' : 'Try';
   const addStep = () => navigation.navigate('ApproachStepEditor', { item });
   const tryStep = (stepId: string) => navigation.navigate('ApproachAttempt', { stepId });
 

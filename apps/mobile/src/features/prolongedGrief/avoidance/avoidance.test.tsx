@@ -1,7 +1,7 @@
 import { enterText, failNextWrite, launchWithRecords, pressControls } from '@test/appDriver';
 import { openNotEased } from '@test/careDriver';
 import { buildRecord } from '@test/fixtures/records';
-import { closeAndRelaunch } from '@test/interruptions';
+import { closeAndRelaunch, leaveAndReturn } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';
 
 const DRAWER = /^The bedside drawer/;
@@ -113,4 +113,23 @@ test('deleting an item deletes its ratings', async () => {
   const { repository } = await launchAndOpenList(DRAWER, 'Delete item', 'Delete');
 
   expect(await repository.approachAttempt.list()).toEqual([]);
+});
+
+test('an attempt that has stayed open for 11 days asks for a new rating', async () => {
+  await startAttempt();
+
+  await leaveAndReturn(new Date(2027, 0, 19, 10));
+
+  expect(screen.getByLabelText('6 out of 10')).not.toBeChecked();
+});
+
+test('an attempt can be resumed just after midnight', async () => {
+  await launchAndOpenList(DRAWER, 'Try step 1');
+  jest.setSystemTime(new Date(2027, 0, 8, 23, 50));
+  await pressControls('6 out of 10', 'Start', 'Back');
+  await leaveAndReturn(new Date(2027, 0, 9, 0, 5));
+
+  await pressControls('Go on with step 1');
+
+  expect(screen.getByLabelText('Finished')).toBeVisible();
 });

@@ -1,13 +1,29 @@
-import { createRecordId, toLocalDate, type ApproachAttempt } from '@linden/shared';
+import {
+  canContinueSession,
+  createRecordId,
+  toLocalDate,
+  type ApproachAttempt,
+} from '@linden/shared';
 import { useState } from 'react';
 
-import { presentSaveFailure, useAsyncAction, useCloseScreen, useCommit } from '@/hooks';
+import {
+  presentSaveFailure,
+  useAppStateListener,
+  useAsyncAction,
+  useCloseScreen,
+  useCommit,
+} from '@/hooks';
 
 /** Each change shows at once, so that a failed write can never keep her from stopping. */
 export function useAttempt(stepId: string, openAttempt: ApproachAttempt | null) {
   const commit = useCommit();
   const closeScreen = useCloseScreen();
   const [attempt, setAttempt] = useState(openAttempt);
+
+  useAppStateListener((appState) => {
+    const hasExpired = attempt && !canContinueSession(attempt, new Date());
+    if (appState === 'active' && hasExpired) setAttempt(null);
+  });
 
   const saveAttempt = (record: ApproachAttempt) =>
     commit([{ operation: 'save', type: 'approachAttempt', record }]);
