@@ -1,5 +1,5 @@
 import { createExerciseSession } from './exerciseSession';
-import { listHelpfulPractices } from './practiceHistory';
+import { listEasingExercises, listHelpfulPractices } from './practiceHistory';
 
 function createSession(year, intensityBefore, intensityAfter) {
   const fields = { kind: 'guided', practiceId: 'paperwork', durationSec: 200, completed: true };
@@ -42,4 +42,13 @@ test('includes a marked practice whatever its last rating', () => {
   expect(listHelpfulIds([{ id: 'paperwork' }], [createSession(2020, 5, 10)])).toEqual([
     'paperwork',
   ]);
+});
+
+test('no Making room guide has eased when the latest of them was rated 8', () => {
+  const fields = { kind: 'makingRoom', practiceId: null };
+  const sessions = [
+    { ...createSession(2020, 6, 4), ...fields },
+    { ...createSession(2021, 5, 8), ...fields, stepId: 'L5S2' },
+  ];
+  expect(listEasingExercises(sessions)).toEqual([]);
 });

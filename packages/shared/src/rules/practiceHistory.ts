@@ -39,9 +39,14 @@ export function listEasingExercises(
 ): Exercise[] {
   return listExercises().filter(({ id }) => {
     const ownSessions = sessions.filter((session) => getExerciseId(session) === id);
+    // The Making room guides are one practice, in the lesson and outside it.
+    const isMakingRoom = ownSessions.some(({ kind }) => kind === 'makingRoom');
+    const relatedSessions = isMakingRoom
+      ? sessions.filter(({ kind }) => kind === 'makingRoom')
+      : ownSessions;
     return (
       sumIntensityChange(ownSessions) < 0 &&
-      !isHighIntensity(getLastIntensityAfter(ownSessions, now))
+      !isHighIntensity(getLastIntensityAfter(relatedSessions, now))
     );
   });
 }
