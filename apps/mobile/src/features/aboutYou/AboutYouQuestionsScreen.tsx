@@ -14,6 +14,7 @@ import { useLossDetailsForm } from './useLossDetailsForm';
 /** Asks one question a page, and saves each answer on the way to the next. */
 export function AboutYouQuestionsScreen() {
   const form = useLossDetailsForm();
+  const [stored] = useSettings('lossDetails');
   const [{ helplineCountry }] = useSettings('preferences');
   const [, updateHomeSettings] = useSettings('homeSettings');
   const [questionIndex, setQuestionIndex] = useState(0);
@@ -27,6 +28,7 @@ export function AboutYouQuestionsScreen() {
     {
       title: 'Roughly when',
       isAnswered: form.selectedPeriod !== null,
+      isUnsaved: form.values.estimatedLossDate !== stored.estimatedLossDate,
       field: <LossPeriodPicker form={form} />,
     },
     {
@@ -41,6 +43,7 @@ export function AboutYouQuestionsScreen() {
     {
       title: 'How it is for you',
       isAnswered: form.values.circumstanceIds.length > 0,
+      isUnsaved: form.values.circumstanceIds.join() !== stored.circumstanceIds.join(),
       field: <CircumstancePicker form={form} />,
     },
   ] as const;
@@ -50,8 +53,13 @@ export function AboutYouQuestionsScreen() {
   const answeredLabel = isLast ? 'Finish' : 'Next';
   useAnnouncement(`${position}. ${title}`);
 
+  // Saving stores every field, so it waits until each drafted answer has been shown.
+  const hasLaterDraft = questions
+    .slice(questionIndex + 1)
+    .some((question) => 'isUnsaved' in question && question.isUnsaved);
+
   const submitAnswer = useAsyncAction(async () => {
-    if (!(await form.saveChanges())) return;
+    if (!hasLaterDraft && !(await form.saveChanges())) return;
     Keyboard.dismiss();
     if (!isLast) {
       setQuestionIndex(questionIndex + 1);

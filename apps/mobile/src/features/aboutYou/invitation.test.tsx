@@ -4,6 +4,7 @@ import {
   launchApp,
   launchWithRecords,
   pressControl,
+  pressControls,
 } from '@test/appDriver';
 import { buildRecord } from '@test/fixtures/records';
 import { closeAndRelaunch } from '@test/interruptions';
@@ -80,4 +81,14 @@ test('leaving halfway keeps the answers so far', async () => {
   for (const name of [ACCEPT, SKIP, 'Less than a month', 'Next', 'Back']) await pressControl(name);
 
   expect(screen.getByText('The first weeks')).toBeVisible();
+});
+
+test('a drafted answer is not saved before its question is shown', async () => {
+  const services = await launchWithRecords();
+  await pressControls(ACCEPT, SKIP, SKIP, SKIP, /suicide/i);
+  const { repository } = await closeAndRelaunch(services);
+
+  await pressControls(ACCEPT, SKIP);
+
+  expect(await repository.lossDetails.list()).toEqual([]);
 });
