@@ -488,3 +488,13 @@ describe('the backup offer', () => {
     expect(screen.queryByLabelText('Save a backup')).toBeNull();
   });
 });
+
+test('a text size chosen on Welcome outlasts a restore', async () => {
+  const services = await launchApp();
+  await pressControl('Bigger text');
+  await openFile(services, createFile(buildBackupText({ profile: [DEFAULT_PROFILE] })));
+
+  await pressControl(/^Restore/);
+
+  expect(await services.repository.profile.list()).toMatchObject([{ textScale: 1.3 }]);
+});

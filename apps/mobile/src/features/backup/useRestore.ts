@@ -1,9 +1,10 @@
-import type { Backup } from '@linden/shared';
+import { MIN_TEXT_SCALE, type Backup } from '@linden/shared';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { presentToast, useAsyncAction, useIsScreenVisible } from '@/hooks';
+import { presentToast, useAsyncAction, useIsScreenVisible, useProfile } from '@/hooks';
 import { useRecordStore } from '@/store';
+import { useAppTheme } from '@/theme';
 
 import { useProgress } from './useProgress';
 import { useStackReset } from './useStackReset';
@@ -11,6 +12,8 @@ import { useStackReset } from './useStackReset';
 /** A restore without conflicts closes the screen. After one with conflicts, closeRestore does. */
 export function useRestore() {
   const restore = useRecordStore((state) => state.restore);
+  const { profile } = useProfile();
+  const { textScale } = useAppTheme();
   const resetStack = useStackReset();
   const { progress, trackProgress } = useProgress();
   const [outcome, setOutcome] = useState<{ conflictCount: number } | null>(null);
@@ -26,9 +29,17 @@ export function useRestore() {
     else presentToast('Still restoring. One moment.');
   });
 
+  /** Until Begin, a text size chosen on Welcome is in no record, so the merge cannot keep it. */
+  function keepWelcomeTextScale(records: Backup['records']) {
+    if (profile?.onboardingDone || textScale === MIN_TEXT_SCALE) return records;
+    return { ...records, profile: records.profile.map((record) => ({ ...record, textScale })) };
+  }
+
   const restoreBackup = useAsyncAction(
     ({ records }: Backup) =>
-      trackProgress(async (onProgress) => setOutcome(await restore(records, onProgress))),
+      trackProgress(async (onProgress) =>
+        setOutcome(await restore(keepWelcomeTextScale(records), onProgress))
+      ),
     'That could not be restored. Nothing has been changed. Please try again.'
   );
 
