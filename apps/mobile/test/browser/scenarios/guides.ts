@@ -1,4 +1,4 @@
-import { EMERGENCY_SIGNS_TEXT } from '@linden/shared';
+import { EMERGENCY_SIGNS_TEXT, getStep } from '@linden/shared';
 
 import { buildRecord, buildSaveChanges } from '../../fixtures/records';
 import { getControl, openStep, pressControls } from '../previewDriver';
@@ -60,6 +60,15 @@ export const scenarios = [
       await pressControls(page, '8 out of 10');
     },
     inView: ['Try grounding', 'Open Help now'],
+  },
+  {
+    name: 'guides-making-room-read-resumed',
+    async open(page) {
+      await openStep(page, 'L5S2');
+      await pressControls(page, 'Longing', '6 out of 10', 'Read the transcript instead', 'Leave');
+      await pressControls(page, new RegExp(`^${getStep('L5S2').title}`));
+    },
+    inView: ['Play'],
   },
   {
     name: 'guides-hard-moment',

@@ -1,3 +1,5 @@
+import { getStep } from '@linden/shared';
+
 import { buildRecord, buildSaveChanges } from '../../fixtures/records';
 import { getControl, openStep, pressControls } from '../previewDriver';
 
@@ -38,6 +40,14 @@ export const scenarios = [
     async open(page) {
       await submitThought(page, 'It was my fault');
       await pressControls(page, 'A plain card', 'Save thought');
+    },
+    inView: [/^Your thought is saved/, 'Mark complete'],
+  },
+  {
+    name: 'thoughts-reopened-saved',
+    async open(page) {
+      await submitThought(page, 'It was my fault');
+      await pressControls(page, 'Save thought', 'Leave', new RegExp(`^${getStep('L2S3').title}`));
     },
     inView: [/^Your thought is saved/, 'Mark complete'],
   },

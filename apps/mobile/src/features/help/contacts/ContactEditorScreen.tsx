@@ -30,7 +30,7 @@ export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
       {!isNew && (
         <DeleteButton
           recordName="contact"
-          message="The number will no longer be in Help now, or in your safety plan."
+          message="This contact will no longer be in Help now, or in your safety plan."
           onDelete={form.deleteContact}
         />
       )}
