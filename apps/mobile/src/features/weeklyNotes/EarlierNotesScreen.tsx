@@ -2,20 +2,24 @@ import { findWeeklyNote } from '@linden/shared';
 import { useNavigation } from '@react-navigation/native';
 
 import { LinkRow, Page, RowGroup, TitledSection } from '@/components/ui';
-import { useSettings } from '@/hooks';
+import { useIsAfterFirstFrame, useSettings } from '@/hooks';
 
 import { WeeklyNoteSwitch } from './WeeklyNoteSettings';
+
+/** More than fit on a screen. The other rows, up to a hundred, follow the first frame. */
+const FIRST_FRAME_ROW_COUNT = 12;
 
 /** noteIds is oldest first. An id that this version does not have is skipped. */
 function NoteSection({ title, noteIds }: { title: string; noteIds: readonly string[] }) {
   const navigation = useNavigation();
   const notes = [...new Set(noteIds.toReversed())].flatMap((id) => findWeeklyNote(id) ?? []);
+  const rowCount = useIsAfterFirstFrame() ? notes.length : FIRST_FRAME_ROW_COUNT;
   if (notes.length === 0) return null;
 
   return (
     <TitledSection title={title}>
       <RowGroup>
-        {notes.map((note) => (
+        {notes.slice(0, rowCount).map((note) => (
           <LinkRow
             key={note.id}
             label={note.title}
