@@ -392,6 +392,7 @@ export {
 export { createCaptionCues, createRegionCues, findActiveCue } from './rules/narrationCues';
 export { planNightQueue } from './rules/nightQueue';
 export { getDialString } from './rules/phoneNumber';
+export { createContactDeleteChanges, createContactSaveChanges } from './rules/planContacts';
 export {
   createPlaybackItem,
   findSoundByAsset,
@@ -419,8 +420,6 @@ export {
 export { reframeThought } from './rules/reframeThought';
 export { getNextReminderDate } from './rules/reminders';
 export {
-  createContactDeleteChanges,
-  createContactSaveChanges,
   createPlanItemAddChanges,
   createPlanItemDeleteChanges,
   formatPlanEntry,

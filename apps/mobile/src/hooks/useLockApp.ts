@@ -12,6 +12,7 @@ import { dismissAllToasts } from './toast';
  */
 export function useLockApp(): (shortcut?: Shortcut) => void {
   const isLockEnabled = useRecordStore(({ cache }) => cache.profile[0]?.lockEnabled ?? false);
+  const hasCountry = useRecordStore(({ cache }) => Boolean(cache.preferences[0]?.helplineCountry));
   const updateTransientState = useTransientStore((state) => state.update);
 
   return useCallback(
@@ -19,8 +20,9 @@ export function useLockApp(): (shortcut?: Shortcut) => void {
       if (!isLockEnabled) return;
       Keyboard.dismiss();
       dismissAllToasts();
+      if (hasCountry) updateTransientState({ restrictedCountryCode: null });
       updateTransientState({ isAuthenticated: false, pendingShortcut: shortcut ?? null });
     },
-    [isLockEnabled, updateTransientState]
+    [hasCountry, isLockEnabled, updateTransientState]
   );
 }

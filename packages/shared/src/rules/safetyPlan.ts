@@ -1,14 +1,13 @@
 import { z } from 'zod/v3';
 
 import { SAFETY_PLAN_PARTS } from '../content/crisisSupport';
-import { COUNTRIES, type Country } from '../countries';
+import type { Country } from '../countries';
 import { buildDraftDelete, type DraftKey } from '../drafts/draft';
 import {
   createRecordId,
   fieldSchemas,
   isBlank,
   SAFETY_PLAN_SECTIONS,
-  type CrisisContact,
   type RecordChange,
   type RecordLists,
   type SafetyPlanItem,
@@ -16,8 +15,6 @@ import {
 import { getDialString } from './phoneNumber';
 
 export type PlanEntry = Pick<SafetyPlanItem, 'text' | 'phone'>;
-
-type PlanRecords = Pick<RecordLists, 'crisisContact' | 'safetyPlanItem'>;
 
 export const planEntrySchemas = {
   text: fieldSchemas.safetyPlanText,
@@ -27,11 +24,11 @@ export const planEntrySchemas = {
     .pipe(fieldSchemas.phone.nullable()),
 };
 
-function isSamePhone(first: string | null, second: string | null): boolean {
+export function isSamePhone(first: string | null, second: string | null): boolean {
   return getDialString(first ?? '') === getDialString(second ?? '');
 }
 
-function isSameText(first: string, second: string): boolean {
+export function isSameText(first: string, second: string): boolean {
   return first.toLowerCase() === second.toLowerCase();
 }
 
@@ -49,7 +46,7 @@ export function getPlanItemDraftKey(itemId: string): DraftKey {
 
 /** Returns no change when the section already has the entry. */
 export function createPlanItemAddChanges(
-  records: PlanRecords,
+  records: Pick<RecordLists, 'safetyPlanItem'>,
   entry: Pick<SafetyPlanItem, 'section' | 'text' | 'phone'>
 ): RecordChange[] {
   const isDuplicate = records.safetyPlanItem.some(
@@ -67,68 +64,6 @@ export function createPlanItemDeleteChanges(itemId: string): RecordChange[] {
     { operation: 'delete', type: 'safetyPlanItem', id: itemId },
     buildDraftDelete(getPlanItemDraftKey(itemId)),
   ];
-}
-
-function includesName(text: string, name: string): boolean {
-  const joinWords = (words: string) =>
-    ` ${words
-      .toLowerCase()
-      .split(/[\s\p{P}]+/u)
-      .filter(Boolean)
-      .join(' ')} `;
-  return joinWords(text).includes(joinWords(name));
-}
-
-function isBundledLine(item: PlanEntry): boolean {
-  return COUNTRIES.some(({ crisisLine: { name, phone } }) =>
-    isSamePlanEntry(item, { text: name, phone })
-  );
-}
-
-/** Returns the contacts with the item's number, and those of them whose name is in its text. */
-function findItemContacts({ crisisContact }: PlanRecords, item: SafetyPlanItem) {
-  const byPhone = crisisContact.filter(({ phone }) => isSamePhone(phone, item.phone));
-  return { byPhone, byName: byPhone.filter(({ label }) => includesName(item.text, label)) };
-}
-
-/** An item follows a contact that it names or, when it names none, the only one with its number. */
-function listFollowingItems(records: PlanRecords, contactId: string): SafetyPlanItem[] {
-  return records.safetyPlanItem.filter((item) => {
-    const { byPhone, byName } = findItemContacts(records, item);
-    const owners = byPhone.length === 1 && !isBundledLine(item) ? byPhone : byName;
-    return owners.some(({ id }) => id === contactId);
-  });
-}
-
-/** Saves the contact and updates its plan items, so that the plan never dials an old number. */
-export function createContactSaveChanges(
-  records: PlanRecords,
-  contact: CrisisContact
-): RecordChange[] {
-  const { id, label, phone, updatedAt } = contact;
-  const previousLabel = records.crisisContact.find((stored) => stored.id === id)?.label ?? '';
-  const itemChanges = listFollowingItems(records, id).map((item): RecordChange => {
-    const text = isSameText(item.text, previousLabel) ? label : item.text;
-    return {
-      operation: 'save',
-      type: 'safetyPlanItem',
-      record: { ...item, text, phone, updatedAt },
-    };
-  });
-  return [{ operation: 'save', type: 'crisisContact', record: contact }, ...itemChanges];
-}
-
-/** Deletes the contact, and the plan items that name it and no other contact. */
-export function createContactDeleteChanges(
-  records: PlanRecords,
-  contactId: string
-): RecordChange[] {
-  const itemChanges = records.safetyPlanItem.flatMap((item) => {
-    const { byName } = findItemContacts(records, item);
-    const isOwned = byName.length === 1 && byName[0]?.id === contactId;
-    return isOwned ? createPlanItemDeleteChanges(item.id) : [];
-  });
-  return [{ operation: 'delete', type: 'crisisContact', id: contactId }, ...itemChanges];
 }
 
 /** Formats the plan as plain text, with the crisis numbers of country. Empty parts are omitted. */

@@ -9,6 +9,7 @@ import {
 import { DEFAULT_PROFILE } from '@test/fixtures/defaultProfile';
 import { buildRecord } from '@test/fixtures/records';
 import { openHelpNow, openHelpNowWhileLocked } from '@test/helpDriver';
+import { leaveAndReturn } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';
 
 describe('crisis lines', () => {
@@ -148,13 +149,23 @@ describe('people who can help', () => {
   });
 });
 
-test('a country chosen while locked gives way to the stored one after unlocking', async () => {
-  await launchWithRecords({
-    profile: [{ ...DEFAULT_PROFILE, lockEnabled: true }],
-    preferences: [buildRecord('preferences', { helplineCountry: 'GB' })],
+describe('a country chosen while locked gives way to the stored one', () => {
+  beforeEach(async () => {
+    await launchWithRecords({
+      profile: [{ ...DEFAULT_PROFILE, lockEnabled: true }],
+      preferences: [buildRecord('preferences', { helplineCountry: 'GB' })],
+    });
+    await pressControls('Help now', /^Change country/, 'United States', 'Back', 'Unlock');
   });
 
-  await pressControls('Help now', /^Change country/, 'United States', 'Back', 'Unlock', 'Help now');
+  test('after unlocking', async () => {
+    await pressControls('Help now');
+    expect(screen.getByText('Samaritans')).toBeVisible();
+  });
 
-  expect(screen.getByText('Samaritans')).toBeVisible();
+  test('at the next lock', async () => {
+    await leaveAndReturn(Date.now() + 60_000);
+    await pressControls('Help now');
+    expect(screen.getByText('Samaritans')).toBeVisible();
+  });
 });
