@@ -175,6 +175,16 @@ describe('a note whose answers are from an earlier day', () => {
     expect(screen.getByText('To begin')).toBeVisible();
   });
 
+  test('returns to its first page on leaving a crisis page that has stayed open', async () => {
+    await answerFirstAndLastQuestions();
+    await pressControls('I have wanted to die');
+    await leaveAndReturn(APRIL);
+
+    await pressControls('Go on with my note');
+
+    expect(screen.getByText('To begin')).toBeVisible();
+  });
+
   test('returns to its first page when it has stayed open', async () => {
     await answerFirstAndLastQuestions();
 

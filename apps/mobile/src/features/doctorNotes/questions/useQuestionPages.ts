@@ -27,14 +27,19 @@ export function useQuestionPages({ values, restoredDraft, firstAnswerDate }: Doc
   });
   const [hasChangedPage, setHasChangedPage] = useState(false);
 
-  const [reviewDate, setReviewDate] = useState(today);
+  const [visitDate, setVisitDate] = useState(today);
+  const [isReviewDue, setIsReviewDue] = useState(false);
   useAppStateListener((appState) => {
     const currentDate = toLocalDate(new Date());
-    if (appState !== 'active' || currentDate === reviewDate) return;
-    setReviewDate(currentDate);
-    // The crisis page stays, because the user may be returning from its call.
-    if (pages[pageIndex]?.kind !== 'crisis') setPageIndex(0);
+    if (appState !== 'active' || currentDate === visitDate) return;
+    setVisitDate(currentDate);
+    setIsReviewDue(true);
   });
+  // Waits while the crisis page shows, because the user may be returning from its call.
+  if (isReviewDue && pages[pageIndex]?.kind !== 'crisis') {
+    setIsReviewDue(false);
+    setPageIndex(0);
+  }
 
   // The draft was discarded.
   if (!restoredDraft && !hasChangedPage && pageIndex > 0) setPageIndex(0);
