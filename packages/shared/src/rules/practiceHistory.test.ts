@@ -52,3 +52,12 @@ test('no Making room guide has eased when the latest of them was rated 8', () =>
   ];
   expect(listEasingExercises(sessions)).toEqual([]);
 });
+
+test('a Making room guide that was last rated 9 has not eased, whatever follows it', () => {
+  const fields = { kind: 'makingRoom', practiceId: null };
+  const sessions = [
+    { ...createSession(2020, 10, 9), ...fields },
+    { ...createSession(2021, 4, 4), ...fields, stepId: 'L5S2' },
+  ];
+  expect(listEasingExercises(sessions)).toEqual([]);
+});

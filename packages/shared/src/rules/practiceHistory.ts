@@ -37,17 +37,15 @@ export function listEasingExercises(
   sessions: readonly ExerciseSession[],
   now = new Date()
 ): Exercise[] {
+  const endedHigh = (group: readonly ExerciseSession[]) =>
+    isHighIntensity(getLastIntensityAfter(group, now));
+  const isMakingRoom = ({ kind }: ExerciseSession) => kind === 'makingRoom';
+
   return listExercises().filter(({ id }) => {
     const ownSessions = sessions.filter((session) => getExerciseId(session) === id);
+    if (sumIntensityChange(ownSessions) >= 0 || endedHigh(ownSessions)) return false;
     // The Making room guides are one practice, in the lesson and outside it.
-    const isMakingRoom = ownSessions.some(({ kind }) => kind === 'makingRoom');
-    const relatedSessions = isMakingRoom
-      ? sessions.filter(({ kind }) => kind === 'makingRoom')
-      : ownSessions;
-    return (
-      sumIntensityChange(ownSessions) < 0 &&
-      !isHighIntensity(getLastIntensityAfter(relatedSessions, now))
-    );
+    return !(ownSessions.some(isMakingRoom) && endedHigh(sessions.filter(isMakingRoom)));
   });
 }
 

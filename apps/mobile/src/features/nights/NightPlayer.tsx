@@ -33,10 +33,9 @@ function findTitle(audioAsset: string): string | undefined {
   return (practice ?? findSoundByAsset(audioAsset))?.title;
 }
 
-export function NightPlayer({
-  choiceId,
-  autoplay = false,
-}: ScreenProps<'NightPlayer'>['route']['params']) {
+type NightPlayerProps = ScreenProps<'NightPlayer'>['route']['params'];
+
+function NightPage({ choiceId, autoplay = false }: NightPlayerProps) {
   const choice = getNightChoice(choiceId);
   const { playback, remainingMin, settings, setSettings } = useNightPlayback(choice, autoplay);
   const { audioAsset, isSpeech } = usePlaybackState(playback, (state) => state.item);
@@ -93,10 +92,13 @@ export function NightPlayer({
   );
 }
 
-export function NightPlayerScreen({ route: { params } }: ScreenProps<'NightPlayer'>) {
+export function NightPlayer({ choiceId, autoplay = false }: NightPlayerProps) {
   const nightIndex = useNightIndex();
-  const autoplay = nightIndex === 0 && (params.autoplay ?? false);
-  return <NightPlayer key={`${params.choiceId} ${nightIndex}`} {...params} autoplay={autoplay} />;
+  return <NightPage key={nightIndex} choiceId={choiceId} autoplay={autoplay && nightIndex === 0} />;
+}
+
+export function NightPlayerScreen({ route: { params } }: ScreenProps<'NightPlayer'>) {
+  return <NightPlayer key={params.choiceId} {...params} />;
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,7 @@ import {
 import { listPlayingAssets, playForSeconds, skipTime } from '@test/audioDriver';
 import backupV1 from '@test/fixtures/backup-v1.json';
 import { buildRecord } from '@test/fixtures/records';
-import { killAndRelaunch } from '@test/interruptions';
+import { killAndRelaunch, leaveAndReturn } from '@test/interruptions';
 import { screen } from '@testing-library/react-native';
 
 const STEP = getStep('L5S2');
@@ -183,6 +183,33 @@ describe('making room step', () => {
     expect(await services.repository.exerciseSession.list()).toMatchObject([
       { intensityBefore: 6, intensityAfter: 4 },
     ]);
+  });
+
+  it('starts another session when the emotion is changed after reading and rating', async () => {
+    await pressControls('Sadness', '3 out of 10', 'Read the transcript instead', '6 out of 10');
+    await skipTime(1000);
+
+    await pressControls(
+      'Change the feeling',
+      'Anger',
+      '9 out of 10',
+      'Read the transcript instead'
+    );
+
+    expect(await services.repository.exerciseSession.list()).toMatchObject([
+      { emotion: 'Sadness', intensityBefore: 3, intensityAfter: 6 },
+      { emotion: 'Anger', intensityBefore: 9, intensityAfter: null },
+    ]);
+  });
+
+  it('can be paused when Play follows reading, 11 days after the end', async () => {
+    await playGuide(PAST_END_SEC);
+    await leaveAndReturn(Date.now() + ELEVEN_DAYS_MS);
+    await pressControls('Anger', '9 out of 10', 'Read the transcript instead');
+
+    await playForSeconds(5);
+
+    expect(screen.getByLabelText('Pause')).toBeOnTheScreen();
   });
 
   it('is still finished after Leave', async () => {

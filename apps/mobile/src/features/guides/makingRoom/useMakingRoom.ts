@@ -54,12 +54,16 @@ export function useMakingRoom(audioAsset: string, stepId: string | null) {
   const [selectedMode, setSelectedMode] = useState<GuideMode | null>(null);
   const wasOnlyRead = session?.durationSec === 0 && playback.savedPositionSec === 0;
   const isReading = selectedMode === null ? wasOnlyRead : selectedMode === 'read';
+  const isSessionDone =
+    session !== null &&
+    (session.completed || (isReading && !hasPlayed && session.intensityAfter !== null));
 
   function startGuide(mode: GuideMode) {
     Keyboard.dismiss();
     const answers = form.validate();
     if (!answers) return;
-    if (session?.completed) finishSession();
+    const hasSessionExpired = !session && hasPlayed;
+    if (isSessionDone || hasSessionExpired) finishSession();
     // A new session starts at the beginning. The player offers the earlier position.
     if (!session && mode === 'listen') playback.seekTo(0);
     recorder.updateSession(answers);
@@ -83,13 +87,12 @@ export function useMakingRoom(audioAsset: string, stepId: string | null) {
     playback.reset();
   }
 
-  const isReadAndRated = isReading && !hasPlayed && session?.intensityAfter !== null;
   const phase = session && !form.isDirty ? 'guide' : 'form';
   return {
     phase: recorder.isLoading ? 'loading' : phase,
     form,
     recording,
-    isFinished: phase === 'guide' && (Boolean(session?.completed) || isReadAndRated),
+    isFinished: phase === 'guide' && isSessionDone,
     isReading,
     rateBefore,
     startGuide,
