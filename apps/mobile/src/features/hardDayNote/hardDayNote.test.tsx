@@ -99,3 +99,18 @@ test.each([
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });
+
+test('of two notes that were only autosaved, the longer is offered', async () => {
+  let services = await launchWithRecords();
+  await openStep('L5S7');
+  await enterText('Your words', NOTE.text);
+  services = await closeAndRelaunch(services, Date.now() + 1000);
+  await openStep('L5S7');
+  await pressControl('Start a new entry');
+  await enterText('Your words', 'Si');
+  await closeAndRelaunch(services);
+
+  await pressControls('Calm now', 'My note, and what helps me');
+
+  expect(screen.getByText(NOTE.text)).toBeVisible();
+});

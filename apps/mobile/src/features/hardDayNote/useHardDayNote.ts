@@ -9,14 +9,15 @@ async function getLatestNote({ journalEntry, draft }: Repository) {
 
   const unsavedIds = (await draft.list({ form: UNSAVED_NOTE_FORM })).map(({ subject }) => subject);
   const savedNotes = notes.filter(({ id }) => !unsavedIds.includes(id));
+  // The shorter of two autosaved notes is the likelier fragment.
+  if (savedNotes.length === 0)
+    return notes.reduce((longest, note) =>
+      note.text.length > longest.text.length ? note : longest
+    );
+
   const now = new Date().toISOString();
-  // A note from a wrong clock, or one that was only autosaved, is used when there is no other.
-  return (
-    savedNotes.findLast(({ createdAt }) => createdAt <= now) ??
-    savedNotes.at(-1) ??
-    notes.at(-1) ??
-    null
-  );
+  // A note written under a wrong clock is used only when there is no other.
+  return savedNotes.findLast(({ createdAt }) => createdAt <= now) ?? savedNotes.at(-1) ?? null;
 }
 
 function skipQuery() {
