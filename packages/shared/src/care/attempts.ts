@@ -12,7 +12,7 @@ export function findLatestAttempt(
     .at(-1);
 }
 
-/** An attempt can be resumed only on its own day, after which a second rating would mean little. */
+/** An attempt expires as a session does, because a second rating would then mean little. */
 export function isAttemptOpen(attempt: ApproachAttempt, now: Date): boolean {
   return attempt.status === 'started' && canContinueSession(attempt, now);
 }

@@ -37,15 +37,15 @@ export function listEasingExercises(
   sessions: readonly ExerciseSession[],
   now = new Date()
 ): Exercise[] {
-  const endedHigh = (group: readonly ExerciseSession[]) =>
+  const isLastRatingHigh = (group: readonly ExerciseSession[]) =>
     isHighIntensity(getLastIntensityAfter(group, now));
   const isMakingRoom = ({ kind }: ExerciseSession) => kind === 'makingRoom';
 
   return listExercises().filter(({ id }) => {
     const ownSessions = sessions.filter((session) => getExerciseId(session) === id);
-    if (sumIntensityChange(ownSessions) >= 0 || endedHigh(ownSessions)) return false;
+    if (sumIntensityChange(ownSessions) >= 0 || isLastRatingHigh(ownSessions)) return false;
     // The Making room guides are one practice, in the lesson and outside it.
-    return !(ownSessions.some(isMakingRoom) && endedHigh(sessions.filter(isMakingRoom)));
+    return !(ownSessions.some(isMakingRoom) && isLastRatingHigh(sessions.filter(isMakingRoom)));
   });
 }
 

@@ -1,7 +1,7 @@
 import type { RecordMap, RecordType } from '@linden/shared';
 import { Fragment, useCallback, type ReactNode } from 'react';
 
-import { Notice, Page, QueryErrorNotice } from '@/components/ui';
+import { LoadingPage, Notice, Page } from '@/components/ui';
 import { useRepositoryQuery } from '@/hooks';
 import { UnreadableRecordError, type RecordCollections } from '@/services/repository/Repository';
 import { useRecordStore } from '@/store';
@@ -39,7 +39,7 @@ function RecordReader<Type extends RecordType>({
 
   if (id === undefined) return children(null);
   if (data?.id !== id) {
-    return <Page background="card">{hasFailed && <QueryErrorNotice onRetry={retry} />}</Page>;
+    return <LoadingPage background="card" hasFailed={hasFailed} onRetry={retry} />;
   }
   if (data.record || isOptional) return <Fragment key={id}>{children(data.record)}</Fragment>;
   return (

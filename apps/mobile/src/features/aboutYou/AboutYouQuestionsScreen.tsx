@@ -23,6 +23,7 @@ export function AboutYouQuestionsScreen() {
     {
       title: 'Your partner',
       isAnswered: !isBlank(form.values.partnerName),
+      isUnsaved: form.values.partnerName !== (stored.partnerName ?? ''),
       field: <PartnerNameField form={form} />,
     },
     {
@@ -34,6 +35,7 @@ export function AboutYouQuestionsScreen() {
     {
       title: 'Where you live',
       isAnswered: helplineCountry !== null,
+      isUnsaved: false,
       field: (
         <CountryGate>
           {(_country, changeRow) => <RowGroup tintName="teal">{changeRow}</RowGroup>}
@@ -54,9 +56,7 @@ export function AboutYouQuestionsScreen() {
   useAnnouncement(`${position}. ${title}`);
 
   // Saving stores every field, so it waits until each drafted answer has been shown.
-  const hasLaterDraft = questions
-    .slice(questionIndex + 1)
-    .some((question) => 'isUnsaved' in question && question.isUnsaved);
+  const hasLaterDraft = questions.slice(questionIndex + 1).some(({ isUnsaved }) => isUnsaved);
 
   const submitAnswer = useAsyncAction(async () => {
     if (!hasLaterDraft && !(await form.saveChanges())) return;

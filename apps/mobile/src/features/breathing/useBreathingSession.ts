@@ -5,15 +5,14 @@ import { useSessionRecorder } from '@/features/sessions';
 
 /** Records the session whenever the timer stops running, including on unmount. */
 export function useBreathingSession(timer: ExerciseTimer, stepId: string | null): void {
-  const { getSession, updateSession } = useSessionRecorder({ kind: 'breathing', stepId });
+  const { addProgress } = useSessionRecorder({ kind: 'breathing', stepId });
   const isRunning = timer.status === 'running';
   const recordedSec = useRef(0);
 
   // Adds to the session, because a new day starts another one while the timer goes on.
   const recordProgress = useEffectEvent(() => {
-    const durationSec = (getSession()?.durationSec ?? 0) + timer.elapsedSec - recordedSec.current;
+    addProgress(timer.elapsedSec - recordedSec.current, timer.status === 'finished');
     recordedSec.current = timer.elapsedSec;
-    updateSession({ durationSec, completed: timer.status === 'finished' });
   });
   useEffect(() => (isRunning ? () => recordProgress() : undefined), [isRunning]);
 }

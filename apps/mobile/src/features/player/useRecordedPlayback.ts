@@ -39,11 +39,7 @@ export function useRecordedPlayback(
     const playedSec = Math.round(state.activeSec) - recordedSec.current;
     recordedSec.current = Math.round(state.activeSec);
     if (!state.hasPlayed || state.status === previous.status) return;
-    const { durationSec = 0, completed = false } = recorder.getSession() ?? {};
-    recorder.updateSession({
-      durationSec: durationSec + playedSec,
-      completed: completed || state.status === 'ended',
-    });
+    recorder.addProgress(playedSec, state.status === 'ended');
   }
 
   /** Only an unfinished session with a "before" rating is carried to the next visit. */

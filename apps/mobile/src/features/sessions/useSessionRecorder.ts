@@ -56,6 +56,11 @@ export function useSessionRecorder(subject: SessionSubject, loadSession?: Sessio
     saveSlot(slot);
   }
 
+  function addProgress(addedSec: number, hasFinished: boolean) {
+    const { durationSec = 0, completed = false } = slotRef.current.session ?? {};
+    updateSession({ durationSec: durationSec + addedSec, completed: completed || hasFinished });
+  }
+
   function resumeSession(stored: ExerciseSession | null) {
     const isSameSubject = stored?.stepId === (subject.stepId ?? null);
     if (isSameSubject && !slotRef.current.session && canContinueSession(stored, new Date())) {
@@ -81,6 +86,7 @@ export function useSessionRecorder(subject: SessionSubject, loadSession?: Sessio
     /** Unlike `session`, reflects updates made since the last render. */
     getSession: () => slotRef.current.session,
     updateSession,
+    addProgress,
     closeSession: () => replaceSession(null),
   };
 }
